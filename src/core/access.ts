@@ -1,0 +1,31 @@
+import { PATTERNS } from './patterns';
+import type { RunPlan } from './plan';
+
+export const PRODUCT_IDS = ['monthly', 'yearly', 'lifetime'] as const;
+export type ProductId = (typeof PRODUCT_IDS)[number];
+
+export interface Entitlement {
+    pro: boolean;
+    productId: ProductId | null;
+    /** ISO time. Null for a lifetime purchase. */
+    expiresAt: string | null;
+    lastCheckedAt: string;
+}
+
+const OFFLINE_GRACE_MS = 3 * 24 * 60 * 60 * 1000;
+
+/** A store that answers ends Pro at expiry. Without an answer, its last one holds three days more. */
+export const grantsPro = (entitlement: Entitlement | null, nowMs: number): boolean =>
+    entitlement?.pro === true &&
+    (entitlement.expiresAt === null ||
+        nowMs <= Date.parse(entitlement.expiresAt) + OFFLINE_GRACE_MS);
+
+/** Anything that can be locked: a feature, a routine, or something played in a pattern. */
+export type Lockable = 'editor' | 'fullStats' | { pro: boolean } | Pick<RunPlan, 'patternId'>;
+
+/** The one rule for what a free user cannot open. */
+export const isLocked = (item: Lockable, hasPro: boolean): boolean => {
+    if (hasPro) return false;
+    if (typeof item === 'string') return true;
+    return 'pro' in item ? item.pro : PATTERNS[item.patternId].pro;
+};

@@ -1,0 +1,63 @@
+import type { Click } from './audio/clickSounds';
+import { clamp, median, range, roundMs, sum } from './numbers';
+import type { Limits } from './plan';
+
+const INTERVAL_MS = 600;
+const WARM_UP_CLICKS = 3;
+/** The earliest that a tap is read as belonging to a click. The latest is an interval on. */
+const EARLIEST_MS = -150;
+const STEADY_WITHIN_MS = 50;
+
+export const MIN_CALIBRATION_TAPS = 8;
+export const CALIBRATION_LIMITS: Limits = { min: 0, max: 400 };
+
+/** 16 clicks at 100 BPM, in ms from the first. */
+export const CALIBRATION_CLICKS: readonly Click[] = range(16).map((index) => ({
+    timeMs: index * INTERVAL_MS,
+    accent: 'plain',
+}));
+/** Taps before this are mostly reactions to the first clicks. */
+export const CALIBRATION_FROM_MS = WARM_UP_CLICKS * INTERVAL_MS + EARLIEST_MS;
+export const CALIBRATION_END_MS = CALIBRATION_CLICKS.length * INTERVAL_MS;
+
+export interface Measurement {
+    outcome: 'measured';
+    /** Positive when the taps came after the click. */
+    medianMs: number;
+    /** The median, brought within the limits. */
+    savedMs: number;
+    /** The median distance of the taps from their median. */
+    wobbleMs: number;
+    /** Each counted tap's distance from the median, positive when later. */
+    deviationsMs: number[];
+}
+
+export type CalibrationResult = Measurement | { outcome: 'tooFew' | 'tooUneven' };
+
+/** `valueMs` moved by whole intervals into the interval that starts at `fromMs`. */
+const wrap = (valueMs: number, fromMs: number): number =>
+    valueMs - Math.floor((valueMs - fromMs) / INTERVAL_MS) * INTERVAL_MS;
+
+/**
+ * The delay between the clicks and the taps, which are in ms from the first click. The median is
+ * taken on a circle one interval round: matching to the nearest click would read 400 ms late as
+ * 200 ms early.
+ */
+export const measureDelay = (tapTimesMs: readonly number[]): CalibrationResult => {
+    const taps = tapTimesMs.filter((timeMs) => timeMs >= CALIBRATION_FROM_MS);
+    if (taps.length < MIN_CALIBRATION_TAPS) return { outcome: 'tooFew' };
+
+    const around = (centreMs: number): number[] =>
+        taps.map((timeMs) => wrap(timeMs - centreMs, -INTERVAL_MS / 2));
+    const distances = taps.map((timeMs) => sum(around(timeMs).map(Math.abs)));
+    const centralTapMs = taps[distances.indexOf(Math.min(...distances))];
+    const centreMs = wrap(centralTapMs + median(around(centralTapMs)), EARLIEST_MS);
+
+    const deviationsMs = around(centreMs);
+    const wobbleMs = median(deviationsMs.map(Math.abs));
+    if (wobbleMs > STEADY_WITHIN_MS) return { outcome: 'tooUneven' };
+
+    const medianMs = roundMs(centreMs);
+    const savedMs = clamp(medianMs, CALIBRATION_LIMITS.min, CALIBRATION_LIMITS.max);
+    return { outcome: 'measured', medianMs, savedMs, wobbleMs, deviationsMs };
+};

@@ -1,0 +1,68 @@
+import type { PatternId } from './patterns';
+import { BAR_LIMITS, BPM_LIMITS, type Limits, type RunPlan } from './plan';
+import { ladderTempos, NAME_LIMITS, STEP_LIMITS } from './routines';
+
+/** A step as typed. Its text is never rewritten, so a mistake loses nothing. */
+export interface StepDraft {
+    patternId: PatternId;
+    bpm: string;
+    bars: string;
+}
+
+export interface LadderDraft {
+    patternId: PatternId;
+    start: string;
+    end: string;
+    step: string;
+    bars: string;
+}
+
+export const LADDER_LIMITS: Record<Exclude<keyof LadderDraft, 'patternId'>, Limits> = {
+    start: BPM_LIMITS,
+    end: BPM_LIMITS,
+    step: { min: 1, max: BPM_LIMITS.max - BPM_LIMITS.min },
+    bars: BAR_LIMITS,
+};
+
+export const isWithin = (value: number, { min, max }: Limits): boolean =>
+    value >= min && value <= max;
+
+/** A typed whole number within the limits, or null. Spaces around it and full-width digits are fine. */
+export const readWhole = (text: string, limits: Limits): number | null => {
+    const digits = text.replace(/\p{Cf}/gu, '').trim();
+    if (!/^[0-9０-９]+$/.test(digits)) return null;
+    const value = Number(digits.normalize('NFKC'));
+    return isWithin(value, limits) ? value : null;
+};
+
+/** The name as it is saved, or null when it is empty or too long. An accent or an emoji is not two characters. */
+export const readName = (text: string): string | null => {
+    const name = text.trim();
+    const length = [...name.normalize('NFC').replace(/\p{Cf}|\uFE0F/gu, '')].length;
+    return isWithin(length, NAME_LIMITS) ? name : null;
+};
+
+export const draftOfStep = ({ patternId, bpm, bars }: RunPlan): StepDraft => ({
+    patternId,
+    bpm: String(bpm),
+    bars: String(bars),
+});
+
+/** The steps as they are saved, or null when there are too few, too many or a bad one. */
+export const readSteps = (drafts: readonly StepDraft[]): RunPlan[] | null => {
+    const steps = drafts.flatMap((draft) => {
+        const bpm = readWhole(draft.bpm, BPM_LIMITS);
+        const bars = readWhole(draft.bars, BAR_LIMITS);
+        return bpm === null || bars === null ? [] : [{ patternId: draft.patternId, bpm, bars }];
+    });
+    return steps.length === drafts.length && isWithin(steps.length, STEP_LIMITS) ? steps : null;
+};
+
+/** The ladder's steps, however many, or null when a field is bad. */
+export const readLadder = (draft: LadderDraft): RunPlan[] | null => {
+    const [start, end, step, bars] = (['start', 'end', 'step', 'bars'] as const).map((field) =>
+        readWhole(draft[field], LADDER_LIMITS[field]),
+    );
+    if (start === null || end === null || step === null || bars === null) return null;
+    return ladderTempos(start, end, step).map((bpm) => ({ patternId: draft.patternId, bpm, bars }));
+};

@@ -1,0 +1,21 @@
+import type { RunPlan } from './plan';
+import type { Performance } from './scoring/judge';
+import { accuracyOf } from './scoring/score';
+
+/** A finished run. Ratings, counts, combo, drift, accuracy and grade are derived from it. */
+export interface Run extends RunPlan, Performance {
+    id: string;
+    /** Ms since 1970. */
+    startedAt: number;
+    /** The local date on which it started, as YYYY-MM-DD. Travel does not change it. */
+    day: string;
+    latencyMsUsed: number;
+    routineId: string | null;
+    challengeOfRunCode: string | null;
+}
+
+export const runAccuracy = (run: Performance): number =>
+    accuracyOf(run.offsets, run.strayTimesMs.length);
+
+/** The plan alone, from anything that has one. */
+export const planOf = ({ patternId, bpm, bars }: RunPlan): RunPlan => ({ patternId, bpm, bars });

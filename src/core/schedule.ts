@@ -1,0 +1,69 @@
+import type { Click } from './audio/clickSounds';
+import { range } from './numbers';
+import { PATTERNS, quartersPerBar, type Pattern } from './patterns';
+import { beatCount, planDurationMs, type RunPlan } from './plan';
+
+export const COUNT_IN_BEATS = 4;
+
+/** Every time is in ms from the first scored beat, so the count-in is negative. */
+export interface BeatSchedule {
+    pattern: Pattern;
+    bars: number;
+    quarterMs: number;
+    barMs: number;
+    durationMs: number;
+    beatTimesMs: readonly number[];
+}
+
+export const scheduleBeats = (plan: RunPlan): BeatSchedule => {
+    const pattern = PATTERNS[plan.patternId];
+    const perBar = pattern.beatsPerBar.length;
+    const quarters = quartersPerBar(pattern);
+    const toMs = (quarterNotes: number): number => (quarterNotes * 60_000) / plan.bpm;
+    return {
+        pattern,
+        bars: plan.bars,
+        quarterMs: toMs(1),
+        barMs: toMs(quarters),
+        durationMs: planDurationMs(plan),
+        // Each time comes from its index: adding intervals up would add their rounding up too.
+        beatTimesMs: range(beatCount(plan)).map((index) =>
+            toMs(Math.floor(index / perBar) * quarters + pattern.beatsPerBar[index % perBar]),
+        ),
+    };
+};
+
+export const clicksOf = ({
+    pattern: { accents },
+    quarterMs,
+    beatTimesMs,
+}: BeatSchedule): Click[] => [
+    ...range(COUNT_IN_BEATS).map((index): Click => ({
+        timeMs: (index - COUNT_IN_BEATS) * quarterMs,
+        accent: 'countIn',
+    })),
+    ...beatTimesMs.map((timeMs, index): Click => ({
+        timeMs,
+        accent: accents[index % accents.length] ? 'strong' : 'plain',
+    })),
+];
+
+/** How many beats fall at or before `timeMs`. */
+export const beatsUpTo = ({ beatTimesMs }: BeatSchedule, timeMs: number): number => {
+    let low = 0;
+    let high = beatTimesMs.length;
+    while (low < high) {
+        const middle = (low + high) >> 1;
+        if (beatTimesMs[middle] <= timeMs) low = middle + 1;
+        else high = middle;
+    }
+    return low;
+};
+
+/** The index of the beat nearest to `timeMs`; the earlier of two that are equally near. */
+export const nearestBeat = (schedule: BeatSchedule, timeMs: number): number => {
+    const times = schedule.beatTimesMs;
+    const after = Math.min(beatsUpTo(schedule, timeMs), times.length - 1);
+    const before = Math.max(after - 1, 0);
+    return timeMs - times[before] <= times[after] - timeMs ? before : after;
+};

@@ -1,0 +1,76 @@
+import { decode, encodeURI as encodeBase64Url } from 'js-base64';
+import * as z from 'zod/mini';
+
+import { parseJson } from './json';
+import { beatCount, planSchema, wholeWithin, type RunPlan } from './plan';
+import { MATCH_WINDOW_MS, type Offset } from './scoring/ratings';
+
+export const MAX_PASTE_LENGTH = 20_000;
+
+/** A run as a friend receives it. */
+export interface Shadow extends RunPlan {
+    offsets: readonly Offset[];
+    strayCount: number;
+}
+
+export const offsetsSchema = z.array(
+    z.nullable(wholeWithin({ min: -MATCH_WINDOW_MS, max: MATCH_WINDOW_MS })),
+);
+
+const payloadSchema = z.object({
+    v: z.literal(1),
+    p: planSchema.shape.patternId,
+    b: planSchema.shape.bpm,
+    n: planSchema.shape.bars,
+    o: offsetsSchema,
+    s: z.optional(z.int().check(z.gte(0))),
+});
+
+export const writeShareCode = ({ patternId, bpm, bars, offsets, strayCount }: Shadow): string => {
+    const payload = { v: 1, p: patternId, b: bpm, n: bars, o: offsets, s: strayCount || undefined };
+    return `RT1-${encodeBase64Url(JSON.stringify(payload))}`;
+};
+
+/** The text up to the brace that closes its first object. */
+const leadingObject = (text: string): string => {
+    let depth = 0;
+    let isInString = false;
+    for (let at = 0; at < text.length; at++) {
+        if (text[at] === '"') isInString = !isInString;
+        else if (isInString) at += text[at] === '\\' ? 1 : 0;
+        else if (text[at] === '{') depth++;
+        else if (text[at] === '}' && --depth === 0) return text.slice(0, at + 1);
+    }
+    return '';
+};
+
+const readBody = (text: string): Shadow | null => {
+    const [base64] = text.split(/[^\w-]/, 1);
+    // Words after the code make any length possible, and base64 decodes in fours.
+    const json = leadingObject(decode(base64.padEnd(Math.ceil(base64.length / 4) * 4, 'A')));
+    const { data } = payloadSchema.safeParse(parseJson(json));
+    if (!data) return null;
+    const shadow = {
+        patternId: data.p,
+        bpm: data.b,
+        bars: data.n,
+        offsets: data.o,
+        strayCount: data.s ?? 0,
+    };
+    return shadow.offsets.length === beatCount(shadow) ? shadow : null;
+};
+
+/**
+ * The first valid code in pasted text, or null. What apps add inside a code (line breaks, quote
+ * marks of a reply, invisible characters) is dropped; a code then runs from its prefix to the end of
+ * its JSON object, so whatever follows it does not matter.
+ */
+export const readShareCode = (pasted: string): Shadow | null => {
+    if (pasted.length > MAX_PASTE_LENGTH) return null;
+    const joined = pasted.normalize('NFKC').replace(/[\s>\p{Cf}]/gu, '');
+    for (const body of joined.split(/rt1\p{Pd}/iu).slice(1)) {
+        const shadow = readBody(body);
+        if (shadow) return shadow;
+    }
+    return null;
+};
