@@ -1,0 +1,22 @@
+import type { Entitlement, ProductId } from '@/core/access';
+
+export interface Product {
+    id: ProductId;
+    /** Ready to show, in the store's currency. */
+    price: string;
+}
+
+export class BillingError extends Error {
+    constructor(readonly reason: 'cancelled' | 'failed') {
+        super(`Billing: ${reason}`);
+    }
+}
+
+/** Every call rejects when the store cannot be reached or refuses. */
+export interface Billing {
+    takesMoney: boolean;
+    getProducts: () => Promise<Product[]>;
+    purchase: (productId: ProductId) => Promise<Entitlement>;
+    restore: () => Promise<Entitlement>;
+    getEntitlement: () => Promise<Entitlement>;
+}
