@@ -1,0 +1,39 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+/** What the player has to be told about their stored data. */
+export interface StorageHealth {
+    didReadFail: boolean;
+    hasUnreadable: boolean;
+    isUnreadableDismissed: boolean;
+}
+
+export type HealthStore = StoreApi<StorageHealth>;
+
+export const createHealthStore = (): HealthStore =>
+    createStore<StorageHealth>(() => ({
+        didReadFail: false,
+        hasUnreadable: false,
+        isUnreadableDismissed: false,
+    }));
+
+/** The outcome of a read, or undefined when it failed. Either kind of trouble is noted. */
+export const watchRead = async <Result extends { hasUnreadable: boolean }>(
+    health: HealthStore,
+    read: Promise<Result>,
+): Promise<Result | undefined> => {
+    try {
+        const result = await read;
+        if (result.hasUnreadable) health.setState({ hasUnreadable: true });
+        return result;
+    } catch {
+        health.setState({ didReadFail: true });
+        return undefined;
+    }
+};
+
+/** Whether a write went through. */
+export const succeeds = (write: Promise<unknown>): Promise<boolean> =>
+    write.then(
+        () => true,
+        () => false,
+    );

@@ -1,0 +1,102 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { clamp } from '@/core/numbers';
+import { beatsUpTo, clicksOf, COUNT_IN_BEATS, type BeatSchedule } from '@/core/schedule';
+import { createJudge, type Performance, type Verdict } from '@/core/scoring/judge';
+import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
+import { standingOf, type Standing } from '@/core/scoring/score';
+import type { Programme } from '@/services/playback';
+
+/** What Play shows. It changes on a tap or a beat, never with a frame. */
+export interface LiveState extends Standing {
+    phase: 'waiting' | 'countIn' | 'playing';
+    /** 4, 3, 2, 1. */
+    countIn: number;
+    /** From 0. */
+    bar: number;
+    /** How many beats can no longer be hit. */
+    closedBeats: number;
+    performance: Performance;
+    /** The latest taps, newest first. */
+    verdicts: readonly Verdict[];
+    /** Whether a beat has been missed since the latest tap. */
+    didMiss: boolean;
+}
+
+/** Follows one run. Times are in ms from the first beat, as heard. */
+export interface LiveRun extends StoreApi<LiveState> {
+    advance: (nowMs: number) => void;
+    tap: (timeMs: number) => void;
+}
+
+export const KEPT_VERDICTS = 6;
+/** A tap made in time can reach a busy app this much later. */
+const DELIVERY_GRACE_MS = 250;
+
+export const programmeOf = (schedule: BeatSchedule): Programme => ({
+    clicks: clicksOf(schedule),
+    measuredFromMs: 0,
+    endMs:
+        schedule.beatTimesMs[schedule.beatTimesMs.length - 1] + MATCH_WINDOW_MS + DELIVERY_GRACE_MS,
+});
+
+export const createLiveRun = (schedule: BeatSchedule): LiveRun => {
+    const judge = createJudge(schedule);
+    const store = createStore<LiveState>(() => ({
+        phase: 'waiting',
+        countIn: COUNT_IN_BEATS,
+        bar: 0,
+        closedBeats: 0,
+        performance: judge.performance(),
+        verdicts: [],
+        didMiss: false,
+        accuracyPct: null,
+        combo: 0,
+        maxCombo: 0,
+    }));
+    let lastTapMs = -Infinity;
+
+    const advance = (nowMs: number): void => {
+        const state = store.getState();
+        const quartersToGo = Math.ceil(-nowMs / schedule.quarterMs);
+        if (state.phase !== 'playing' && quartersToGo <= COUNT_IN_BEATS) {
+            if (quartersToGo <= 0) store.setState({ phase: 'playing' });
+            else if (state.phase === 'waiting' || quartersToGo < state.countIn) {
+                store.setState({ phase: 'countIn', countIn: quartersToGo });
+            }
+        }
+
+        const bar = clamp(Math.floor(nowMs / schedule.barMs), 0, schedule.bars - 1);
+        if (bar > state.bar) store.setState({ bar });
+
+        const closedBeats = beatsUpTo(schedule, nowMs - MATCH_WINDOW_MS - 1);
+        if (closedBeats <= state.closedBeats) return;
+        const beat = closedBeats - 1;
+        // A stray near the beat says more than "miss" would, so it stays on screen.
+        const isUntapped =
+            state.performance.offsets[beat] === null &&
+            lastTapMs < schedule.beatTimesMs[beat] - schedule.quarterMs / 2;
+        store.setState({
+            closedBeats,
+            didMiss: state.didMiss || isUntapped,
+            ...standingOf(schedule, state.performance, closedBeats),
+        });
+    };
+
+    const tap = (timeMs: number): void => {
+        const verdict = judge.tap(timeMs);
+        if (!verdict) return;
+        lastTapMs = timeMs;
+        const { verdicts, closedBeats } = store.getState();
+        const performance = judge.performance();
+        store.setState({
+            phase: 'playing',
+            performance,
+            verdicts: [verdict, ...verdicts].slice(0, KEPT_VERDICTS),
+            didMiss: false,
+            ...standingOf(schedule, performance, closedBeats),
+        });
+    };
+
+    return { ...store, advance, tap };
+};

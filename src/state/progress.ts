@@ -1,0 +1,84 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { localDay } from '@/core/progress/practice';
+import { recordKey } from '@/core/progress/records';
+import { EMPTY_SUMMARY, extendSummary, type Summary } from '@/core/progress/summary';
+import type { Run } from '@/core/run';
+import type { RecentRuns, RunLog } from '@/storage/runLog';
+
+import { succeeds, watchRead, type HealthStore } from './health';
+
+export interface FinishedRun {
+    run: Run;
+    /** The record before this run: null if there was none, undefined if it could not be read. */
+    previousBestPct?: number | null;
+}
+
+export interface ProgressState {
+    summary: Summary;
+    today: string;
+    /** Runs whose save failed. They are held here until a later save works. */
+    unsaved: Run[];
+    load: () => Promise<void>;
+    noteDate: () => void;
+    /** Resolves once the run is stored, or is held as unsaved. */
+    record: (run: Run) => Promise<FinishedRun>;
+    saveAgain: () => Promise<void>;
+    recent: (count: number, since: number) => Promise<RecentRuns | undefined>;
+    remove: (run: Run) => Promise<boolean>;
+}
+
+export const createProgressStore = (log: RunLog, health: HealthStore): StoreApi<ProgressState> =>
+    createStore<ProgressState>((set, get) => {
+        const readSummary = async (): Promise<Summary | undefined> =>
+            (await watchRead(health, log.overview()))?.summary;
+
+        const load = async (): Promise<void> => {
+            set({ summary: (await readSummary()) ?? get().summary, today: localDay(Date.now()) });
+        };
+
+        /** Saves the held runs and the new ones, and returns those that are now stored. */
+        const saveWithHeld = async (runs: Run[]): Promise<Run[]> => {
+            const all = [...get().unsaved, ...runs];
+            const outcomes = await Promise.all(all.map((run) => succeeds(log.add(run))));
+            set({ unsaved: all.filter((_, index) => !outcomes[index]) });
+            return all.filter((_, index) => outcomes[index]);
+        };
+
+        return {
+            summary: EMPTY_SUMMARY,
+            today: localDay(Date.now()),
+            unsaved: [],
+            load,
+            noteDate: () => {
+                const today = localDay(Date.now());
+                if (today !== get().today) set({ today });
+            },
+            record: async (run) => {
+                // Read afresh, since another tab may have set a record.
+                const stored = await readSummary();
+                const bests = stored && extendSummary(stored, get().unsaved).bests;
+                const saved = await saveWithHeld([run]);
+                set({
+                    summary: extendSummary(stored ?? get().summary, saved),
+                    today: localDay(Date.now()),
+                });
+                // If packing fails the runs stay loose, and the next save tries again.
+                void succeeds(log.pack());
+                return {
+                    run,
+                    previousBestPct: bests && (bests[recordKey(run)]?.accuracyPct ?? null),
+                };
+            },
+            saveAgain: async () => {
+                await saveWithHeld([]);
+                await load();
+            },
+            recent: (count, since) => watchRead(health, log.recent(count, since)),
+            remove: async (run) => {
+                const isRemoved = await succeeds(log.remove(run));
+                await load();
+                return isRemoved;
+            },
+        };
+    });

@@ -1,0 +1,46 @@
+import * as z from 'zod/mini';
+
+import type { Summary } from '@/core/progress/summary';
+
+import { seal, unseal } from './envelope';
+import { keyOf, type KeyValueStore } from './keyValue';
+
+/** What the chunks add up to. Only a cache: it can be rebuilt from them at any time. */
+export interface ChunkIndex extends Summary {
+    chunks: string[];
+    hasUnreadable: boolean;
+}
+
+export interface IndexCache {
+    read: () => Promise<ChunkIndex | undefined>;
+    /** Never rejects: without an index the next start is slower, and nothing is lost. */
+    write: (index: ChunkIndex) => Promise<void>;
+    drop: () => Promise<void>;
+}
+
+const KEY = keyOf('index');
+
+const indexSchema = z.object({
+    chunks: z.array(z.string()),
+    hasUnreadable: z.boolean(),
+    practice: z.record(z.string(), z.object({ runs: z.int(), durationMs: z.int() })),
+    bests: z.record(z.string(), z.object({ runId: z.string(), accuracyPct: z.number() })),
+});
+
+export const createIndexCache = (store: KeyValueStore): IndexCache => {
+    // It changes once in dozens of saves, and validating it is the one cost that grows with history.
+    let known: { text: string; index: ChunkIndex | undefined } | undefined;
+    return {
+        read: async () => {
+            const text = await store.getItem(KEY);
+            if (text === null) return undefined;
+            if (known?.text !== text) known = { text, index: unseal(text, indexSchema) };
+            return known.index;
+        },
+        write: async (index) => {
+            known = { text: seal(index), index };
+            await store.setItem(KEY, known.text).catch(() => undefined);
+        },
+        drop: () => store.multiRemove([KEY]),
+    };
+};

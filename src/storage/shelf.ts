@@ -1,0 +1,52 @@
+import type * as z from 'zod/mini';
+
+import { seal, unseal } from './envelope';
+import { createQueue, keyOf, type KeyValueStore } from './keyValue';
+
+export interface Listing<Item> {
+    items: Item[];
+    hasUnreadable: boolean;
+}
+
+/**
+ * Records of one kind, each under its own key, so that one damaged value or one other tab costs none
+ * of the rest. Every call rejects when the store fails: a failed read is never an empty shelf.
+ */
+export interface Shelf<Item> {
+    list: () => Promise<Listing<Item>>;
+    /** `change` gets what is stored now: undefined when that is nothing or is unreadable. */
+    update: (id: string, change: (stored: Item | undefined) => Item) => Promise<void>;
+    remove: (id: string) => Promise<void>;
+}
+
+export const createShelf = <Item>(
+    store: KeyValueStore,
+    name: string,
+    schema: z.ZodMiniType<Item>,
+): Shelf<Item> => {
+    const prefix = keyOf(`${name}:`);
+    const inTurn = createQueue();
+    return {
+        list: () =>
+            inTurn(async () => {
+                const keys = (await store.getAllKeys()).filter((key) => key.startsWith(prefix));
+                const read = (await store.multiGet(keys)).flatMap(([, text]) =>
+                    text === null ? [] : [unseal(text, schema)],
+                );
+                return {
+                    items: read.filter((item) => item !== undefined),
+                    hasUnreadable: read.includes(undefined),
+                };
+            }),
+        update: (id, change) =>
+            inTurn(async () => {
+                const text = await store.getItem(prefix + id);
+                const stored = text === null ? undefined : unseal(text, schema);
+                if (text !== null && stored === undefined) {
+                    await store.setItem(keyOf(`aside:${Date.now()}:${name}:${id}`), text);
+                }
+                await store.setItem(prefix + id, seal(change(stored)));
+            }),
+        remove: (id) => inTurn(() => store.multiRemove([prefix + id])),
+    };
+};
