@@ -55,7 +55,11 @@ module.exports = defineConfig([
         rules: {
             '@typescript-eslint/consistent-type-imports': 'error',
             '@typescript-eslint/explicit-module-boundary-types': 'error',
-            '@typescript-eslint/no-deprecated': 'error',
+            // react-native-svg marks x and y as old transforms even where they are a shape's own place.
+            '@typescript-eslint/no-deprecated': [
+                'error',
+                { allow: [{ from: 'package', package: 'react-native-svg', name: ['x', 'y'] }] },
+            ],
             '@typescript-eslint/prefer-nullish-coalescing': 'error',
             '@typescript-eslint/switch-exhaustiveness-check': 'error',
         },

@@ -1,5 +1,5 @@
 import { PATTERNS } from './patterns';
-import type { RunPlan } from './plan';
+import type { RunSetup } from './plan';
 
 export const PRODUCT_IDS = ['monthly', 'yearly', 'lifetime'] as const;
 export type ProductId = (typeof PRODUCT_IDS)[number];
@@ -21,7 +21,7 @@ export const grantsPro = (entitlement: Entitlement | null, nowMs: number): boole
         nowMs <= Date.parse(entitlement.expiresAt) + OFFLINE_GRACE_MS);
 
 /** Anything that can be locked: a feature, a routine, or something played in a pattern. */
-export type Lockable = 'editor' | 'fullStats' | { pro: boolean } | Pick<RunPlan, 'patternId'>;
+export type Lockable = 'editor' | 'fullStats' | { pro: boolean } | Pick<RunSetup, 'patternId'>;
 
 /** The one rule for what a free user cannot open. */
 export const isLocked = (item: Lockable, hasPro: boolean): boolean => {

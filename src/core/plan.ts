@@ -1,5 +1,6 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
+import { wholeSchema, type Schema } from './parsing';
 import { PATTERN_IDS, PATTERNS, quartersPerBar, type PatternId } from './patterns';
 
 export interface Limits {
@@ -11,24 +12,24 @@ export const BPM_LIMITS: Limits = { min: 40, max: 240 };
 export const BAR_LIMITS: Limits = { min: 1, max: 64 };
 
 /** What to play. BPM counts quarter notes in every meter. */
-export interface RunPlan {
+export interface RunSetup {
     patternId: PatternId;
     bpm: number;
     bars: number;
 }
 
-export const wholeWithin = ({ min, max }: Limits): z.ZodMiniInt =>
-    z.int().check(z.gte(min), z.lte(max));
+export const wholeWithin = ({ min, max }: Limits): Schema<number> =>
+    v.pipe(wholeSchema, v.minValue(min), v.maxValue(max));
 
-export const planSchema = z.object({
-    patternId: z.enum(PATTERN_IDS),
+export const planSchema = v.object({
+    patternId: v.picklist(PATTERN_IDS),
     bpm: wholeWithin(BPM_LIMITS),
     bars: wholeWithin(BAR_LIMITS),
 });
 
-export const beatCount = ({ patternId, bars }: RunPlan): number =>
+export const beatCount = ({ patternId, bars }: RunSetup): number =>
     PATTERNS[patternId].beatsPerBar.length * bars;
 
 /** The length of the bars, without the count-in. */
-export const planDurationMs = ({ patternId, bpm, bars }: RunPlan): number =>
+export const planDurationMs = ({ patternId, bpm, bars }: RunSetup): number =>
     (quartersPerBar(PATTERNS[patternId]) * bars * 60_000) / bpm;

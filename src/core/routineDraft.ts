@@ -1,5 +1,5 @@
 import type { PatternId } from './patterns';
-import { BAR_LIMITS, BPM_LIMITS, type Limits, type RunPlan } from './plan';
+import { BAR_LIMITS, BPM_LIMITS, type Limits, type RunSetup } from './plan';
 import { ladderTempos, NAME_LIMITS, STEP_LIMITS } from './routines';
 
 /** A step as typed. Its text is never rewritten, so a mistake loses nothing. */
@@ -42,14 +42,14 @@ export const readName = (text: string): string | null => {
     return isWithin(length, NAME_LIMITS) ? name : null;
 };
 
-export const draftOfStep = ({ patternId, bpm, bars }: RunPlan): StepDraft => ({
+export const draftOfStep = ({ patternId, bpm, bars }: RunSetup): StepDraft => ({
     patternId,
     bpm: String(bpm),
     bars: String(bars),
 });
 
 /** The steps as they are saved, or null when there are too few, too many or a bad one. */
-export const readSteps = (drafts: readonly StepDraft[]): RunPlan[] | null => {
+export const readSteps = (drafts: readonly StepDraft[]): RunSetup[] | null => {
     const steps = drafts.flatMap((draft) => {
         const bpm = readWhole(draft.bpm, BPM_LIMITS);
         const bars = readWhole(draft.bars, BAR_LIMITS);
@@ -59,7 +59,7 @@ export const readSteps = (drafts: readonly StepDraft[]): RunPlan[] | null => {
 };
 
 /** The ladder's steps, however many, or null when a field is bad. */
-export const readLadder = (draft: LadderDraft): RunPlan[] | null => {
+export const readLadder = (draft: LadderDraft): RunSetup[] | null => {
     const [start, end, step, bars] = (['start', 'end', 'step', 'bars'] as const).map((field) =>
         readWhole(draft[field], LADDER_LIMITS[field]),
     );

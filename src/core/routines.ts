@@ -1,6 +1,6 @@
 import { range } from './numbers';
 import type { PatternId } from './patterns';
-import type { Limits, RunPlan } from './plan';
+import type { Limits, RunSetup } from './plan';
 
 export const STEP_LIMITS: Limits = { min: 1, max: 30 };
 export const NAME_LIMITS: Limits = { min: 1, max: 40 };
@@ -10,7 +10,7 @@ export interface BuiltInRoutine {
     id: 'warmUp' | 'groove' | 'oddMeter';
     builtIn: true;
     pro: boolean;
-    steps: RunPlan[];
+    steps: RunSetup[];
 }
 
 export interface CustomRoutine {
@@ -18,7 +18,7 @@ export interface CustomRoutine {
     builtIn: false;
     pro: true;
     name: string;
-    steps: RunPlan[];
+    steps: RunSetup[];
     createdAt: string;
     updatedAt: string;
 }

@@ -1,9 +1,9 @@
-import type { RunPlan } from './plan';
+import type { RunSetup } from './plan';
 import type { Performance } from './scoring/judge';
 import { accuracyOf } from './scoring/score';
 
 /** A finished run. Ratings, counts, combo, drift, accuracy and grade are derived from it. */
-export interface Run extends RunPlan, Performance {
+export interface Run extends RunSetup, Performance {
     id: string;
     /** Ms since 1970. */
     startedAt: number;
@@ -18,4 +18,4 @@ export const runAccuracy = (run: Performance): number =>
     accuracyOf(run.offsets, run.strayTimesMs.length);
 
 /** The plan alone, from anything that has one. */
-export const planOf = ({ patternId, bpm, bars }: RunPlan): RunPlan => ({ patternId, bpm, bars });
+export const planOf = ({ patternId, bpm, bars }: RunSetup): RunSetup => ({ patternId, bpm, bars });

@@ -1,7 +1,7 @@
 import type { Click } from './audio/clickSounds';
 import { range } from './numbers';
 import { PATTERNS, quartersPerBar, type Pattern } from './patterns';
-import { beatCount, planDurationMs, type RunPlan } from './plan';
+import { beatCount, planDurationMs, type RunSetup } from './plan';
 
 export const COUNT_IN_BEATS = 4;
 
@@ -15,7 +15,7 @@ export interface BeatSchedule {
     beatTimesMs: readonly number[];
 }
 
-export const scheduleBeats = (plan: RunPlan): BeatSchedule => {
+export const scheduleBeats = (plan: RunSetup): BeatSchedule => {
     const pattern = PATTERNS[plan.patternId];
     const perBar = pattern.beatsPerBar.length;
     const quarters = quartersPerBar(pattern);

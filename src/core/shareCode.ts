@@ -1,29 +1,29 @@
 import { decode, encodeURI as encodeBase64Url } from 'js-base64';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
-import { parseJson } from './json';
-import { beatCount, planSchema, wholeWithin, type RunPlan } from './plan';
+import { parseJsonAs } from './parsing';
+import { beatCount, planSchema, wholeWithin, type RunSetup } from './plan';
 import { MATCH_WINDOW_MS, type Offset } from './scoring/ratings';
 
 export const MAX_PASTE_LENGTH = 20_000;
 
 /** A run as a friend receives it. */
-export interface Shadow extends RunPlan {
+export interface Shadow extends RunSetup {
     offsets: readonly Offset[];
     strayCount: number;
 }
 
-export const offsetsSchema = z.array(
-    z.nullable(wholeWithin({ min: -MATCH_WINDOW_MS, max: MATCH_WINDOW_MS })),
+export const offsetsSchema = v.array(
+    v.nullable(wholeWithin({ min: -MATCH_WINDOW_MS, max: MATCH_WINDOW_MS })),
 );
 
-const payloadSchema = z.object({
-    v: z.literal(1),
-    p: planSchema.shape.patternId,
-    b: planSchema.shape.bpm,
-    n: planSchema.shape.bars,
+const payloadSchema = v.object({
+    v: v.literal(1),
+    p: planSchema.entries.patternId,
+    b: planSchema.entries.bpm,
+    n: planSchema.entries.bars,
     o: offsetsSchema,
-    s: z.optional(z.int().check(z.gte(0))),
+    s: v.optional(wholeWithin({ min: 0, max: Infinity })),
 });
 
 export const writeShareCode = ({ patternId, bpm, bars, offsets, strayCount }: Shadow): string => {
@@ -48,7 +48,7 @@ const readBody = (text: string): Shadow | null => {
     const [base64] = text.split(/[^\w-]/, 1);
     // Words after the code make any length possible, and base64 decodes in fours.
     const json = leadingObject(decode(base64.padEnd(Math.ceil(base64.length / 4) * 4, 'A')));
-    const { data } = payloadSchema.safeParse(parseJson(json));
+    const data = parseJsonAs(payloadSchema, json);
     if (!data) return null;
     const shadow = {
         patternId: data.p,

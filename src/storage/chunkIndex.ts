@@ -1,5 +1,6 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
+import { wholeSchema } from '@/core/parsing';
 import type { Summary } from '@/core/progress/summary';
 
 import { seal, unseal } from './envelope';
@@ -20,11 +21,11 @@ export interface IndexCache {
 
 const KEY = keyOf('index');
 
-const indexSchema = z.object({
-    chunks: z.array(z.string()),
-    hasUnreadable: z.boolean(),
-    practice: z.record(z.string(), z.object({ runs: z.int(), durationMs: z.int() })),
-    bests: z.record(z.string(), z.object({ runId: z.string(), accuracyPct: z.number() })),
+const indexSchema = v.object({
+    chunks: v.array(v.string()),
+    hasUnreadable: v.boolean(),
+    practice: v.record(v.string(), v.object({ runs: wholeSchema, durationMs: wholeSchema })),
+    bests: v.record(v.string(), v.object({ runId: v.string(), accuracyPct: v.number() })),
 });
 
 export const createIndexCache = (store: KeyValueStore): IndexCache => {

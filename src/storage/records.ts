@@ -1,9 +1,10 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { PRODUCT_IDS, type Entitlement } from '@/core/access';
 import { CLICK_SOUNDS } from '@/core/audio/clickSounds';
 import { CALIBRATION_LIMITS } from '@/core/calibration';
 import { PICKED_KINDS, ROUTE_KINDS, type LatencyProfile } from '@/core/latency';
+import { wholeSchema } from '@/core/parsing';
 import { planSchema, wholeWithin } from '@/core/plan';
 import { STEP_LIMITS, type CustomRoutine } from '@/core/routines';
 import { LANGUAGE_CODES } from '@/i18n/languages';
@@ -18,23 +19,23 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 /** The id on a shelf that holds a single record. */
 export const ONLY = 'current';
 
-const isoTime = z.iso.datetime();
+const isoTime = v.pipe(v.string(), v.isoTimestamp());
 
-const preferencesSchema = z.object({
+const preferencesSchema = v.object({
     /** Null follows the system. */
-    language: z.nullable(z.enum(LANGUAGE_CODES)),
-    runBars: z.literal(RUN_BAR_CHOICES),
-    clickSound: z.enum(CLICK_SOUNDS),
-    appearance: z.enum(APPEARANCES),
-    bpm: planSchema.shape.bpm,
-    patternId: planSchema.shape.patternId,
-    pickedOutput: z.enum(PICKED_KINDS),
+    language: v.nullable(v.picklist(LANGUAGE_CODES)),
+    runBars: v.picklist(RUN_BAR_CHOICES),
+    clickSound: v.picklist(CLICK_SOUNDS),
+    appearance: v.picklist(APPEARANCES),
+    bpm: planSchema.entries.bpm,
+    patternId: planSchema.entries.patternId,
+    pickedOutput: v.picklist(PICKED_KINDS),
     /** The routes on which calibrating has been suggested. */
-    suggestedRouteIds: z.array(z.string()),
-    runsSinceInterstitial: z.int(),
+    suggestedRouteIds: v.array(v.string()),
+    runsSinceInterstitial: wholeSchema,
 });
 
-export type Preferences = z.infer<typeof preferencesSchema>;
+export type Preferences = v.InferOutput<typeof preferencesSchema>;
 
 export const DEFAULT_PREFERENCES: Preferences = {
     language: null,
@@ -48,29 +49,29 @@ export const DEFAULT_PREFERENCES: Preferences = {
     runsSinceInterstitial: 0,
 };
 
-const profileSchema = z.object({
-    routeId: z.string(),
-    kind: z.enum(ROUTE_KINDS),
-    label: z.string(),
+const profileSchema = v.object({
+    routeId: v.string(),
+    kind: v.picklist(ROUTE_KINDS),
+    label: v.string(),
     offsetMs: wholeWithin(CALIBRATION_LIMITS),
     measuredAt: isoTime,
-    source: z.enum(['auto', 'calibration']),
+    source: v.picklist(['auto', 'calibration']),
 });
 
-const routineSchema = z.object({
-    id: z.string(),
-    builtIn: z.literal(false),
-    pro: z.literal(true),
-    name: z.string(),
-    steps: z.array(planSchema).check(z.minLength(STEP_LIMITS.min), z.maxLength(STEP_LIMITS.max)),
+const routineSchema = v.object({
+    id: v.string(),
+    builtIn: v.literal(false),
+    pro: v.literal(true),
+    name: v.string(),
+    steps: v.pipe(v.array(planSchema), v.minLength(STEP_LIMITS.min), v.maxLength(STEP_LIMITS.max)),
     createdAt: isoTime,
     updatedAt: isoTime,
 });
 
-const entitlementSchema = z.object({
-    pro: z.boolean(),
-    productId: z.nullable(z.enum(PRODUCT_IDS)),
-    expiresAt: z.nullable(isoTime),
+const entitlementSchema = v.object({
+    pro: v.boolean(),
+    productId: v.nullable(v.picklist(PRODUCT_IDS)),
+    expiresAt: v.nullable(isoTime),
     lastCheckedAt: isoTime,
 });
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { isKeptRun, type LogEntry } from '@/core/progress/summary';
 
@@ -19,7 +19,7 @@ export interface RunPage {
 
 const LOOSE = keyOf('run:');
 const CHUNK = keyOf('runs:');
-const rowsSchema = z.array(z.unknown());
+const rowsSchema = v.array(v.unknown());
 
 /** Sorts as text in the order of time. */
 const timeText = (time: number): string => String(time).padStart(14, '0');

@@ -1,25 +1,26 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
+import { parseAs, wholeSchema } from '@/core/parsing';
 import { beatCount, planSchema } from '@/core/plan';
 import { isKeptRun, type LogEntry } from '@/core/progress/summary';
 import { offsetsSchema } from '@/core/shareCode';
 
-const { patternId, bpm, bars } = planSchema.shape;
-const head = [z.string(), z.int(), z.iso.date()] as const;
-const optionalText = z.nullable(z.string());
+const { patternId, bpm, bars } = planSchema.entries;
+const head = [v.string(), wholeSchema, v.pipe(v.string(), v.isoDate())] as const;
+const optionalText = v.nullable(v.string());
 
-const runRowSchema = z.tuple([
+const runRowSchema = v.strictTuple([
     ...head,
     patternId,
     bpm,
     bars,
-    z.number(),
+    v.number(),
     offsetsSchema,
-    z.array(z.int()),
+    v.array(wholeSchema),
     optionalText,
     optionalText,
 ]);
-const deletedRowSchema = z.tuple([...head, z.int()]);
+const deletedRowSchema = v.strictTuple([...head, wholeSchema]);
 
 /** A run is an array, not an object: the names would be a third of what is stored. */
 export const toRow = (entry: LogEntry): unknown[] => {
@@ -31,7 +32,7 @@ export const toRow = (entry: LogEntry): unknown[] => {
 };
 
 export const fromRow = (row: unknown): LogEntry | undefined => {
-    const kept = runRowSchema.safeParse(row).data;
+    const kept = parseAs(runRowSchema, row);
     if (kept) {
         const [
             id,
@@ -61,7 +62,7 @@ export const fromRow = (row: unknown): LogEntry | undefined => {
         };
         return offsets.length === beatCount(run) ? run : undefined;
     }
-    const deleted = deletedRowSchema.safeParse(row).data;
+    const deleted = parseAs(deletedRowSchema, row);
     if (!deleted) return undefined;
     const [id, startedAt, day, durationMs] = deleted;
     return { id, startedAt, day, durationMs };

@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type { Schema } from '@/core/parsing';
 
 import { seal, unseal } from './envelope';
 import { createQueue, keyOf, type KeyValueStore } from './keyValue';
@@ -22,7 +22,7 @@ export interface Shelf<Item> {
 export const createShelf = <Item>(
     store: KeyValueStore,
     name: string,
-    schema: z.ZodMiniType<Item>,
+    schema: Schema<Item>,
 ): Shelf<Item> => {
     const prefix = keyOf(`${name}:`);
     const inTurn = createQueue();

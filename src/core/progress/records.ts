@@ -1,5 +1,5 @@
 import { PATTERN_IDS, type PatternId } from '../patterns';
-import type { RunPlan } from '../plan';
+import type { RunSetup } from '../plan';
 import { isClean } from '../scoring/ratings';
 
 export interface BestRecord {
@@ -10,7 +10,7 @@ export interface BestRecord {
 /** By `patternId@bpm`. */
 export type BestRecords = Record<string, BestRecord>;
 
-export const recordKey = ({ patternId, bpm }: Pick<RunPlan, 'patternId' | 'bpm'>): string =>
+export const recordKey = ({ patternId, bpm }: Pick<RunSetup, 'patternId' | 'bpm'>): string =>
     `${patternId}@${bpm}`;
 
 /** `previousPct` is null where there is no record yet. */

@@ -1,0 +1,80 @@
+import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+
+const VARIANTS = {
+    development: { idSuffix: '.dev', nameSuffix: ' (Dev)' },
+    preview: { idSuffix: '.preview', nameSuffix: ' (Preview)' },
+    production: { idSuffix: '', nameSuffix: '' },
+};
+
+const variantName = process.env.APP_VARIANT ?? 'production';
+if (!Object.hasOwn(VARIANTS, variantName)) {
+    throw new Error(
+        `APP_VARIANT is "${variantName}". Use one of: ${Object.keys(VARIANTS).join(', ')}.`,
+    );
+}
+const { idSuffix, nameSuffix } = VARIANTS[variantName as keyof typeof VARIANTS];
+const appId = `app.rhythmtimingtrainer${idSuffix}`;
+
+/** The same as in src/i18n/languages.ts, which this file cannot import. A test keeps them equal. */
+const LANGUAGES = 'en de es fr it pt nl pl tr ru id ja ko fi'.split(' ');
+
+/** AsyncStorage on Android is full at 6 MB unless told otherwise. */
+const withRoomyStorage: ConfigPlugin = (base) =>
+    withGradleProperties(base, (mod) => {
+        AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+            mod.modResults,
+            'AsyncStorage_db_size_in_MB',
+            '200',
+        );
+        return mod;
+    });
+
+const config: ExpoConfig = {
+    name: `Rhythm Trainer${nameSuffix}`,
+    slug: 'rhythm-timing-trainer',
+    version: '1.0.0',
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    ios: { bundleIdentifier: appId, config: { usesNonExemptEncryption: false } },
+    android: {
+        package: appId,
+        adaptiveIcon: {
+            foregroundImage: './assets/adaptive-icon.png',
+            monochromeImage: './assets/adaptive-icon.png',
+            backgroundColor: '#D7C19A',
+        },
+        blockedPermissions: [
+            'RECORD_AUDIO',
+            'READ_EXTERNAL_STORAGE',
+            'WRITE_EXTERNAL_STORAGE',
+            'SYSTEM_ALERT_WINDOW',
+        ].map((name) => `android.permission.${name}`),
+    },
+    web: { favicon: './assets/favicon.png', output: 'single' },
+    plugins: [
+        [
+            'expo-audio',
+            {
+                microphonePermission: false,
+                recordAudioAndroid: false,
+                enableBackgroundPlayback: false,
+            },
+        ],
+        ['expo-localization', { supportedLocales: LANGUAGES }],
+        [
+            'expo-splash-screen',
+            {
+                image: './assets/splash.png',
+                imageWidth: 120,
+                backgroundColor: '#FFFFFF',
+                dark: { backgroundColor: '#000000' },
+            },
+        ],
+        'expo-asset',
+        'expo-font',
+    ],
+};
+
+export default withRoomyStorage(config);

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { currentStreak, practiceOn } from '@/core/progress/practice';
+import { useTrainer } from '@/hooks/useTrainer';
+import { useWords } from '@/hooks/useWords';
+
+import { Figure } from './ui/Figure';
+import { Panel, Wrap } from './ui/Groups';
+
+/** The daily streak and the total run count. `idPrefix` keeps the testIDs apart between screens. */
+export const PracticeFigures = ({ idPrefix = '' }: { idPrefix?: string }): ReactElement => {
+    const { t } = useWords();
+    const { summary, today } = useStore(useTrainer().progress);
+    return (
+        <Panel>
+            <Wrap>
+                <Figure
+                    label={t('home.streak')}
+                    value={currentStreak(summary.practice, today)}
+                    testID={`${idPrefix}streak-value`}
+                />
+                <Figure
+                    label={t('home.runs')}
+                    value={practiceOn(summary.practice).runs}
+                    testID={`${idPrefix}run-count-value`}
+                />
+            </Wrap>
+        </Panel>
+    );
+};

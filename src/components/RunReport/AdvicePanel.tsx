@@ -1,0 +1,71 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { adviseOn } from '@/core/analysis/advice';
+import { PATTERNS, positionLabel } from '@/core/patterns';
+import { planOf, type Run } from '@/core/run';
+import { useLocks } from '@/hooks/useLocks';
+import { useStack } from '@/hooks/useStack';
+import { useTrainer } from '@/hooks/useTrainer';
+import { useWords } from '@/hooks/useWords';
+
+import { Copy } from '../ui/Copy';
+import { Glyph } from '../ui/Glyph';
+import { Panel, Row } from '../ui/Groups';
+import { PillButton } from '../ui/PillButton';
+import { useReportStyles } from './styles';
+
+export const AdvicePanel = ({ run }: { run: Run }): ReactElement => {
+    const st = useReportStyles();
+    const { t, format } = useWords();
+    const stack = useStack();
+    const { preferences } = useTrainer();
+    const { unlessLocked } = useLocks();
+    const advice = useMemo(() => adviseOn(run), [run]);
+
+    const playAt = (bpm: number): void =>
+        unlessLocked(run, () => {
+            const home = preferences.getState();
+            // Home moves up with the player only if this run was Home's own choice.
+            const isHomeChoice =
+                !run.challengeOfRunCode &&
+                !run.routineId &&
+                home.bpm === run.bpm &&
+                home.patternId === run.patternId;
+            if (isHomeChoice) home.change({ bpm });
+            stack.replace('Play', { plan: { ...planOf(run), bpm } });
+        });
+
+    return (
+        <Panel style={st.advice}>
+            <Row>
+                <Glyph
+                    name={advice.kind === 'delay' ? 'headset-outline' : 'bulb-outline'}
+                    tone="accent"
+                />
+                <Copy testID="result-advice">
+                    {t(`advice.${advice.kind}`, {
+                        size: 'ms' in advice ? format.ms(advice.ms) : '',
+                        position:
+                            'position' in advice
+                                ? positionLabel(PATTERNS[run.patternId], advice.position)
+                                : '',
+                    })}
+                </Copy>
+            </Row>
+            {advice.kind === 'delay' && (
+                <PillButton
+                    label={t('common.calibrate')}
+                    testID="result-calibrate"
+                    onPress={() => stack.navigate('Calibration')}
+                />
+            )}
+            {advice.kind === 'clean' && (
+                <PillButton
+                    label={t('results.tryTempo', { tempo: format.tempo(advice.nextBpm) })}
+                    testID="result-faster"
+                    onPress={() => playAt(advice.nextBpm)}
+                />
+            )}
+        </Panel>
+    );
+};

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { scoreOffsets, type Score } from '@/core/scoring/score';
+import type { Shadow } from '@/core/shareCode';
+import { useWords } from '@/hooks/useWords';
+
+import { Panel } from '../ui/Groups';
+import { SideBySide } from '../ui/SideBySide';
+import { COUNTED } from './CountsPanel';
+
+const OUTCOMES = ['challenge.lost', 'challenge.tied', 'challenge.won'] as const;
+
+export const Comparison = ({ score, shadow }: { score: Score; shadow: Shadow }): ReactElement => {
+    const { t, format } = useWords();
+    const theirs = scoreOffsets(shadow.offsets, shadow.strayCount);
+    return (
+        <Panel
+            title={t(OUTCOMES[Math.sign(score.accuracyPct - theirs.accuracyPct) + 1])}
+            testID="comparison"
+        >
+            <SideBySide<Score>
+                sides={[
+                    { name: t('challenge.you'), of: score },
+                    { name: t('challenge.shadow'), of: theirs, testID: 'shadow' },
+                ]}
+                rows={[
+                    {
+                        label: t('common.accuracy'),
+                        valueOf: (side) => format.accuracy(side.accuracyPct),
+                        testID: 'accuracy',
+                    },
+                    { label: t('common.grade'), valueOf: (side) => side.grade, testID: 'grade' },
+                    ...COUNTED.map((rating) => ({
+                        label: t(`rating.${rating}`),
+                        valueOf: (side: Score) => side.counts[rating],
+                    })),
+                    { label: t('results.drift'), valueOf: (side) => format.offset(side.driftMs) },
+                    { label: t('results.spread'), valueOf: (side) => format.ms(side.spreadMs) },
+                ]}
+            />
+        </Panel>
+    );
+};

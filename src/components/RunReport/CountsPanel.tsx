@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { RATINGS } from '@/core/scoring/ratings';
+import type { Score } from '@/core/scoring/score';
+import { useWords } from '@/hooks/useWords';
+import { usePalette } from '@/theme/paletteContext';
+
+import { Figure } from '../ui/Figure';
+import { Panel, Wrap } from '../ui/Groups';
+import { useReportStyles } from './styles';
+
+export const COUNTED = [...RATINGS, 'stray'] as const;
+
+export const CountsPanel = ({
+    counts,
+    maxCombo,
+}: {
+    counts: Score['counts'];
+    maxCombo: number;
+}): ReactElement => {
+    const st = useReportStyles();
+    const palette = usePalette();
+    const { t } = useWords();
+    return (
+        <Panel>
+            <View style={st.shares}>
+                {RATINGS.filter((rating) => counts[rating] > 0).map((rating) => (
+                    <View
+                        key={rating}
+                        style={{ flex: counts[rating], backgroundColor: palette[rating] }}
+                    />
+                ))}
+            </View>
+            <Wrap>
+                {COUNTED.map((rating) => (
+                    <Figure
+                        key={rating}
+                        label={t(`rating.${rating}`)}
+                        labelTone={rating}
+                        value={counts[rating]}
+                        style={st.third}
+                        testID={`result-count-${rating}`}
+                    />
+                ))}
+                <Figure label={t('results.maxCombo')} value={maxCombo} testID="result-max-combo" />
+            </Wrap>
+        </Panel>
+    );
+};

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { isNewBest } from '@/core/progress/records';
+import { nextGrade } from '@/core/scoring/ratings';
+import type { Score } from '@/core/scoring/score';
+import { useWords } from '@/hooks/useWords';
+import type { FinishedRun } from '@/state/progress';
+
+import { Copy, Hint } from '../ui/Copy';
+import { Glyph } from '../ui/Glyph';
+import { Panel } from '../ui/Groups';
+import { useReportStyles } from './styles';
+
+export const Headline = ({
+    run,
+    previousBestPct,
+    score,
+}: FinishedRun & { score: Score }): ReactElement => {
+    const st = useReportStyles();
+    const { t, format } = useWords();
+    const { accuracyPct, grade, counts } = score;
+    const next = nextGrade(accuracyPct);
+    const hits = counts.perfect + counts.great + counts.good;
+    const isRecordKnown = previousBestPct !== undefined;
+    return (
+        <Panel>
+            <Hint>{format.plan(run)}</Hint>
+            <View style={st.headline}>
+                <View
+                    accessible
+                    role="group"
+                    aria-label={`${t('common.grade')} ${grade}`}
+                    style={st.gradeTile}
+                >
+                    <Copy size="grade" tone="ink" testID="result-grade">
+                        {grade}
+                    </Copy>
+                </View>
+                <View style={st.headlineText}>
+                    {isRecordKnown && isNewBest(accuracyPct, previousBestPct) && (
+                        <View style={st.badge}>
+                            <Glyph name="trophy" tone="ink" size={13} />
+                            <Copy size="caption" tone="ink" testID="result-new-best">
+                                {t('results.newBest')}
+                            </Copy>
+                        </View>
+                    )}
+                    <Copy size="result" testID="result-accuracy">
+                        {format.accuracy(accuracyPct)}
+                    </Copy>
+                    <Copy size="small">
+                        {next
+                            ? t('results.toNextGrade', {
+                                  gap: format.accuracy(next.gapPct),
+                                  grade: next.grade,
+                              })
+                            : t('results.topGrade')}
+                    </Copy>
+                    {isRecordKnown && (
+                        <Hint>
+                            {previousBestPct === null
+                                ? t('results.firstRecord')
+                                : t('results.previousBest', {
+                                      accuracy: format.accuracy(previousBestPct),
+                                  })}
+                        </Hint>
+                    )}
+                </View>
+            </View>
+            {hits > 0 && (
+                <Copy size="small">
+                    {t('results.wentWell', { hits, beats: run.offsets.length })}
+                </Copy>
+            )}
+        </Panel>
+    );
+};

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { Path, Rect } from 'react-native-svg';
+
+import { BIN_MS, histogramOf } from '@/core/analysis/breakdown';
+import { MATCH_WINDOW_MS, rate, type Offset } from '@/core/scoring/ratings';
+import { useWords } from '@/hooks/useWords';
+import { usePalette } from '@/theme/paletteContext';
+
+import { upright } from '../charts/marks';
+import { countAxis, Plot, ticksAt } from '../charts/Plot';
+import { Hint } from '../ui/Copy';
+import { Panel } from '../ui/Groups';
+
+const REACH_MS = MATCH_WINDOW_MS + BIN_MS / 2;
+
+export const Histogram = ({
+    offsets,
+    driftMs,
+}: {
+    offsets: readonly Offset[];
+    driftMs: number;
+}): ReactElement => {
+    const palette = usePalette();
+    const { t, format } = useWords();
+    const bins = histogramOf(offsets).filter(({ count }) => count > 0);
+    const counts = countAxis(Math.max(...bins.map(({ count }) => count)));
+    const meanText = t('chart.mean', { offset: format.offset(driftMs) });
+    const binTexts = bins.map(
+        ({ centreMs, count }) => `${format.offset(centreMs)}: ${t('unit.taps', { count })}`,
+    );
+    return (
+        <Panel title={t('chart.histogram')}>
+            <Plot
+                testID="histogram"
+                description={[meanText, ...binTexts].join('; ')}
+                height={130}
+                x={{
+                    from: -REACH_MS,
+                    to: REACH_MS,
+                    ticks: ticksAt([-100, -50, 0, 50, 100], format.signed),
+                    title: `← ${t('common.early')}  ·  ${t('unit.ms')}  ·  ${t('common.late')} →`,
+                }}
+                y={counts}
+            >
+                {({ x, y }) => (
+                    <>
+                        {bins.map(({ centreMs, count }) => (
+                            <Rect
+                                key={centreMs}
+                                x={x(centreMs - BIN_MS / 2) + 1}
+                                width={x(BIN_MS) - x(0) - 2}
+                                y={y(count)}
+                                height={y(0) - y(count)}
+                                rx={2}
+                                fill={palette[rate(centreMs)]}
+                            />
+                        ))}
+                        <Path
+                            d={upright(x(driftMs), y(0), 0)}
+                            stroke={palette.text}
+                            strokeWidth={2}
+                            strokeDasharray="4 3"
+                        />
+                    </>
+                )}
+            </Plot>
+            <Hint>{`┆ ${meanText}`}</Hint>
+        </Panel>
+    );
+};

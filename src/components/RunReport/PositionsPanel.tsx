@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Line } from 'react-native-svg';
+
+import { offsetsByPosition } from '@/core/analysis/breakdown';
+import { clamp, roundMs } from '@/core/numbers';
+import { positionLabel, type Pattern } from '@/core/patterns';
+import { MATCH_WINDOW_MS, rate, type Offset } from '@/core/scoring/ratings';
+import { tendencyOf, type Tendency } from '@/core/scoring/score';
+import { useWords } from '@/hooks/useWords';
+import { usePalette } from '@/theme/paletteContext';
+
+import { Copy, Hint } from '../ui/Copy';
+import { Panel } from '../ui/Groups';
+import { useReportStyles } from './styles';
+
+const across = (offsetMs: number): string =>
+    `${50 + 46 * clamp(offsetMs / MATCH_WINDOW_MS, -1, 1)}%`;
+
+/** A dot at the mean and a bar one spread to each side of it, early on the left. */
+const Whisker = ({ driftMs, spreadMs }: Tendency): ReactElement => {
+    const palette = usePalette();
+    const colour = palette[rate(driftMs === null ? null : roundMs(driftMs))];
+    return (
+        <Svg width="100%" height={18}>
+            <Line x1="0" x2="100%" y1={9} y2={9} stroke={palette.outline} strokeOpacity={0.35} />
+            <Line x1="50%" x2="50%" y1={0} y2={18} stroke={palette.outline} />
+            {driftMs !== null && (
+                <>
+                    <Line
+                        x1={across(driftMs - (spreadMs ?? 0))}
+                        x2={across(driftMs + (spreadMs ?? 0))}
+                        y1={9}
+                        y2={9}
+                        stroke={colour}
+                        strokeOpacity={0.4}
+                        strokeWidth={6}
+                        strokeLinecap="round"
+                    />
+                    <Circle cx={across(driftMs)} cy={9} r={5} fill={colour} />
+                </>
+            )}
+        </Svg>
+    );
+};
+
+export const PositionsPanel = ({
+    pattern,
+    offsets,
+}: {
+    pattern: Pattern;
+    offsets: readonly Offset[];
+}): ReactElement => {
+    const st = useReportStyles();
+    const { t, format } = useWords();
+    return (
+        <Panel title={t('chart.positions')}>
+            <Hint>{t('chart.positionsHint')}</Hint>
+            {offsetsByPosition(offsets, pattern.beatsPerBar.length)
+                .map(tendencyOf)
+                .map(({ driftMs, spreadMs }, index) => {
+                    const position = positionLabel(pattern, index);
+                    return (
+                        <View
+                            key={position}
+                            accessible
+                            role="img"
+                            aria-label={t('chart.positionReading', {
+                                position,
+                                mean: format.offset(driftMs),
+                                spread: format.ms(spreadMs),
+                            })}
+                            testID="position-row"
+                            style={st.position}
+                        >
+                            <Copy
+                                size={pattern.accents[index] ? 'strong' : 'small'}
+                                style={st.positionName}
+                            >
+                                {position}
+                            </Copy>
+                            <View style={st.lane}>
+                                <Whisker driftMs={driftMs} spreadMs={spreadMs} />
+                            </View>
+                            <Copy size="small" style={st.positionFigures}>
+                                {format.offset(driftMs) +
+                                    (spreadMs === null ? '' : ` ±${roundMs(spreadMs)}`)}
+                            </Copy>
+                        </View>
+                    );
+                })}
+        </Panel>
+    );
+};

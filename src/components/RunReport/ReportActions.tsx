@@ -1,0 +1,75 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, ScrollView, Share } from 'react-native';
+
+import type { Run } from '@/core/run';
+import { writeShareCode } from '@/core/shareCode';
+import { useWords } from '@/hooks/useWords';
+
+import { Copy } from '../ui/Copy';
+import { Row, Wrap } from '../ui/Groups';
+import { PillButton } from '../ui/PillButton';
+import { RoundButton } from '../ui/RoundButton';
+import { useReportStyles } from './styles';
+
+interface ReportActionsProps {
+    run: Run;
+    before: ReactNode;
+    after?: ReactNode;
+}
+
+/** The footer of a report: Share code between the screen's own actions, and the code once it is asked for. */
+export const ReportActions = ({ run, before, after }: ReportActionsProps): ReactElement => {
+    const st = useReportStyles();
+    const { t } = useWords();
+    const [shared, setShared] = useState<{ code: string; isCopied: boolean } | null>(null);
+
+    const share = async (): Promise<void> => {
+        const code = writeShareCode({ ...run, strayCount: run.strayTimesMs.length });
+        setShared({ code, isCopied: await setStringAsync(code).catch(() => false) });
+    };
+
+    return (
+        <>
+            {shared && (
+                <>
+                    <Row>
+                        <Copy size="small" role="alert" style={st.grow}>
+                            {t(shared.isCopied ? 'share.copied' : 'share.notCopied')}
+                        </Copy>
+                        {Platform.OS !== 'web' && (
+                            <RoundButton
+                                isFilled
+                                glyph="share-outline"
+                                label={t('share.send')}
+                                testID="share-send"
+                                onPress={() =>
+                                    void Share.share({ message: t('share.message', shared) })
+                                }
+                            />
+                        )}
+                        <RoundButton
+                            glyph="close"
+                            label={t('common.close')}
+                            onPress={() => setShared(null)}
+                        />
+                    </Row>
+                    <ScrollView tabIndex={0} style={st.code}>
+                        <Copy size="caption" selectable testID="share-code" style={st.codeText}>
+                            {shared.code}
+                        </Copy>
+                    </ScrollView>
+                </>
+            )}
+            <Wrap>
+                {before}
+                <PillButton
+                    label={t('share.action')}
+                    testID="result-share"
+                    onPress={() => void share()}
+                />
+                {after}
+            </Wrap>
+        </>
+    );
+};

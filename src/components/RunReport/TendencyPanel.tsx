@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { driftWord, spreadWord } from '@/core/analysis/breakdown';
+import { roundMs } from '@/core/numbers';
+import type { Tendency } from '@/core/scoring/score';
+import { useWords } from '@/hooks/useWords';
+
+import { Copy } from '../ui/Copy';
+import { Figure } from '../ui/Figure';
+import { Panel, Wrap } from '../ui/Groups';
+import { useReportStyles } from './styles';
+
+const DRIFT_NOTES = {
+    early: 'results.rushing',
+    centred: 'results.centred',
+    late: 'results.dragging',
+} as const;
+
+export const TendencyPanel = ({ driftMs, spreadMs }: Tendency): ReactElement => {
+    const st = useReportStyles();
+    const { t, format } = useWords();
+    const side = Math.sign(roundMs(driftMs ?? 0));
+    const sideWord =
+        side === 0 ? '' : ` ${t(side < 0 ? 'results.driftEarly' : 'results.driftLate')}`;
+    return (
+        <Panel>
+            <Wrap>
+                <Figure
+                    label={t('results.drift')}
+                    value={format.offset(driftMs) + sideWord}
+                    note={driftMs === null ? undefined : t(DRIFT_NOTES[driftWord(driftMs)])}
+                    style={st.half}
+                    testID="result-drift"
+                />
+                <Figure
+                    label={t('results.spread')}
+                    value={format.ms(spreadMs)}
+                    note={spreadMs === null ? undefined : t(`results.${spreadWord(spreadMs)}`)}
+                    style={st.half}
+                    testID="result-spread"
+                />
+            </Wrap>
+            <Copy size="caption" tone="secondary">
+                {t('results.explain')}
+            </Copy>
+        </Panel>
+    );
+};

@@ -1,0 +1,77 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useWords } from '@/hooks/useWords';
+import type { Playback } from '@/services/playback';
+
+import { Copy } from '../ui/Copy';
+import { usePadStyles } from './styles';
+import { useTapInput } from './useTapInput';
+
+interface TapSurfaceProps {
+    playback: Playback | null;
+    /** Gets each tap's time in the playback, as heard. */
+    onTap: (timeMs: number) => void;
+    children: ReactNode;
+}
+
+const FADE = { duration: 120 };
+
+/** A whole screen, kept awake, with `children` on top and the tap pad in all the space below. */
+export const TapSurface = ({ playback, onTap, children }: TapSurfaceProps): ReactElement => {
+    const st = usePadStyles();
+    const { t } = useWords();
+    const { top } = useSafeAreaInsets();
+    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+    const light = useSharedValue(0);
+    const lightStyle = useAnimatedStyle(() => ({ opacity: light.get() }));
+    // The gesture only lights the pad. It never activates, so it cancels none of the timed touches.
+    const gesture = useMemo(
+        () =>
+            Gesture.Manual()
+                .onTouchesDown(() => light.set(1))
+                .onTouchesUp(() => light.set(withTiming(0, FADE)))
+                .onTouchesCancelled(() => light.set(0)),
+        [light],
+    );
+
+    const input = useTapInput({
+        onTap: (stampMs) => {
+            const timeMs = playback?.timeOfTap(stampMs) ?? null;
+            if (timeMs !== null) onTap(timeMs);
+        },
+        onKey: (isDown) => light.set(isDown ? 1 : withTiming(0, FADE)),
+    });
+
+    return (
+        <View role="main" testID="tap-surface" style={st.surface} {...input.surface}>
+            <View style={[st.above, { paddingTop: top }]}>{children}</View>
+            <GestureDetector gesture={gesture}>
+                <View
+                    accessible
+                    role="group"
+                    aria-label={t('play.pad')}
+                    testID="tap-pad"
+                    collapsable={false}
+                    style={st.pad}
+                    {...input.pad}
+                >
+                    <Animated.View style={[st.light, lightStyle]} />
+                    <Copy size="title" tone="ink" isCentred>
+                        {t('play.pad')}
+                    </Copy>
+                    {Platform.OS === 'web' && (
+                        <Copy size="small" tone="ink" isCentred>
+                            {t('play.keys')}
+                        </Copy>
+                    )}
+                </View>
+            </GestureDetector>
+        </View>
+    );
+};

@@ -1,0 +1,61 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { StorageNotice } from './StorageNotice';
+import { useLayoutStyles } from './styles';
+import { TitleBar } from './TitleBar';
+
+interface FrameProps {
+    /** Without a title there is no bar, and no way back. */
+    title?: string;
+    /** For the right of the title bar. */
+    action?: ReactNode;
+    footer?: ReactNode;
+    /** For content that scrolls by itself, and so has to show the StorageNotice itself. */
+    isList?: boolean;
+    /** For a screen that takes the place of the tap pad, under thumbs that are still keeping time. */
+    isAfterPad?: boolean;
+    children: ReactNode;
+}
+
+const LAST_TAPS_MS = 1000;
+
+/** A screen: the title, content that scrolls, and the main actions within reach of a thumb. */
+export const Frame = ({
+    title,
+    action,
+    footer,
+    isList,
+    isAfterPad = false,
+    children,
+}: FrameProps): ReactElement => {
+    const st = useLayoutStyles();
+    const [isDeaf, setIsDeaf] = useState(isAfterPad);
+    useEffect(() => {
+        const timer = setTimeout(() => setIsDeaf(false), LAST_TAPS_MS);
+        return () => clearTimeout(timer);
+    }, []);
+
+    return (
+        <SafeAreaView style={st.ground}>
+            <KeyboardAvoidingView behavior="padding" role="main" style={st.column}>
+                {title !== undefined && <TitleBar title={title} action={action} />}
+                {isList ? (
+                    children
+                ) : (
+                    <ScrollView
+                        tabIndex={0}
+                        contentContainerStyle={st.content}
+                        keyboardShouldPersistTaps="handled"
+                    >
+                        <StorageNotice />
+                        {children}
+                    </ScrollView>
+                )}
+                {footer ? <View style={st.footer}>{footer}</View> : null}
+                {isDeaf && <View collapsable={false} style={st.lowerShield} />}
+            </KeyboardAvoidingView>
+        </SafeAreaView>
+    );
+};

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useTrainer } from '@/hooks/useTrainer';
+import { useWords } from '@/hooks/useWords';
+
+import { Problem } from '../ui/Copy';
+import { Panel } from '../ui/Groups';
+import { PillButton } from '../ui/PillButton';
+import { useLayoutStyles } from './styles';
+
+interface NoticeProps {
+    message: string;
+    label: string;
+    onPress: () => void;
+    testID: string;
+}
+
+const Notice = ({ message, testID, ...action }: NoticeProps): ReactElement => (
+    <Panel style={useLayoutStyles().notice}>
+        <Problem testID={testID}>{message}</Problem>
+        <PillButton testID={`${testID}-action`} {...action} />
+    </Panel>
+);
+
+/** Tells of anything that was not saved or could not be read. */
+export const StorageNotice = (): ReactElement => {
+    const { t } = useWords();
+    const { health, progress, preferences, load } = useTrainer();
+    const { didReadFail, hasUnreadable, isUnreadableDismissed } = useStore(health);
+    const unsavedRuns = useStore(progress, (state) => state.unsaved.length);
+    const didSaveFail = useStore(preferences, (state) => state.didSaveFail);
+    const saveAgain = (): void => {
+        preferences.getState().change({});
+        void progress.getState().saveAgain();
+    };
+    return (
+        <>
+            {(unsavedRuns > 0 || didSaveFail) && (
+                <Notice
+                    testID="unsaved"
+                    message={
+                        unsavedRuns > 0
+                            ? t('storage.unsavedRuns', { count: unsavedRuns })
+                            : t('storage.saveFailed')
+                    }
+                    label={t('storage.saveAgain')}
+                    onPress={saveAgain}
+                />
+            )}
+            {didReadFail && (
+                <Notice
+                    testID="read-failed"
+                    message={t('storage.readFailed')}
+                    label={t('common.retry')}
+                    onPress={() => void load()}
+                />
+            )}
+            {hasUnreadable && !isUnreadableDismissed && (
+                <Notice
+                    testID="unreadable"
+                    message={t('storage.unreadable')}
+                    label={t('common.close')}
+                    onPress={() => health.setState({ isUnreadableDismissed: true })}
+                />
+            )}
+        </>
+    );
+};

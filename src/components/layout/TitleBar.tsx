@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useStack } from '@/hooks/useStack';
+import { useWords } from '@/hooks/useWords';
+
+import { Copy } from '../ui/Copy';
+import { RoundButton } from '../ui/RoundButton';
+import { useLayoutStyles } from './styles';
+
+export const TitleBar = ({
+    title,
+    action,
+}: {
+    title: string;
+    action?: ReactNode;
+}): ReactElement => {
+    const st = useLayoutStyles();
+    const { t } = useWords();
+    const stack = useStack();
+    return (
+        <View style={st.bar}>
+            <RoundButton
+                glyph="chevron-back"
+                label={t('common.back')}
+                testID="go-back"
+                onPress={() => stack.goBack()}
+            />
+            <View style={st.barMiddle}>
+                <View style={st.titleShape}>
+                    <Copy size="strong" tone="ink" role="heading" isCentred>
+                        {title}
+                    </Copy>
+                </View>
+            </View>
+            <View style={st.barSide}>{action}</View>
+        </View>
+    );
+};

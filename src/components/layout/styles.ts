@@ -1,0 +1,49 @@
+import { COLUMN_WIDTH, GAP, GUTTER, ROUND, TOUCH_TARGET } from '@/theme/metrics';
+import { themedSheet } from '@/theme/paletteContext';
+
+export const useLayoutStyles = themedSheet((palette) => ({
+    ground: { flex: 1, backgroundColor: palette.ground },
+    column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+    bar: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 4,
+        paddingHorizontal: 6,
+        paddingVertical: 6,
+    },
+    barSide: { width: TOUCH_TARGET },
+    barMiddle: { flex: 1, alignItems: 'center' },
+    titleShape: {
+        maxWidth: '100%',
+        minWidth: 150,
+        minHeight: 38,
+        justifyContent: 'center',
+        paddingHorizontal: 18,
+        paddingVertical: 4,
+        borderRadius: ROUND,
+        backgroundColor: palette.sand,
+    },
+    content: {
+        flexGrow: 1,
+        paddingHorizontal: GUTTER,
+        paddingTop: 6,
+        paddingBottom: GUTTER,
+        gap: GAP,
+    },
+    footer: {
+        paddingHorizontal: GUTTER,
+        paddingVertical: 10,
+        gap: 8,
+        borderTopWidth: 1,
+        borderTopColor: palette.hairline,
+    },
+    lowerShield: { position: 'absolute', left: 0, right: 0, bottom: 0, top: '20%' },
+    notice: { borderWidth: 1, borderColor: palette.danger },
+    message: {
+        flexGrow: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: GAP,
+        paddingVertical: GUTTER,
+    },
+}));

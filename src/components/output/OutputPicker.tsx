@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { PICKED_KINDS } from '@/core/latency';
+import { useOutput } from '@/hooks/useOutput';
+import { usePreference } from '@/hooks/useTrainer';
+import { useWords } from '@/hooks/useWords';
+
+import { ChoiceChips } from '../ui/ChoiceChips';
+import { Hint } from '../ui/Copy';
+import { Column } from '../ui/Groups';
+
+/** Shown only where the system cannot name its output. */
+export const OutputPicker = (): ReactElement | null => {
+    const { t } = useWords();
+    const [picked, pick] = usePreference('pickedOutput');
+    if (!useOutput().isPickedByHand) return null;
+    return (
+        <Column>
+            <Hint>{t('route.pick')}</Hint>
+            <ChoiceChips
+                label={t('route.title')}
+                options={PICKED_KINDS}
+                chosen={picked}
+                nameOf={(kind) => t(`route.${kind}`)}
+                onChoose={pick}
+                testID="output"
+            />
+        </Column>
+    );
+};

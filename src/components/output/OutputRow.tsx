@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import type { RouteKind } from '@/core/latency';
+import { useOutput } from '@/hooks/useOutput';
+import { useStack } from '@/hooks/useStack';
+import { useWords } from '@/hooks/useWords';
+
+import { Glyph, type GlyphName } from '../ui/Glyph';
+import { ListRow } from '../ui/ListRow';
+
+export const ROUTE_GLYPHS: Record<RouteKind, GlyphName> = {
+    speaker: 'volume-high-outline',
+    wired: 'headset-outline',
+    bluetooth: 'bluetooth',
+    other: 'radio-outline',
+};
+
+/** The current output and whether it is calibrated, one press away from Calibration. */
+export const OutputRow = ({ testID }: { testID: string }): ReactElement => {
+    const { t } = useWords();
+    const stack = useStack();
+    const { route, name, status } = useOutput();
+    return (
+        <ListRow
+            title={name}
+            detail={status}
+            leading={<Glyph name={ROUTE_GLYPHS[route.kind]} tone="accent" />}
+            accessibilityHint={t('calibration.title')}
+            testID={testID}
+            onPress={() => stack.navigate('Calibration')}
+        />
+    );
+};

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { useOutput } from '@/hooks/useOutput';
+import { useWords } from '@/hooks/useWords';
+import type { StopCause } from '@/services/playback';
+
+import { Message } from '../layout/Message';
+import { Copy, Hint } from '../ui/Copy';
+import { OutputPicker } from './OutputPicker';
+
+/** Why a run or a calibration was abandoned. */
+export const Stopped = ({ cause }: { cause: StopCause }): ReactElement => {
+    const { t } = useWords();
+    const { name, isCalibrated } = useOutput();
+    const didRouteChange = cause === 'routeChanged';
+    return (
+        <>
+            <Message glyph={cause === 'paused' ? 'pause-circle-outline' : 'alert-circle-outline'}>
+                <Copy size="heading" role="alert" testID="run-abandoned" isCentred>
+                    {t(`stopped.${cause}`)}
+                </Copy>
+                <Hint isCentred>{t('stopped.unsaved')}</Hint>
+                {didRouteChange && !isCalibrated && (
+                    <Copy isCentred>{t('stopped.needsCalibration', { output: name })}</Copy>
+                )}
+            </Message>
+            {didRouteChange && <OutputPicker />}
+        </>
+    );
+};

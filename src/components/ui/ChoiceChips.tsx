@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { Copy } from './Copy';
+import { Glyph } from './Glyph';
+import { Wrap } from './Groups';
+import { useUiStyles } from './styles';
+import { Touch } from './Touch';
+
+interface ChoiceChipsProps<Value> {
+    label: string;
+    options: readonly Value[];
+    chosen: Value;
+    nameOf: (value: Value) => string;
+    onChoose: (value: Value) => void;
+    /** Each chip's testID is this, a hyphen and its value. */
+    testID: string;
+}
+
+export const ChoiceChips = <Value extends string | number | null>({
+    label,
+    options,
+    chosen,
+    nameOf,
+    onChoose,
+    testID,
+}: ChoiceChipsProps<Value>): ReactElement => {
+    const st = useUiStyles();
+    return (
+        <Wrap role="radiogroup" aria-label={label}>
+            {options.map((value) => (
+                <Touch
+                    key={String(value)}
+                    role="radio"
+                    aria-checked={value === chosen}
+                    aria-label={nameOf(value)}
+                    testID={`${testID}-${value ?? 'system'}`}
+                    onPress={() => onChoose(value)}
+                    style={[st.chip, value === chosen && st.chosenChip]}
+                    contentStyle={st.chipContent}
+                >
+                    {value === chosen && <Glyph name="checkmark" tone="ink" size={16} />}
+                    <Copy size="small" tone={value === chosen ? 'ink' : 'text'}>
+                        {nameOf(value)}
+                    </Copy>
+                </Touch>
+            ))}
+        </Wrap>
+    );
+};

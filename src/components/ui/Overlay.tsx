@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+export interface OverlayProps {
+    label: string;
+    onClose: () => void;
+    children: ReactNode;
+}
+
+/** Covers the app, holds the keyboard and screen-reader focus, and closes on system back or Escape. */
+export const Overlay = ({ label, onClose, children }: OverlayProps): ReactElement => (
+    <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label={label}
+        onRequestClose={onClose}
+    >
+        <GestureHandlerRootView>{children}</GestureHandlerRootView>
+    </Modal>
+);

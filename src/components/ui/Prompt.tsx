@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useWords } from '@/hooks/useWords';
+
+import { Copy, Heading } from './Copy';
+import { Wrap } from './Groups';
+import { Overlay } from './Overlay';
+import { PillButton } from './PillButton';
+import { Scrim } from './Scrim';
+import { useUiStyles } from './styles';
+
+interface PromptProps {
+    title: string;
+    body?: string;
+    /** The step that cannot be undone. Without it the prompt only informs. */
+    confirm?: { label: string; onPress: () => void };
+    onClose: () => void;
+    testID?: string;
+    children?: ReactNode;
+}
+
+/** A dialog, open for as long as it is mounted. React Native's Alert does nothing on the web. */
+export const Prompt = ({
+    title,
+    body,
+    confirm,
+    onClose,
+    testID,
+    children,
+}: PromptProps): ReactElement => {
+    const st = useUiStyles();
+    const { t } = useWords();
+    return (
+        <Overlay label={title} onClose={onClose}>
+            <ScrollView contentContainerStyle={st.promptFrame}>
+                <Scrim onPress={onClose} />
+                <View style={st.prompt} testID={testID}>
+                    <Heading>{title}</Heading>
+                    {body !== undefined && <Copy>{body}</Copy>}
+                    {children}
+                    <Wrap>
+                        <PillButton
+                            label={t(confirm ? 'common.cancel' : 'common.close')}
+                            testID="prompt-close"
+                            onPress={onClose}
+                        />
+                        {confirm && (
+                            <PillButton look="danger" testID="prompt-confirm" {...confirm} />
+                        )}
+                    </Wrap>
+                </View>
+            </ScrollView>
+        </Overlay>
+    );
+};

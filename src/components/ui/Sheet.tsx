@@ -1,0 +1,73 @@
+import BottomSheet, {
+    BottomSheetScrollView,
+    type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useWords } from '@/hooks/useWords';
+import { GUTTER } from '@/theme/metrics';
+
+import { Heading } from './Copy';
+import { Overlay } from './Overlay';
+import { RoundButton } from './RoundButton';
+import { Scrim } from './Scrim';
+import { useUiStyles } from './styles';
+
+interface SheetProps {
+    title: string;
+    onClose: () => void;
+    testID?: string;
+    children: ReactNode;
+}
+
+const TALLEST_SHARE = 0.9;
+const SLIDE = { duration: 200 };
+
+// The library's own background and handle carry English screen-reader labels.
+const Ground = ({ style }: BottomSheetBackgroundProps): ReactElement => (
+    <View style={[style, useUiStyles().sheetGround]} />
+);
+
+/** A bottom sheet, open for as long as it is mounted. */
+export const Sheet = ({ title, onClose, testID, children }: SheetProps): ReactElement => {
+    const st = useUiStyles();
+    const { t } = useWords();
+    const { height } = useWindowDimensions();
+    const { bottom } = useSafeAreaInsets();
+    return (
+        <Overlay label={title} onClose={onClose}>
+            <Scrim onPress={onClose} />
+            <BottomSheet
+                enablePanDownToClose
+                onClose={onClose}
+                maxDynamicContentSize={height * TALLEST_SHARE}
+                animationConfigs={SLIDE}
+                backgroundComponent={Ground}
+                handleComponent={null}
+                containerStyle={st.sheet}
+                accessible={false}
+                accessibilityRole="none"
+                accessibilityLabel={null}
+            >
+                <BottomSheetScrollView>
+                    <View testID={testID} style={{ paddingBottom: bottom + GUTTER }}>
+                        <View style={st.sheetHeader}>
+                            <View style={st.fill}>
+                                <Heading>{title}</Heading>
+                            </View>
+                            <RoundButton
+                                glyph="close"
+                                label={t('common.close')}
+                                testID="go-back"
+                                onPress={onClose}
+                            />
+                        </View>
+                        <View style={st.sheetContent}>{children}</View>
+                    </View>
+                </BottomSheetScrollView>
+            </BottomSheet>
+        </Overlay>
+    );
+};

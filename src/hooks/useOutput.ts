@@ -1,0 +1,34 @@
+import { useStore } from 'zustand';
+
+import { calibrationOf, pickedRoute, type OutputRoute } from '@/core/latency';
+
+import { usePreference, useTrainer } from './useTrainer';
+import { useWords } from './useWords';
+
+export interface Output {
+    route: OutputRoute;
+    isPickedByHand: boolean;
+    isCalibrated: boolean;
+    name: string;
+    /** Whether it is calibrated, in words. */
+    status: string;
+}
+
+export const useOutput = (): Output => {
+    const { t, format } = useWords();
+    const { output, profiles } = useTrainer();
+    const [pickedOutput] = usePreference('pickedOutput');
+    const systemRoute = useStore(output, (state) => state.systemRoute);
+    const route = systemRoute ?? pickedRoute(pickedOutput);
+    const offsetMs = useStore(profiles, (state) => calibrationOf(state.items, route.id));
+    return {
+        route,
+        isPickedByHand: systemRoute === null,
+        isCalibrated: offsetMs !== null,
+        name: format.route(route),
+        status:
+            offsetMs === null
+                ? t('route.uncalibrated')
+                : t('route.calibrated', { offset: format.ms(offsetMs) }),
+    };
+};

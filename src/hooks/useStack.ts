@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+    NativeStackNavigationProp,
+    NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { RunSetup } from '@/core/plan';
+import type { CustomRoutine, Routine } from '@/core/routines';
+import type { Run } from '@/core/run';
+import type { FinishedRun } from '@/state/progress';
+
+// An interface would lack the index signature that React Navigation asks for.
+export type StackParams = {
+    Home: undefined;
+    Play: { plan: RunSetup; shadowCode?: string | null } | { routine: Routine };
+    Results: FinishedRun;
+    RunDetail: { run: Run; canDelete: boolean };
+    Calibration: undefined;
+    Settings: undefined;
+    Stats: undefined;
+    Challenge: undefined;
+    Routines: undefined;
+    RoutineEditor: { routine?: CustomRoutine };
+    RoutineSummary: { routine: Routine; runs: Run[] };
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export const useStack = (): NativeStackNavigationProp<StackParams> =>
+    useNavigation<NativeStackNavigationProp<StackParams>>();

@@ -1,0 +1,67 @@
+import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import type { StackParams } from '@/hooks/useStack';
+import { useTrainer } from '@/hooks/useTrainer';
+import { Calibration } from '@/screens/CalibrationScreen/Calibration';
+import { Challenge } from '@/screens/ChallengeScreen/Challenge';
+import { Home } from '@/screens/HomeScreen/Home';
+import { Paywall } from '@/screens/PaywallScreen/Paywall';
+import { Play } from '@/screens/PlayScreen/Play';
+import { Results } from '@/screens/ResultsScreen/Results';
+import { RoutineEditor } from '@/screens/RoutineEditorScreen/RoutineEditor';
+import { Routines } from '@/screens/RoutinesScreen/Routines';
+import { RoutineSummary } from '@/screens/RoutineSummaryScreen/RoutineSummary';
+import { RunDetail } from '@/screens/RunDetailScreen/RunDetail';
+import { Settings } from '@/screens/SettingsScreen/Settings';
+import { Stats } from '@/screens/StatsScreen/Stats';
+import { navigationThemeOf } from '@/theme/libraryThemes';
+import { usePalette } from '@/theme/paletteContext';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+/** A browser's Back button steps back through the screens, while the address stays one that any static server has. */
+const BROWSER_HISTORY: LinkingOptions<StackParams> = {
+    enabled: Platform.OS === 'web',
+    prefixes: [],
+    getPathFromState: () => '/',
+    getStateFromPath: () => undefined,
+};
+
+/** A tap near the edge of the pad must not swipe the screen away. */
+const WITH_PAD = { gestureEnabled: false };
+
+export const Screens = (): ReactElement => {
+    const { pro } = useTrainer();
+    const isPaywallOpen = useStore(pro, (state) => state.isPaywallOpen);
+    const animation = useReducedMotion() ? 'none' : 'default';
+    // After a crash the app restarts on Home, with nothing over it.
+    useEffect(() => () => pro.getState().setPaywallOpen(false), [pro]);
+    return (
+        <NavigationContainer
+            theme={navigationThemeOf(usePalette())}
+            linking={BROWSER_HISTORY}
+            documentTitle={{ enabled: false }}
+            onStateChange={pro.getState().checkExpiry}
+        >
+            <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+                <Stack.Screen name="Home" component={Home} />
+                <Stack.Screen name="Play" component={Play} options={WITH_PAD} />
+                <Stack.Screen name="Results" component={Results} />
+                <Stack.Screen name="RunDetail" component={RunDetail} />
+                <Stack.Screen name="Calibration" component={Calibration} options={WITH_PAD} />
+                <Stack.Screen name="Settings" component={Settings} />
+                <Stack.Screen name="Stats" component={Stats} />
+                <Stack.Screen name="Challenge" component={Challenge} />
+                <Stack.Screen name="Routines" component={Routines} />
+                <Stack.Screen name="RoutineEditor" component={RoutineEditor} />
+                <Stack.Screen name="RoutineSummary" component={RoutineSummary} />
+            </Stack.Navigator>
+            {isPaywallOpen && <Paywall />}
+        </NavigationContainer>
+    );
+};

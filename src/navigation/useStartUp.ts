@@ -1,0 +1,47 @@
+import { DaysOne_400Regular } from '@expo-google-fonts/days-one';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { hide } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import type { Trainer } from '@/state/trainer';
+import { DISPLAY_FONT } from '@/theme/metrics';
+
+/** For what raises no event: midnight, and an output switched by hand. */
+const WATCH_MS = 2000;
+
+/** Loads the fonts and the stored data, keeps the data fresh, and says when the first screen can show. */
+export const useStartUp = (trainer: Trainer): boolean => {
+    const [hasFonts, fontError] = useFonts({
+        [DISPLAY_FONT]: DaysOne_400Regular,
+        ...Ionicons.font,
+    });
+    const [hasData, setHasData] = useState(false);
+    const isReady = hasData && (hasFonts || fontError !== null);
+
+    useEffect(() => {
+        const { refresh } = trainer.output.getState();
+        void trainer.load().then(() => setHasData(true));
+        // Another tab may have saved something, and days may have passed.
+        const appState = AppState.addEventListener('change', (state) => {
+            if (state === 'active') void trainer.load();
+        });
+        const stopWatching = trainer.services.routes.subscribe(refresh);
+        const timer = setInterval(() => {
+            refresh();
+            trainer.progress.getState().noteDate();
+        }, WATCH_MS);
+        return () => {
+            appState.remove();
+            stopWatching();
+            clearInterval(timer);
+        };
+    }, [trainer]);
+
+    useEffect(() => {
+        if (isReady) hide();
+    }, [isReady]);
+
+    return isReady;
+};

@@ -1,0 +1,73 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { TitleBar } from '@/components/layout/TitleBar';
+import { TapSurface } from '@/components/TapSurface/TapSurface';
+import { Copy, Hint } from '@/components/ui/Copy';
+import { Gauge } from '@/components/ui/Gauge';
+import {
+    CALIBRATION_CLICKS,
+    CALIBRATION_END_MS,
+    CALIBRATION_FROM_MS,
+    measureDelay,
+    type CalibrationResult,
+} from '@/core/calibration';
+import { clamp } from '@/core/numbers';
+import { useOutput } from '@/hooks/useOutput';
+import { usePlayback } from '@/hooks/usePlayback';
+import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';
+import { useWords } from '@/hooks/useWords';
+import type { Playback, StopCause } from '@/services/playback';
+
+import { useCalibrationStyles } from '../styles';
+
+interface ListeningProps {
+    onResult: (result: CalibrationResult) => void;
+    onAbandon: (cause: StopCause) => void;
+}
+
+/** Small steps that share no pulse with the click, or people would tap to the picture. */
+const PROGRESS_STEP_MS = 37;
+
+const Progress = ({ playback }: { playback: Playback | null }): ReactElement => {
+    const [share, setShare] = useState(0);
+    usePlaybackTicks(playback, PROGRESS_STEP_MS, (nowMs) =>
+        setShare(clamp(nowMs / CALIBRATION_END_MS, 0, 1)),
+    );
+    return <Gauge label={useWords().t('calibration.progress')} share={share} />;
+};
+
+export const Listening = ({ onResult, onAbandon }: ListeningProps): ReactElement => {
+    const st = useCalibrationStyles();
+    const { t } = useWords();
+    const { name } = useOutput();
+    const { playback, start } = usePlayback();
+    const tapTimesMs = useRef<number[]>([]);
+    const end = useEffectEvent(() => onResult(measureDelay(tapTimesMs.current)));
+    const abandon = useEffectEvent(onAbandon);
+
+    useEffect(() => {
+        start({
+            clicks: CALIBRATION_CLICKS,
+            measuredFromMs: CALIBRATION_FROM_MS,
+            endMs: CALIBRATION_END_MS,
+            // Without the saved calibration, so that calibrating twice gives the same value.
+            calibrationMs: 0,
+            onEnd: () => end(),
+            onAbandon: (cause) => abandon(cause),
+        });
+    }, [start]);
+
+    return (
+        <TapSurface playback={playback} onTap={(timeMs) => tapTimesMs.current.push(timeMs)}>
+            <TitleBar title={t('calibration.title')} />
+            <View style={st.listening}>
+                <Copy size="title" isCentred>
+                    {t('calibration.listening')}
+                </Copy>
+                <Hint isCentred>{name}</Hint>
+                <Progress playback={playback} />
+            </View>
+        </TapSurface>
+    );
+};

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Hint } from '@/components/ui/Copy';
+import { DeleteButton } from '@/components/ui/DeleteButton';
+import { Panel, Row } from '@/components/ui/Groups';
+import { Captioned } from '@/components/ui/ListRow';
+import { useTrainer } from '@/hooks/useTrainer';
+import { useWords } from '@/hooks/useWords';
+
+export const ProfileList = (): ReactElement | null => {
+    const { t, format } = useWords();
+    const { items, remove } = useStore(useTrainer().profiles);
+    if (items.length === 0) return null;
+    return (
+        <Panel title={t('calibration.profiles')}>
+            {items.map((profile) => {
+                const name = format.route(profile);
+                return (
+                    <Row key={profile.routeId} testID="profile-item">
+                        <Captioned
+                            title={name}
+                            detail={t(
+                                profile.source === 'auto' ? 'route.reported' : 'route.calibrated',
+                                { offset: format.ms(profile.offsetMs) },
+                            )}
+                        >
+                            <Hint>{format.date(new Date(profile.measuredAt))}</Hint>
+                        </Captioned>
+                        <DeleteButton
+                            iconLabel={t('calibration.remove', { name })}
+                            question={t('calibration.removeTitle')}
+                            consequence={t('calibration.removeBody', { name })}
+                            testID="profile-remove"
+                            onDelete={() => remove(profile.routeId)}
+                        />
+                    </Row>
+                );
+            })}
+        </Panel>
+    );
+};

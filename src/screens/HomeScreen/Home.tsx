@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+
+import { Frame } from '@/components/layout/Frame';
+import { OutputRow } from '@/components/output/OutputRow';
+import { PatternPicker } from '@/components/patterns/PatternPicker';
+import { PracticeFigures } from '@/components/PracticeFigures';
+import { Wrap } from '@/components/ui/Groups';
+import { useLocks } from '@/hooks/useLocks';
+import type { ScreenProps } from '@/hooks/useStack';
+import { usePreference } from '@/hooks/useTrainer';
+import { useWords } from '@/hooks/useWords';
+
+import { AdBanner } from './components/AdBanner';
+import { Interstitial } from './components/Interstitial';
+import { Masthead } from './components/Masthead';
+import { StartTile } from './components/StartTile';
+import { TempoDial } from './components/TempoDial';
+import { Tile } from './components/Tile';
+import { useHomeStyles } from './styles';
+
+export const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
+    const st = useHomeStyles();
+    const { t } = useWords();
+    const { hasPro, openPaywall } = useLocks();
+    const [patternId, setPatternId] = usePreference('patternId');
+    return (
+        <Frame
+            footer={
+                <>
+                    <StartTile />
+                    {!hasPro && <AdBanner />}
+                </>
+            }
+        >
+            <Masthead />
+            <TempoDial />
+            <PatternPicker chosen={patternId} onChoose={setPatternId} testID="pattern-picker" />
+            <OutputRow testID="current-output" />
+            <PracticeFigures />
+            <Wrap style={st.tiles}>
+                <Tile
+                    glyph="list"
+                    label={t('routines.title')}
+                    testID="open-routines"
+                    onPress={() => navigation.navigate('Routines')}
+                />
+                <Tile
+                    glyph="stats-chart"
+                    label={t('stats.title')}
+                    testID="open-stats"
+                    onPress={() => navigation.navigate('Stats')}
+                />
+                <Tile
+                    glyph="people"
+                    label={t('challenge.title')}
+                    testID="open-challenge"
+                    onPress={() => navigation.navigate('Challenge')}
+                />
+                {!hasPro && (
+                    <Tile
+                        glyph="star"
+                        label={t('home.getPro')}
+                        testID="open-paywall"
+                        onPress={openPaywall}
+                    />
+                )}
+            </Wrap>
+            {!hasPro && <Interstitial />}
+        </Frame>
+    );
+};

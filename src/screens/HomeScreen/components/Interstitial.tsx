@@ -1,0 +1,50 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Prompt } from '@/components/ui/Prompt';
+import { useTrainer } from '@/hooks/useTrainer';
+import { useWords } from '@/hooks/useWords';
+import type { Ad } from '@/services/ads/adSlot';
+import { ifPrompt } from '@/services/ads/ifPrompt';
+
+import { useHomeStyles } from '../styles';
+
+const RUNS_PER_AD = 3;
+const SHOWN_MS = 4000;
+
+/** Comes on the way home from Results, so it never stands before a Retry or between steps. */
+export const Interstitial = (): ReactElement | null => {
+    const st = useHomeStyles();
+    const { t } = useWords();
+    const { preferences, services } = useTrainer();
+    const [ad, setAd] = useState<Ad | null>(null);
+    const runsAtLastVisit = useRef(Infinity);
+
+    useFocusEffect(
+        useCallback(() => {
+            const { runsSinceInterstitial: runs, change } = preferences.getState();
+            const isDue = runs > runsAtLastVisit.current && runs >= RUNS_PER_AD;
+            runsAtLastVisit.current = runs;
+            if (!isDue) return;
+            return ifPrompt(services.ads.maybeShowInterstitial(), (loaded) => {
+                change({ runsSinceInterstitial: 0 });
+                runsAtLastVisit.current = 0;
+                setAd(loaded);
+            });
+        }, [preferences, services]),
+    );
+
+    useEffect(() => {
+        if (!ad) return;
+        const timer = setTimeout(() => setAd(null), SHOWN_MS);
+        return () => clearTimeout(timer);
+    }, [ad]);
+
+    if (!ad) return null;
+    return (
+        <Prompt title={t('common.ad')} testID="ad-interstitial" onClose={() => setAd(null)}>
+            <View style={st.interstitial}>{ad.content}</View>
+        </Prompt>
+    );
+};

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
+
+import { Copy, Hint } from '@/components/ui/Copy';
+import { Row } from '@/components/ui/Groups';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { useIsShort } from '@/hooks/useIsShort';
+import { useStack } from '@/hooks/useStack';
+import { useWords } from '@/hooks/useWords';
+import { EMBLEM } from '@/theme/emblem';
+import { usePalette } from '@/theme/paletteContext';
+
+import { useHomeStyles } from '../styles';
+
+const WORDMARK = 'Rhythm Trainer';
+
+export const Masthead = (): ReactElement => {
+    const st = useHomeStyles();
+    const { sand, ink } = usePalette();
+    const { t } = useWords();
+    const stack = useStack();
+    const isShort = useIsShort();
+    return (
+        <Row style={st.header}>
+            <Svg width={44} height={44} viewBox="0 0 100 100" aria-hidden>
+                <Rect width={100} height={100} rx={28} fill={sand} />
+                <Path
+                    d={EMBLEM.beats}
+                    stroke={ink}
+                    strokeWidth={EMBLEM.strokeWidth}
+                    strokeLinecap="round"
+                />
+                <Circle {...EMBLEM.tap} fill={ink} />
+            </Svg>
+            <View style={st.wordmark}>
+                <Copy size="display" role="heading">
+                    {WORDMARK}
+                </Copy>
+                {!isShort && <Hint size="caption">{t('home.greeting')}</Hint>}
+            </View>
+            <RoundButton
+                glyph="settings-outline"
+                label={t('settings.title')}
+                testID="open-settings"
+                onPress={() => stack.navigate('Settings')}
+            />
+        </Row>
+    );
+};

@@ -1,0 +1,76 @@
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { adjustable } from '@/components/ui/adjustable';
+import { Copy, Hint } from '@/components/ui/Copy';
+import { Panel, Row } from '@/components/ui/Groups';
+import { clamp } from '@/core/numbers';
+import { BPM_LIMITS } from '@/core/plan';
+import { usePreference, useTrainer } from '@/hooks/useTrainer';
+import { useWords } from '@/hooks/useWords';
+import { usePalette } from '@/theme/paletteContext';
+
+import { useHomeStyles } from '../styles';
+import { RepeatButton } from './RepeatButton';
+
+export const TempoDial = (): ReactElement => {
+    const st = useHomeStyles();
+    const palette = usePalette();
+    const { t, format } = useWords();
+    const { preferences } = useTrainer();
+    const [bpm, setBpm] = usePreference('bpm');
+    const choose = (value: number): void =>
+        setBpm(clamp(Math.round(value), BPM_LIMITS.min, BPM_LIMITS.max));
+    // From the store, not this render, so that two presses within one frame both count.
+    const nudge = (by: number): void => choose(preferences.getState().bpm + by);
+    return (
+        <Panel style={st.tempo}>
+            <Row>
+                <RepeatButton
+                    glyph="remove"
+                    label={t('home.slower')}
+                    testID="tempo-down"
+                    onPress={() => nudge(-1)}
+                />
+                <View accessible style={st.tempoFigure}>
+                    <Copy size="large" testID="tempo-value">
+                        {bpm}
+                    </Copy>
+                    <Hint>{t('unit.bpm')}</Hint>
+                </View>
+                <RepeatButton
+                    glyph="add"
+                    label={t('home.faster')}
+                    testID="tempo-up"
+                    onPress={() => nudge(1)}
+                />
+            </Row>
+            <View
+                testID="tempo-slider"
+                {...adjustable({
+                    label: t('common.tempo'),
+                    value: bpm,
+                    valueText: format.tempo(bpm),
+                    limits: BPM_LIMITS,
+                    onChange: choose,
+                })}
+            >
+                <View aria-hidden>
+                    <Slider
+                        style={st.slider}
+                        value={bpm}
+                        minimumValue={BPM_LIMITS.min}
+                        maximumValue={BPM_LIMITS.max}
+                        step={1}
+                        tapToSeek
+                        onValueChange={choose}
+                        minimumTrackTintColor={palette.sandStrong}
+                        maximumTrackTintColor={palette.outline}
+                        thumbTintColor={palette.accent}
+                    />
+                </View>
+            </View>
+        </Panel>
+    );
+};

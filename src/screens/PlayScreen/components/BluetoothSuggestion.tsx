@@ -1,0 +1,46 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Copy } from '@/components/ui/Copy';
+import { PillButton } from '@/components/ui/PillButton';
+import { useOutput } from '@/hooks/useOutput';
+import { useTrainer } from '@/hooks/useTrainer';
+import { useWords } from '@/hooks/useWords';
+
+import { usePlayStyles } from '../styles';
+
+/** Shown for one run on each uncalibrated Bluetooth output. The run goes on regardless. */
+export const BluetoothSuggestion = ({
+    onCalibrate,
+}: {
+    onCalibrate: () => void;
+}): ReactElement | null => {
+    const st = usePlayStyles();
+    const { t } = useWords();
+    const { preferences } = useTrainer();
+    const { route, isCalibrated } = useOutput();
+    const [suggestedBefore] = useState(preferences.getState().suggestedRouteIds);
+    const isShown =
+        route.kind === 'bluetooth' && !isCalibrated && !suggestedBefore.includes(route.id);
+
+    useEffect(() => {
+        if (isShown)
+            preferences.getState().change({ suggestedRouteIds: [...suggestedBefore, route.id] });
+    }, [isShown, preferences, route.id, suggestedBefore]);
+
+    if (!isShown) return null;
+    return (
+        <View style={st.suggestion} testID="calibration-suggestion">
+            <Copy size="caption" style={st.side}>
+                {t('play.suggestion')}
+            </Copy>
+            <View>
+                <PillButton
+                    label={t('common.calibrate')}
+                    testID="suggested-calibration"
+                    onPress={onCalibrate}
+                />
+            </View>
+        </View>
+    );
+};

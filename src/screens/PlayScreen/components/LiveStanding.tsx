@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Copy, Hint } from '@/components/ui/Copy';
+import { Gauge } from '@/components/ui/Gauge';
+import { useWords } from '@/hooks/useWords';
+import type { LiveRun } from '@/state/liveRun';
+
+import { usePlayStyles } from '../styles';
+
+export const LiveStanding = ({ live, bars }: { live: LiveRun; bars: number }): ReactElement => {
+    const st = usePlayStyles();
+    const { t, format } = useWords();
+    const combo = useStore(live, (state) => state.combo);
+    const accuracyPct = useStore(live, (state) => state.accuracyPct);
+    const barsBegun = useStore(live, (state) => (state.phase === 'playing' ? state.bar + 1 : 0));
+    const progress = t('play.bar', { bar: Math.max(1, barsBegun), bars });
+    return (
+        <>
+            <View style={st.standing}>
+                <View accessible style={st.side}>
+                    <Hint size="caption">{t('play.combo')}</Hint>
+                    <Copy size="figure" testID="combo-value">
+                        {combo}
+                    </Copy>
+                </View>
+                <Hint testID="bar-progress">{progress}</Hint>
+                <View accessible style={st.rightSide}>
+                    <Hint size="caption">{t('common.accuracy')}</Hint>
+                    <Copy size="figure" testID="live-accuracy">
+                        {format.accuracy(accuracyPct)}
+                    </Copy>
+                </View>
+            </View>
+            <Gauge label={progress} share={barsBegun / bars} />
+        </>
+    );
+};

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { RoundButton } from '@/components/ui/RoundButton';
+import { useWords } from '@/hooks/useWords';
+
+export const PauseButton = ({ onPress }: { onPress: () => void }): ReactElement => (
+    <RoundButton
+        glyph="pause"
+        label={useWords().t('play.pause')}
+        testID="pause-run"
+        onPress={onPress}
+    />
+);

@@ -1,0 +1,65 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { TitleBar } from '@/components/layout/TitleBar';
+import { TapSurface } from '@/components/TapSurface/TapSurface';
+import { Timeline } from '@/components/Timeline/Timeline';
+import type { RunSetup } from '@/core/plan';
+import type { Offset } from '@/core/scoring/ratings';
+import { useStack } from '@/hooks/useStack';
+import { useWords } from '@/hooks/useWords';
+import type { LiveRun } from '@/state/liveRun';
+
+import { usePlayStyles } from '../styles';
+import { useLiveRun, type RunOutcomes } from '../useLiveRun';
+import { BluetoothSuggestion } from './BluetoothSuggestion';
+import { Feedback } from './Feedback';
+import { LiveStanding } from './LiveStanding';
+import { OffsetMeter } from './OffsetMeter';
+import { PauseButton } from './PauseButton';
+
+type LiveTimelineProps = Omit<ComponentProps<typeof Timeline>, 'performance' | 'closedBeats'> & {
+    live: LiveRun;
+};
+
+const LiveTimeline = ({ live, ...rest }: LiveTimelineProps): ReactElement => (
+    <Timeline
+        performance={useStore(live, (state) => state.performance)}
+        closedBeats={useStore(live, (state) => state.closedBeats)}
+        {...rest}
+    />
+);
+
+interface RunStageProps extends RunOutcomes {
+    plan: RunSetup;
+    shadow?: readonly Offset[];
+}
+
+/** One attempt. Each part follows the run by itself, so a tap does not render this again. */
+export const RunStage = ({ plan, shadow, ...outcomes }: RunStageProps): ReactElement => {
+    const st = usePlayStyles();
+    const { t, format } = useWords();
+    const stack = useStack();
+    const { schedule, live, playback } = useLiveRun(plan, outcomes);
+    const pause = (): void => outcomes.onAbandon('paused');
+    const calibrate = (): void => {
+        pause();
+        stack.navigate('Calibration');
+    };
+    return (
+        <TapSurface playback={playback} onTap={live.tap}>
+            <TitleBar
+                title={`${t(`pattern.${plan.patternId}`)} · ${format.tempo(plan.bpm)}`}
+                action={<PauseButton onPress={pause} />}
+            />
+            <View style={st.body}>
+                <BluetoothSuggestion onCalibrate={calibrate} />
+                <LiveStanding live={live} bars={plan.bars} />
+                <Feedback live={live} />
+                <LiveTimeline live={live} schedule={schedule} playback={playback} shadow={shadow} />
+                <OffsetMeter live={live} />
+            </View>
+        </TapSurface>
+    );
+};

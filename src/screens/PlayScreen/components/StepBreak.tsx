@@ -1,0 +1,49 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+
+import { Frame } from '@/components/layout/Frame';
+import { Message } from '@/components/layout/Message';
+import { PatternSketch } from '@/components/patterns/PatternSketch';
+import { Copy, Hint } from '@/components/ui/Copy';
+import type { RunSetup } from '@/core/plan';
+import { useWords } from '@/hooks/useWords';
+
+import { PauseButton } from './PauseButton';
+
+interface StepBreakProps {
+    title: string;
+    next: RunSetup;
+    onOver: () => void;
+    onPause: () => void;
+}
+
+const BREAK_SECONDS = 3;
+
+export const StepBreak = ({ title, next, onOver, onPause }: StepBreakProps): ReactElement => {
+    const { t, format } = useWords();
+    const [secondsLeft, setSecondsLeft] = useState(BREAK_SECONDS);
+    const end = useEffectEvent(onOver);
+    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+    useEffect(() => {
+        const countdown = setInterval(() => setSecondsLeft((left) => Math.max(1, left - 1)), 1000);
+        const timer = setTimeout(() => end(), BREAK_SECONDS * 1000);
+        return () => {
+            clearInterval(countdown);
+            clearTimeout(timer);
+        };
+    }, []);
+
+    return (
+        <Frame title={title} action={<PauseButton onPress={onPause} />}>
+            <Message>
+                <Copy size="huge">{secondsLeft}</Copy>
+                <Hint>{t('routines.next')}</Hint>
+                <PatternSketch patternId={next.patternId} />
+                <Copy size="heading" testID="routine-break" isCentred>
+                    {format.plan(next)}
+                </Copy>
+            </Message>
+        </Frame>
+    );
+};

@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { RunSetup } from '@/core/plan';
+import { localDay } from '@/core/progress/practice';
+import { planOf, type Run } from '@/core/run';
+import { scheduleBeats, type BeatSchedule } from '@/core/schedule';
+import { usePlayback } from '@/hooks/usePlayback';
+import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';
+import type { Playback, StopCause } from '@/services/playback';
+import { createLiveRun, programmeOf, type LiveRun } from '@/state/liveRun';
+
+export type PlayedRun = Omit<Run, 'id' | 'routineId' | 'challengeOfRunCode'>;
+
+export interface RunOutcomes {
+    onFinish: (played: PlayedRun) => void;
+    onAbandon: (cause: StopCause) => void;
+}
+
+const ADVANCE_MS = 15;
+
+/** Plays one run, from when the component mounts until it ends or the component goes. */
+export const useLiveRun = (
+    plan: RunSetup,
+    outcomes: RunOutcomes,
+): { schedule: BeatSchedule; live: LiveRun; playback: Playback | null } => {
+    const [schedule] = useState(() => scheduleBeats(plan));
+    const [live] = useState(() => createLiveRun(schedule));
+    const { playback, start } = usePlayback();
+
+    const onAbandon = useEffectEvent(outcomes.onAbandon);
+    const onEnd = useEffectEvent((startedAt: number, latencyMsUsed: number) =>
+        outcomes.onFinish({
+            ...planOf(plan),
+            ...live.getState().performance,
+            startedAt,
+            day: localDay(startedAt),
+            latencyMsUsed,
+        }),
+    );
+
+    useEffect(() => {
+        const startedAt = Date.now();
+        const started: Playback = start({
+            ...programmeOf(schedule),
+            onEnd: () => onEnd(startedAt, started.latencyMs),
+            onAbandon: (cause) => onAbandon(cause),
+        });
+    }, [schedule, start]);
+
+    usePlaybackTicks(playback, ADVANCE_MS, live.advance);
+
+    return { schedule, live, playback };
+};

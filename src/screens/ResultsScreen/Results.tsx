@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+
+import { Frame } from '@/components/layout/Frame';
+import { ReportActions } from '@/components/RunReport/ReportActions';
+import { RunReport } from '@/components/RunReport/RunReport';
+import { PillButton } from '@/components/ui/PillButton';
+import { planOf, runAccuracy } from '@/core/run';
+import { gradeOf } from '@/core/scoring/ratings';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLocks } from '@/hooks/useLocks';
+import type { ScreenProps } from '@/hooks/useStack';
+import { useWords } from '@/hooks/useWords';
+
+export const Results = ({
+    navigation,
+    route: { params },
+}: ScreenProps<'Results'>): ReactElement => {
+    const { t, format } = useWords();
+    const { unlessLocked } = useLocks();
+    const { run } = params;
+    const accuracyPct = runAccuracy(run);
+    useAnnouncement(
+        t('results.announce', {
+            grade: gradeOf(accuracyPct),
+            accuracy: format.accuracy(accuracyPct),
+        }),
+    );
+    const retry = (): void =>
+        navigation.replace('Play', { plan: planOf(run), shadowCode: run.challengeOfRunCode });
+    return (
+        <Frame
+            isAfterPad
+            title={t('results.title')}
+            footer={
+                <ReportActions
+                    run={run}
+                    before={
+                        <PillButton
+                            label={t('common.home')}
+                            testID="result-home"
+                            onPress={() => navigation.popToTop()}
+                        />
+                    }
+                    after={
+                        <PillButton
+                            look="primary"
+                            label={t('common.retry')}
+                            testID="result-retry"
+                            onPress={() => unlessLocked(run, retry)}
+                        />
+                    }
+                />
+            }
+        >
+            <RunReport {...params} />
+        </Frame>
+    );
+};

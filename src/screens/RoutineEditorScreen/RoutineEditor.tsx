@@ -1,0 +1,109 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { Frame } from '@/components/layout/Frame';
+import { Copy, Heading, Hint, Problem } from '@/components/ui/Copy';
+import { DeleteButton } from '@/components/ui/DeleteButton';
+import { Panel, Wrap } from '@/components/ui/Groups';
+import { PillButton } from '@/components/ui/PillButton';
+import { useLocks } from '@/hooks/useLocks';
+import type { ScreenProps } from '@/hooks/useStack';
+import { useTrainer } from '@/hooks/useTrainer';
+import { useWords } from '@/hooks/useWords';
+
+import { DiscardGuard } from './components/DiscardGuard';
+import { DraftForm } from './components/DraftForm';
+import { useRoutineDraft } from './useRoutineDraft';
+
+export const RoutineEditor = ({
+    navigation,
+    route,
+}: ScreenProps<'RoutineEditor'>): ReactElement => {
+    const { t, format } = useWords();
+    const { routines, services } = useTrainer();
+    const { isLocked, openPaywall } = useLocks();
+    const { routine: saved } = route.params;
+    // Fixed here, so that a double press on Save makes one routine.
+    const [id] = useState(() => saved?.id ?? services.newId());
+    const draft = useRoutineDraft(saved);
+    const [status, setStatus] = useState<'editing' | 'failed' | 'done'>('editing');
+
+    // Leaving waits a render, for the guard to stand down.
+    useEffect(() => {
+        if (status === 'done') navigation.goBack();
+    }, [status, navigation]);
+
+    const save = async (): Promise<void> => {
+        const { content } = draft;
+        if (!content) return draft.showMistakes();
+        const now = new Date().toISOString();
+        const isSaved = await routines.getState().update(id, (stored) => ({
+            ...content,
+            id,
+            builtIn: false,
+            pro: true,
+            createdAt: stored?.createdAt ?? now,
+            updatedAt: now,
+        }));
+        setStatus(isSaved ? 'done' : 'failed');
+    };
+    const remove = async (): Promise<boolean> => {
+        const isRemoved = await routines.getState().remove(id);
+        if (isRemoved) setStatus('done');
+        return isRemoved;
+    };
+
+    const canEdit = !isLocked('editor');
+    return (
+        <Frame
+            title={t(saved ? 'editor.title' : 'routines.new')}
+            footer={
+                <>
+                    {status === 'failed' && <Problem>{t('storage.saveFailed')}</Problem>}
+                    {draft.isChecked && !draft.content && (
+                        <Problem>{t('editor.fixFields')}</Problem>
+                    )}
+                    <Wrap>
+                        {saved && (
+                            <DeleteButton
+                                question={t('editor.deleteTitle')}
+                                consequence={t('editor.deleteBody')}
+                                testID="routine-delete"
+                                onDelete={remove}
+                            />
+                        )}
+                        {canEdit ? (
+                            <PillButton
+                                look="primary"
+                                label={t('common.save')}
+                                testID="routine-save"
+                                onPress={() => void save()}
+                            />
+                        ) : (
+                            <PillButton
+                                look="primary"
+                                glyph="lock-closed"
+                                label={t('home.getPro')}
+                                onPress={openPaywall}
+                            />
+                        )}
+                    </Wrap>
+                </>
+            }
+        >
+            {canEdit ? (
+                <DraftForm draft={draft} />
+            ) : (
+                <>
+                    {saved && <Heading>{saved.name}</Heading>}
+                    <Hint>{t('editor.readOnly')}</Hint>
+                    {saved?.steps.map((step, index) => (
+                        <Panel key={index} testID="routine-step">
+                            <Copy>{format.plan(step)}</Copy>
+                        </Panel>
+                    ))}
+                </>
+            )}
+            <DiscardGuard isOn={draft.hasChanges && status !== 'done'} />
+        </Frame>
+    );
+};

@@ -1,0 +1,23 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { Prompt } from '@/components/ui/Prompt';
+import { useStack } from '@/hooks/useStack';
+import { useWords } from '@/hooks/useWords';
+
+/** While `isOn`, asks before the screen is left. */
+export const DiscardGuard = ({ isOn }: { isOn: boolean }): ReactElement | null => {
+    const { t } = useWords();
+    const stack = useStack();
+    const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+    usePreventRemove(isOn, ({ data }) => setLeaving(data.action));
+    if (!leaving) return null;
+    return (
+        <Prompt
+            title={t('editor.discardTitle')}
+            body={t('editor.discardBody')}
+            confirm={{ label: t('editor.discard'), onPress: () => stack.dispatch(leaving) }}
+            onClose={() => setLeaving(null)}
+        />
+    );
+};

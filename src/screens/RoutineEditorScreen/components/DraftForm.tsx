@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+
+import { Hint, Problem } from '@/components/ui/Copy';
+import { Field } from '@/components/ui/Field';
+import { Wrap } from '@/components/ui/Groups';
+import { PillButton } from '@/components/ui/PillButton';
+import { readName, type StepDraft } from '@/core/routineDraft';
+import { NAME_LIMITS, STEP_LIMITS } from '@/core/routines';
+import { useWords } from '@/hooks/useWords';
+
+import type { RoutineDraft } from '../useRoutineDraft';
+import { LadderForm } from './LadderForm';
+import { StepCard } from './StepCard';
+
+const FIRST_STEP: StepDraft = { patternId: 'classic', bpm: '100', bars: '4' };
+
+export const DraftForm = ({ draft }: { draft: RoutineDraft }): ReactElement => {
+    const { t } = useWords();
+    const [isLadderOpen, setIsLadderOpen] = useState(false);
+    const { name, steps, room, isChecked } = draft;
+    const append = (added: StepDraft[]): void => {
+        draft.insert(steps.length, added);
+        setIsLadderOpen(false);
+    };
+    const stepCountRule = t('editor.badStepCount', { ...STEP_LIMITS });
+    return (
+        <>
+            <Field
+                label={t('editor.name')}
+                value={name}
+                onChangeText={draft.setName}
+                problem={
+                    isChecked && readName(name) === null
+                        ? t('editor.badName', { ...NAME_LIMITS })
+                        : null
+                }
+                testID="routine-name"
+            />
+            {steps.map(({ key }, index) => (
+                <StepCard key={key} draft={draft} index={index} />
+            ))}
+            {steps.length === 0 &&
+                (isChecked ? (
+                    <Problem>{stepCountRule}</Problem>
+                ) : (
+                    <Hint>{t('editor.noSteps')}</Hint>
+                ))}
+            {room === 0 && <Hint>{stepCountRule}</Hint>}
+            {isLadderOpen ? (
+                <LadderForm room={room} onApply={append} onClose={() => setIsLadderOpen(false)} />
+            ) : (
+                <Wrap>
+                    <PillButton
+                        glyph="add"
+                        label={t('editor.add')}
+                        isDisabled={room === 0}
+                        testID="step-add"
+                        onPress={() => append([steps.at(-1) ?? FIRST_STEP])}
+                    />
+                    <PillButton
+                        glyph="trending-up"
+                        label={t('editor.ladder')}
+                        isDisabled={room === 0}
+                        testID="ladder-open"
+                        onPress={() => setIsLadderOpen(true)}
+                    />
+                </Wrap>
+            )}
+        </>
+    );
+};

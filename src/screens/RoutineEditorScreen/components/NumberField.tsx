@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { Field } from '@/components/ui/Field';
+import type { Limits } from '@/core/plan';
+import { readWhole } from '@/core/routineDraft';
+import { useWords } from '@/hooks/useWords';
+
+interface NumberFieldProps {
+    label: string;
+    value: string;
+    limits: Limits;
+    /** Until the first try to save, a half-typed number is no mistake. */
+    isChecked: boolean;
+    onChangeText: (text: string) => void;
+    testID: string;
+}
+
+export const NumberField = ({ limits, isChecked, ...field }: NumberFieldProps): ReactElement => {
+    const { t } = useWords();
+    const isBad = isChecked && readWhole(field.value, limits) === null;
+    return (
+        <Field
+            isInRow
+            inputMode="numeric"
+            selectTextOnFocus
+            problem={isBad ? t('editor.badNumber', { ...limits }) : null}
+            problemTestID={`${field.testID}-error`}
+            {...field}
+        />
+    );
+};

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+
+import { Frame } from '@/components/layout/Frame';
+import { RunRow } from '@/components/RunReport/RunRow';
+import { Heading } from '@/components/ui/Copy';
+import { Panel, Row, Wrap } from '@/components/ui/Groups';
+import { Captioned } from '@/components/ui/ListRow';
+import { PillButton } from '@/components/ui/PillButton';
+import { runAccuracy } from '@/core/run';
+import { gradeOf } from '@/core/scoring/ratings';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLocks } from '@/hooks/useLocks';
+import type { ScreenProps } from '@/hooks/useStack';
+import { useWords } from '@/hooks/useWords';
+
+export const RoutineSummary = ({
+    navigation,
+    route,
+}: ScreenProps<'RoutineSummary'>): ReactElement => {
+    const { t, format } = useWords();
+    const { unlessLocked } = useLocks();
+    const { routine, runs } = route.params;
+    useAnnouncement(
+        `${t('routines.summary')}: ${runs.map((run) => gradeOf(runAccuracy(run))).join(', ')}`,
+    );
+    return (
+        <Frame
+            isAfterPad
+            title={t('routines.summary')}
+            footer={
+                <Wrap>
+                    <PillButton
+                        label={t('common.home')}
+                        testID="result-home"
+                        onPress={() => navigation.popToTop()}
+                    />
+                    <PillButton
+                        look="primary"
+                        label={t('common.retry')}
+                        testID="result-retry"
+                        onPress={() =>
+                            unlessLocked(routine, () => navigation.replace('Play', { routine }))
+                        }
+                    />
+                </Wrap>
+            }
+        >
+            <Heading>{format.routine(routine)}</Heading>
+            {runs.map((run, index) => (
+                <RunRow
+                    key={run.id}
+                    run={run}
+                    note={t('editor.step', { step: index + 1 })}
+                    testID="summary-step"
+                    onPress={() => navigation.navigate('RunDetail', { run, canDelete: false })}
+                />
+            ))}
+            {routine.steps.slice(runs.length).map((step, index) => (
+                <Panel key={index}>
+                    <Row>
+                        <Captioned title={t('routines.notPlayed')} detail={format.plan(step)} />
+                    </Row>
+                </Panel>
+            ))}
+        </Frame>
+    );
+};

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Frame } from '@/components/layout/Frame';
+import { Row } from '@/components/ui/Groups';
+import { ListRow } from '@/components/ui/ListRow';
+import { PillButton } from '@/components/ui/PillButton';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { sum } from '@/core/numbers';
+import { planDurationMs } from '@/core/plan';
+import { BUILT_IN_ROUTINES } from '@/core/routines';
+import { useLocks } from '@/hooks/useLocks';
+import type { ScreenProps } from '@/hooks/useStack';
+import { useTrainer } from '@/hooks/useTrainer';
+import { useWords } from '@/hooks/useWords';
+
+import { useRoutinesStyles } from './styles';
+
+export const Routines = ({ navigation }: ScreenProps<'Routines'>): ReactElement => {
+    const st = useRoutinesStyles();
+    const { t, format } = useWords();
+    const { isLocked, unlessLocked } = useLocks();
+    const own = useStore(useTrainer().routines, (state) => state.items);
+    const all = [
+        ...BUILT_IN_ROUTINES,
+        ...[...own].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),
+    ];
+    const canEdit = !isLocked('editor');
+    return (
+        <Frame
+            title={t('routines.title')}
+            footer={
+                <PillButton
+                    look="primary"
+                    glyph={canEdit ? 'add' : 'lock-closed'}
+                    label={t('routines.new')}
+                    testID="routine-new"
+                    onPress={() =>
+                        unlessLocked('editor', () => navigation.navigate('RoutineEditor', {}))
+                    }
+                />
+            }
+        >
+            {all.map((routine) => (
+                <Row key={routine.id}>
+                    <View style={st.item}>
+                        <ListRow
+                            title={format.routine(routine)}
+                            detail={`${t('unit.steps', { count: routine.steps.length })} · ${format.minutes(sum(routine.steps.map(planDurationMs)))}`}
+                            glyph="play"
+                            isLocked={isLocked(routine)}
+                            testID="routine-item"
+                            onPress={() =>
+                                unlessLocked(routine, () =>
+                                    navigation.navigate('Play', { routine }),
+                                )
+                            }
+                        />
+                    </View>
+                    {!routine.builtIn && (
+                        <RoundButton
+                            glyph={canEdit ? 'create-outline' : 'eye-outline'}
+                            label={t(canEdit ? 'routines.edit' : 'routines.view', {
+                                name: routine.name,
+                            })}
+                            testID="routine-edit"
+                            onPress={() => navigation.navigate('RoutineEditor', { routine })}
+                        />
+                    )}
+                </Row>
+            ))}
+        </Frame>
+    );
+};

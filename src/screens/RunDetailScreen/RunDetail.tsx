@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { Frame } from '@/components/layout/Frame';
+import { ReportActions } from '@/components/RunReport/ReportActions';
+import { RunReport } from '@/components/RunReport/RunReport';
+import { Hint } from '@/components/ui/Copy';
+import { DeleteButton } from '@/components/ui/DeleteButton';
+import type { ScreenProps } from '@/hooks/useStack';
+import { useTrainer } from '@/hooks/useTrainer';
+import { useWords } from '@/hooks/useWords';
+
+export const RunDetail = ({ navigation, route }: ScreenProps<'RunDetail'>): ReactElement => {
+    const { t, format } = useWords();
+    const { progress } = useTrainer();
+    const { run, canDelete } = route.params;
+    const remove = async (): Promise<boolean> => {
+        const isRemoved = await progress.getState().remove(run);
+        if (isRemoved && navigation.isFocused()) navigation.goBack();
+        return isRemoved;
+    };
+    return (
+        <Frame
+            title={t('results.detailTitle')}
+            footer={
+                <ReportActions
+                    run={run}
+                    before={
+                        canDelete && (
+                            <DeleteButton
+                                question={t('results.deleteTitle')}
+                                consequence={t('results.deleteBody')}
+                                testID="result-delete"
+                                onDelete={remove}
+                            />
+                        )
+                    }
+                />
+            }
+        >
+            <Hint isCentred>{format.dateTime(new Date(run.startedAt))}</Hint>
+            <RunReport run={run} />
+        </Frame>
+    );
+};

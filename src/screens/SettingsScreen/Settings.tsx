@@ -1,0 +1,94 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Frame } from '@/components/layout/Frame';
+import { OutputRow } from '@/components/output/OutputRow';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { Column } from '@/components/ui/Groups';
+import { CLICK_SOUNDS } from '@/core/audio/clickSounds';
+import { clicksOf, COUNT_IN_BEATS, scheduleBeats } from '@/core/schedule';
+import { usePlayback } from '@/hooks/usePlayback';
+import { usePreference } from '@/hooks/useTrainer';
+import { useWords } from '@/hooks/useWords';
+import { LANGUAGE_CODES, LANGUAGE_NAMES } from '@/i18n/languages';
+import { APPEARANCES, RUN_BAR_CHOICES, type Preferences } from '@/storage/records';
+
+import { ProSection } from './components/ProSection';
+import { useSectionStyles } from './styles';
+
+type ChoiceKey = 'runBars' | 'clickSound' | 'appearance' | 'language';
+
+interface PreferenceChoiceProps<Key extends ChoiceKey> extends Omit<
+    ComponentProps<typeof ChoiceChips<Preferences[Key]>>,
+    'chosen' | 'onChoose'
+> {
+    preference: Key;
+    onChosen?: () => void;
+}
+
+const PreferenceChoice = <Key extends ChoiceKey>({
+    preference,
+    onChosen,
+    ...chips
+}: PreferenceChoiceProps<Key>): ReactElement => {
+    const [chosen, save] = usePreference(preference);
+    const choose = (value: Preferences[Key]): void => {
+        save(value);
+        onChosen?.();
+    };
+    return (
+        <Column title={chips.label}>
+            <ChoiceChips chosen={chosen} onChoose={choose} {...chips} />
+        </Column>
+    );
+};
+
+const PREVIEW_BAR = scheduleBeats({ patternId: 'classic', bpm: 160, bars: 1 });
+const PREVIEW = {
+    clicks: clicksOf(PREVIEW_BAR).slice(COUNT_IN_BEATS),
+    endMs: PREVIEW_BAR.durationMs,
+};
+
+export const Settings = (): ReactElement => {
+    const st = useSectionStyles();
+    const { t } = useWords();
+    const { start } = usePlayback();
+    return (
+        <Frame title={t('settings.title')}>
+            <Column style={st.sections}>
+                <PreferenceChoice
+                    preference="runBars"
+                    label={t('settings.runLength')}
+                    options={RUN_BAR_CHOICES}
+                    nameOf={(count) => t('unit.bars', { count })}
+                    testID="run-bars"
+                />
+                <PreferenceChoice
+                    preference="clickSound"
+                    label={t('settings.clickSound')}
+                    options={CLICK_SOUNDS}
+                    nameOf={(sound) => t(`settings.${sound}`)}
+                    onChosen={() => start(PREVIEW)}
+                    testID="click-sound"
+                />
+                <Column title={t('calibration.title')}>
+                    <OutputRow testID="open-calibration" />
+                </Column>
+                <PreferenceChoice
+                    preference="appearance"
+                    label={t('settings.appearance')}
+                    options={APPEARANCES}
+                    nameOf={(appearance) => t(`settings.${appearance}`)}
+                    testID="appearance"
+                />
+                <ProSection />
+                <PreferenceChoice
+                    preference="language"
+                    label={t('settings.language')}
+                    options={[null, ...LANGUAGE_CODES]}
+                    nameOf={(code) => (code ? LANGUAGE_NAMES[code] : t('settings.followSystem'))}
+                    testID="language"
+                />
+            </Column>
+        </Frame>
+    );
+};

@@ -1,0 +1,79 @@
+import { useMemo, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Frame } from '@/components/layout/Frame';
+import { Message } from '@/components/layout/Message';
+import { StorageNotice } from '@/components/layout/StorageNotice';
+import { useLayoutStyles } from '@/components/layout/styles';
+import { PracticeFigures } from '@/components/PracticeFigures';
+import { RunRow } from '@/components/RunReport/RunRow';
+import { Copy } from '@/components/ui/Copy';
+import { Column } from '@/components/ui/Groups';
+import { Spinner } from '@/components/ui/Spinner';
+import { recordsByPattern } from '@/core/progress/records';
+import { useLocks } from '@/hooks/useLocks';
+import type { ScreenProps } from '@/hooks/useStack';
+import { useTrainer } from '@/hooks/useTrainer';
+import { useWords } from '@/hooks/useWords';
+
+import { FullStats } from './components/FullStats';
+import { RecordsPanel } from './components/RecordsPanel';
+import { VeiledStats } from './components/VeiledStats';
+import { useHistory } from './useHistory';
+
+export const Stats = ({ navigation }: ScreenProps<'Stats'>): ReactElement => {
+    const layout = useLayoutStyles();
+    const { t, format } = useWords();
+    const { progress, health } = useTrainer();
+    const { practice, bests } = useStore(progress, (state) => state.summary);
+    const didReadFail = useStore(health, (state) => state.didReadFail);
+    const isVeiled = useLocks().isLocked('fullStats');
+    const { runs, loadMore } = useHistory(!isVeiled);
+    const records = useMemo(() => recordsByPattern(bests), [bests]);
+
+    if (Object.keys(practice).length === 0) {
+        return (
+            <Frame title={t('stats.title')}>
+                {!didReadFail && (
+                    <Message glyph="stats-chart">
+                        <Copy size="heading" testID="stats-empty" isCentred>
+                            {t('stats.empty')}
+                        </Copy>
+                    </Message>
+                )}
+            </Frame>
+        );
+    }
+
+    return (
+        <Frame title={t('stats.title')} isList>
+            <FlatList
+                testID="history-list"
+                data={runs}
+                initialNumToRender={6}
+                windowSize={7}
+                onEndReached={loadMore}
+                contentContainerStyle={layout.content}
+                ListHeaderComponent={
+                    <Column>
+                        <StorageNotice />
+                        <PracticeFigures idPrefix="stats-" />
+                        <RecordsPanel records={records} />
+                        {isVeiled && <VeiledStats />}
+                        {runs && <FullStats records={records} runs={runs} />}
+                        {!isVeiled && !runs && !didReadFail && <Spinner />}
+                    </Column>
+                }
+                renderItem={({ item: run }) => (
+                    <RunRow
+                        run={run}
+                        note={format.dateTime(new Date(run.startedAt))}
+                        testID="history-item"
+                        onPress={() => navigation.navigate('RunDetail', { run, canDelete: true })}
+                    />
+                )}
+            />
+        </Frame>
+    );
+};

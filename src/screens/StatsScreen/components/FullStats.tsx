@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Copy, Heading, Hint } from '@/components/ui/Copy';
+import { Figure } from '@/components/ui/Figure';
+import { Panel, Row, Wrap } from '@/components/ui/Groups';
+import { SideBySide } from '@/components/ui/SideBySide';
+import { longestStreak, practiceOn } from '@/core/progress/practice';
+import type { PatternRecords } from '@/core/progress/records';
+import { compareWeeks, type WeekFigures } from '@/core/progress/weeks';
+import type { Run } from '@/core/run';
+import { useTrainer } from '@/hooks/useTrainer';
+import { useWords } from '@/hooks/useWords';
+
+import { useStatsStyles } from '../styles';
+import { TREND_RUNS } from '../useHistory';
+import { MinutesChart } from './MinutesChart';
+import { TrendChart } from './TrendChart';
+
+/** `runs` are newest first. */
+export const FullStats = ({
+    records,
+    runs,
+}: {
+    records: PatternRecords[];
+    runs: Run[];
+}): ReactElement => {
+    const st = useStatsStyles();
+    const { t, format } = useWords();
+    const {
+        summary: { practice },
+        today,
+    } = useStore(useTrainer().progress);
+    const { latest, before } = compareWeeks(practice, runs, today);
+    const cleanTempos = records.flatMap(({ patternId, cleanBpm }) =>
+        cleanBpm === null ? [] : [{ patternId, cleanBpm }],
+    );
+    return (
+        <>
+            <Panel>
+                <Wrap>
+                    <Figure
+                        label={t('stats.longestStreak')}
+                        value={longestStreak(practice)}
+                        testID="stats-longest-streak"
+                    />
+                    <Figure
+                        label={t('stats.totalTime')}
+                        value={format.minutes(practiceOn(practice).durationMs)}
+                        testID="stats-total-time"
+                    />
+                </Wrap>
+            </Panel>
+            <MinutesChart practice={practice} today={today} />
+            {runs.length > 0 && <TrendChart runs={runs.slice(0, TREND_RUNS).reverse()} />}
+            <Panel title={t('stats.weeks')}>
+                <SideBySide<WeekFigures>
+                    sides={[
+                        { name: t('stats.thisWeek'), of: latest, testID: 'week-latest' },
+                        { name: t('stats.lastWeek'), of: before, testID: 'week-before' },
+                    ]}
+                    rows={[
+                        { label: t('home.runs'), valueOf: (week) => week.runs, testID: 'runs' },
+                        {
+                            label: t('stats.time'),
+                            valueOf: (week) => format.minutes(week.durationMs),
+                            testID: 'time',
+                        },
+                        {
+                            label: t('common.accuracy'),
+                            valueOf: (week) => format.accuracy(week.accuracyPct),
+                            testID: 'accuracy',
+                        },
+                    ]}
+                />
+            </Panel>
+            <Panel title={t('stats.cleanTempo')}>
+                {cleanTempos.length === 0 && <Hint>{t('stats.noCleanTempo')}</Hint>}
+                {cleanTempos.map(({ patternId, cleanBpm }) => (
+                    <Row key={patternId} accessible style={st.spread}>
+                        <Copy>{t(`pattern.${patternId}`)}</Copy>
+                        <Copy size="strong" testID={`clean-tempo-${patternId}`}>
+                            {format.tempo(cleanBpm)}
+                        </Copy>
+                    </Row>
+                ))}
+            </Panel>
+            <Heading>{t('stats.history')}</Heading>
+            {runs.length === 0 && <Hint>{t('stats.empty')}</Hint>}
+        </>
+    );
+};

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+
+import { upright } from '@/components/charts/marks';
+import { countAxis, Plot, ticksAt } from '@/components/charts/Plot';
+import { Panel } from '@/components/ui/Groups';
+import { dateOfDay, daysEnding, practiceOn, type PracticeLog } from '@/core/progress/practice';
+import { useWords } from '@/hooks/useWords';
+import { usePalette } from '@/theme/paletteContext';
+
+const DAYS = 30;
+
+export const MinutesChart = ({
+    practice,
+    today,
+}: {
+    practice: PracticeLog;
+    today: string;
+}): ReactElement => {
+    const palette = usePalette();
+    const { t, format } = useWords();
+    const days = daysEnding(today, DAYS);
+    const minutes = days.map((day) => practiceOn(practice, [day]).durationMs / 60_000);
+    const nameOf = (index: number): string => format.shortDate(dateOfDay(days[index]));
+    const readings = minutes.flatMap((value, index) =>
+        value > 0 ? [`${nameOf(index)}: ${format.minutes(value * 60_000)}`] : [],
+    );
+    return (
+        <Panel title={t('stats.minutes')}>
+            <Plot
+                testID="minutes-chart"
+                description={[t('stats.minutes'), ...readings].join('; ')}
+                height={140}
+                x={{ from: -1, to: DAYS + 1, ticks: ticksAt([1, 15, DAYS - 1], nameOf) }}
+                y={countAxis(Math.max(...minutes), t('unit.minutes', { value: '' }).trim())}
+            >
+                {({ x, y }) => (
+                    <Path
+                        d={minutes
+                            .map((value, index) => upright(x(index), y(0), y(value)))
+                            .join('')}
+                        stroke={palette.accent}
+                        strokeWidth={(x(1) - x(0)) * 0.7}
+                    />
+                )}
+            </Plot>
+        </Panel>
+    );
+};

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+
+import { dot, polyline } from '@/components/charts/marks';
+import { Plot, ticksAt } from '@/components/charts/Plot';
+import { Panel } from '@/components/ui/Groups';
+import { dateOfDay } from '@/core/progress/practice';
+import { runAccuracy, type Run } from '@/core/run';
+import { useWords } from '@/hooks/useWords';
+import { usePalette } from '@/theme/paletteContext';
+
+/** `runs` are oldest first. */
+export const TrendChart = ({ runs }: { runs: Run[] }): ReactElement => {
+    const palette = usePalette();
+    const { t, format } = useWords();
+    const accuracies = runs.map(runAccuracy);
+    const last = runs.length - 1;
+    const margin = Math.max(1, last) * 0.07;
+    return (
+        <Panel title={t('stats.trend')}>
+            <Plot
+                testID="trend-chart"
+                description={`${t('stats.trendAxis')}: ${accuracies.map(format.accuracy).join('; ')}`}
+                height={140}
+                x={{
+                    from: -margin,
+                    to: last + margin,
+                    ticks: ticksAt([...new Set([0, last])], (index) =>
+                        format.shortDate(dateOfDay(runs[index].day)),
+                    ),
+                    title: t('stats.trendAxis'),
+                }}
+                y={{
+                    from: 0,
+                    to: 100,
+                    ticks: ticksAt([0, 50, 100]),
+                    title: `${t('common.accuracy')} (%)`,
+                }}
+            >
+                {({ x, y }) => (
+                    <>
+                        <Path
+                            d={polyline(accuracies.map((value, index) => [x(index), y(value)]))}
+                            stroke={palette.accent}
+                            strokeWidth={2}
+                            strokeLinejoin="round"
+                            fill="none"
+                        />
+                        <Path
+                            d={accuracies
+                                .map((value, index) => dot(x(index), y(value), 2.5))
+                                .join('')}
+                            fill={palette.accent}
+                        />
+                    </>
+                )}
+            </Plot>
+        </Panel>
+    );
+};

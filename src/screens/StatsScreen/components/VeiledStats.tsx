@@ -1,0 +1,48 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Column, Panel, Wrap } from '@/components/ui/Groups';
+import { PillButton } from '@/components/ui/PillButton';
+import { useLocks } from '@/hooks/useLocks';
+import { useWords } from '@/hooks/useWords';
+import { usePalette } from '@/theme/paletteContext';
+
+import { useStatsStyles } from '../styles';
+
+const SECTIONS = ['minutes', 'trend', 'weeks'] as const;
+const SKETCH_HEIGHTS = [12, 20, 16, 28, 22, 32, 26, 40];
+
+/** The shape of the Pro sections. It holds no figures, so nothing can read them through the veil. */
+export const VeiledStats = (): ReactElement => {
+    const st = useStatsStyles();
+    const { ground } = usePalette();
+    const { t } = useWords();
+    const { openPaywall } = useLocks();
+    return (
+        <View testID="stats-locked" style={st.veiled}>
+            <Column aria-hidden>
+                {SECTIONS.map((section) => (
+                    <Panel key={section} title={t(`stats.${section}`)}>
+                        <View style={st.sketch}>
+                            {SKETCH_HEIGHTS.map((height) => (
+                                <View key={height} style={[st.sketchBar, { height }]} />
+                            ))}
+                        </View>
+                    </Panel>
+                ))}
+            </Column>
+            <LinearGradient colors={[`${ground}55`, `${ground}DD`, ground]} style={st.veil}>
+                <Wrap>
+                    <PillButton
+                        look="primary"
+                        glyph="lock-closed"
+                        label={t('stats.unlock')}
+                        testID="stats-unlock"
+                        onPress={openPaywall}
+                    />
+                </Wrap>
+            </LinearGradient>
+        </View>
+    );
+};

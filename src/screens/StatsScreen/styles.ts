@@ -1,0 +1,18 @@
+import { CARD_RADIUS, GAP, GUTTER } from '@/theme/metrics';
+import { themedSheet } from '@/theme/paletteContext';
+
+export const useStatsStyles = themedSheet((palette) => ({
+    records: { gap: 8 },
+    record: {
+        minWidth: 92,
+        paddingHorizontal: GAP,
+        paddingVertical: 8,
+        borderRadius: CARD_RADIUS,
+        backgroundColor: palette.ground,
+    },
+    spread: { justifyContent: 'space-between' },
+    veiled: { maxHeight: 330, overflow: 'hidden' },
+    sketch: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, height: 40 },
+    sketchBar: { flex: 1, borderRadius: 3, backgroundColor: palette.sand },
+    veil: { position: 'absolute', inset: 0, justifyContent: 'flex-end', padding: GUTTER },
+}));

@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { dateOfDay, daysEnding } from '@/core/progress/practice';
+import { COMPARED_DAYS } from '@/core/progress/weeks';
+import type { Run } from '@/core/run';
+import { useTrainer } from '@/hooks/useTrainer';
+import type { RecentRuns } from '@/storage/runLog';
+
+export const TREND_RUNS = 50;
+
+/** The newest runs: enough for the trend and the two weeks, and more as the list is scrolled. Null while loading. */
+export const useHistory = (isWanted: boolean): { runs: Run[] | null; loadMore: () => void } => {
+    const { summary, today, recent } = useStore(useTrainer().progress);
+    const [count, setCount] = useState(TREND_RUNS);
+    const [history, setHistory] = useState<RecentRuns>();
+
+    // A save or a delete changes the summary, which reloads the list.
+    useEffect(() => {
+        if (!isWanted) return;
+        // Two days more, for runs whose date was set in another time zone.
+        const [firstDay] = daysEnding(today, COMPARED_DAYS + 2);
+        void recent(count, dateOfDay(firstDay).getTime()).then((read) => read && setHistory(read));
+    }, [isWanted, count, summary, today, recent]);
+
+    return {
+        runs: isWanted ? (history?.runs ?? null) : null,
+        loadMore: () => history?.hasMore && setCount(history.runs.length * 2),
+    };
+};
