@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Portal } from 'react-native-paper';
 
 import { TrainerContext } from '@/hooks/useTrainer';
 import { Presentation } from '@/navigation/Presentation';
@@ -16,7 +17,10 @@ export const RhythmTrainer = ({ services }: { services: Services }): ReactElemen
             <TrainerContext value={trainer}>
                 <Presentation>
                     <CrashBoundary>
-                        <Screens />
+                        {/* Sheets and prompts render here, so that the boundary covers them too. */}
+                        <Portal.Host>
+                            <Screens />
+                        </Portal.Host>
                     </CrashBoundary>
                 </Presentation>
             </TrainerContext>

@@ -20,14 +20,14 @@ export const TendencyPanel = ({ driftMs, spreadMs }: Tendency): ReactElement => 
     const st = useReportStyles();
     const { t, format } = useWords();
     const side = Math.sign(roundMs(driftMs ?? 0));
-    const sideWord =
-        side === 0 ? '' : ` ${t(side < 0 ? 'results.driftEarly' : 'results.driftLate')}`;
+    const sideWord = t(side < 0 ? 'results.driftEarly' : 'results.driftLate');
     return (
         <Panel>
             <Wrap>
                 <Figure
                     label={t('results.drift')}
-                    value={format.offset(driftMs) + sideWord}
+                    value={format.offset(driftMs)}
+                    suffix={side === 0 ? undefined : sideWord}
                     note={driftMs === null ? undefined : t(DRIFT_NOTES[driftWord(driftMs)])}
                     style={st.half}
                     testID="result-drift"

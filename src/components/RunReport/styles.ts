@@ -24,7 +24,7 @@ export const useReportStyles = themedSheet((palette) => ({
     },
     advice: { borderWidth: 1, borderColor: palette.sandStrong },
     third: { flexBasis: '30%' },
-    half: { flexBasis: '45%' },
+    half: { flexBasis: '45%', paddingRight: 4 },
     shares: { flexDirection: 'row', height: 8, gap: 2, borderRadius: ROUND, overflow: 'hidden' },
     rowGrade: { minWidth: 34, flexShrink: 0 },
     grow: { flex: 1 },

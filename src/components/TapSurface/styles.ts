@@ -12,7 +12,7 @@ export const usePadStyles = themedSheet((palette) => ({
     },
     pad: {
         flex: 1,
-        minHeight: '30%',
+        minHeight: '22%',
         alignItems: 'center',
         justifyContent: 'center',
         gap: 4,

@@ -21,7 +21,6 @@ export const useTimelineStyles = themedSheet((palette) => ({
         justifyContent: 'center',
         borderTopWidth: 1,
         borderTopColor: palette.outline,
-        borderStyle: 'dashed',
     },
     laneName: { alignSelf: 'flex-end', paddingHorizontal: 8, backgroundColor: palette.card },
 }));

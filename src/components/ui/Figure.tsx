@@ -9,6 +9,8 @@ import { useUiStyles } from './styles';
 interface FigureProps {
     label: string;
     value: string | number;
+    /** Follows the value, in smaller type. */
+    suffix?: string;
     /** What the value means, in a word. */
     note?: string;
     labelTone?: Tone;
@@ -19,6 +21,7 @@ interface FigureProps {
 export const Figure = ({
     label,
     value,
+    suffix,
     note,
     labelTone = 'secondary',
     style,
@@ -30,6 +33,7 @@ export const Figure = ({
         </Copy>
         <Copy size="figure" testID={testID}>
             {value}
+            {suffix !== undefined && <Copy size="strong">{` ${suffix}`}</Copy>}
         </Copy>
         {note !== undefined && <Copy size="small">{note}</Copy>}
     </View>

@@ -1,7 +1,4 @@
-import BottomSheet, {
-    BottomSheetScrollView,
-    type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,11 +22,6 @@ interface SheetProps {
 const TALLEST_SHARE = 0.9;
 const SLIDE = { duration: 200 };
 
-// The library's own background and handle carry English screen-reader labels.
-const Ground = ({ style }: BottomSheetBackgroundProps): ReactElement => (
-    <View style={[style, useUiStyles().sheetGround]} />
-);
-
 /** A bottom sheet, open for as long as it is mounted. */
 export const Sheet = ({ title, onClose, testID, children }: SheetProps): ReactElement => {
     const st = useUiStyles();
@@ -41,17 +33,20 @@ export const Sheet = ({ title, onClose, testID, children }: SheetProps): ReactEl
             <Scrim onPress={onClose} />
             <BottomSheet
                 enablePanDownToClose
+                enableOverDrag={false}
+                overDragResistanceFactor={0}
                 onClose={onClose}
                 maxDynamicContentSize={height * TALLEST_SHARE}
                 animationConfigs={SLIDE}
-                backgroundComponent={Ground}
+                // The library's own background and handle carry English screen-reader labels.
+                backgroundComponent={null}
                 handleComponent={null}
                 containerStyle={st.sheet}
                 accessible={false}
                 accessibilityRole="none"
                 accessibilityLabel={null}
             >
-                <BottomSheetScrollView>
+                <BottomSheetScrollView style={st.sheetGround}>
                     <View testID={testID} style={{ paddingBottom: bottom + GUTTER }}>
                         <View style={st.sheetHeader}>
                             <View style={st.fill}>

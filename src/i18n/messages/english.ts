@@ -127,7 +127,8 @@ export const english = {
         latency: 'Output delay taken off: {{offset}}',
         tryTempo: 'Try {{tempo}}',
         deleteTitle: 'Delete this run?',
-        deleteBody: 'It leaves your history and records. Your streak and practice time keep it.',
+        deleteBody:
+            'It will be removed from your history and records. It still counts for your streak and practice time.',
         deleteFailed: 'It could not be deleted. Try again.',
     },
     advice: {

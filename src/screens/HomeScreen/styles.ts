@@ -15,7 +15,7 @@ export const useHomeStyles = themedSheet((palette) => ({
     },
     tileContent: { padding: 14, gap: 8 },
     tiles: { gap: GAP },
-    half: { flexBasis: '45%' },
+
     startTile: { borderRadius: TILE_RADIUS, backgroundColor: palette.sand },
     startContent: {
         minHeight: 68,

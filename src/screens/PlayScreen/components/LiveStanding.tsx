@@ -4,12 +4,19 @@ import { useStore } from 'zustand';
 
 import { Copy, Hint } from '@/components/ui/Copy';
 import { Gauge } from '@/components/ui/Gauge';
+import type { RunSetup } from '@/core/plan';
 import { useWords } from '@/hooks/useWords';
 import type { LiveRun } from '@/state/liveRun';
 
 import { usePlayStyles } from '../styles';
 
-export const LiveStanding = ({ live, bars }: { live: LiveRun; bars: number }): ReactElement => {
+export const LiveStanding = ({
+    live,
+    plan: { bpm, bars },
+}: {
+    live: LiveRun;
+    plan: RunSetup;
+}): ReactElement => {
     const st = usePlayStyles();
     const { t, format } = useWords();
     const combo = useStore(live, (state) => state.combo);
@@ -25,7 +32,12 @@ export const LiveStanding = ({ live, bars }: { live: LiveRun; bars: number }): R
                         {combo}
                     </Copy>
                 </View>
-                <Hint testID="bar-progress">{progress}</Hint>
+                <View accessible style={st.centred}>
+                    <Hint size="caption" testID="run-tempo">
+                        {format.tempo(bpm)}
+                    </Hint>
+                    <Copy size="small">{progress}</Copy>
+                </View>
                 <View accessible style={st.rightSide}>
                     <Hint size="caption">{t('common.accuracy')}</Hint>
                     <Copy size="figure" testID="live-accuracy">

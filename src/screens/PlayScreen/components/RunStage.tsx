@@ -39,7 +39,7 @@ interface RunStageProps extends RunOutcomes {
 /** One attempt. Each part follows the run by itself, so a tap does not render this again. */
 export const RunStage = ({ plan, shadow, ...outcomes }: RunStageProps): ReactElement => {
     const st = usePlayStyles();
-    const { t, format } = useWords();
+    const { t } = useWords();
     const stack = useStack();
     const { schedule, live, playback } = useLiveRun(plan, outcomes);
     const pause = (): void => outcomes.onAbandon('paused');
@@ -50,12 +50,12 @@ export const RunStage = ({ plan, shadow, ...outcomes }: RunStageProps): ReactEle
     return (
         <TapSurface playback={playback} onTap={live.tap}>
             <TitleBar
-                title={`${t(`pattern.${plan.patternId}`)} · ${format.tempo(plan.bpm)}`}
+                title={t(`pattern.${plan.patternId}`)}
                 action={<PauseButton onPress={pause} />}
             />
             <View style={st.body}>
                 <BluetoothSuggestion onCalibrate={calibrate} />
-                <LiveStanding live={live} bars={plan.bars} />
+                <LiveStanding live={live} plan={plan} />
                 <Feedback live={live} />
                 <LiveTimeline live={live} schedule={schedule} playback={playback} shadow={shadow} />
                 <OffsetMeter live={live} />

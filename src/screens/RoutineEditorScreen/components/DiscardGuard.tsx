@@ -1,5 +1,6 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { Prompt } from '@/components/ui/Prompt';
 import { useStack } from '@/hooks/useStack';
@@ -11,6 +12,13 @@ export const DiscardGuard = ({ isOn }: { isOn: boolean }): ReactElement | null =
     const stack = useStack();
     const [leaving, setLeaving] = useState<NavigationAction | null>(null);
     usePreventRemove(isOn, ({ data }) => setLeaving(data.action));
+    useEffect(() => {
+        if (!isOn || Platform.OS !== 'web') return;
+        // Closing or reloading the tab leaves the screen too.
+        const ask = (event: Event): void => event.preventDefault();
+        window.addEventListener('beforeunload', ask);
+        return () => window.removeEventListener('beforeunload', ask);
+    }, [isOn]);
     if (!leaving) return null;
     return (
         <Prompt
