@@ -56,10 +56,7 @@ module.exports = defineConfig([
             '@typescript-eslint/consistent-type-imports': 'error',
             '@typescript-eslint/explicit-module-boundary-types': 'error',
             // react-native-svg marks x and y as old transforms even where they are a shape's own place.
-            '@typescript-eslint/no-deprecated': [
-                'error',
-                { allow: [{ from: 'package', package: 'react-native-svg', name: ['x', 'y'] }] },
-            ],
+            '@typescript-eslint/no-deprecated': ['error', { allow: ['x', 'y'] }],
             '@typescript-eslint/prefer-nullish-coalescing': 'error',
             '@typescript-eslint/switch-exhaustiveness-check': 'error',
         },

@@ -1,0 +1,113 @@
+import { writeShareCode } from '@/core/shareCode';
+
+export const HUMAN_MS = [
+    -12,
+    -31,
+    6,
+    -44,
+    -22,
+    -9,
+    -27,
+    -58,
+    -17,
+    14,
+    -36,
+    -41,
+    -5,
+    -24,
+    -19,
+    -72,
+    -29,
+    -3,
+    -38,
+    null,
+    -14,
+    -26,
+    9,
+    -49,
+];
+const FRIEND = {
+    patternId: 'shuffle',
+    bpm: 120,
+    bars: 2,
+    offsets: [4, -20, 33, 12, null, -8, 41, 0, 18, 27, -11, 52, 9, 22],
+    strayCount: 1,
+};
+
+/** Goes through every screen as a player would, and calls `look` on each. */
+export const tour = async (page, app, look) => {
+    const { id, press } = app;
+    const lookAt = async (name, testId) => {
+        await id(testId).waitFor();
+        await look(name);
+    };
+    const lookMidRun = async (name, start, beat) => {
+        await app.pressAndHold(start);
+        const beatsMs = await app.queueTouches(HUMAN_MS);
+        await page.clock.runFor(beatsMs[beat] + 120);
+        await lookAt(name, 'tap-feedback');
+        await page.clock.runFor(beatsMs.at(-1) - beatsMs[beat] + 1000);
+    };
+
+    await lookAt('home', 'ad-banner');
+    await press('pattern-picker');
+    await lookAt('patterns', 'pattern-9-8');
+    await press('go-back', 'open-stats');
+    await lookAt('stats-empty', 'stats-empty');
+    await press('go-back', 'open-settings');
+    await lookAt('settings', 'run-bars-4');
+    await press('open-calibration');
+    await lookAt('calibration', 'calibration-start');
+    await app.pressAndHold('calibration-start');
+    await lookAt('calibrating', 'tap-pad');
+    await app.tapToEnd([-30, -12, -41, -22, 3], 0);
+    await page.clock.resume();
+    await lookAt('calibrated', 'calibration-offset');
+    await press('calibration-save', 'go-back');
+
+    await lookMidRun('play', 'start-run', 13);
+    await page.clock.resume();
+    await lookAt('results', 'result-accuracy');
+    const lookDown = async (name, testId) => {
+        await id(testId).evaluate((part) => {
+            part.style.scrollMarginTop = '64px';
+            part.scrollIntoView();
+        });
+        await look(name);
+    };
+    await lookDown('charts', 'replay-chart');
+    await press('result-share');
+    await lookAt('shared', 'share-code');
+    await press('result-retry', 'pause-run');
+    await lookAt('stopped', 'run-abandoned');
+    await press('abandoned-home', 'open-stats');
+    await lookAt('stats-free', 'stats-locked');
+    await press('go-back', 'open-challenge');
+    await id('challenge-input').fill(writeShareCode(FRIEND));
+    await press('challenge-load');
+    await lookAt('challenge', 'challenge-preview');
+    await lookMidRun('shadow', 'challenge-play', 8);
+    await page.clock.resume();
+    await lookAt('comparison', 'shadow-accuracy');
+
+    await press('result-home', 'open-paywall');
+    await lookAt('paywall', 'buy-lifetime');
+    await press('buy-lifetime', 'open-stats');
+    await lookAt('stats-pro', 'stats-longest-streak');
+    await lookDown('history', 'trend-chart');
+    await press('history-item', 'result-delete');
+    await lookAt('delete', 'prompt-confirm');
+    await press('prompt-close', 'go-back', 'go-back', 'open-routines', 'routine-new', 'step-add');
+    await id('step-bars').fill('1');
+    await press('step-add', 'ladder-open', 'routine-save');
+    await lookAt('editor', 'ladder-apply');
+    await id('routine-name').fill('Paradiddles before the Friday rehearsal');
+    await press('routine-save');
+    await lookAt('routines', 'routine-edit');
+    await app.pressAndHold('routine-item');
+    await app.tapToEnd([5]);
+    await lookAt('break', 'routine-break');
+    await page.clock.resume();
+    await press('pause-run', 'routine-end');
+    await lookAt('summary', 'summary-step');
+};

@@ -1,0 +1,173 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createLocalAds } from '@/services/ads/localAds';
+
+import { isShown, openApp, press, text, texts, type, view, wait } from '../helpers/app';
+
+it('acceptance 5, free user locks: 7/8, the editor and the Odd Meter Workout open the Paywall', async () => {
+    await openApp();
+    await press('pattern-picker', 'pattern-7-8');
+    expect(isShown('paywall')).toBe(true);
+    await press('go-back');
+    expect(text('pattern-picker')).toContain('Classic 4/4');
+    await press('open-routines', 'routine-new');
+    expect(['paywall', 'routine-name'].map(isShown)).toEqual([true, false]);
+    await press(
+        'go-back',
+        screen.getByLabelText('Odd Meter Workout, needs Pro', { includeHiddenElements: true }),
+    );
+    expect(['paywall', 'tap-pad'].map(isShown)).toEqual([true, false]);
+});
+
+it('acceptance 6, purchase unlocks Pro: 7/8 plays, ads go, and full Stats show', async () => {
+    const app = await openApp();
+    expect(isShown('ad-banner')).toBe(true);
+    await press('open-paywall');
+    expect(text('paywall')).toMatch(/Monthly · \$2\.99.*No money is taken/);
+    await press('buy-lifetime');
+    expect(['paywall', 'ad-banner'].map(isShown)).toEqual([false, false]);
+    await press('pattern-picker', 'pattern-7-8');
+    await app.playRun(0);
+    expect(text('result-count-perfect')).toBe('28');
+    await press('result-home', 'open-stats');
+    expect(
+        ['stats-longest-streak', 'minutes-chart', 'trend-chart', 'history-item'].map(isShown),
+    ).toEqual([true, true, true, true]);
+});
+
+describe('the store', () => {
+    it.each([
+        ['failed', true],
+        ['cancelled', false],
+    ])('a %s purchase stays on the Paywall and changes nothing', async (failure, hasMessage) => {
+        const app = await openApp();
+        await press('open-paywall');
+        app.billing.failure = failure;
+        await press('buy-monthly');
+        expect(['paywall', 'paywall-error'].map(isShown)).toEqual([true, hasMessage]);
+        await press('go-back');
+        expect(isShown('open-paywall')).toBe(true);
+    });
+
+    it('offers Retry when the prices do not load', async () => {
+        const app = await openApp();
+        app.billing.failure = 'failed';
+        await press('open-paywall');
+        app.billing.failure = null;
+        await press('paywall-retry');
+        expect(['buy-yearly', 'paywall-error'].map(isShown)).toEqual([true, false]);
+    });
+
+    it('shows a spinner while it is slow, and a double press buys once', async () => {
+        const app = await openApp();
+        await press('open-paywall');
+        app.billing.purchase = jest.fn(() => new Promise(() => {}));
+        act(() => [1, 2].forEach(() => fireEvent.press(view('buy-monthly'))));
+        expect([isShown('spinner'), app.billing.purchase.mock.calls.length]).toEqual([true, 1]);
+    });
+
+    it('says what Restore found, and what the plan is', async () => {
+        const app = await openApp();
+        await press('open-settings', 'restore-purchases');
+        expect(text('restore-outcome')).toBe('No active purchase was found.');
+        await app.billing.purchase('yearly');
+        app.billing.failure = 'failed';
+        await press('restore-purchases');
+        expect(text('restore-outcome')).toMatch(/Try again/);
+        app.billing.failure = null;
+        await press('restore-purchases');
+        expect(text('restore-outcome')).toBe('Pro is restored.');
+        await press('manage-subscription');
+        expect(screen.getByText('Your plan (Yearly) runs until Jan 6, 2028.')).toBeOnTheScreen();
+    });
+
+    it('is trusted offline until three days past the expiry', async () => {
+        const app = await openApp({ purchase: 'monthly' });
+        app.billing.failure = 'failed';
+        const isFreeAt = async (...time) => {
+            jest.setSystemTime(new Date(2027, 1, ...time));
+            await app.restart();
+            return isShown('open-paywall');
+        };
+        expect([await isFreeAt(9, 11, 59), await isFreeAt(9, 12, 1)]).toEqual([false, true]);
+    });
+});
+
+it('after a lapse locks Retry and the remembered pattern, and keeps runs and routines', async () => {
+    const app = await openApp({ purchase: 'monthly' });
+    await press('open-routines', 'routine-new', 'step-add');
+    type('routine-name', 'Mine');
+    await press('routine-save', 'go-back', 'pattern-picker', 'pattern-5-8');
+    await app.playRun(0);
+    jest.setSystemTime(new Date(2027, 1, 7));
+    await app.setAppState('active');
+
+    for (const locked of [
+        ['result-retry'],
+        ['result-faster'],
+        ['result-home', 'start-run'],
+        ['open-routines', 'routine-item'],
+    ]) {
+        await press(...locked);
+        expect(['paywall', 'tap-pad'].map(isShown)).toEqual([true, false]);
+        await press('go-back');
+    }
+    await press('routine-edit');
+    expect([texts('routine-step'), isShown('routine-save')]).toEqual([
+        ['Classic 4/4 · 100 BPM · 4 bars'],
+        false,
+    ]);
+    await press('routine-delete', 'prompt-confirm');
+    expect(texts('routine-item')).toHaveLength(3);
+    await press('go-back');
+    expect(text('run-count-value')).toBe('1');
+});
+
+describe('ads', () => {
+    const adsAfterRuns = async (app, count) => {
+        const shown = [];
+        while (shown.length < count) {
+            await app.playRun(null);
+            await press('result-home');
+            shown.push(isShown('ad-interstitial'));
+            if (shown.at(-1)) await press('prompt-close');
+        }
+        return shown;
+    };
+
+    it('come at most once in three runs, counted across a restart', async () => {
+        const app = await openApp();
+        expect(await adsAfterRuns(app, 2)).toEqual([false, false]);
+        await app.restart();
+        expect(await adsAfterRuns(app, 4)).toEqual([true, false, false, true]);
+    });
+
+    it('never come for Pro', async () => {
+        const app = await openApp({
+            purchase: 'lifetime',
+            preferences: { runBars: 4, bpm: 240, runsSinceInterstitial: 5 },
+        });
+        expect(await adsAfterRuns(app, 1)).toEqual([false]);
+    });
+
+    const answeringAfter = (ms) => {
+        const load = () =>
+            new Promise((resolve) => ms < Infinity && setTimeout(resolve, ms, { content: null }));
+        return { showBanner: load, maybeShowInterstitial: load };
+    };
+    it.each([
+        ['fail', Object.assign(createLocalAds(), { isFailing: true })],
+        ['are slow', answeringAfter(1500)],
+        ['never answer', answeringAfter(Infinity)],
+    ])('that %s show nothing and do not hold up play', async (_, ads) => {
+        const app = await openApp({
+            ads,
+            preferences: { runBars: 4, bpm: 240, runsSinceInterstitial: 2 },
+        });
+        await adsAfterRuns(app, 1);
+        await wait(2000);
+        expect(['ad-banner', 'ad-interstitial'].map(isShown)).toEqual([false, false]);
+        await press('start-run');
+        expect(app.clock().isPlaying).toBe(true);
+    });
+});

@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+
+import { isShown, openApp, press, text, texts, type, view, wait } from '../helpers/app';
+
+const openEditor = async () => {
+    const app = await openApp({ purchase: 'lifetime' });
+    await press('open-routines', 'routine-new');
+    return app;
+};
+const tempos = () => screen.queryAllByTestId('step-bpm').map(({ props }) => props.value);
+const applyLadder = (fields) => {
+    Object.entries(fields).forEach(([field, value]) => type(`ladder-${field}`, value));
+    return press('ladder-apply');
+};
+
+it('acceptance 7, custom routine: a ladder of 5 steps is saved, listed and deleted', async () => {
+    const app = await openEditor();
+    type('routine-name', '  <b>Лестница</b> {{x}} ');
+    await press('ladder-open');
+    await applyLadder({ start: ' 80 ', end: '１２０', step: '10', bars: '2' });
+    expect(tempos()).toEqual(['80', '90', '100', '110', '120']);
+    await press('routine-save');
+    expect(text('routine-item')).toMatch(/^<b>Лестница<\/b> \{\{x\}\}5 steps/);
+    await app.restart();
+    await press('open-routines');
+    expect(view('routine-edit')).toHaveAccessibleName('Edit <b>Лестница</b> {{x}}');
+    await press('routine-edit', 'routine-delete', 'prompt-confirm');
+    expect(texts('routine-item')).toHaveLength(3);
+});
+
+it('reorders, duplicates and deletes steps, and asks before changes are lost', async () => {
+    await openEditor();
+    await press('ladder-open');
+    await applyLadder({ end: '100' });
+    for (const label of ['Move step 3 up', 'Duplicate step 1', 'Move step 2 down', 'Delete step 4'])
+        await press(screen.getByLabelText(label));
+    expect(tempos()).toEqual(['80', '100', '80']);
+    await press('go-back', 'prompt-close');
+    expect(tempos()).toEqual(['80', '100', '80']);
+    await press('go-back', 'prompt-confirm');
+    expect(texts('routine-item')).toHaveLength(3);
+});
+
+it('names each mistake at its field and keeps what was typed', async () => {
+    await openEditor();
+    await press('routine-save');
+    expect(screen.getByText('Enter a name of 1 to 40 characters.')).toBeOnTheScreen();
+    expect(screen.getByText('A routine has 1 to 30 steps.')).toBeOnTheScreen();
+
+    await press('ladder-open');
+    await applyLadder({ start: '', end: 'fast', step: '0', bars: '65' });
+    expect(
+        ['start', 'end', 'step', 'bars'].map((field) => text(`ladder-${field}-error`).slice(26)),
+    ).toEqual(['40 to 240.', '40 to 240.', '1 to 200.', '1 to 64.']);
+    expect(view('ladder-end').props.value).toBe('fast');
+    await applyLadder({ start: '40', end: '70', step: '1', bars: '1' });
+    expect([text('ladder-error'), tempos()]).toEqual([
+        expect.stringMatching(/^Too many steps: 31\. Room left: 30/),
+        [],
+    ]);
+    await applyLadder({ end: '69' });
+    expect(view('step-add')).toBeDisabled();
+
+    type('routine-name', 'Long');
+    type('step-bpm', '241');
+    await press('routine-save');
+    expect([text('step-bpm-error'), tempos().length]).toEqual([
+        'Enter a whole number from 40 to 240.',
+        30,
+    ]);
+});
+
+it('plays steps with a count-in and a 3-second break, and a pause abandons only the step in progress', async () => {
+    const app = await openApp({ preferences: { runsSinceInterstitial: 2 } });
+    await press('open-routines');
+    await press(screen.getByText('Groove Builder'));
+    await app.tapAlong(0);
+    expect([text('routine-break'), isShown('ad-interstitial')]).toEqual([
+        'Syncopated Shuffle · 80 BPM · 4 bars',
+        false,
+    ]);
+    await wait(2900);
+    expect(app.clock().isPlaying).toBe(false);
+    await wait(100);
+    expect(
+        app
+            .clock()
+            .clicks.slice(3, 5)
+            .map(({ accent }) => accent),
+    ).toEqual(['countIn', 'strong']);
+
+    await app.tapBeat(0, 0);
+    await press('pause-run', 'abandoned-retry');
+    await app.tapAlong(20);
+    await press('pause-run', 'routine-end');
+    expect(texts('summary-step')).toEqual([
+        expect.stringMatching(/^A\+100% · Classic/),
+        expect.stringMatching(/^B80% · Syncopated/),
+    ]);
+    expect(screen.getAllByText('Not played')).toHaveLength(3);
+    await app.restart();
+    expect(text('run-count-value')).toBe('2');
+});

@@ -1,0 +1,103 @@
+import { CLICK_SOUNDS, synthesiseClick } from '@/core/audio/clickSounds';
+import { renderTrack } from '@/core/audio/clickTrack';
+import { PATTERN_IDS, PATTERNS } from '@/core/patterns';
+import { clicksOf, scheduleBeats } from '@/core/schedule';
+
+import { readWav } from '../helpers/wav';
+
+const LEAD_MS = 700;
+
+const piecesOf = (plan, sampleRate, sound = 'wood') => {
+    const schedule = scheduleBeats(plan);
+    const zeroMs = LEAD_MS + 4 * schedule.quarterMs;
+    const clicks = clicksOf(schedule).map((click) => ({ ...click, timeMs: click.timeMs + zeroMs }));
+    return renderTrack({ clicks, lengthMs: zeroMs + schedule.durationMs, sound, sampleRate });
+};
+
+describe.each([
+    [40, 22_050],
+    [137, 44_100],
+    [240, 48_000],
+])('at %i BPM and %i Hz', (bpm, sampleRate) => {
+    it.each(PATTERN_IDS)('every click of %s starts within one sample of its time', (patternId) => {
+        const { meterNum, meterDen, beatsPerBar } = PATTERNS[patternId];
+        const quarters = [
+            0,
+            1,
+            2,
+            3,
+            ...[0, 1].flatMap((bar) =>
+                beatsPerBar.map((at) => 4 + (bar * meterNum * 4) / meterDen + at),
+            ),
+        ];
+        const { onsets } = readWav(piecesOf({ patternId, bpm, bars: 2 }, sampleRate));
+        expect(onsets).toHaveLength(quarters.length);
+        const errors = quarters.map((quarter, click) =>
+            Math.abs(onsets[click] - (0.7 + (quarter * 60) / bpm) * sampleRate),
+        );
+        expect(Math.max(...errors)).toBeLessThan(1);
+    });
+});
+
+it.each([
+    ['5-4', '>..>.'],
+    ['7-4', '>...>..'],
+    ['5-8', '>.>..'],
+    ['6-8', '>..>..'],
+    ['7-8', '>.>.>..'],
+    ['9-8', '>.>.>.>..'],
+])('%s sounds its accents as %s', (patternId, accents) => {
+    const { samples, onsets } = readWav(piecesOf({ patternId, bpm: 200, bars: 2 }, 44_100));
+    expect(
+        onsets
+            .slice(4)
+            .map((at) => (samples[at] > 0.9 * 32767 ? '>' : '.'))
+            .join(''),
+    ).toBe(accents + accents);
+});
+
+it('is a mono 16-bit WAV file that leads in with noise below −60 dBFS', () => {
+    const { bytes, samples } = readWav(piecesOf({ patternId: 'waltz', bpm: 240, bars: 1 }, 48_000));
+    expect([0, 8, 12, 36].map((at) => bytes.toString('ascii', at, at + 4))).toEqual([
+        'RIFF',
+        'WAVE',
+        'fmt ',
+        'data',
+    ]);
+    expect([4, 16, 24, 28, 40].map((at) => bytes.readUInt32LE(at))).toEqual([
+        bytes.length - 8,
+        16,
+        48_000,
+        96_000,
+        bytes.length - 44,
+    ]);
+    expect([20, 22, 32, 34].map((at) => bytes.readUInt16LE(at))).toEqual([1, 1, 2, 16]);
+    const peak = samples
+        .slice(0, 0.7 * 48_000)
+        .reduce((most, sample) => Math.max(most, Math.abs(sample)));
+    expect(peak).toBeGreaterThan(0);
+    expect(peak).toBeLessThan(32.767);
+});
+
+it.each(CLICK_SOUNDS)('%s starts at its peak, lasts under 30 ms and has three pitches', (sound) => {
+    const clicks = ['countIn', 'plain', 'strong'].map((accent) =>
+        synthesiseClick(sound, accent, 48_000),
+    );
+    for (const click of clicks) {
+        expect(click[0]).toBe(Math.max(...click.map(Math.abs)));
+        expect(click.length).toBeLessThan(0.03 * 48_000);
+    }
+    const [low, middle, high] = clicks.map(
+        (click) =>
+            click.slice(0, 480).filter((sample, at) => sample > 0 && click[at + 1] <= 0).length,
+    );
+    expect(low).toBeLessThan(middle);
+    expect(middle).toBeLessThan(high);
+});
+
+it('holds the longest track, of 65 MB, in under 1 MB', () => {
+    const pieces = piecesOf({ patternId: '7-4', bpm: 40, bars: 64 }, 48_000);
+    const bytesIn = (some) => some.reduce((total, piece) => total + piece.length, 0);
+    expect(bytesIn(pieces)).toBeGreaterThan(65e6);
+    expect(bytesIn([...new Set(pieces)])).toBeLessThan(1e6);
+});
