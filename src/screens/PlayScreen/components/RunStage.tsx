@@ -9,7 +9,7 @@ import type { RunSetup } from '@/core/plan';
 import type { Offset } from '@/core/scoring/ratings';
 import { useStack } from '@/hooks/useStack';
 import { useWords } from '@/hooks/useWords';
-import type { LiveRun } from '@/state/liveRun';
+import type { LiveRun, LiveState } from '@/state/liveRun';
 
 import { usePlayStyles } from '../styles';
 import { useLiveRun, type RunOutcomes } from '../useLiveRun';
@@ -23,10 +23,14 @@ type LiveTimelineProps = Omit<ComponentProps<typeof Timeline>, 'performance' | '
     live: LiveRun;
 };
 
+/** A beat that closes with a tap looks no different, so only a miss redraws the timeline. */
+const beatsToLastMiss = ({ performance, closedBeats }: LiveState): number =>
+    performance.offsets.slice(0, closedBeats).lastIndexOf(null) + 1;
+
 const LiveTimeline = ({ live, ...rest }: LiveTimelineProps): ReactElement => (
     <Timeline
         performance={useStore(live, (state) => state.performance)}
-        closedBeats={useStore(live, (state) => state.closedBeats)}
+        closedBeats={useStore(live, beatsToLastMiss)}
         {...rest}
     />
 );
