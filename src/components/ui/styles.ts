@@ -11,7 +11,8 @@ import { themedSheet } from '@/theme/paletteContext';
 
 export const useUiStyles = themedSheet((palette) => ({
     centredText: { textAlign: 'center' },
-    shrink: { flexShrink: 1 },
+    // Without minWidth, a browser lets a long word push its row off the screen.
+    shrink: { flexShrink: 1, minWidth: 0 },
     fill: { flex: 1 },
     clip: { overflow: 'hidden' },
     disabled: { opacity: 0.45 },
@@ -40,6 +41,7 @@ export const useUiStyles = themedSheet((palette) => ({
     chip: { maxWidth: '100%', borderRadius: ROUND, borderWidth: 1, borderColor: palette.outline },
     chosenChip: { backgroundColor: palette.sand, borderColor: palette.sand },
     chipContent: {
+        minWidth: TOUCH_TARGET,
         minHeight: TOUCH_TARGET,
         flexDirection: 'row',
         alignItems: 'center',
@@ -61,7 +63,7 @@ export const useUiStyles = themedSheet((palette) => ({
     figure: { flexGrow: 1, maxWidth: '100%', minWidth: 76, gap: 2 },
     tableRow: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 4 },
     tableCell: { flex: 1, textAlign: 'right' },
-    tableLabel: { flex: 1.2 },
+    tableLabel: { flex: 1 },
 
     field: { flexGrow: 1, flexBasis: 100, gap: 4 },
     loneField: { gap: 4 },

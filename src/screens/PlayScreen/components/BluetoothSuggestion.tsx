@@ -31,7 +31,7 @@ export const BluetoothSuggestion = ({
     if (!isShown) return null;
     return (
         <View style={st.suggestion} testID="calibration-suggestion">
-            <Copy size="caption" style={st.side}>
+            <Copy size="caption" style={st.fill}>
                 {t('play.suggestion')}
             </Copy>
             <View>

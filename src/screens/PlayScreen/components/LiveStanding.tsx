@@ -26,17 +26,19 @@ export const LiveStanding = ({
     return (
         <>
             <View style={st.standing}>
-                <View accessible style={st.side}>
+                <View accessible style={st.leftSide}>
                     <Hint size="caption">{t('play.combo')}</Hint>
                     <Copy size="figure" testID="combo-value">
                         {combo}
                     </Copy>
                 </View>
-                <View accessible style={st.centred}>
+                <View accessible style={st.middle}>
                     <Hint size="caption" testID="run-tempo">
                         {format.tempo(bpm)}
                     </Hint>
-                    <Copy size="small">{progress}</Copy>
+                    <Copy size="small" isCentred>
+                        {progress}
+                    </Copy>
                 </View>
                 <View accessible style={st.rightSide}>
                     <Hint size="caption">{t('common.accuracy')}</Hint>
