@@ -1,5 +1,5 @@
 import type { Click } from './audio/clickSounds';
-import { range } from './numbers';
+import { clamp, range } from './numbers';
 import { PATTERNS, quartersPerBar, type Pattern } from './patterns';
 import { beatCount, planDurationMs, type RunSetup } from './plan';
 
@@ -47,6 +47,10 @@ export const clicksOf = ({
         accent: accents[index % accents.length] ? 'strong' : 'plain',
     })),
 ];
+
+/** The bar, from 0, that `timeMs` falls in. A time outside the run belongs to its first or last bar. */
+export const barAt = ({ barMs, bars }: BeatSchedule, timeMs: number): number =>
+    clamp(Math.floor(timeMs / barMs), 0, bars - 1);
 
 /** How many beats fall at or before `timeMs`. */
 export const beatsUpTo = ({ beatTimesMs }: BeatSchedule, timeMs: number): number => {

@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { clamp } from '@/core/numbers';
-import { beatsUpTo, clicksOf, COUNT_IN_BEATS, type BeatSchedule } from '@/core/schedule';
+import { barAt, beatsUpTo, clicksOf, COUNT_IN_BEATS, type BeatSchedule } from '@/core/schedule';
 import { createJudge, type Performance, type Verdict } from '@/core/scoring/judge';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
 import { standingOf, type Standing } from '@/core/scoring/score';
@@ -66,7 +65,7 @@ export const createLiveRun = (schedule: BeatSchedule): LiveRun => {
             }
         }
 
-        const bar = clamp(Math.floor(nowMs / schedule.barMs), 0, schedule.bars - 1);
+        const bar = barAt(schedule, nowMs);
         if (bar > state.bar) store.setState({ bar });
 
         const closedBeats = beatsUpTo(schedule, nowMs - MATCH_WINDOW_MS - 1);

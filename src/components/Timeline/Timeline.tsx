@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { range } from '@/core/numbers';
-import { COUNT_IN_BEATS, type BeatSchedule } from '@/core/schedule';
+import { barAt, COUNT_IN_BEATS, type BeatSchedule } from '@/core/schedule';
 import type { Performance } from '@/core/scoring/judge';
 import type { Offset } from '@/core/scoring/ratings';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
@@ -81,13 +81,7 @@ export const Timeline = ({
                 (offset, position) => offset === null && first + position < closedBeats,
             ),
             straysMs: performance.strayTimesMs
-                .filter(
-                    (timeMs) =>
-                        Math.min(
-                            schedule.bars - 1,
-                            Math.max(0, Math.floor(timeMs / schedule.barMs)),
-                        ) === bar,
-                )
+                .filter((timeMs) => barAt(schedule, timeMs) === bar)
                 .map((timeMs) => timeMs - bar * schedule.barMs),
             shadow: shadow?.slice(first, first + perBar) ?? [],
         };
