@@ -6,14 +6,14 @@ import { useTrainer } from '@/hooks/useTrainer';
 import { useWords } from '@/hooks/useWords';
 
 import { Figure } from './ui/Figure';
-import { Panel, Wrap } from './ui/Groups';
+import { Card, Wrap } from './ui/containers';
 
 /** The daily streak and the total run count. `idPrefix` keeps the testIDs apart between screens. */
 export const PracticeFigures = ({ idPrefix = '' }: { idPrefix?: string }): ReactElement => {
     const { t } = useWords();
     const { summary, today } = useStore(useTrainer().progress);
     return (
-        <Panel>
+        <Card>
             <Wrap>
                 <Figure
                     label={t('home.streak')}
@@ -26,6 +26,6 @@ export const PracticeFigures = ({ idPrefix = '' }: { idPrefix?: string }): React
                     testID={`${idPrefix}run-count-value`}
                 />
             </Wrap>
-        </Panel>
+        </Card>
     );
 };

@@ -8,9 +8,9 @@ import { useStack } from '@/hooks/useStack';
 import { useTrainer } from '@/hooks/useTrainer';
 import { useWords } from '@/hooks/useWords';
 
-import { Copy } from '../ui/Copy';
-import { Glyph } from '../ui/Glyph';
-import { Panel, Row } from '../ui/Groups';
+import { Typography } from '../ui/Typography';
+import { Icon } from '../ui/Icon';
+import { Card, Row } from '../ui/containers';
 import { PillButton } from '../ui/PillButton';
 import { useReportStyles } from './styles';
 
@@ -36,13 +36,13 @@ export const AdvicePanel = ({ run }: { run: Run }): ReactElement => {
         });
 
     return (
-        <Panel style={st.advice}>
+        <Card style={st.advice}>
             <Row>
-                <Glyph
+                <Icon
                     name={advice.kind === 'delay' ? 'headset-outline' : 'bulb-outline'}
                     tone="accent"
                 />
-                <Copy testID="result-advice">
+                <Typography testID="result-advice">
                     {t(`advice.${advice.kind}`, {
                         size: 'ms' in advice ? format.ms(advice.ms) : '',
                         position:
@@ -50,7 +50,7 @@ export const AdvicePanel = ({ run }: { run: Run }): ReactElement => {
                                 ? positionLabel(PATTERNS[run.patternId], advice.position)
                                 : '',
                     })}
-                </Copy>
+                </Typography>
             </Row>
             {advice.kind === 'delay' && (
                 <PillButton
@@ -66,6 +66,6 @@ export const AdvicePanel = ({ run }: { run: Run }): ReactElement => {
                     onPress={() => playAt(advice.nextBpm)}
                 />
             )}
-        </Panel>
+        </Card>
     );
 };

@@ -4,8 +4,8 @@ import { scoreOffsets, type Score } from '@/core/scoring/score';
 import type { Shadow } from '@/core/shareCode';
 import { useWords } from '@/hooks/useWords';
 
-import { Panel } from '../ui/Groups';
-import { SideBySide } from '../ui/SideBySide';
+import { Card } from '../ui/containers';
+import { ComparisonTable } from '../ui/ComparisonTable';
 import { COUNTED } from './CountsPanel';
 
 const OUTCOMES = ['challenge.lost', 'challenge.tied', 'challenge.won'] as const;
@@ -14,11 +14,11 @@ export const Comparison = ({ score, shadow }: { score: Score; shadow: Shadow }):
     const { t, format } = useWords();
     const theirs = scoreOffsets(shadow.offsets, shadow.strayCount);
     return (
-        <Panel
+        <Card
             title={t(OUTCOMES[Math.sign(score.accuracyPct - theirs.accuracyPct) + 1])}
             testID="comparison"
         >
-            <SideBySide<Score>
+            <ComparisonTable<Score>
                 sides={[
                     { name: t('challenge.you'), of: score },
                     { name: t('challenge.shadow'), of: theirs, testID: 'shadow' },
@@ -38,6 +38,6 @@ export const Comparison = ({ score, shadow }: { score: Score; shadow: Shadow }):
                     { label: t('results.spread'), valueOf: (side) => format.ms(side.spreadMs) },
                 ]}
             />
-        </Panel>
+        </Card>
     );
 };

@@ -7,7 +7,7 @@ import { useWords } from '@/hooks/useWords';
 import { usePalette } from '@/theme/paletteContext';
 
 import { Figure } from '../ui/Figure';
-import { Panel, Wrap } from '../ui/Groups';
+import { Card, Wrap } from '../ui/containers';
 import { useReportStyles } from './styles';
 
 export const COUNTED = [...RATINGS, 'stray'] as const;
@@ -23,7 +23,7 @@ export const CountsPanel = ({
     const palette = usePalette();
     const { t } = useWords();
     return (
-        <Panel>
+        <Card>
             <View style={st.shares}>
                 {RATINGS.filter((rating) => counts[rating] > 0).map((rating) => (
                     <View
@@ -45,6 +45,6 @@ export const CountsPanel = ({
                 ))}
                 <Figure label={t('results.maxCombo')} value={maxCombo} testID="result-max-combo" />
             </Wrap>
-        </Panel>
+        </Card>
     );
 };

@@ -7,9 +7,9 @@ import type { Score } from '@/core/scoring/score';
 import { useWords } from '@/hooks/useWords';
 import type { FinishedRun } from '@/state/progress';
 
-import { Copy, Hint } from '../ui/Copy';
-import { Glyph } from '../ui/Glyph';
-import { Panel } from '../ui/Groups';
+import { Typography, Hint } from '../ui/Typography';
+import { Icon } from '../ui/Icon';
+import { Card } from '../ui/containers';
 import { useReportStyles } from './styles';
 
 export const Headline = ({
@@ -24,7 +24,7 @@ export const Headline = ({
     const hits = counts.perfect + counts.great + counts.good;
     const isRecordKnown = previousBestPct !== undefined;
     return (
-        <Panel>
+        <Card>
             <Hint>{format.plan(run)}</Hint>
             <View style={st.headline}>
                 <View
@@ -33,30 +33,30 @@ export const Headline = ({
                     aria-label={`${t('common.grade')} ${grade}`}
                     style={st.gradeTile}
                 >
-                    <Copy size="grade" tone="ink" testID="result-grade">
+                    <Typography size="grade" tone="ink" testID="result-grade">
                         {grade}
-                    </Copy>
+                    </Typography>
                 </View>
                 <View style={st.headlineText}>
                     {isRecordKnown && isNewBest(accuracyPct, previousBestPct) && (
                         <View style={st.badge}>
-                            <Glyph name="trophy" tone="ink" size={13} />
-                            <Copy size="caption" tone="ink" testID="result-new-best">
+                            <Icon name="trophy" tone="ink" size={13} />
+                            <Typography size="caption" tone="ink" testID="result-new-best">
                                 {t('results.newBest')}
-                            </Copy>
+                            </Typography>
                         </View>
                     )}
-                    <Copy size="result" testID="result-accuracy">
+                    <Typography size="result" testID="result-accuracy">
                         {format.accuracy(accuracyPct)}
-                    </Copy>
-                    <Copy size="small">
+                    </Typography>
+                    <Typography size="small">
                         {next
                             ? t('results.toNextGrade', {
                                   gap: format.accuracy(next.gapPct),
                                   grade: next.grade,
                               })
                             : t('results.topGrade')}
-                    </Copy>
+                    </Typography>
                     {isRecordKnown && (
                         <Hint>
                             {previousBestPct === null
@@ -69,10 +69,10 @@ export const Headline = ({
                 </View>
             </View>
             {hits > 0 && (
-                <Copy size="small">
+                <Typography size="small">
                     {t('results.wentWell', { hits, beats: run.offsets.length })}
-                </Copy>
+                </Typography>
             )}
-        </Panel>
+        </Card>
     );
 };

@@ -8,8 +8,8 @@ import { usePalette } from '@/theme/paletteContext';
 
 import { upright } from '../charts/marks';
 import { countAxis, Plot, ticksAt } from '../charts/Plot';
-import { Hint } from '../ui/Copy';
-import { Panel } from '../ui/Groups';
+import { Hint } from '../ui/Typography';
+import { Card } from '../ui/containers';
 
 const REACH_MS = MATCH_WINDOW_MS + BIN_MS / 2;
 
@@ -29,7 +29,7 @@ export const Histogram = ({
         ({ centreMs, count }) => `${format.offset(centreMs)}: ${t('unit.taps', { count })}`,
     );
     return (
-        <Panel title={t('chart.histogram')}>
+        <Card title={t('chart.histogram')}>
             <Plot
                 testID="histogram"
                 description={[meanText, ...binTexts].join('; ')}
@@ -65,6 +65,6 @@ export const Histogram = ({
                 )}
             </Plot>
             <Hint>{`┆ ${meanText}`}</Hint>
-        </Panel>
+        </Card>
     );
 };

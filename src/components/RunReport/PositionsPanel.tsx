@@ -10,8 +10,8 @@ import { tendencyOf, type Tendency } from '@/core/scoring/score';
 import { useWords } from '@/hooks/useWords';
 import { usePalette } from '@/theme/paletteContext';
 
-import { Copy, Hint } from '../ui/Copy';
-import { Panel } from '../ui/Groups';
+import { Typography, Hint } from '../ui/Typography';
+import { Card } from '../ui/containers';
 import { useReportStyles } from './styles';
 
 const across = (offsetMs: number): string =>
@@ -54,7 +54,7 @@ export const PositionsPanel = ({
     const st = useReportStyles();
     const { t, format } = useWords();
     return (
-        <Panel title={t('chart.positions')}>
+        <Card title={t('chart.positions')}>
             <Hint>{t('chart.positionsHint')}</Hint>
             {offsetsByPosition(offsets, pattern.beatsPerBar.length)
                 .map(tendencyOf)
@@ -73,22 +73,22 @@ export const PositionsPanel = ({
                             testID="position-row"
                             style={st.position}
                         >
-                            <Copy
+                            <Typography
                                 size={pattern.accents[index] ? 'strong' : 'small'}
                                 style={st.positionName}
                             >
                                 {position}
-                            </Copy>
+                            </Typography>
                             <View style={st.lane}>
                                 <Whisker driftMs={driftMs} spreadMs={spreadMs} />
                             </View>
-                            <Copy size="small" style={st.positionFigures}>
+                            <Typography size="small" style={st.positionFigures}>
                                 {format.offset(driftMs) +
                                     (spreadMs === null ? '' : ` ±${roundMs(spreadMs)}`)}
-                            </Copy>
+                            </Typography>
                         </View>
                     );
                 })}
-        </Panel>
+        </Card>
     );
 };

@@ -16,8 +16,8 @@ import { programmeOf } from '@/state/liveRun';
 import { PLOT_INSET, PLOT_MARGIN } from '../charts/Plot';
 import { Timeline } from '../Timeline/Timeline';
 import { adjustable } from '../ui/adjustable';
-import { Copy, Heading, Hint, Problem } from '../ui/Copy';
-import { Panel, Row } from '../ui/Groups';
+import { Typography, Heading, Hint, ErrorText } from '../ui/Typography';
+import { Card, Row } from '../ui/containers';
 import { RoundButton } from '../ui/RoundButton';
 import { OffsetChart } from './OffsetChart';
 import { useReportStyles } from './styles';
@@ -66,20 +66,20 @@ export const ReplayPanel = ({ schedule, performance, shadow }: ReplayPanelProps)
         });
 
     return (
-        <Panel>
+        <Card>
             <Row>
                 <View style={st.grow}>
                     <Heading>{t('chart.replay')}</Heading>
                 </View>
                 <RoundButton
                     isFilled
-                    glyph={playback ? 'stop' : 'play'}
+                    icon={playback ? 'stop' : 'play'}
                     label={t(playback ? 'chart.stop' : 'chart.play')}
                     testID="replay-toggle"
                     onPress={playback ? stop : play}
                 />
             </Row>
-            {cause === 'noAudio' && <Problem>{t('stopped.noAudio')}</Problem>}
+            {cause === 'noAudio' && <ErrorText>{t('stopped.noAudio')}</ErrorText>}
             {playback && (
                 <Timeline
                     schedule={schedule}
@@ -110,12 +110,16 @@ export const ReplayPanel = ({ schedule, performance, shadow }: ReplayPanelProps)
                     />
                 </View>
             </GestureDetector>
-            <Copy size="small" tone={beat === null ? 'secondary' : 'text'} testID="replay-reading">
+            <Typography
+                size="small"
+                tone={beat === null ? 'secondary' : 'text'}
+                testID="replay-reading"
+            >
                 {beat === null ? t('chart.replayHint') : readingOf(beat)}
-            </Copy>
+            </Typography>
             {shadow && (
                 <Hint>{`◇ ${t('challenge.shadow')}${beat === null ? '' : `: ${resultOf(shadow[beat])}`}`}</Hint>
             )}
-        </Panel>
+        </Card>
     );
 };

@@ -6,8 +6,8 @@ import type { Run } from '@/core/run';
 import { writeShareCode } from '@/core/shareCode';
 import { useWords } from '@/hooks/useWords';
 
-import { Copy } from '../ui/Copy';
-import { Row, Wrap } from '../ui/Groups';
+import { Typography } from '../ui/Typography';
+import { Row, Wrap } from '../ui/containers';
 import { PillButton } from '../ui/PillButton';
 import { RoundButton } from '../ui/RoundButton';
 import { useReportStyles } from './styles';
@@ -34,13 +34,13 @@ export const ReportActions = ({ run, before, after }: ReportActionsProps): React
             {shared && (
                 <>
                     <Row>
-                        <Copy size="small" role="alert" style={st.grow}>
+                        <Typography size="small" role="alert" style={st.grow}>
                             {t(shared.isCopied ? 'share.copied' : 'share.notCopied')}
-                        </Copy>
+                        </Typography>
                         {Platform.OS !== 'web' && (
                             <RoundButton
                                 isFilled
-                                glyph="share-outline"
+                                icon="share-outline"
                                 label={t('share.send')}
                                 testID="share-send"
                                 onPress={() =>
@@ -49,15 +49,20 @@ export const ReportActions = ({ run, before, after }: ReportActionsProps): React
                             />
                         )}
                         <RoundButton
-                            glyph="close"
+                            icon="close"
                             label={t('common.close')}
                             onPress={() => setShared(null)}
                         />
                     </Row>
                     <ScrollView tabIndex={0} style={st.code}>
-                        <Copy size="caption" selectable testID="share-code" style={st.codeText}>
+                        <Typography
+                            size="caption"
+                            selectable
+                            testID="share-code"
+                            style={st.codeText}
+                        >
                             {shared.code}
-                        </Copy>
+                        </Typography>
                     </ScrollView>
                 </>
             )}

@@ -6,7 +6,7 @@ import { readShareCode } from '@/core/shareCode';
 import { useWords } from '@/hooks/useWords';
 import type { FinishedRun } from '@/state/progress';
 
-import { Hint } from '../ui/Copy';
+import { Hint } from '../ui/Typography';
 import { AdvicePanel } from './AdvicePanel';
 import { Comparison } from './Comparison';
 import { CountsPanel } from './CountsPanel';

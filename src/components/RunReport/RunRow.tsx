@@ -4,9 +4,9 @@ import { runAccuracy, type Run } from '@/core/run';
 import { gradeOf } from '@/core/scoring/ratings';
 import { useWords } from '@/hooks/useWords';
 
-import { Copy, Hint } from '../ui/Copy';
+import { Typography, Hint } from '../ui/Typography';
 import { ListRow } from '../ui/ListRow';
-import type { TouchProps } from '../ui/Touch';
+import type { TouchableProps } from '../ui/Touchable';
 import { useReportStyles } from './styles';
 
 /** A run in a list: its grade, accuracy and plan. */
@@ -14,7 +14,7 @@ export const RunRow = ({
     run,
     note,
     ...rest
-}: TouchProps & { run: Run; note: string }): ReactElement => {
+}: TouchableProps & { run: Run; note: string }): ReactElement => {
     const st = useReportStyles();
     const { t, format } = useWords();
     const accuracyPct = runAccuracy(run);
@@ -23,9 +23,9 @@ export const RunRow = ({
             title={`${format.accuracy(accuracyPct)} · ${t(`pattern.${run.patternId}`)}`}
             detail={format.length(run)}
             leading={
-                <Copy size="display" tone="accent" style={st.rowGrade}>
+                <Typography size="display" tone="accent" style={st.rowGrade}>
                     {gradeOf(accuracyPct)}
-                </Copy>
+                </Typography>
             }
             {...rest}
         >

@@ -5,9 +5,9 @@ import { roundMs } from '@/core/numbers';
 import type { Tendency } from '@/core/scoring/score';
 import { useWords } from '@/hooks/useWords';
 
-import { Copy } from '../ui/Copy';
+import { Typography } from '../ui/Typography';
 import { Figure } from '../ui/Figure';
-import { Panel, Wrap } from '../ui/Groups';
+import { Card, Wrap } from '../ui/containers';
 import { useReportStyles } from './styles';
 
 const DRIFT_NOTES = {
@@ -22,7 +22,7 @@ export const TendencyPanel = ({ driftMs, spreadMs }: Tendency): ReactElement => 
     const side = Math.sign(roundMs(driftMs ?? 0));
     const sideWord = t(side < 0 ? 'results.driftEarly' : 'results.driftLate');
     return (
-        <Panel>
+        <Card>
             <Wrap>
                 <Figure
                     label={t('results.drift')}
@@ -40,9 +40,9 @@ export const TendencyPanel = ({ driftMs, spreadMs }: Tendency): ReactElement => 
                     testID="result-spread"
                 />
             </Wrap>
-            <Copy size="caption" tone="secondary">
+            <Typography size="caption" tone="secondary">
                 {t('results.explain')}
-            </Copy>
-        </Panel>
+            </Typography>
+        </Card>
     );
 };

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '@/hooks/useWords';
 import type { Playback } from '@/services/playback';
 
-import { Copy } from '../ui/Copy';
+import { Typography } from '../ui/Typography';
 import { usePadStyles } from './styles';
 import { useTapInput } from './useTapInput';
 
@@ -62,13 +62,13 @@ export const TapSurface = ({ playback, onTap, children }: TapSurfaceProps): Reac
                     {...input.pad}
                 >
                     <Animated.View style={[st.light, lightStyle]} />
-                    <Copy size="title" tone="ink" isCentred>
+                    <Typography size="title" tone="ink" isCentred>
                         {t('play.pad')}
-                    </Copy>
+                    </Typography>
                     {Platform.OS === 'web' && (
-                        <Copy size="small" tone="ink" isCentred>
+                        <Typography size="small" tone="ink" isCentred>
                             {t('play.keys')}
-                        </Copy>
+                        </Typography>
                     )}
                 </View>
             </GestureDetector>

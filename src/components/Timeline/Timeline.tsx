@@ -15,7 +15,7 @@ import { GUTTER } from '@/theme/metrics';
 import { usePalette } from '@/theme/paletteContext';
 
 import { dot } from '../charts/marks';
-import { Copy } from '../ui/Copy';
+import { Typography } from '../ui/Typography';
 import { BarSlice, type BarMarks } from './BarSlice';
 import {
     BEAT_BASE,
@@ -116,14 +116,14 @@ export const Timeline = ({
             </Animated.View>
             {shadow && (
                 <View testID="shadow-track" style={[st.shadowLane, { height: SHADOW_HEIGHT }]}>
-                    <Copy
+                    <Typography
                         size="caption"
                         tone="secondary"
                         allowFontScaling={false}
                         style={st.laneName}
                     >
                         {t('challenge.shadow')}
-                    </Copy>
+                    </Typography>
                 </View>
             )}
         </View>

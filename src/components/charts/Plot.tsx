@@ -6,7 +6,7 @@ import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { CHART_FONT, GUTTER } from '@/theme/metrics';
 import { usePalette } from '@/theme/paletteContext';
 
-import { Copy } from '../ui/Copy';
+import { Typography } from '../ui/Typography';
 import { level } from './marks';
 import { useChartStyles } from './styles';
 
@@ -70,9 +70,9 @@ export const Plot = ({ description, height, x, y, testID, children }: PlotProps)
     return (
         <View testID={testID} onLayout={onLayout} style={st.plot} {...access}>
             {y.title !== undefined && (
-                <Copy size="caption" tone="secondary">
+                <Typography size="caption" tone="secondary">
                     {y.title}
-                </Copy>
+                </Typography>
             )}
             <Svg width={width} height={height}>
                 <Path
@@ -109,9 +109,9 @@ export const Plot = ({ description, height, x, y, testID, children }: PlotProps)
                 {children(scales)}
             </Svg>
             {x.title !== undefined && (
-                <Copy size="caption" tone="secondary" isCentred>
+                <Typography size="caption" tone="secondary" isCentred>
                     {x.title}
-                </Copy>
+                </Typography>
             )}
         </View>
     );

@@ -1,19 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Glyph, type GlyphName } from '../ui/Glyph';
+import { Icon, type IconName } from '../ui/Icon';
 import { useLayoutStyles } from './styles';
 
 /** Fills a screen that has one thing to say. */
 export const Message = ({
-    glyph,
+    icon,
     children,
 }: {
-    glyph?: GlyphName;
+    icon?: IconName;
     children: ReactNode;
 }): ReactElement => (
     <View style={useLayoutStyles().message}>
-        {glyph && <Glyph name={glyph} tone="accent" size={48} />}
+        {icon && <Icon name={icon} tone="accent" size={48} />}
         {children}
     </View>
 );

@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import { useTrainer } from '@/hooks/useTrainer';
 import { useWords } from '@/hooks/useWords';
 
-import { Problem } from '../ui/Copy';
-import { Panel } from '../ui/Groups';
+import { ErrorText } from '../ui/Typography';
+import { Card } from '../ui/containers';
 import { PillButton } from '../ui/PillButton';
 import { useLayoutStyles } from './styles';
 
@@ -17,10 +17,10 @@ interface NoticeProps {
 }
 
 const Notice = ({ message, testID, ...action }: NoticeProps): ReactElement => (
-    <Panel style={useLayoutStyles().notice}>
-        <Problem testID={testID}>{message}</Problem>
+    <Card style={useLayoutStyles().notice}>
+        <ErrorText testID={testID}>{message}</ErrorText>
         <PillButton testID={`${testID}-action`} {...action} />
-    </Panel>
+    </Card>
 );
 
 /** Tells of anything that was not saved or could not be read. */

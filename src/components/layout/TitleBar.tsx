@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStack } from '@/hooks/useStack';
 import { useWords } from '@/hooks/useWords';
 
-import { Copy } from '../ui/Copy';
+import { Typography } from '../ui/Typography';
 import { RoundButton } from '../ui/RoundButton';
 import { useLayoutStyles } from './styles';
 
@@ -21,16 +21,16 @@ export const TitleBar = ({
     return (
         <View style={st.bar}>
             <RoundButton
-                glyph="chevron-back"
+                icon="chevron-back"
                 label={t('common.back')}
                 testID="go-back"
                 onPress={() => stack.goBack()}
             />
             <View style={st.barMiddle}>
                 <View style={st.titleShape}>
-                    <Copy size="strong" tone="ink" role="heading" isCentred>
+                    <Typography size="strong" tone="ink" role="heading" isCentred>
                         {title}
-                    </Copy>
+                    </Typography>
                 </View>
             </View>
             <View style={st.barSide}>{action}</View>

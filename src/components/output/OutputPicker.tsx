@@ -6,8 +6,8 @@ import { usePreference } from '@/hooks/useTrainer';
 import { useWords } from '@/hooks/useWords';
 
 import { ChoiceChips } from '../ui/ChoiceChips';
-import { Hint } from '../ui/Copy';
-import { Column } from '../ui/Groups';
+import { Hint } from '../ui/Typography';
+import { Column } from '../ui/containers';
 
 /** Shown only where the system cannot name its output. */
 export const OutputPicker = (): ReactElement | null => {

@@ -5,10 +5,10 @@ import { useOutput } from '@/hooks/useOutput';
 import { useStack } from '@/hooks/useStack';
 import { useWords } from '@/hooks/useWords';
 
-import { Glyph, type GlyphName } from '../ui/Glyph';
+import { Icon, type IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
-export const ROUTE_GLYPHS: Record<RouteKind, GlyphName> = {
+export const ROUTE_ICONS: Record<RouteKind, IconName> = {
     speaker: 'volume-high-outline',
     wired: 'headset-outline',
     bluetooth: 'bluetooth',
@@ -24,7 +24,7 @@ export const OutputRow = ({ testID }: { testID: string }): ReactElement => {
         <ListRow
             title={name}
             detail={status}
-            leading={<Glyph name={ROUTE_GLYPHS[route.kind]} tone="accent" />}
+            leading={<Icon name={ROUTE_ICONS[route.kind]} tone="accent" />}
             accessibilityHint={t('calibration.title')}
             testID={testID}
             onPress={() => stack.navigate('Calibration')}

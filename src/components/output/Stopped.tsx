@@ -5,7 +5,7 @@ import { useWords } from '@/hooks/useWords';
 import type { StopCause } from '@/services/playback';
 
 import { Message } from '../layout/Message';
-import { Copy, Hint } from '../ui/Copy';
+import { Typography, Hint } from '../ui/Typography';
 import { OutputPicker } from './OutputPicker';
 
 /** Why a run or a calibration was abandoned. */
@@ -15,13 +15,15 @@ export const Stopped = ({ cause }: { cause: StopCause }): ReactElement => {
     const didRouteChange = cause === 'routeChanged';
     return (
         <>
-            <Message glyph={cause === 'paused' ? 'pause-circle-outline' : 'alert-circle-outline'}>
-                <Copy size="heading" role="alert" testID="run-abandoned" isCentred>
+            <Message icon={cause === 'paused' ? 'pause-circle-outline' : 'alert-circle-outline'}>
+                <Typography size="heading" role="alert" testID="run-abandoned" isCentred>
                     {t(`stopped.${cause}`)}
-                </Copy>
+                </Typography>
                 <Hint isCentred>{t('stopped.unsaved')}</Hint>
                 {didRouteChange && !isCalibrated && (
-                    <Copy isCentred>{t('stopped.needsCalibration', { output: name })}</Copy>
+                    <Typography isCentred>
+                        {t('stopped.needsCalibration', { output: name })}
+                    </Typography>
                 )}
             </Message>
             {didRouteChange && <OutputPicker />}

@@ -6,13 +6,13 @@ import { useLocks } from '@/hooks/useLocks';
 import { useWords } from '@/hooks/useWords';
 
 import { ListRow } from '../ui/ListRow';
-import type { TouchProps } from '../ui/Touch';
+import type { TouchableProps } from '../ui/Touchable';
 import { Sheet } from '../ui/Sheet';
 import { PatternSketch } from './PatternSketch';
 
-interface PatternRowProps extends TouchProps {
+interface PatternRowProps extends TouchableProps {
     patternId: PatternId;
-    glyph: 'chevron-down' | 'checkmark' | null;
+    icon: 'chevron-down' | 'checkmark' | null;
 }
 
 const PatternRow = ({ patternId, ...rest }: PatternRowProps): ReactElement => {
@@ -52,7 +52,7 @@ export const PatternPicker = ({ chosen, onChoose, testID }: PatternPickerProps):
         <>
             <PatternRow
                 patternId={chosen}
-                glyph="chevron-down"
+                icon="chevron-down"
                 accessibilityHint={t('common.pattern')}
                 testID={testID}
                 onPress={open}
@@ -63,7 +63,7 @@ export const PatternPicker = ({ chosen, onChoose, testID }: PatternPickerProps):
                         <PatternRow
                             key={patternId}
                             patternId={patternId}
-                            glyph={patternId === chosen ? 'checkmark' : null}
+                            icon={patternId === chosen ? 'checkmark' : null}
                             role="radio"
                             aria-checked={patternId === chosen}
                             testID={`pattern-${patternId}`}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Copy } from './Copy';
-import { Glyph } from './Glyph';
-import { Wrap } from './Groups';
+import { Typography } from './Typography';
+import { Icon } from './Icon';
+import { Wrap } from './containers';
 import { useUiStyles } from './styles';
-import { Touch } from './Touch';
+import { Touchable } from './Touchable';
 
 interface ChoiceChipsProps<Value> {
     label: string;
@@ -28,7 +28,7 @@ export const ChoiceChips = <Value extends string | number | null>({
     return (
         <Wrap role="radiogroup" aria-label={label}>
             {options.map((value) => (
-                <Touch
+                <Touchable
                     key={String(value)}
                     role="radio"
                     aria-checked={value === chosen}
@@ -38,11 +38,11 @@ export const ChoiceChips = <Value extends string | number | null>({
                     style={[st.chip, value === chosen && st.chosenChip]}
                     contentStyle={st.chipContent}
                 >
-                    {value === chosen && <Glyph name="checkmark" tone="ink" size={16} />}
-                    <Copy size="small" tone={value === chosen ? 'ink' : 'text'}>
+                    {value === chosen && <Icon name="checkmark" tone="ink" size={16} />}
+                    <Typography size="small" tone={value === chosen ? 'ink' : 'text'}>
                         {nameOf(value)}
-                    </Copy>
-                </Touch>
+                    </Typography>
+                </Touchable>
             ))}
         </Wrap>
     );

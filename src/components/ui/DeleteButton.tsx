@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { useWords } from '@/hooks/useWords';
 
-import { Problem } from './Copy';
+import { ErrorText } from './Typography';
 import { PillButton } from './PillButton';
-import { Prompt } from './Prompt';
+import { ConfirmDialog } from './ConfirmDialog';
 import { RoundButton } from './RoundButton';
 
 interface DeleteButtonProps {
@@ -35,17 +35,17 @@ export const DeleteButton = ({
             {iconLabel === undefined ? (
                 <PillButton look="danger" label={t('common.delete')} {...trigger} />
             ) : (
-                <RoundButton glyph="trash-outline" label={iconLabel} {...trigger} />
+                <RoundButton icon="trash-outline" label={iconLabel} {...trigger} />
             )}
             {stage !== 'closed' && (
-                <Prompt
+                <ConfirmDialog
                     title={question}
                     body={consequence}
                     confirm={{ label: t('common.delete'), onPress: confirm }}
                     onClose={() => setStage('closed')}
                 >
-                    {stage === 'failed' && <Problem>{t('results.deleteFailed')}</Problem>}
-                </Prompt>
+                    {stage === 'failed' && <ErrorText>{t('results.deleteFailed')}</ErrorText>}
+                </ConfirmDialog>
             )}
         </>
     );

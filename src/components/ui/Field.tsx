@@ -4,7 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { CARD_RADIUS } from '@/theme/metrics';
 
-import { Hint, Problem } from './Copy';
+import { Hint, ErrorText } from './Typography';
 import { useUiStyles } from './styles';
 
 interface FieldProps extends Omit<TextInputProps, 'label' | 'error'> {
@@ -38,7 +38,7 @@ export const Field = ({
                 contentStyle={rest.multiline ? st.multiline : st.singleLine}
                 {...rest}
             />
-            {problem ? <Problem testID={problemTestID}>{problem}</Problem> : null}
+            {problem ? <ErrorText testID={problemTestID}>{problem}</ErrorText> : null}
         </View>
     );
 };

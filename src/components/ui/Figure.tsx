@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Tone } from '@/theme/palettes';
 
-import { Copy } from './Copy';
+import { Typography } from './Typography';
 import { useUiStyles } from './styles';
 
 interface FigureProps {
@@ -28,13 +28,13 @@ export const Figure = ({
     testID,
 }: FigureProps): ReactElement => (
     <View accessible style={[useUiStyles().figure, style]}>
-        <Copy size="caption" tone={labelTone}>
+        <Typography size="caption" tone={labelTone}>
             {label}
-        </Copy>
-        <Copy size="figure" testID={testID}>
+        </Typography>
+        <Typography size="figure" testID={testID}>
             {value}
-            {suffix !== undefined && <Copy size="strong">{` ${suffix}`}</Copy>}
-        </Copy>
-        {note !== undefined && <Copy size="small">{note}</Copy>}
+            {suffix !== undefined && <Typography size="strong">{` ${suffix}`}</Typography>}
+        </Typography>
+        {note !== undefined && <Typography size="small">{note}</Typography>}
     </View>
 );

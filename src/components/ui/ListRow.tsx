@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { useWords } from '@/hooks/useWords';
 
-import { Copy, Hint } from './Copy';
-import { Glyph, type GlyphName } from './Glyph';
+import { Typography, Hint } from './Typography';
+import { Icon, type IconName } from './Icon';
 import { useUiStyles } from './styles';
-import { Touch, type TouchProps } from './Touch';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface CaptionedProps {
     title: string;
@@ -19,16 +19,16 @@ export const Captioned = ({ title, detail, children }: CaptionedProps): ReactEle
     const st = useUiStyles();
     return (
         <View style={[st.fill, st.tightStack]}>
-            <Copy size="strong">{title}</Copy>
+            <Typography size="strong">{title}</Typography>
             {detail !== undefined && <Hint>{detail}</Hint>}
             {children}
         </View>
     );
 };
 
-interface ListRowProps extends TouchProps, CaptionedProps {
+interface ListRowProps extends TouchableProps, CaptionedProps {
     leading?: ReactNode;
-    glyph?: GlyphName | null;
+    icon?: IconName | null;
     isLocked?: boolean;
 }
 
@@ -36,16 +36,16 @@ export const ListRow = ({
     title,
     detail,
     leading,
-    glyph = 'chevron-forward',
+    icon = 'chevron-forward',
     isLocked,
     children,
     ...rest
 }: ListRowProps): ReactElement => {
     const st = useUiStyles();
     const { t } = useWords();
-    const mark = isLocked ? 'lock-closed' : glyph;
+    const mark = isLocked ? 'lock-closed' : icon;
     return (
-        <Touch
+        <Touchable
             aria-label={isLocked ? t('common.locked', { name: title }) : undefined}
             style={st.listRow}
             contentStyle={st.listRowContent}
@@ -55,7 +55,7 @@ export const ListRow = ({
             <Captioned title={title} detail={detail}>
                 {children}
             </Captioned>
-            {mark && <Glyph name={mark} tone="secondary" size={18} />}
-        </Touch>
+            {mark && <Icon name={mark} tone="secondary" size={18} />}
+        </Touchable>
     );
 };

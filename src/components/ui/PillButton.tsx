@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Copy } from './Copy';
-import { Glyph, type GlyphName } from './Glyph';
+import { Typography } from './Typography';
+import { Icon, type IconName } from './Icon';
 import { useUiStyles } from './styles';
-import { Touch, type TouchProps } from './Touch';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface PillButtonProps extends TouchProps {
+interface PillButtonProps extends TouchableProps {
     label: string;
-    glyph?: GlyphName;
+    icon?: IconName;
     look?: 'primary' | 'plain' | 'danger';
 }
 
@@ -16,22 +16,22 @@ const TONES = { primary: 'ink', plain: 'text', danger: 'danger' } as const;
 /** Paper's own button cuts its label at one line, which long words and large text need more than. */
 export const PillButton = ({
     label,
-    glyph,
+    icon,
     look = 'plain',
     ...rest
 }: PillButtonProps): ReactElement => {
     const st = useUiStyles();
     return (
-        <Touch
+        <Touchable
             aria-label={label}
             style={[st.pill, look === 'primary' ? st.primary : st.plain]}
             contentStyle={st.pillContent}
             {...rest}
         >
-            {glyph && <Glyph name={glyph} tone={TONES[look]} size={18} />}
-            <Copy size="strong" tone={TONES[look]} isCentred>
+            {icon && <Icon name={icon} tone={TONES[look]} size={18} />}
+            <Typography size="strong" tone={TONES[look]} isCentred>
                 {label}
-            </Copy>
-        </Touch>
+            </Typography>
+        </Touchable>
     );
 };

@@ -1,30 +1,25 @@
 import type { ReactElement } from 'react';
 
-import { Glyph, type GlyphName } from './Glyph';
+import { Icon, type IconName } from './Icon';
 import { useUiStyles } from './styles';
-import { Touch, type TouchProps } from './Touch';
+import { Touchable, type TouchableProps } from './Touchable';
 
-export interface RoundButtonProps extends TouchProps {
+export interface RoundButtonProps extends TouchableProps {
     label: string;
-    glyph: GlyphName;
+    icon: IconName;
     isFilled?: boolean;
 }
 
-export const RoundButton = ({
-    label,
-    glyph,
-    isFilled,
-    ...rest
-}: RoundButtonProps): ReactElement => {
+export const RoundButton = ({ label, icon, isFilled, ...rest }: RoundButtonProps): ReactElement => {
     const st = useUiStyles();
     return (
-        <Touch
+        <Touchable
             aria-label={label}
             style={[st.round, isFilled && st.primary]}
             contentStyle={st.roundContent}
             {...rest}
         >
-            <Glyph name={glyph} tone={isFilled ? 'ink' : 'text'} size={24} />
-        </Touch>
+            <Icon name={icon} tone={isFilled ? 'ink' : 'text'} size={24} />
+        </Touchable>
     );
 };

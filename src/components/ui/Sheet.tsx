@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '@/hooks/useWords';
 import { GUTTER } from '@/theme/metrics';
 
-import { Heading } from './Copy';
+import { Heading } from './Typography';
 import { Overlay } from './Overlay';
 import { RoundButton } from './RoundButton';
 import { Scrim } from './Scrim';
@@ -53,7 +53,7 @@ export const Sheet = ({ title, onClose, testID, children }: SheetProps): ReactEl
                                 <Heading>{title}</Heading>
                             </View>
                             <RoundButton
-                                glyph="close"
+                                icon="close"
                                 label={t('common.close')}
                                 testID="go-back"
                                 onPress={onClose}

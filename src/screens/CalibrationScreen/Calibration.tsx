@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
-import { Frame } from '@/components/layout/Frame';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { Message } from '@/components/layout/Message';
 import { OutputPicker } from '@/components/output/OutputPicker';
-import { ROUTE_GLYPHS } from '@/components/output/OutputRow';
+import { ROUTE_ICONS } from '@/components/output/OutputRow';
 import { Stopped } from '@/components/output/Stopped';
-import { Copy, Hint, Problem } from '@/components/ui/Copy';
-import { Wrap } from '@/components/ui/Groups';
+import { Typography, Hint, ErrorText } from '@/components/ui/Typography';
+import { Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import type { CalibrationResult } from '@/core/calibration';
 import type { OutputRoute } from '@/core/latency';
@@ -46,49 +46,58 @@ export const Calibration = ({ navigation }: ScreenProps<'Calibration'>): ReactEl
 
     if (stage.outcome === 'intro') {
         return (
-            <Frame
+            <ScreenLayout
                 title={title}
                 footer={
                     <PillButton
                         look="primary"
-                        glyph="play"
+                        icon="play"
                         label={t('common.start')}
                         testID="calibration-start"
                         onPress={listen}
                     />
                 }
             >
-                <Message glyph={ROUTE_GLYPHS[output.route.kind]}>
-                    <Copy size="title" isCentred>
+                <Message icon={ROUTE_ICONS[output.route.kind]}>
+                    <Typography size="title" isCentred>
                         {output.name}
-                    </Copy>
+                    </Typography>
                     <Hint isCentred>{output.status}</Hint>
-                    <Copy isCentred>{t('calibration.instruction')}</Copy>
+                    <Typography isCentred>{t('calibration.instruction')}</Typography>
                 </Message>
                 <OutputPicker />
                 <ProfileList />
-            </Frame>
+            </ScreenLayout>
         );
     }
 
     const retry = { label: t('common.retry'), testID: 'calibration-retry', onPress: listen };
     if (stage.outcome !== 'measured') {
         return (
-            <Frame isAfterPad title={title} footer={<PillButton look="primary" {...retry} />}>
+            <ScreenLayout
+                isAfterPad
+                title={title}
+                footer={<PillButton look="primary" {...retry} />}
+            >
                 {stage.outcome === 'stopped' ? (
                     <Stopped cause={stage.cause} />
                 ) : (
-                    <Message glyph="alert-circle-outline">
-                        <Copy size="heading" role="alert" testID="calibration-refused" isCentred>
+                    <Message icon="alert-circle-outline">
+                        <Typography
+                            size="heading"
+                            role="alert"
+                            testID="calibration-refused"
+                            isCentred
+                        >
                             {t(
                                 stage.outcome === 'tooFew'
                                     ? 'calibration.tooFew'
                                     : 'calibration.tooUneven',
                             )}
-                        </Copy>
+                        </Typography>
                     </Message>
                 )}
-            </Frame>
+            </ScreenLayout>
         );
     }
 
@@ -100,12 +109,12 @@ export const Calibration = ({ navigation }: ScreenProps<'Calibration'>): ReactEl
         else if (navigation.isFocused()) navigation.goBack();
     };
     return (
-        <Frame
+        <ScreenLayout
             isAfterPad
             title={title}
             footer={
                 <>
-                    {stage.didSaveFail && <Problem>{t('storage.saveFailed')}</Problem>}
+                    {stage.didSaveFail && <ErrorText>{t('storage.saveFailed')}</ErrorText>}
                     <Wrap>
                         <PillButton {...retry} />
                         <PillButton
@@ -119,6 +128,6 @@ export const Calibration = ({ navigation }: ScreenProps<'Calibration'>): ReactEl
             }
         >
             <MeasuredDelay outputName={format.route(stage.route)} measurement={stage} />
-        </Frame>
+        </ScreenLayout>
     );
 };

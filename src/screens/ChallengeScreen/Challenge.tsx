@@ -2,10 +2,10 @@ import { getStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Frame } from '@/components/layout/Frame';
-import { Copy, Hint } from '@/components/ui/Copy';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { Typography, Hint } from '@/components/ui/Typography';
 import { Field } from '@/components/ui/Field';
-import { Panel, Row, Wrap } from '@/components/ui/Groups';
+import { Card, Row, Wrap } from '@/components/ui/containers';
 import { Captioned } from '@/components/ui/ListRow';
 import { PillButton } from '@/components/ui/PillButton';
 import { planOf } from '@/core/run';
@@ -19,17 +19,19 @@ const Preview = ({ shadow }: { shadow: Shadow }): ReactElement => {
     const { t, format } = useWords();
     const { accuracyPct, grade } = scoreOffsets(shadow.offsets, shadow.strayCount);
     return (
-        <Panel testID="challenge-preview">
+        <Card testID="challenge-preview">
             <Row>
                 <Captioned title={t(`pattern.${shadow.patternId}`)} detail={format.length(shadow)}>
                     <Hint>{`${t('common.accuracy')}: ${format.accuracy(accuracyPct)}`}</Hint>
                 </Captioned>
-                <Copy size="grade" tone="accent" testID="challenge-grade">
+                <Typography size="grade" tone="accent" testID="challenge-grade">
                     {grade}
-                </Copy>
+                </Typography>
             </Row>
-            {useLocks().isLocked(shadow) && <Copy size="small">{t('challenge.needsPro')}</Copy>}
-        </Panel>
+            {useLocks().isLocked(shadow) && (
+                <Typography size="small">{t('challenge.needsPro')}</Typography>
+            )}
+        </Card>
     );
 };
 
@@ -62,12 +64,12 @@ export const Challenge = ({ navigation }: ScreenProps<'Challenge'>): ReactElemen
         );
 
     return (
-        <Frame
+        <ScreenLayout
             title={t('challenge.title')}
             footer={
                 <Wrap>
                     <PillButton
-                        glyph="clipboard-outline"
+                        icon="clipboard-outline"
                         label={t('challenge.paste')}
                         testID="challenge-paste"
                         onPress={() => void paste()}
@@ -81,7 +83,7 @@ export const Challenge = ({ navigation }: ScreenProps<'Challenge'>): ReactElemen
                     {shadow && (
                         <PillButton
                             look="primary"
-                            glyph={isLocked(shadow) ? 'lock-closed' : 'play'}
+                            icon={isLocked(shadow) ? 'lock-closed' : 'play'}
                             label={t('challenge.play')}
                             testID="challenge-play"
                             onPress={() => play(shadow)}
@@ -90,7 +92,7 @@ export const Challenge = ({ navigation }: ScreenProps<'Challenge'>): ReactElemen
                 </Wrap>
             }
         >
-            {shadow ? <Preview shadow={shadow} /> : <Copy>{t('challenge.intro')}</Copy>}
+            {shadow ? <Preview shadow={shadow} /> : <Typography>{t('challenge.intro')}</Typography>}
             <Field
                 label={t('challenge.field')}
                 value={text}
@@ -111,6 +113,6 @@ export const Challenge = ({ navigation }: ScreenProps<'Challenge'>): ReactElemen
                         : t('challenge.unreadableHint')}
                 </Hint>
             )}
-        </Frame>
+        </ScreenLayout>
     );
 };

@@ -4,8 +4,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Message } from '@/components/layout/Message';
 import { useLayoutStyles } from '@/components/layout/styles';
-import { Copy } from '@/components/ui/Copy';
-import { Wrap } from '@/components/ui/Groups';
+import { Typography } from '@/components/ui/Typography';
+import { Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { useWords } from '@/hooks/useWords';
 
@@ -15,11 +15,11 @@ const Crash = ({ onRestart }: { onRestart: () => void }): ReactElement => {
     return (
         <SafeAreaView style={st.ground}>
             <ScrollView role="main" contentContainerStyle={st.content}>
-                <Message glyph="alert-circle-outline">
-                    <Copy size="title" role="alert" isCentred>
+                <Message icon="alert-circle-outline">
+                    <Typography size="title" role="alert" isCentred>
                         {t('crash.title')}
-                    </Copy>
-                    <Copy isCentred>{t('crash.body')}</Copy>
+                    </Typography>
+                    <Typography isCentred>{t('crash.body')}</Typography>
                     <Wrap>
                         <PillButton
                             look="primary"

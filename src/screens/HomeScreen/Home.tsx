@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Frame } from '@/components/layout/Frame';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { OutputRow } from '@/components/output/OutputRow';
 import { PatternPicker } from '@/components/patterns/PatternPicker';
 import { PracticeFigures } from '@/components/PracticeFigures';
-import { Wrap } from '@/components/ui/Groups';
+import { Wrap } from '@/components/ui/containers';
 import { useLocks } from '@/hooks/useLocks';
 import type { ScreenProps } from '@/hooks/useStack';
 import { usePreference } from '@/hooks/useTrainer';
@@ -12,7 +12,7 @@ import { useWords } from '@/hooks/useWords';
 
 import { AdBanner } from './components/AdBanner';
 import { Interstitial } from './components/Interstitial';
-import { Masthead } from './components/Masthead';
+import { HomeHeader } from './components/HomeHeader';
 import { StartTile } from './components/StartTile';
 import { TempoDial } from './components/TempoDial';
 import { Tile } from './components/Tile';
@@ -24,7 +24,7 @@ export const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
     const { hasPro, openPaywall } = useLocks();
     const [patternId, setPatternId] = usePreference('patternId');
     return (
-        <Frame
+        <ScreenLayout
             footer={
                 <>
                     <StartTile />
@@ -32,33 +32,33 @@ export const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
                 </>
             }
         >
-            <Masthead />
+            <HomeHeader />
             <TempoDial />
             <PatternPicker chosen={patternId} onChoose={setPatternId} testID="pattern-picker" />
             <OutputRow testID="current-output" />
             <PracticeFigures />
             <Wrap style={st.tiles}>
                 <Tile
-                    glyph="list"
+                    icon="list"
                     label={t('routines.title')}
                     testID="open-routines"
                     onPress={() => navigation.navigate('Routines')}
                 />
                 <Tile
-                    glyph="stats-chart"
+                    icon="stats-chart"
                     label={t('stats.title')}
                     testID="open-stats"
                     onPress={() => navigation.navigate('Stats')}
                 />
                 <Tile
-                    glyph="people"
+                    icon="people"
                     label={t('challenge.title')}
                     testID="open-challenge"
                     onPress={() => navigation.navigate('Challenge')}
                 />
                 {!hasPro && (
                     <Tile
-                        glyph="star"
+                        icon="star"
                         label={t('home.getPro')}
                         testID="open-paywall"
                         onPress={openPaywall}
@@ -66,6 +66,6 @@ export const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
                 )}
             </Wrap>
             {!hasPro && <Interstitial />}
-        </Frame>
+        </ScreenLayout>
     );
 };

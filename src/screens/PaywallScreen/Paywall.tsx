@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 
-import { Copy, Hint, Problem } from '@/components/ui/Copy';
-import { Glyph } from '@/components/ui/Glyph';
-import { Column, Row } from '@/components/ui/Groups';
+import { Typography, Hint, ErrorText } from '@/components/ui/Typography';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
@@ -56,13 +56,13 @@ export const Paywall = (): ReactElement => {
             <Column>
                 {BENEFITS.map((benefit) => (
                     <Row key={benefit}>
-                        <Glyph name="checkmark-circle" tone="accent" />
-                        <Copy>{t(`paywall.${benefit}`)}</Copy>
+                        <Icon name="checkmark-circle" tone="accent" />
+                        <Typography>{t(`paywall.${benefit}`)}</Typography>
                     </Row>
                 ))}
                 {status === 'busy' && <Spinner />}
                 {status === 'failed' && (
-                    <Problem testID="paywall-error">{t('paywall.failed')}</Problem>
+                    <ErrorText testID="paywall-error">{t('paywall.failed')}</ErrorText>
                 )}
                 {status === 'failed' && products.length === 0 && (
                     <PillButton

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { Frame } from '@/components/layout/Frame';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { Stopped } from '@/components/output/Stopped';
-import { Wrap } from '@/components/ui/Groups';
+import { Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import type { Run } from '@/core/run';
 import { readShareCode } from '@/core/shareCode';
@@ -75,7 +75,7 @@ export const Play = ({ navigation, route: { params } }: ScreenProps<'Play'>): Re
         );
     }
     return (
-        <Frame
+        <ScreenLayout
             isAfterPad={stage !== 'paused'}
             title={routine ? stepTitle : t('stopped.title')}
             footer={
@@ -110,6 +110,6 @@ export const Play = ({ navigation, route: { params } }: ScreenProps<'Play'>): Re
             }
         >
             <Stopped cause={stage} />
-        </Frame>
+        </ScreenLayout>
     );
 };

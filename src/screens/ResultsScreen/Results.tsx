@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Frame } from '@/components/layout/Frame';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ReportActions } from '@/components/RunReport/ReportActions';
 import { RunReport } from '@/components/RunReport/RunReport';
 import { PillButton } from '@/components/ui/PillButton';
@@ -28,7 +28,7 @@ export const Results = ({
     const retry = (): void =>
         navigation.replace('Play', { plan: planOf(run), shadowCode: run.challengeOfRunCode });
     return (
-        <Frame
+        <ScreenLayout
             isAfterPad
             title={t('results.title')}
             footer={
@@ -53,6 +53,6 @@ export const Results = ({
             }
         >
             <RunReport {...params} />
-        </Frame>
+        </ScreenLayout>
     );
 };

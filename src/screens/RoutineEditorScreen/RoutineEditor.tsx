@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { Frame } from '@/components/layout/Frame';
-import { Copy, Heading, Hint, Problem } from '@/components/ui/Copy';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { Typography, Heading, Hint, ErrorText } from '@/components/ui/Typography';
 import { DeleteButton } from '@/components/ui/DeleteButton';
-import { Panel, Wrap } from '@/components/ui/Groups';
+import { Card, Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { useLocks } from '@/hooks/useLocks';
 import type { ScreenProps } from '@/hooks/useStack';
@@ -54,13 +54,13 @@ export const RoutineEditor = ({
 
     const canEdit = !isLocked('editor');
     return (
-        <Frame
+        <ScreenLayout
             title={t(saved ? 'editor.title' : 'routines.new')}
             footer={
                 <>
-                    {status === 'failed' && <Problem>{t('storage.saveFailed')}</Problem>}
+                    {status === 'failed' && <ErrorText>{t('storage.saveFailed')}</ErrorText>}
                     {draft.isChecked && !draft.content && (
-                        <Problem>{t('editor.fixFields')}</Problem>
+                        <ErrorText>{t('editor.fixFields')}</ErrorText>
                     )}
                     <Wrap>
                         {saved && (
@@ -81,7 +81,7 @@ export const RoutineEditor = ({
                         ) : (
                             <PillButton
                                 look="primary"
-                                glyph="lock-closed"
+                                icon="lock-closed"
                                 label={t('home.getPro')}
                                 onPress={openPaywall}
                             />
@@ -97,13 +97,13 @@ export const RoutineEditor = ({
                     {saved && <Heading>{saved.name}</Heading>}
                     <Hint>{t('editor.readOnly')}</Hint>
                     {saved?.steps.map((step, index) => (
-                        <Panel key={index} testID="routine-step">
-                            <Copy>{format.plan(step)}</Copy>
-                        </Panel>
+                        <Card key={index} testID="routine-step">
+                            <Typography>{format.plan(step)}</Typography>
+                        </Card>
                     ))}
                 </>
             )}
             <DiscardGuard isOn={draft.hasChanges && status !== 'done'} />
-        </Frame>
+        </ScreenLayout>
     );
 };

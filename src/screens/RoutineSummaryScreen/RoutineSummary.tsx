@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Frame } from '@/components/layout/Frame';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { RunRow } from '@/components/RunReport/RunRow';
-import { Heading } from '@/components/ui/Copy';
-import { Panel, Row, Wrap } from '@/components/ui/Groups';
+import { Heading } from '@/components/ui/Typography';
+import { Card, Row, Wrap } from '@/components/ui/containers';
 import { Captioned } from '@/components/ui/ListRow';
 import { PillButton } from '@/components/ui/PillButton';
 import { runAccuracy } from '@/core/run';
@@ -24,7 +24,7 @@ export const RoutineSummary = ({
         `${t('routines.summary')}: ${runs.map((run) => gradeOf(runAccuracy(run))).join(', ')}`,
     );
     return (
-        <Frame
+        <ScreenLayout
             isAfterPad
             title={t('routines.summary')}
             footer={
@@ -56,12 +56,12 @@ export const RoutineSummary = ({
                 />
             ))}
             {routine.steps.slice(runs.length).map((step, index) => (
-                <Panel key={index}>
+                <Card key={index}>
                     <Row>
                         <Captioned title={t('routines.notPlayed')} detail={format.plan(step)} />
                     </Row>
-                </Panel>
+                </Card>
             ))}
-        </Frame>
+        </ScreenLayout>
     );
 };

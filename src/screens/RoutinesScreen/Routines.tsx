@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Frame } from '@/components/layout/Frame';
-import { Row } from '@/components/ui/Groups';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { Row } from '@/components/ui/containers';
 import { ListRow } from '@/components/ui/ListRow';
 import { PillButton } from '@/components/ui/PillButton';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -28,12 +28,12 @@ export const Routines = ({ navigation }: ScreenProps<'Routines'>): ReactElement 
     ];
     const canEdit = !isLocked('editor');
     return (
-        <Frame
+        <ScreenLayout
             title={t('routines.title')}
             footer={
                 <PillButton
                     look="primary"
-                    glyph={canEdit ? 'add' : 'lock-closed'}
+                    icon={canEdit ? 'add' : 'lock-closed'}
                     label={t('routines.new')}
                     testID="routine-new"
                     onPress={() =>
@@ -48,7 +48,7 @@ export const Routines = ({ navigation }: ScreenProps<'Routines'>): ReactElement 
                         <ListRow
                             title={format.routine(routine)}
                             detail={`${t('unit.steps', { count: routine.steps.length })} · ${format.minutes(sum(routine.steps.map(planDurationMs)))}`}
-                            glyph="play"
+                            icon="play"
                             isLocked={isLocked(routine)}
                             testID="routine-item"
                             onPress={() =>
@@ -60,7 +60,7 @@ export const Routines = ({ navigation }: ScreenProps<'Routines'>): ReactElement 
                     </View>
                     {!routine.builtIn && (
                         <RoundButton
-                            glyph={canEdit ? 'create-outline' : 'eye-outline'}
+                            icon={canEdit ? 'create-outline' : 'eye-outline'}
                             label={t(canEdit ? 'routines.edit' : 'routines.view', {
                                 name: routine.name,
                             })}
@@ -70,6 +70,6 @@ export const Routines = ({ navigation }: ScreenProps<'Routines'>): ReactElement 
                     )}
                 </Row>
             ))}
-        </Frame>
+        </ScreenLayout>
     );
 };

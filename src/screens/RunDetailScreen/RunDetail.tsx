@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Frame } from '@/components/layout/Frame';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ReportActions } from '@/components/RunReport/ReportActions';
 import { RunReport } from '@/components/RunReport/RunReport';
-import { Hint } from '@/components/ui/Copy';
+import { Hint } from '@/components/ui/Typography';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import type { ScreenProps } from '@/hooks/useStack';
 import { useTrainer } from '@/hooks/useTrainer';
@@ -19,7 +19,7 @@ export const RunDetail = ({ navigation, route }: ScreenProps<'RunDetail'>): Reac
         return isRemoved;
     };
     return (
-        <Frame
+        <ScreenLayout
             title={t('results.detailTitle')}
             footer={
                 <ReportActions
@@ -39,6 +39,6 @@ export const RunDetail = ({ navigation, route }: ScreenProps<'RunDetail'>): Reac
         >
             <Hint isCentred>{format.dateTime(new Date(run.startedAt))}</Hint>
             <RunReport run={run} />
-        </Frame>
+        </ScreenLayout>
     );
 };

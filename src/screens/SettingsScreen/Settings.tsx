@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Frame } from '@/components/layout/Frame';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { OutputRow } from '@/components/output/OutputRow';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import { Column } from '@/components/ui/Groups';
+import { Column } from '@/components/ui/containers';
 import { CLICK_SOUNDS } from '@/core/audio/clickSounds';
 import { clicksOf, COUNT_IN_BEATS, scheduleBeats } from '@/core/schedule';
 import { usePlayback } from '@/hooks/usePlayback';
@@ -53,7 +53,7 @@ export const Settings = (): ReactElement => {
     const { t } = useWords();
     const { start } = usePlayback();
     return (
-        <Frame title={t('settings.title')}>
+        <ScreenLayout title={t('settings.title')}>
             <Column style={st.sections}>
                 <PreferenceChoice
                     preference="runBars"
@@ -89,6 +89,6 @@ export const Settings = (): ReactElement => {
                     testID="language"
                 />
             </Column>
-        </Frame>
+        </ScreenLayout>
     );
 };

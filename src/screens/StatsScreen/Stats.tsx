@@ -2,14 +2,14 @@ import { useMemo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Frame } from '@/components/layout/Frame';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { Message } from '@/components/layout/Message';
 import { StorageNotice } from '@/components/layout/StorageNotice';
 import { useLayoutStyles } from '@/components/layout/styles';
 import { PracticeFigures } from '@/components/PracticeFigures';
 import { RunRow } from '@/components/RunReport/RunRow';
-import { Copy } from '@/components/ui/Copy';
-import { Column } from '@/components/ui/Groups';
+import { Typography } from '@/components/ui/Typography';
+import { Column } from '@/components/ui/containers';
 import { Spinner } from '@/components/ui/Spinner';
 import { recordsByPattern } from '@/core/progress/records';
 import { useLocks } from '@/hooks/useLocks';
@@ -34,20 +34,20 @@ export const Stats = ({ navigation }: ScreenProps<'Stats'>): ReactElement => {
 
     if (Object.keys(practice).length === 0) {
         return (
-            <Frame title={t('stats.title')}>
+            <ScreenLayout title={t('stats.title')}>
                 {!didReadFail && (
-                    <Message glyph="stats-chart">
-                        <Copy size="heading" testID="stats-empty" isCentred>
+                    <Message icon="stats-chart">
+                        <Typography size="heading" testID="stats-empty" isCentred>
                             {t('stats.empty')}
-                        </Copy>
+                        </Typography>
                     </Message>
                 )}
-            </Frame>
+            </ScreenLayout>
         );
     }
 
     return (
-        <Frame title={t('stats.title')} isList>
+        <ScreenLayout title={t('stats.title')} isList>
             <FlatList
                 testID="history-list"
                 data={runs}
@@ -74,6 +74,6 @@ export const Stats = ({ navigation }: ScreenProps<'Stats'>): ReactElement => {
                     />
                 )}
             />
-        </Frame>
+        </ScreenLayout>
     );
 };

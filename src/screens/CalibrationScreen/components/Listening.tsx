@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { TitleBar } from '@/components/layout/TitleBar';
 import { TapSurface } from '@/components/TapSurface/TapSurface';
-import { Copy, Hint } from '@/components/ui/Copy';
-import { Gauge } from '@/components/ui/Gauge';
+import { Typography, Hint } from '@/components/ui/Typography';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import {
     CALIBRATION_CLICKS,
     CALIBRATION_END_MS,
@@ -34,7 +34,7 @@ const Progress = ({ playback }: { playback: Playback | null }): ReactElement => 
     usePlaybackTicks(playback, PROGRESS_STEP_MS, (nowMs) =>
         setShare(clamp(nowMs / CALIBRATION_END_MS, 0, 1)),
     );
-    return <Gauge label={useWords().t('calibration.progress')} share={share} />;
+    return <ProgressBar label={useWords().t('calibration.progress')} share={share} />;
 };
 
 export const Listening = ({ onResult, onAbandon }: ListeningProps): ReactElement => {
@@ -62,9 +62,9 @@ export const Listening = ({ onResult, onAbandon }: ListeningProps): ReactElement
         <TapSurface playback={playback} onTap={(timeMs) => tapTimesMs.current.push(timeMs)}>
             <TitleBar title={t('calibration.title')} />
             <View style={st.listening}>
-                <Copy size="title" isCentred>
+                <Typography size="title" isCentred>
                     {t('calibration.listening')}
-                </Copy>
+                </Typography>
                 <Hint isCentred>{name}</Hint>
                 <Progress playback={playback} />
             </View>

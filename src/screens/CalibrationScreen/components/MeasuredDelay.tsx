@@ -4,8 +4,8 @@ import { Path } from 'react-native-svg';
 
 import { dot, upright } from '@/components/charts/marks';
 import { Plot, ticksAt } from '@/components/charts/Plot';
-import { Copy, Hint } from '@/components/ui/Copy';
-import { Panel } from '@/components/ui/Groups';
+import { Typography, Hint } from '@/components/ui/Typography';
+import { Card } from '@/components/ui/containers';
 import { spreadWord } from '@/core/analysis/breakdown';
 import type { Measurement } from '@/core/calibration';
 import { clamp } from '@/core/numbers';
@@ -37,16 +37,16 @@ export const MeasuredDelay = ({
         <>
             <View style={st.figure}>
                 <Hint isCentred>{`${outputName} · ${t('calibration.measured')}`}</Hint>
-                <Copy size="large" testID="calibration-offset">
+                <Typography size="large" testID="calibration-offset">
                     {figure}
-                </Copy>
+                </Typography>
             </View>
-            <Copy isCentred testID="calibration-meaning">
+            <Typography isCentred testID="calibration-meaning">
                 {t(medianMs === savedMs ? 'calibration.willSave' : limitNote, {
                     offset: format.ms(savedMs),
                 })}
-            </Copy>
-            <Panel title={t(`results.${spreadWord(wobbleMs * SPREAD_PER_WOBBLE)}`)}>
+            </Typography>
+            <Card title={t(`results.${spreadWord(wobbleMs * SPREAD_PER_WOBBLE)}`)}>
                 <Plot
                     description={deviationsMs
                         .map((deviationMs) => format.offset(medianMs + deviationMs))
@@ -81,7 +81,7 @@ export const MeasuredDelay = ({
                     )}
                 </Plot>
                 <Hint>{t('calibration.steadiness', { wobble: format.ms(wobbleMs) })}</Hint>
-            </Panel>
+            </Card>
         </>
     );
 };

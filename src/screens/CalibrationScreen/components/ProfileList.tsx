@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Hint } from '@/components/ui/Copy';
+import { Hint } from '@/components/ui/Typography';
 import { DeleteButton } from '@/components/ui/DeleteButton';
-import { Panel, Row } from '@/components/ui/Groups';
+import { Card, Row } from '@/components/ui/containers';
 import { Captioned } from '@/components/ui/ListRow';
 import { useTrainer } from '@/hooks/useTrainer';
 import { useWords } from '@/hooks/useWords';
@@ -13,7 +13,7 @@ export const ProfileList = (): ReactElement | null => {
     const { items, remove } = useStore(useTrainer().profiles);
     if (items.length === 0) return null;
     return (
-        <Panel title={t('calibration.profiles')}>
+        <Card title={t('calibration.profiles')}>
             {items.map((profile) => {
                 const name = format.route(profile);
                 return (
@@ -37,6 +37,6 @@ export const ProfileList = (): ReactElement | null => {
                     </Row>
                 );
             })}
-        </Panel>
+        </Card>
     );
 };

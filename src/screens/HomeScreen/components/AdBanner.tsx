@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Hint } from '@/components/ui/Copy';
+import { Hint } from '@/components/ui/Typography';
 import { useTrainer } from '@/hooks/useTrainer';
 import { useWords } from '@/hooks/useWords';
 import type { Ad } from '@/services/ads/adSlot';

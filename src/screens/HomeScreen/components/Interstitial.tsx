@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Prompt } from '@/components/ui/Prompt';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useTrainer } from '@/hooks/useTrainer';
 import { useWords } from '@/hooks/useWords';
 import type { Ad } from '@/services/ads/adSlot';
@@ -43,8 +43,8 @@ export const Interstitial = (): ReactElement | null => {
 
     if (!ad) return null;
     return (
-        <Prompt title={t('common.ad')} testID="ad-interstitial" onClose={() => setAd(null)}>
+        <ConfirmDialog title={t('common.ad')} testID="ad-interstitial" onClose={() => setAd(null)}>
             <View style={st.interstitial}>{ad.content}</View>
-        </Prompt>
+        </ConfirmDialog>
     );
 };

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Copy } from '@/components/ui/Copy';
-import { Glyph } from '@/components/ui/Glyph';
-import { Touch } from '@/components/ui/Touch';
+import { Typography } from '@/components/ui/Typography';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { useLocks } from '@/hooks/useLocks';
 import { useStack } from '@/hooks/useStack';
 import { usePreference } from '@/hooks/useTrainer';
@@ -21,21 +21,21 @@ export const StartTile = (): ReactElement => {
     const [bars] = usePreference('runBars');
     const plan = { patternId, bpm, bars };
     return (
-        <Touch
+        <Touchable
             testID="start-run"
             style={st.startTile}
             contentStyle={st.startContent}
             onPress={() => unlessLocked(plan, () => stack.navigate('Play', { plan }))}
         >
             <View style={st.wordmark}>
-                <Copy size="title" tone="ink">
+                <Typography size="title" tone="ink">
                     {t('common.start')}
-                </Copy>
-                <Copy size="small" tone="ink">
+                </Typography>
+                <Typography size="small" tone="ink">
                     {format.length(plan)}
-                </Copy>
+                </Typography>
             </View>
-            <Glyph name={isLocked(plan) ? 'lock-closed' : 'play-circle'} tone="ink" size={40} />
-        </Touch>
+            <Icon name={isLocked(plan) ? 'lock-closed' : 'play-circle'} tone="ink" size={40} />
+        </Touchable>
     );
 };

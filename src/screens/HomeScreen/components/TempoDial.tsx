@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { adjustable } from '@/components/ui/adjustable';
-import { Copy, Hint } from '@/components/ui/Copy';
-import { Panel, Row } from '@/components/ui/Groups';
+import { Typography, Hint } from '@/components/ui/Typography';
+import { Card, Row } from '@/components/ui/containers';
 import { clamp } from '@/core/numbers';
 import { BPM_LIMITS } from '@/core/plan';
 import { usePreference, useTrainer } from '@/hooks/useTrainer';
@@ -25,22 +25,22 @@ export const TempoDial = (): ReactElement => {
     // From the store, not this render, so that two presses within one frame both count.
     const nudge = (by: number): void => choose(preferences.getState().bpm + by);
     return (
-        <Panel style={st.tempo}>
+        <Card style={st.tempo}>
             <Row>
                 <RepeatButton
-                    glyph="remove"
+                    icon="remove"
                     label={t('home.slower')}
                     testID="tempo-down"
                     onPress={() => nudge(-1)}
                 />
                 <View accessible style={st.tempoFigure}>
-                    <Copy size="large" testID="tempo-value">
+                    <Typography size="large" testID="tempo-value">
                         {bpm}
-                    </Copy>
+                    </Typography>
                     <Hint>{t('unit.bpm')}</Hint>
                 </View>
                 <RepeatButton
-                    glyph="add"
+                    icon="add"
                     label={t('home.faster')}
                     testID="tempo-up"
                     onPress={() => nudge(1)}
@@ -71,6 +71,6 @@ export const TempoDial = (): ReactElement => {
                     />
                 </View>
             </View>
-        </Panel>
+        </Card>
     );
 };

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 
-import { Copy } from '@/components/ui/Copy';
-import { Glyph, type GlyphName } from '@/components/ui/Glyph';
-import { Touch, type TouchProps } from '@/components/ui/Touch';
+import { Typography } from '@/components/ui/Typography';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 
 import { useHomeStyles } from '../styles';
 
 export const Tile = ({
     label,
-    glyph,
+    icon,
     ...rest
-}: TouchProps & { label: string; glyph: GlyphName }): ReactElement => {
+}: TouchableProps & { label: string; icon: IconName }): ReactElement => {
     const st = useHomeStyles();
     return (
-        <Touch aria-label={label} style={st.tile} contentStyle={st.tileContent} {...rest}>
-            <Glyph name={glyph} tone="accent" />
-            <Copy size="strong">{label}</Copy>
-        </Touch>
+        <Touchable aria-label={label} style={st.tile} contentStyle={st.tileContent} {...rest}>
+            <Icon name={icon} tone="accent" />
+            <Typography size="strong">{label}</Typography>
+        </Touchable>
     );
 };

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Copy } from '@/components/ui/Copy';
+import { Typography } from '@/components/ui/Typography';
 import { PillButton } from '@/components/ui/PillButton';
 import { useOutput } from '@/hooks/useOutput';
 import { useTrainer } from '@/hooks/useTrainer';
@@ -31,9 +31,9 @@ export const BluetoothSuggestion = ({
     if (!isShown) return null;
     return (
         <View style={st.suggestion} testID="calibration-suggestion">
-            <Copy size="caption" style={st.fill}>
+            <Typography size="caption" style={st.fill}>
                 {t('play.suggestion')}
-            </Copy>
+            </Typography>
             <View>
                 <PillButton
                     label={t('common.calibrate')}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Copy } from '@/components/ui/Copy';
+import { Typography } from '@/components/ui/Typography';
 import { useIsShort } from '@/hooks/useIsShort';
 import { useWords } from '@/hooks/useWords';
 import type { LiveRun } from '@/state/liveRun';
@@ -22,36 +22,39 @@ export const Feedback = ({ live }: { live: LiveRun }): ReactElement => {
     return (
         <View testID="run-feedback" style={[st.feedback, isShort && st.shortFeedback]}>
             {phase === 'waiting' && (
-                <Copy {...word} tone="secondary">
+                <Typography {...word} tone="secondary">
                     {t('play.ready')}
-                </Copy>
+                </Typography>
             )}
             {phase === 'countIn' && (
                 <>
-                    <Copy {...word} tone="secondary">
+                    <Typography {...word} tone="secondary">
                         {t('play.countIn')}
-                    </Copy>
-                    <Copy size={figure} testID="count-in">
+                    </Typography>
+                    <Typography size={figure} testID="count-in">
                         {countIn}
-                    </Copy>
+                    </Typography>
                 </>
             )}
             <View testID="tap-feedback" style={st.centred}>
                 {verdict === 'miss' && (
-                    <Copy size="result" tone="miss">
+                    <Typography size="result" tone="miss">
                         {t('rating.miss')}
-                    </Copy>
+                    </Typography>
                 )}
                 {typeof verdict === 'object' && (
                     <>
-                        <Copy
+                        <Typography
                             {...word}
                             tone={verdict.rating}
-                        >{`${t(`rating.${verdict.rating}`)} `}</Copy>
-                        <Copy size={figure} tone={verdict.rating}>
+                        >{`${t(`rating.${verdict.rating}`)} `}</Typography>
+                        <Typography size={figure} tone={verdict.rating}>
                             {format.signed(verdict.offsetMs)}
-                            <Copy {...word} tone={verdict.rating}>{` ${t('unit.ms')}`}</Copy>
-                        </Copy>
+                            <Typography
+                                {...word}
+                                tone={verdict.rating}
+                            >{` ${t('unit.ms')}`}</Typography>
+                        </Typography>
                     </>
                 )}
             </View>

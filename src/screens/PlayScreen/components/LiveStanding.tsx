@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Copy, Hint } from '@/components/ui/Copy';
-import { Gauge } from '@/components/ui/Gauge';
+import { Typography, Hint } from '@/components/ui/Typography';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import type { RunSetup } from '@/core/plan';
 import { useWords } from '@/hooks/useWords';
 import type { LiveRun } from '@/state/liveRun';
@@ -28,26 +28,26 @@ export const LiveStanding = ({
             <View style={st.standing}>
                 <View accessible style={st.leftSide}>
                     <Hint size="caption">{t('play.combo')}</Hint>
-                    <Copy size="figure" testID="combo-value">
+                    <Typography size="figure" testID="combo-value">
                         {combo}
-                    </Copy>
+                    </Typography>
                 </View>
                 <View accessible style={st.middle}>
                     <Hint size="caption" testID="run-tempo">
                         {format.tempo(bpm)}
                     </Hint>
-                    <Copy size="small" isCentred>
+                    <Typography size="small" isCentred>
                         {progress}
-                    </Copy>
+                    </Typography>
                 </View>
                 <View accessible style={st.rightSide}>
                     <Hint size="caption">{t('common.accuracy')}</Hint>
-                    <Copy size="figure" testID="live-accuracy">
+                    <Typography size="figure" testID="live-accuracy">
                         {format.accuracy(accuracyPct)}
-                    </Copy>
+                    </Typography>
                 </View>
             </View>
-            <Gauge label={progress} share={barsBegun / bars} />
+            <ProgressBar label={progress} share={barsBegun / bars} />
         </>
     );
 };

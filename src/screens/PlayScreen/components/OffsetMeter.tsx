@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { RATING_BANDS } from '@/components/charts/bands';
-import { Hint } from '@/components/ui/Copy';
+import { Hint } from '@/components/ui/Typography';
 import { clamp } from '@/core/numbers';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
 import { useWords } from '@/hooks/useWords';

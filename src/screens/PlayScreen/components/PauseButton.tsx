@@ -5,7 +5,7 @@ import { useWords } from '@/hooks/useWords';
 
 export const PauseButton = ({ onPress }: { onPress: () => void }): ReactElement => (
     <RoundButton
-        glyph="pause"
+        icon="pause"
         label={useWords().t('play.pause')}
         testID="pause-run"
         onPress={onPress}

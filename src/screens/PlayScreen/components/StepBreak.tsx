@@ -1,10 +1,10 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
-import { Frame } from '@/components/layout/Frame';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { Message } from '@/components/layout/Message';
 import { PatternSketch } from '@/components/patterns/PatternSketch';
-import { Copy, Hint } from '@/components/ui/Copy';
+import { Typography, Hint } from '@/components/ui/Typography';
 import type { RunSetup } from '@/core/plan';
 import { useWords } from '@/hooks/useWords';
 
@@ -35,15 +35,15 @@ export const StepBreak = ({ title, next, onOver, onPause }: StepBreakProps): Rea
     }, []);
 
     return (
-        <Frame title={title} action={<PauseButton onPress={onPause} />}>
+        <ScreenLayout title={title} action={<PauseButton onPress={onPause} />}>
             <Message>
-                <Copy size="huge">{secondsLeft}</Copy>
+                <Typography size="huge">{secondsLeft}</Typography>
                 <Hint>{t('routines.next')}</Hint>
                 <PatternSketch patternId={next.patternId} />
-                <Copy size="heading" testID="routine-break" isCentred>
+                <Typography size="heading" testID="routine-break" isCentred>
                     {format.plan(next)}
-                </Copy>
+                </Typography>
             </Message>
-        </Frame>
+        </ScreenLayout>
     );
 };

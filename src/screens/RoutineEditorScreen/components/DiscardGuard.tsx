@@ -2,7 +2,7 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { Prompt } from '@/components/ui/Prompt';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useStack } from '@/hooks/useStack';
 import { useWords } from '@/hooks/useWords';
 
@@ -21,7 +21,7 @@ export const DiscardGuard = ({ isOn }: { isOn: boolean }): ReactElement | null =
     }, [isOn]);
     if (!leaving) return null;
     return (
-        <Prompt
+        <ConfirmDialog
             title={t('editor.discardTitle')}
             body={t('editor.discardBody')}
             confirm={{ label: t('editor.discard'), onPress: () => stack.dispatch(leaving) }}

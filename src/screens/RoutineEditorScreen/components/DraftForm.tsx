@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { Hint, Problem } from '@/components/ui/Copy';
+import { Hint, ErrorText } from '@/components/ui/Typography';
 import { Field } from '@/components/ui/Field';
-import { Wrap } from '@/components/ui/Groups';
+import { Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { readName, type StepDraft } from '@/core/routineDraft';
 import { NAME_LIMITS, STEP_LIMITS } from '@/core/routines';
@@ -41,7 +41,7 @@ export const DraftForm = ({ draft }: { draft: RoutineDraft }): ReactElement => {
             ))}
             {steps.length === 0 &&
                 (isChecked ? (
-                    <Problem>{stepCountRule}</Problem>
+                    <ErrorText>{stepCountRule}</ErrorText>
                 ) : (
                     <Hint>{t('editor.noSteps')}</Hint>
                 ))}
@@ -51,14 +51,14 @@ export const DraftForm = ({ draft }: { draft: RoutineDraft }): ReactElement => {
             ) : (
                 <Wrap>
                     <PillButton
-                        glyph="add"
+                        icon="add"
                         label={t('editor.add')}
                         isDisabled={room === 0}
                         testID="step-add"
                         onPress={() => append([steps.at(-1) ?? FIRST_STEP])}
                     />
                     <PillButton
-                        glyph="trending-up"
+                        icon="trending-up"
                         label={t('editor.ladder')}
                         isDisabled={room === 0}
                         testID="ladder-open"

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PatternPicker } from '@/components/patterns/PatternPicker';
-import { Problem } from '@/components/ui/Copy';
-import { Panel, Wrap } from '@/components/ui/Groups';
+import { ErrorText } from '@/components/ui/Typography';
+import { Card, Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import {
     draftOfStep,
@@ -51,7 +51,7 @@ export const LadderForm = ({ room, onApply, onClose }: LadderFormProps): ReactEl
     const apply = (): void =>
         steps && steps.length <= room ? onApply(steps.map(draftOfStep)) : setIsChecked(true);
     return (
-        <Panel title={t('editor.ladder')}>
+        <Card title={t('editor.ladder')}>
             <View style={st.picker}>
                 <PatternPicker
                     chosen={ladder.patternId}
@@ -75,9 +75,9 @@ export const LadderForm = ({ room, onApply, onClose }: LadderFormProps): ReactEl
                 </Wrap>
             ))}
             {isChecked && steps && steps.length > room && (
-                <Problem testID="ladder-error">
+                <ErrorText testID="ladder-error">
                     {t('editor.longLadder', { steps: steps.length, room })}
-                </Problem>
+                </ErrorText>
             )}
             <Wrap>
                 <PillButton label={t('common.cancel')} onPress={onClose} />
@@ -88,6 +88,6 @@ export const LadderForm = ({ room, onApply, onClose }: LadderFormProps): ReactEl
                     onPress={apply}
                 />
             </Wrap>
-        </Panel>
+        </Card>
     );
 };

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PatternPicker } from '@/components/patterns/PatternPicker';
-import { Copy } from '@/components/ui/Copy';
-import { Panel, Wrap } from '@/components/ui/Groups';
+import { Typography } from '@/components/ui/Typography';
+import { Card, Wrap } from '@/components/ui/containers';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { BAR_LIMITS, BPM_LIMITS } from '@/core/plan';
 import { useWords } from '@/hooks/useWords';
@@ -24,32 +24,32 @@ export const StepCard = ({
     const step = draft.steps[index];
     const number = { step: index + 1 };
     return (
-        <Panel testID="routine-step" style={st.step}>
+        <Card testID="routine-step" style={st.step}>
             <Wrap style={st.stepHeader}>
-                <Copy size="strong" style={st.stepName}>
+                <Typography size="strong" style={st.stepName}>
                     {t('editor.step', number)}
-                </Copy>
+                </Typography>
                 <View style={st.stepActions}>
                     <RoundButton
-                        glyph="arrow-up"
+                        icon="arrow-up"
                         label={t('editor.moveUp', number)}
                         isDisabled={index === 0}
                         onPress={() => draft.swapWithNext(index - 1)}
                     />
                     <RoundButton
-                        glyph="arrow-down"
+                        icon="arrow-down"
                         label={t('editor.moveDown', number)}
                         isDisabled={index === draft.steps.length - 1}
                         onPress={() => draft.swapWithNext(index)}
                     />
                     <RoundButton
-                        glyph="copy-outline"
+                        icon="copy-outline"
                         label={t('editor.duplicate', number)}
                         isDisabled={draft.room === 0}
                         onPress={() => draft.insert(index + 1, [step])}
                     />
                     <RoundButton
-                        glyph="trash-outline"
+                        icon="trash-outline"
                         label={t('editor.remove', number)}
                         onPress={() => draft.remove(index)}
                     />
@@ -80,6 +80,6 @@ export const StepCard = ({
                     testID="step-bars"
                 />
             </Wrap>
-        </Panel>
+        </Card>
     );
 };

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Copy, Hint } from '@/components/ui/Copy';
-import { Column } from '@/components/ui/Groups';
+import { Typography, Hint } from '@/components/ui/Typography';
+import { Column } from '@/components/ui/containers';
 import { ListRow } from '@/components/ui/ListRow';
-import { Prompt } from '@/components/ui/Prompt';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Spinner } from '@/components/ui/Spinner';
 import { useTrainer } from '@/hooks/useTrainer';
 import { useWords } from '@/hooks/useWords';
@@ -40,21 +40,21 @@ export const ProSection = (): ReactElement => {
         <Column title={t('paywall.title')}>
             <ListRow
                 title={t('settings.restore')}
-                glyph="refresh"
+                icon="refresh"
                 isDisabled={restoring === 'busy'}
                 testID="restore-purchases"
                 onPress={restorePurchases}
             />
             {restoring === 'busy' && <Spinner />}
             {restoring !== null && restoring !== 'busy' && restoring !== 'cancelled' && (
-                <Copy
+                <Typography
                     size="small"
                     role="alert"
                     tone={restoring === 'failed' ? 'danger' : 'text'}
                     testID="restore-outcome"
                 >
                     {t(RESTORE_MESSAGES[restoring])}
-                </Copy>
+                </Typography>
             )}
             <ListRow
                 title={t('settings.manage')}
@@ -62,13 +62,13 @@ export const ProSection = (): ReactElement => {
                 onPress={() => setIsPlanShown(true)}
             />
             {isPlanShown && (
-                <Prompt
+                <ConfirmDialog
                     title={t('settings.manage')}
                     body={describePlan()}
                     onClose={() => setIsPlanShown(false)}
                 >
                     {!services.billing.takesMoney && <Hint>{t('paywall.noCharge')}</Hint>}
-                </Prompt>
+                </ConfirmDialog>
             )}
         </Column>
     );

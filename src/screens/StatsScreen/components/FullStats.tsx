@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Copy, Heading, Hint } from '@/components/ui/Copy';
+import { Typography, Heading, Hint } from '@/components/ui/Typography';
 import { Figure } from '@/components/ui/Figure';
-import { Panel, Row, Wrap } from '@/components/ui/Groups';
-import { SideBySide } from '@/components/ui/SideBySide';
+import { Card, Row, Wrap } from '@/components/ui/containers';
+import { ComparisonTable } from '@/components/ui/ComparisonTable';
 import { longestStreak, practiceOn } from '@/core/progress/practice';
 import type { PatternRecords } from '@/core/progress/records';
 import { compareWeeks, type WeekFigures } from '@/core/progress/weeks';
@@ -37,7 +37,7 @@ export const FullStats = ({
     );
     return (
         <>
-            <Panel>
+            <Card>
                 <Wrap>
                     <Figure
                         label={t('stats.longestStreak')}
@@ -50,11 +50,11 @@ export const FullStats = ({
                         testID="stats-total-time"
                     />
                 </Wrap>
-            </Panel>
+            </Card>
             <MinutesChart practice={practice} today={today} />
             {runs.length > 0 && <TrendChart runs={runs.slice(0, TREND_RUNS).reverse()} />}
-            <Panel title={t('stats.weeks')}>
-                <SideBySide<WeekFigures>
+            <Card title={t('stats.weeks')}>
+                <ComparisonTable<WeekFigures>
                     sides={[
                         { name: t('stats.thisWeek'), of: latest, testID: 'week-latest' },
                         { name: t('stats.lastWeek'), of: before, testID: 'week-before' },
@@ -73,18 +73,18 @@ export const FullStats = ({
                         },
                     ]}
                 />
-            </Panel>
-            <Panel title={t('stats.cleanTempo')}>
+            </Card>
+            <Card title={t('stats.cleanTempo')}>
                 {cleanTempos.length === 0 && <Hint>{t('stats.noCleanTempo')}</Hint>}
                 {cleanTempos.map(({ patternId, cleanBpm }) => (
                     <Row key={patternId} accessible style={st.spread}>
-                        <Copy>{t(`pattern.${patternId}`)}</Copy>
-                        <Copy size="strong" testID={`clean-tempo-${patternId}`}>
+                        <Typography>{t(`pattern.${patternId}`)}</Typography>
+                        <Typography size="strong" testID={`clean-tempo-${patternId}`}>
                             {format.tempo(cleanBpm)}
-                        </Copy>
+                        </Typography>
                     </Row>
                 ))}
-            </Panel>
+            </Card>
             <Heading>{t('stats.history')}</Heading>
             {runs.length === 0 && <Hint>{t('stats.empty')}</Hint>}
         </>

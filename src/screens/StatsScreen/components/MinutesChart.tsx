@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg';
 
 import { upright } from '@/components/charts/marks';
 import { countAxis, Plot, ticksAt } from '@/components/charts/Plot';
-import { Panel } from '@/components/ui/Groups';
+import { Card } from '@/components/ui/containers';
 import { dateOfDay, daysEnding, practiceOn, type PracticeLog } from '@/core/progress/practice';
 import { useWords } from '@/hooks/useWords';
 import { usePalette } from '@/theme/paletteContext';
@@ -26,7 +26,7 @@ export const MinutesChart = ({
         value > 0 ? [`${nameOf(index)}: ${format.minutes(value * 60_000)}`] : [],
     );
     return (
-        <Panel title={t('stats.minutes')}>
+        <Card title={t('stats.minutes')}>
             <Plot
                 testID="minutes-chart"
                 description={[t('stats.minutes'), ...readings].join('; ')}
@@ -44,6 +44,6 @@ export const MinutesChart = ({
                     />
                 )}
             </Plot>
-        </Panel>
+        </Card>
     );
 };

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
-import { Copy, Hint } from '@/components/ui/Copy';
+import { Typography, Hint } from '@/components/ui/Typography';
 import { Figure } from '@/components/ui/Figure';
-import { Column, Panel } from '@/components/ui/Groups';
+import { Column, Card } from '@/components/ui/containers';
 import type { PatternRecords } from '@/core/progress/records';
 import { gradeOf } from '@/core/scoring/ratings';
 import { useWords } from '@/hooks/useWords';
@@ -14,11 +14,11 @@ export const RecordsPanel = ({ records }: { records: PatternRecords[] }): ReactE
     const st = useStatsStyles();
     const { t, format } = useWords();
     return (
-        <Panel title={t('stats.records')}>
+        <Card title={t('stats.records')}>
             {records.length === 0 && <Hint>{t('stats.noRecords')}</Hint>}
             {records.map(({ patternId, tempos }) => (
                 <Column key={patternId} style={st.records}>
-                    <Copy size="strong">{t(`pattern.${patternId}`)}</Copy>
+                    <Typography size="strong">{t(`pattern.${patternId}`)}</Typography>
                     <FlatList
                         horizontal
                         tabIndex={0}
@@ -38,6 +38,6 @@ export const RecordsPanel = ({ records }: { records: PatternRecords[] }): ReactE
                     />
                 </Column>
             ))}
-        </Panel>
+        </Card>
     );
 };

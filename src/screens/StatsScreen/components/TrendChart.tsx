@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg';
 
 import { dot, polyline } from '@/components/charts/marks';
 import { Plot, ticksAt } from '@/components/charts/Plot';
-import { Panel } from '@/components/ui/Groups';
+import { Card } from '@/components/ui/containers';
 import { dateOfDay } from '@/core/progress/practice';
 import { runAccuracy, type Run } from '@/core/run';
 import { useWords } from '@/hooks/useWords';
@@ -17,7 +17,7 @@ export const TrendChart = ({ runs }: { runs: Run[] }): ReactElement => {
     const last = runs.length - 1;
     const margin = Math.max(1, last) * 0.07;
     return (
-        <Panel title={t('stats.trend')}>
+        <Card title={t('stats.trend')}>
             <Plot
                 testID="trend-chart"
                 description={`${t('stats.trendAxis')}: ${accuracies.map(format.accuracy).join('; ')}`}
@@ -55,6 +55,6 @@ export const TrendChart = ({ runs }: { runs: Run[] }): ReactElement => {
                     </>
                 )}
             </Plot>
-        </Panel>
+        </Card>
     );
 };

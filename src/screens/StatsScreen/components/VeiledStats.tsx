@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Column, Panel, Wrap } from '@/components/ui/Groups';
+import { Column, Card, Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { useLocks } from '@/hooks/useLocks';
 import { useWords } from '@/hooks/useWords';
@@ -23,20 +23,20 @@ export const VeiledStats = (): ReactElement => {
         <View testID="stats-locked" style={st.veiled}>
             <Column aria-hidden>
                 {SECTIONS.map((section) => (
-                    <Panel key={section} title={t(`stats.${section}`)}>
+                    <Card key={section} title={t(`stats.${section}`)}>
                         <View style={st.sketch}>
                             {SKETCH_HEIGHTS.map((height) => (
                                 <View key={height} style={[st.sketchBar, { height }]} />
                             ))}
                         </View>
-                    </Panel>
+                    </Card>
                 ))}
             </Column>
             <LinearGradient colors={[`${ground}55`, `${ground}DD`, ground]} style={st.veil}>
                 <Wrap>
                     <PillButton
                         look="primary"
-                        glyph="lock-closed"
+                        icon="lock-closed"
                         label={t('stats.unlock')}
                         testID="stats-unlock"
                         onPress={openPaywall}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useUiStyles } from './styles';
 
-export const Gauge = ({ label, share }: { label: string; share: number }): ReactElement => {
+export const ProgressBar = ({ label, share }: { label: string; share: number }): ReactElement => {
     const st = useUiStyles();
     return (
         <View

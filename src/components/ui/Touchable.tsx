@@ -6,27 +6,27 @@ import { usePalette } from '@/theme/paletteContext';
 
 import { useUiStyles } from './styles';
 
-export interface TouchProps extends AccessibilityProps {
+export interface TouchableProps extends AccessibilityProps {
     onPress: () => void;
     onPressIn?: () => void;
     isDisabled?: boolean;
     testID?: string;
 }
 
-interface TouchAreaProps extends TouchProps {
+interface TouchableAreaProps extends TouchableProps {
     style: StyleProp<ViewStyle>;
     contentStyle: StyleProp<ViewStyle>;
     children: ReactNode;
 }
 
 /** Anything that can be pressed, and shows it. */
-export const Touch = ({
+export const Touchable = ({
     isDisabled = false,
     style,
     contentStyle,
     children,
     ...rest
-}: TouchAreaProps): ReactElement => {
+}: TouchableAreaProps): ReactElement => {
     const st = useUiStyles();
     const { ripple } = usePalette();
     return (

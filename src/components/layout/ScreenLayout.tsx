@@ -6,7 +6,7 @@ import { StorageNotice } from './StorageNotice';
 import { useLayoutStyles } from './styles';
 import { TitleBar } from './TitleBar';
 
-interface FrameProps {
+interface ScreenLayoutProps {
     /** Without a title there is no bar, and no way back. */
     title?: string;
     /** For the right of the title bar. */
@@ -22,14 +22,14 @@ interface FrameProps {
 const LAST_TAPS_MS = 1000;
 
 /** A screen: the title, content that scrolls, and the main actions within reach of a thumb. */
-export const Frame = ({
+export const ScreenLayout = ({
     title,
     action,
     footer,
     isList,
     isAfterPad = false,
     children,
-}: FrameProps): ReactElement => {
+}: ScreenLayoutProps): ReactElement => {
     const st = useLayoutStyles();
     const [isDeaf, setIsDeaf] = useState(isAfterPad);
     useEffect(() => {

@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Copy, Hint } from './Copy';
+import { Typography, Hint } from './Typography';
 import { useUiStyles } from './styles';
 
-interface SideBySideProps<Side> {
+interface ComparisonTableProps<Side> {
     sides: readonly { name: string; of: Side; testID?: string }[];
     /** A cell's testID joins its side's and its row's. */
     rows: readonly { label: string; valueOf: (side: Side) => string | number; testID?: string }[];
 }
 
 /** The same figures for two things, as a table. */
-export const SideBySide = <Side,>({ sides, rows }: SideBySideProps<Side>): ReactElement => {
+export const ComparisonTable = <Side,>({
+    sides,
+    rows,
+}: ComparisonTableProps<Side>): ReactElement => {
     const st = useUiStyles();
     return (
         <View role="table">
@@ -29,7 +32,7 @@ export const SideBySide = <Side,>({ sides, rows }: SideBySideProps<Side>): React
                         {row.label}
                     </Hint>
                     {sides.map((side) => (
-                        <Copy
+                        <Typography
                             key={side.name}
                             role="cell"
                             size="strong"
@@ -37,7 +40,7 @@ export const SideBySide = <Side,>({ sides, rows }: SideBySideProps<Side>): React
                             testID={side.testID && row.testID && `${side.testID}-${row.testID}`}
                         >
                             {row.valueOf(side.of)}
-                        </Copy>
+                        </Typography>
                     ))}
                 </View>
             ))}

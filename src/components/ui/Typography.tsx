@@ -7,7 +7,7 @@ import type { Tone } from '@/theme/palettes';
 
 import { useUiStyles } from './styles';
 
-interface CopyProps extends TextProps {
+interface TypographyProps extends TextProps {
     size?: TypeSize;
     tone?: Tone;
     isCentred?: boolean;
@@ -18,13 +18,13 @@ interface CopyProps extends TextProps {
 const LARGEST_SIZE = 48;
 
 /** All of the app's text. */
-export const Copy = ({
+export const Typography = ({
     size = 'body',
     tone = 'text',
     isCentred,
     style,
     ...rest
-}: CopyProps): ReactElement => {
+}: TypographyProps): ReactElement => {
     const st = useUiStyles();
     const palette = usePalette();
     return (
@@ -43,16 +43,16 @@ export const Copy = ({
 };
 
 export const Heading = ({ children }: { children: string }): ReactElement => (
-    <Copy size="heading" role="heading" aria-level={2}>
+    <Typography size="heading" role="heading" aria-level={2}>
         {children}
-    </Copy>
+    </Typography>
 );
 
-export const Hint = (props: CopyProps): ReactElement => (
-    <Copy size="small" tone="secondary" {...props} />
+export const Hint = (props: TypographyProps): ReactElement => (
+    <Typography size="small" tone="secondary" {...props} />
 );
 
 /** Says what went wrong, to screen readers too. */
-export const Problem = (props: CopyProps): ReactElement => (
-    <Copy size="small" tone="danger" role="alert" {...props} />
+export const ErrorText = (props: TypographyProps): ReactElement => (
+    <Typography size="small" tone="danger" role="alert" {...props} />
 );

@@ -3,14 +3,14 @@ import { ScrollView, View } from 'react-native';
 
 import { useWords } from '@/hooks/useWords';
 
-import { Copy, Heading } from './Copy';
-import { Wrap } from './Groups';
+import { Typography, Heading } from './Typography';
+import { Wrap } from './containers';
 import { Overlay } from './Overlay';
 import { PillButton } from './PillButton';
 import { Scrim } from './Scrim';
 import { useUiStyles } from './styles';
 
-interface PromptProps {
+interface ConfirmDialogProps {
     title: string;
     body?: string;
     /** The step that cannot be undone. Without it the prompt only informs. */
@@ -21,14 +21,14 @@ interface PromptProps {
 }
 
 /** A dialog, open for as long as it is mounted. React Native's Alert does nothing on the web. */
-export const Prompt = ({
+export const ConfirmDialog = ({
     title,
     body,
     confirm,
     onClose,
     testID,
     children,
-}: PromptProps): ReactElement => {
+}: ConfirmDialogProps): ReactElement => {
     const st = useUiStyles();
     const { t } = useWords();
     return (
@@ -37,7 +37,7 @@ export const Prompt = ({
                 <Scrim onPress={onClose} />
                 <View style={st.prompt} testID={testID}>
                     <Heading>{title}</Heading>
-                    {body !== undefined && <Copy>{body}</Copy>}
+                    {body !== undefined && <Typography>{body}</Typography>}
                     {children}
                     <Wrap>
                         <PillButton

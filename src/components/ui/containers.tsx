@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { Heading } from './Copy';
+import { Heading } from './Typography';
 import { useUiStyles } from './styles';
 
 interface GroupProps extends ViewProps {
@@ -25,4 +25,4 @@ export const Row = group('row');
 /** Children side by side, on as many lines as they need. */
 export const Wrap = group('wrap');
 /** A card. */
-export const Panel = group('panel');
+export const Card = group('panel');

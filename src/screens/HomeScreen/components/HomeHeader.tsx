@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import { Copy, Hint } from '@/components/ui/Copy';
-import { Row } from '@/components/ui/Groups';
+import { Typography, Hint } from '@/components/ui/Typography';
+import { Row } from '@/components/ui/containers';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { useIsShort } from '@/hooks/useIsShort';
 import { useStack } from '@/hooks/useStack';
@@ -15,7 +15,7 @@ import { useHomeStyles } from '../styles';
 
 const WORDMARK = 'Rhythm Trainer';
 
-export const Masthead = (): ReactElement => {
+export const HomeHeader = (): ReactElement => {
     const st = useHomeStyles();
     const { sand, ink } = usePalette();
     const { t } = useWords();
@@ -34,13 +34,13 @@ export const Masthead = (): ReactElement => {
                 <Circle {...EMBLEM.tap} fill={ink} />
             </Svg>
             <View style={st.wordmark}>
-                <Copy size="display" role="heading">
+                <Typography size="display" role="heading">
                     {WORDMARK}
-                </Copy>
+                </Typography>
                 {!isShort && <Hint size="caption">{t('home.greeting')}</Hint>}
             </View>
             <RoundButton
-                glyph="settings-outline"
+                icon="settings-outline"
                 label={t('settings.title')}
                 testID="open-settings"
                 onPress={() => stack.navigate('Settings')}
