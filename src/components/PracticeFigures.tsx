@@ -3,14 +3,14 @@ import { useStore } from 'zustand';
 
 import { currentStreak, practiceOn } from '@/core/progress/practice';
 import { useTrainer } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { Figure } from './ui/Figure';
 import { Card, Wrap } from './ui/containers';
 
 /** The daily streak and the total run count. `idPrefix` keeps the testIDs apart between screens. */
 export const PracticeFigures = ({ idPrefix = '' }: { idPrefix?: string }): ReactElement => {
-    const { t } = useWords();
+    const { t } = useI18n();
     const { summary, today } = useStore(useTrainer().progress);
     return (
         <Card>

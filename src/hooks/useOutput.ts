@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { calibrationOf, pickedRoute, type OutputRoute } from '@/core/latency';
 
 import { usePreference, useTrainer } from './useTrainer';
-import { useWords } from './useWords';
+import { useI18n } from './useI18n';
 
 export interface Output {
     route: OutputRoute;
@@ -15,7 +15,7 @@ export interface Output {
 }
 
 export const useOutput = (): Output => {
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const { output, profiles } = useTrainer();
     const [pickedOutput] = usePreference('pickedOutput');
     const systemRoute = useStore(output, (state) => state.systemRoute);

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import type { StackParams } from '@/hooks/useStack';
+import type { StackParams } from '@/hooks/useAppNavigation';
 import { useTrainer } from '@/hooks/useTrainer';
 import { Calibration } from '@/screens/CalibrationScreen/Calibration';
 import { Challenge } from '@/screens/ChallengeScreen/Challenge';

@@ -4,9 +4,9 @@ import { adviseOn } from '@/core/analysis/advice';
 import { PATTERNS, positionLabel } from '@/core/patterns';
 import { planOf, type Run } from '@/core/run';
 import { useLocks } from '@/hooks/useLocks';
-import { useStack } from '@/hooks/useStack';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTrainer } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { Typography } from '../ui/Typography';
 import { Icon } from '../ui/Icon';
@@ -16,8 +16,8 @@ import { useReportStyles } from './styles';
 
 export const AdvicePanel = ({ run }: { run: Run }): ReactElement => {
     const st = useReportStyles();
-    const { t, format } = useWords();
-    const stack = useStack();
+    const { t, format } = useI18n();
+    const navigation = useAppNavigation();
     const { preferences } = useTrainer();
     const { unlessLocked } = useLocks();
     const advice = useMemo(() => adviseOn(run), [run]);
@@ -32,7 +32,7 @@ export const AdvicePanel = ({ run }: { run: Run }): ReactElement => {
                 home.bpm === run.bpm &&
                 home.patternId === run.patternId;
             if (isHomeChoice) home.change({ bpm });
-            stack.replace('Play', { plan: { ...planOf(run), bpm } });
+            navigation.replace('Play', { plan: { ...planOf(run), bpm } });
         });
 
     return (
@@ -56,7 +56,7 @@ export const AdvicePanel = ({ run }: { run: Run }): ReactElement => {
                 <PillButton
                     label={t('common.calibrate')}
                     testID="result-calibrate"
-                    onPress={() => stack.navigate('Calibration')}
+                    onPress={() => navigation.navigate('Calibration')}
                 />
             )}
             {advice.kind === 'clean' && (

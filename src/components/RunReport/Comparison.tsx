@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { scoreOffsets, type Score } from '@/core/scoring/score';
 import type { Shadow } from '@/core/shareCode';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { Card } from '../ui/containers';
 import { ComparisonTable } from '../ui/ComparisonTable';
@@ -11,7 +11,7 @@ import { COUNTED } from './CountsPanel';
 const OUTCOMES = ['challenge.lost', 'challenge.tied', 'challenge.won'] as const;
 
 export const Comparison = ({ score, shadow }: { score: Score; shadow: Shadow }): ReactElement => {
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const theirs = scoreOffsets(shadow.offsets, shadow.strayCount);
     return (
         <Card

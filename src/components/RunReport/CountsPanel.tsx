@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { RATINGS } from '@/core/scoring/ratings';
 import type { Score } from '@/core/scoring/score';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
 import { Figure } from '../ui/Figure';
@@ -21,7 +21,7 @@ export const CountsPanel = ({
 }): ReactElement => {
     const st = useReportStyles();
     const palette = usePalette();
-    const { t } = useWords();
+    const { t } = useI18n();
     return (
         <Card>
             <View style={st.shares}>

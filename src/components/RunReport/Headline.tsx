@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { isNewBest } from '@/core/progress/records';
 import { nextGrade } from '@/core/scoring/ratings';
 import type { Score } from '@/core/scoring/score';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import type { FinishedRun } from '@/state/progress';
 
 import { Typography, Hint } from '../ui/Typography';
@@ -18,7 +18,7 @@ export const Headline = ({
     score,
 }: FinishedRun & { score: Score }): ReactElement => {
     const st = useReportStyles();
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const { accuracyPct, grade, counts } = score;
     const next = nextGrade(accuracyPct);
     const hits = counts.perfect + counts.great + counts.good;

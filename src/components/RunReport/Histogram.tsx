@@ -3,7 +3,7 @@ import { Path, Rect } from 'react-native-svg';
 
 import { BIN_MS, histogramOf } from '@/core/analysis/breakdown';
 import { MATCH_WINDOW_MS, rate, type Offset } from '@/core/scoring/ratings';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
 import { upright } from '../charts/marks';
@@ -21,7 +21,7 @@ export const Histogram = ({
     driftMs: number;
 }): ReactElement => {
     const palette = usePalette();
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const bins = histogramOf(offsets).filter(({ count }) => count > 0);
     const counts = countAxis(Math.max(...bins.map(({ count }) => count)));
     const meanText = t('chart.mean', { offset: format.offset(driftMs) });

@@ -4,7 +4,7 @@ import { Path, Rect } from 'react-native-svg';
 import { range } from '@/core/numbers';
 import type { BeatSchedule } from '@/core/schedule';
 import { MATCH_WINDOW_MS, type Offset } from '@/core/scoring/ratings';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
 import { RATING_BANDS } from '../charts/bands';
@@ -32,7 +32,7 @@ export const OffsetChart = ({
     chosenBeat,
 }: OffsetChartProps): ReactElement => {
     const palette = usePalette();
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const { beatTimesMs: times, bars, barMs, durationMs } = schedule;
     const barsPerTick = Math.ceil(bars / MOST_BAR_TICKS);
     const size = offsets.length > CROWDED_BEATS ? 1.8 : 3.2;

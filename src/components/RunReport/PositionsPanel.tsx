@@ -7,7 +7,7 @@ import { clamp, roundMs } from '@/core/numbers';
 import { positionLabel, type Pattern } from '@/core/patterns';
 import { MATCH_WINDOW_MS, rate, type Offset } from '@/core/scoring/ratings';
 import { tendencyOf, type Tendency } from '@/core/scoring/score';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
 import { Typography, Hint } from '../ui/Typography';
@@ -52,7 +52,7 @@ export const PositionsPanel = ({
     offsets: readonly Offset[];
 }): ReactElement => {
     const st = useReportStyles();
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     return (
         <Card title={t('chart.positions')}>
             <Hint>{t('chart.positionsHint')}</Hint>

@@ -9,7 +9,7 @@ import { rate, type Offset } from '@/core/scoring/ratings';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { usePlayback } from '@/hooks/usePlayback';
 import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import type { StopCause } from '@/services/playback';
 import { programmeOf } from '@/state/liveRun';
 
@@ -32,7 +32,7 @@ const FOLLOW_MS = 60;
 
 export const ReplayPanel = ({ schedule, performance, shadow }: ReplayPanelProps): ReactElement => {
     const st = useReportStyles();
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const [beat, setBeat] = useState<number | null>(null);
     const [cause, setCause] = useState<StopCause | null>(null);
     const { playback, start, stop } = usePlayback();

@@ -4,7 +4,7 @@ import { Platform, ScrollView, Share } from 'react-native';
 
 import type { Run } from '@/core/run';
 import { writeShareCode } from '@/core/shareCode';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { Typography } from '../ui/Typography';
 import { Row, Wrap } from '../ui/containers';
@@ -21,7 +21,7 @@ interface ReportActionsProps {
 /** The footer of a report: Share code between the screen's own actions, and the code once it is asked for. */
 export const ReportActions = ({ run, before, after }: ReportActionsProps): ReactElement => {
     const st = useReportStyles();
-    const { t } = useWords();
+    const { t } = useI18n();
     const [shared, setShared] = useState<{ code: string; isCopied: boolean } | null>(null);
 
     const share = async (): Promise<void> => {

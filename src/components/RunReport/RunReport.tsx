@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { scheduleBeats } from '@/core/schedule';
 import { scoreOffsets, standingOf } from '@/core/scoring/score';
 import { readShareCode } from '@/core/shareCode';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import type { FinishedRun } from '@/state/progress';
 
 import { Hint } from '../ui/Typography';
@@ -18,7 +18,7 @@ import { TendencyPanel } from './TendencyPanel';
 
 /** A run in full, from what a saved run holds: the headline first, then the detail. */
 export const RunReport = ({ run, previousBestPct }: FinishedRun): ReactElement => {
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const schedule = useMemo(() => scheduleBeats(run), [run]);
     const score = scoreOffsets(run.offsets, run.strayTimesMs.length);
     const shadow = readShareCode(run.challengeOfRunCode ?? '');

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { runAccuracy, type Run } from '@/core/run';
 import { gradeOf } from '@/core/scoring/ratings';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { Typography, Hint } from '../ui/Typography';
 import { ListRow } from '../ui/ListRow';
@@ -16,7 +16,7 @@ export const RunRow = ({
     ...rest
 }: TouchableProps & { run: Run; note: string }): ReactElement => {
     const st = useReportStyles();
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const accuracyPct = runAccuracy(run);
     return (
         <ListRow

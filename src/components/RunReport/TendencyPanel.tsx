@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { driftWord, spreadWord } from '@/core/analysis/breakdown';
 import { roundMs } from '@/core/numbers';
 import type { Tendency } from '@/core/scoring/score';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { Typography } from '../ui/Typography';
 import { Figure } from '../ui/Figure';
@@ -18,7 +18,7 @@ const DRIFT_NOTES = {
 
 export const TendencyPanel = ({ driftMs, spreadMs }: Tendency): ReactElement => {
     const st = useReportStyles();
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const side = Math.sign(roundMs(driftMs ?? 0));
     const sideWord = t(side < 0 ? 'results.driftEarly' : 'results.driftLate');
     return (

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import type { Playback } from '@/services/playback';
 
 import { Typography } from '../ui/Typography';
@@ -24,7 +24,7 @@ const FADE = { duration: 120 };
 /** A whole screen, kept awake, with `children` on top and the tap pad in all the space below. */
 export const TapSurface = ({ playback, onTap, children }: TapSurfaceProps): ReactElement => {
     const st = usePadStyles();
-    const { t } = useWords();
+    const { t } = useI18n();
     const { top } = useSafeAreaInsets();
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 

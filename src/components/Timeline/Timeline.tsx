@@ -9,7 +9,7 @@ import type { Performance } from '@/core/scoring/judge';
 import type { Offset } from '@/core/scoring/ratings';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import type { Playback } from '@/services/playback';
 import { GUTTER } from '@/theme/metrics';
 import { usePalette } from '@/theme/paletteContext';
@@ -53,7 +53,7 @@ export const Timeline = ({
 }: TimelineProps): ReactElement => {
     const st = useTimelineStyles();
     const palette = usePalette();
-    const { t } = useWords();
+    const { t } = useI18n();
     const [width, onLayout] = useMeasuredWidth(GUTTER);
     const playheadX = width * PLAYHEAD_SHARE;
     const pixelsPerMs = QUARTER_WIDTH / schedule.quarterMs;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useTrainer } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { ErrorText } from '../ui/Typography';
 import { Card } from '../ui/containers';
@@ -25,7 +25,7 @@ const Notice = ({ message, testID, ...action }: NoticeProps): ReactElement => (
 
 /** Tells of anything that was not saved or could not be read. */
 export const StorageNotice = (): ReactElement => {
-    const { t } = useWords();
+    const { t } = useI18n();
     const { health, progress, preferences, load } = useTrainer();
     const { didReadFail, hasUnreadable, isUnreadableDismissed } = useStore(health);
     const unsavedRuns = useStore(progress, (state) => state.unsaved.length);

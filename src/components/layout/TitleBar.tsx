@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useStack } from '@/hooks/useStack';
-import { useWords } from '@/hooks/useWords';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useI18n } from '@/hooks/useI18n';
 
 import { Typography } from '../ui/Typography';
 import { RoundButton } from '../ui/RoundButton';
@@ -16,15 +16,15 @@ export const TitleBar = ({
     action?: ReactNode;
 }): ReactElement => {
     const st = useLayoutStyles();
-    const { t } = useWords();
-    const stack = useStack();
+    const { t } = useI18n();
+    const navigation = useAppNavigation();
     return (
         <View style={st.bar}>
             <RoundButton
                 icon="chevron-back"
                 label={t('common.back')}
                 testID="go-back"
-                onPress={() => stack.goBack()}
+                onPress={() => navigation.goBack()}
             />
             <View style={st.barMiddle}>
                 <View style={st.titleShape}>

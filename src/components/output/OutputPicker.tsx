@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { PICKED_KINDS } from '@/core/latency';
 import { useOutput } from '@/hooks/useOutput';
 import { usePreference } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { Hint } from '../ui/Typography';
@@ -11,7 +11,7 @@ import { Column } from '../ui/containers';
 
 /** Shown only where the system cannot name its output. */
 export const OutputPicker = (): ReactElement | null => {
-    const { t } = useWords();
+    const { t } = useI18n();
     const [picked, pick] = usePreference('pickedOutput');
     if (!useOutput().isPickedByHand) return null;
     return (

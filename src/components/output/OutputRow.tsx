@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { RouteKind } from '@/core/latency';
 import { useOutput } from '@/hooks/useOutput';
-import { useStack } from '@/hooks/useStack';
-import { useWords } from '@/hooks/useWords';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useI18n } from '@/hooks/useI18n';
 
 import { Icon, type IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -17,8 +17,8 @@ export const ROUTE_ICONS: Record<RouteKind, IconName> = {
 
 /** The current output and whether it is calibrated, one press away from Calibration. */
 export const OutputRow = ({ testID }: { testID: string }): ReactElement => {
-    const { t } = useWords();
-    const stack = useStack();
+    const { t } = useI18n();
+    const navigation = useAppNavigation();
     const { route, name, status } = useOutput();
     return (
         <ListRow
@@ -27,7 +27,7 @@ export const OutputRow = ({ testID }: { testID: string }): ReactElement => {
             leading={<Icon name={ROUTE_ICONS[route.kind]} tone="accent" />}
             accessibilityHint={t('calibration.title')}
             testID={testID}
-            onPress={() => stack.navigate('Calibration')}
+            onPress={() => navigation.navigate('Calibration')}
         />
     );
 };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useOutput } from '@/hooks/useOutput';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import type { StopCause } from '@/services/playback';
 
 import { Message } from '../layout/Message';
@@ -10,7 +10,7 @@ import { OutputPicker } from './OutputPicker';
 
 /** Why a run or a calibration was abandoned. */
 export const Stopped = ({ cause }: { cause: StopCause }): ReactElement => {
-    const { t } = useWords();
+    const { t } = useI18n();
     const { name, isCalibrated } = useOutput();
     const didRouteChange = cause === 'routeChanged';
     return (

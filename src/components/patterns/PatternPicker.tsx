@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { PATTERN_IDS, PATTERNS, type PatternId } from '@/core/patterns';
 import { useLocks } from '@/hooks/useLocks';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { ListRow } from '../ui/ListRow';
 import type { TouchableProps } from '../ui/Touchable';
@@ -16,7 +16,7 @@ interface PatternRowProps extends TouchableProps {
 }
 
 const PatternRow = ({ patternId, ...rest }: PatternRowProps): ReactElement => {
-    const { t } = useWords();
+    const { t } = useI18n();
     const { grouping } = PATTERNS[patternId];
     return (
         <ListRow
@@ -37,7 +37,7 @@ interface PatternPickerProps {
 
 /** The chosen pattern, which opens a sheet of them all. */
 export const PatternPicker = ({ chosen, onChoose, testID }: PatternPickerProps): ReactElement => {
-    const { t } = useWords();
+    const { t } = useI18n();
     const { unlessLocked } = useLocks();
     const [isOpen, setIsOpen] = useState(false);
     const open = (): void => {

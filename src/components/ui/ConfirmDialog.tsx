@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { Typography, Heading } from './Typography';
 import { Wrap } from './containers';
@@ -30,7 +30,7 @@ export const ConfirmDialog = ({
     children,
 }: ConfirmDialogProps): ReactElement => {
     const st = useUiStyles();
-    const { t } = useWords();
+    const { t } = useI18n();
     return (
         <Overlay label={title} onClose={onClose}>
             <ScrollView contentContainerStyle={st.promptFrame}>

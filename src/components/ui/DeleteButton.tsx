@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { ErrorText } from './Typography';
 import { PillButton } from './PillButton';
@@ -25,7 +25,7 @@ export const DeleteButton = ({
     iconLabel,
     testID,
 }: DeleteButtonProps): ReactElement => {
-    const { t } = useWords();
+    const { t } = useI18n();
     const [stage, setStage] = useState<'closed' | 'asking' | 'failed'>('closed');
     const trigger = { testID, onPress: () => setStage('asking') };
     const confirm = (): void =>

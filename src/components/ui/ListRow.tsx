@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { Typography, Hint } from './Typography';
 import { Icon, type IconName } from './Icon';
@@ -42,7 +42,7 @@ export const ListRow = ({
     ...rest
 }: ListRowProps): ReactElement => {
     const st = useUiStyles();
-    const { t } = useWords();
+    const { t } = useI18n();
     const mark = isLocked ? 'lock-closed' : icon;
     return (
         <Touchable

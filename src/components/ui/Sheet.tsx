@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import { GUTTER } from '@/theme/metrics';
 
 import { Heading } from './Typography';
@@ -25,7 +25,7 @@ const SLIDE = { duration: 200 };
 /** A bottom sheet, open for as long as it is mounted. */
 export const Sheet = ({ title, onClose, testID, children }: SheetProps): ReactElement => {
     const st = useUiStyles();
-    const { t } = useWords();
+    const { t } = useI18n();
     const { height } = useWindowDimensions();
     const { bottom } = useSafeAreaInsets();
     return (

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
 export const Spinner = (): ReactElement => (
     <ActivityIndicator
         testID="spinner"
-        aria-label={useWords().t('common.loading')}
+        aria-label={useI18n().t('common.loading')}
         color={usePalette().accent}
     />
 );

@@ -11,9 +11,9 @@ import { PillButton } from '@/components/ui/PillButton';
 import type { CalibrationResult } from '@/core/calibration';
 import type { OutputRoute } from '@/core/latency';
 import { useOutput } from '@/hooks/useOutput';
-import type { ScreenProps } from '@/hooks/useStack';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useTrainer } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import type { StopCause } from '@/services/playback';
 import { profileFor } from '@/state/output';
 
@@ -28,7 +28,7 @@ type Stage =
     | (CalibrationResult & { route: OutputRoute; didSaveFail?: boolean });
 
 export const Calibration = ({ navigation }: ScreenProps<'Calibration'>): ReactElement => {
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const { profiles, currentRoute } = useTrainer();
     const output = useOutput();
     const [stage, setStage] = useState<Stage>({ outcome: 'intro' });

@@ -12,11 +12,11 @@ import { planOf } from '@/core/run';
 import { scoreOffsets } from '@/core/scoring/score';
 import { MAX_PASTE_LENGTH, readShareCode, writeShareCode, type Shadow } from '@/core/shareCode';
 import { useLocks } from '@/hooks/useLocks';
-import type { ScreenProps } from '@/hooks/useStack';
-import { useWords } from '@/hooks/useWords';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useI18n } from '@/hooks/useI18n';
 
 const Preview = ({ shadow }: { shadow: Shadow }): ReactElement => {
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const { accuracyPct, grade } = scoreOffsets(shadow.offsets, shadow.strayCount);
     return (
         <Card testID="challenge-preview">
@@ -36,7 +36,7 @@ const Preview = ({ shadow }: { shadow: Shadow }): ReactElement => {
 };
 
 export const Challenge = ({ navigation }: ScreenProps<'Challenge'>): ReactElement => {
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const { isLocked, unlessLocked } = useLocks();
     const [text, setText] = useState('');
     const [loaded, setLoaded] = useState<Shadow | 'unreadable' | 'pasteFailed' | null>(null);

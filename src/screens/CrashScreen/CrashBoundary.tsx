@@ -7,11 +7,11 @@ import { useLayoutStyles } from '@/components/layout/styles';
 import { Typography } from '@/components/ui/Typography';
 import { Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 const Crash = ({ onRestart }: { onRestart: () => void }): ReactElement => {
     const st = useLayoutStyles();
-    const { t } = useWords();
+    const { t } = useI18n();
     return (
         <SafeAreaView style={st.ground}>
             <ScrollView role="main" contentContainerStyle={st.content}>

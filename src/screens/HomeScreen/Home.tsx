@@ -6,9 +6,9 @@ import { PatternPicker } from '@/components/patterns/PatternPicker';
 import { PracticeFigures } from '@/components/PracticeFigures';
 import { Wrap } from '@/components/ui/containers';
 import { useLocks } from '@/hooks/useLocks';
-import type { ScreenProps } from '@/hooks/useStack';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { usePreference } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { AdBanner } from './components/AdBanner';
 import { Interstitial } from './components/Interstitial';
@@ -20,7 +20,7 @@ import { useHomeStyles } from './styles';
 
 export const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
     const st = useHomeStyles();
-    const { t } = useWords();
+    const { t } = useI18n();
     const { hasPro, openPaywall } = useLocks();
     const [patternId, setPatternId] = usePreference('patternId');
     return (

@@ -8,14 +8,14 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
 import type { ProductId } from '@/core/access';
 import { useTrainer } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import type { Product } from '@/services/billing/billing';
 
 const BENEFITS = ['meters', 'routines', 'stats', 'noAds'] as const;
 
 /** A sheet over whichever screen asked for it, so closing it returns there. */
 export const Paywall = (): ReactElement => {
-    const { t } = useWords();
+    const { t } = useI18n();
     const {
         pro,
         services: { billing },

@@ -8,9 +8,9 @@ import type { Run } from '@/core/run';
 import { readShareCode } from '@/core/shareCode';
 import { useLocks } from '@/hooks/useLocks';
 import { useOutput } from '@/hooks/useOutput';
-import type { ScreenProps } from '@/hooks/useStack';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useTrainer } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import type { StopCause } from '@/services/playback';
 
 import { RunStage } from './components/RunStage';
@@ -19,7 +19,7 @@ import type { PlayedRun } from './useLiveRun';
 
 /** A single run, a challenge, or the steps of a routine with breaks between them. */
 export const Play = ({ navigation, route: { params } }: ScreenProps<'Play'>): ReactElement => {
-    const { t } = useWords();
+    const { t } = useI18n();
     const { progress, preferences, services } = useTrainer();
     const { hasPro, isLocked, unlessLocked } = useLocks();
     const { isCalibrated } = useOutput();

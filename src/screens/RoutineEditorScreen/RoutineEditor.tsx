@@ -6,9 +6,9 @@ import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Card, Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { useLocks } from '@/hooks/useLocks';
-import type { ScreenProps } from '@/hooks/useStack';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useTrainer } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { DiscardGuard } from './components/DiscardGuard';
 import { DraftForm } from './components/DraftForm';
@@ -18,7 +18,7 @@ export const RoutineEditor = ({
     navigation,
     route,
 }: ScreenProps<'RoutineEditor'>): ReactElement => {
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const { routines, services } = useTrainer();
     const { isLocked, openPaywall } = useLocks();
     const { routine: saved } = route.params;

@@ -10,14 +10,14 @@ import { runAccuracy } from '@/core/run';
 import { gradeOf } from '@/core/scoring/ratings';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocks } from '@/hooks/useLocks';
-import type { ScreenProps } from '@/hooks/useStack';
-import { useWords } from '@/hooks/useWords';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useI18n } from '@/hooks/useI18n';
 
 export const RoutineSummary = ({
     navigation,
     route,
 }: ScreenProps<'RoutineSummary'>): ReactElement => {
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const { unlessLocked } = useLocks();
     const { routine, runs } = route.params;
     useAnnouncement(

@@ -11,15 +11,15 @@ import { sum } from '@/core/numbers';
 import { planDurationMs } from '@/core/plan';
 import { BUILT_IN_ROUTINES } from '@/core/routines';
 import { useLocks } from '@/hooks/useLocks';
-import type { ScreenProps } from '@/hooks/useStack';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useTrainer } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { useRoutinesStyles } from './styles';
 
 export const Routines = ({ navigation }: ScreenProps<'Routines'>): ReactElement => {
     const st = useRoutinesStyles();
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const { isLocked, unlessLocked } = useLocks();
     const own = useStore(useTrainer().routines, (state) => state.items);
     const all = [

@@ -5,12 +5,12 @@ import { ReportActions } from '@/components/RunReport/ReportActions';
 import { RunReport } from '@/components/RunReport/RunReport';
 import { Hint } from '@/components/ui/Typography';
 import { DeleteButton } from '@/components/ui/DeleteButton';
-import type { ScreenProps } from '@/hooks/useStack';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useTrainer } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 export const RunDetail = ({ navigation, route }: ScreenProps<'RunDetail'>): ReactElement => {
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const { progress } = useTrainer();
     const { run, canDelete } = route.params;
     const remove = async (): Promise<boolean> => {

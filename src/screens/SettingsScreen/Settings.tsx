@@ -8,7 +8,7 @@ import { CLICK_SOUNDS } from '@/core/audio/clickSounds';
 import { clicksOf, COUNT_IN_BEATS, scheduleBeats } from '@/core/schedule';
 import { usePlayback } from '@/hooks/usePlayback';
 import { usePreference } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import { LANGUAGE_CODES, LANGUAGE_NAMES } from '@/i18n/languages';
 import { APPEARANCES, RUN_BAR_CHOICES, type Preferences } from '@/storage/records';
 
@@ -50,7 +50,7 @@ const PREVIEW = {
 
 export const Settings = (): ReactElement => {
     const st = useSectionStyles();
-    const { t } = useWords();
+    const { t } = useI18n();
     const { start } = usePlayback();
     return (
         <ScreenLayout title={t('settings.title')}>

@@ -13,9 +13,9 @@ import { Column } from '@/components/ui/containers';
 import { Spinner } from '@/components/ui/Spinner';
 import { recordsByPattern } from '@/core/progress/records';
 import { useLocks } from '@/hooks/useLocks';
-import type { ScreenProps } from '@/hooks/useStack';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useTrainer } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { FullStats } from './components/FullStats';
 import { RecordsPanel } from './components/RecordsPanel';
@@ -24,7 +24,7 @@ import { useHistory } from './useHistory';
 
 export const Stats = ({ navigation }: ScreenProps<'Stats'>): ReactElement => {
     const layout = useLayoutStyles();
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const { progress, health } = useTrainer();
     const { practice, bests } = useStore(progress, (state) => state.summary);
     const didReadFail = useStore(health, (state) => state.didReadFail);

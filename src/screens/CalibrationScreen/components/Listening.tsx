@@ -16,7 +16,7 @@ import { clamp } from '@/core/numbers';
 import { useOutput } from '@/hooks/useOutput';
 import { usePlayback } from '@/hooks/usePlayback';
 import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import type { Playback, StopCause } from '@/services/playback';
 
 import { useCalibrationStyles } from '../styles';
@@ -34,12 +34,12 @@ const Progress = ({ playback }: { playback: Playback | null }): ReactElement => 
     usePlaybackTicks(playback, PROGRESS_STEP_MS, (nowMs) =>
         setShare(clamp(nowMs / CALIBRATION_END_MS, 0, 1)),
     );
-    return <ProgressBar label={useWords().t('calibration.progress')} share={share} />;
+    return <ProgressBar label={useI18n().t('calibration.progress')} share={share} />;
 };
 
 export const Listening = ({ onResult, onAbandon }: ListeningProps): ReactElement => {
     const st = useCalibrationStyles();
-    const { t } = useWords();
+    const { t } = useI18n();
     const { name } = useOutput();
     const { playback, start } = usePlayback();
     const tapTimesMs = useRef<number[]>([]);

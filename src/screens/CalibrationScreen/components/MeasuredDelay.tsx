@@ -10,7 +10,7 @@ import { spreadWord } from '@/core/analysis/breakdown';
 import type { Measurement } from '@/core/calibration';
 import { clamp } from '@/core/numbers';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
 import { useCalibrationStyles } from '../styles';
@@ -28,7 +28,7 @@ export const MeasuredDelay = ({
 }): ReactElement => {
     const st = useCalibrationStyles();
     const palette = usePalette();
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const { medianMs, savedMs, wobbleMs, deviationsMs } = measurement;
     const limitNote = medianMs < savedMs ? 'calibration.negative' : 'calibration.overRange';
     const figure = medianMs < 0 ? format.offset(medianMs) : format.ms(medianMs);

@@ -6,10 +6,10 @@ import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Card, Row } from '@/components/ui/containers';
 import { Captioned } from '@/components/ui/ListRow';
 import { useTrainer } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 export const ProfileList = (): ReactElement | null => {
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const { items, remove } = useStore(useTrainer().profiles);
     if (items.length === 0) return null;
     return (

@@ -3,18 +3,18 @@ import { View } from 'react-native';
 
 import { Hint } from '@/components/ui/Typography';
 import { useTrainer } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import type { Ad } from '@/services/ads/adSlot';
-import { ifPrompt } from '@/services/ads/ifPrompt';
+import { showIfLoadedInTime } from '@/services/ads/showIfLoadedInTime';
 
 import { useHomeStyles } from '../styles';
 
 export const AdBanner = (): ReactElement | null => {
     const st = useHomeStyles();
-    const { t } = useWords();
+    const { t } = useI18n();
     const { ads } = useTrainer().services;
     const [ad, setAd] = useState<Ad | null>(null);
-    useEffect(() => ifPrompt(ads.showBanner(), setAd), [ads]);
+    useEffect(() => showIfLoadedInTime(ads.showBanner(), setAd), [ads]);
     if (!ad) return null;
     return (
         <View testID="ad-banner" style={st.banner}>

@@ -6,8 +6,8 @@ import { Typography, Hint } from '@/components/ui/Typography';
 import { Row } from '@/components/ui/containers';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { useIsShort } from '@/hooks/useIsShort';
-import { useStack } from '@/hooks/useStack';
-import { useWords } from '@/hooks/useWords';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useI18n } from '@/hooks/useI18n';
 import { EMBLEM } from '@/theme/emblem';
 import { usePalette } from '@/theme/paletteContext';
 
@@ -18,8 +18,8 @@ const WORDMARK = 'Rhythm Trainer';
 export const HomeHeader = (): ReactElement => {
     const st = useHomeStyles();
     const { sand, ink } = usePalette();
-    const { t } = useWords();
-    const stack = useStack();
+    const { t } = useI18n();
+    const navigation = useAppNavigation();
     const isShort = useIsShort();
     return (
         <Row style={st.header}>
@@ -43,7 +43,7 @@ export const HomeHeader = (): ReactElement => {
                 icon="settings-outline"
                 label={t('settings.title')}
                 testID="open-settings"
-                onPress={() => stack.navigate('Settings')}
+                onPress={() => navigation.navigate('Settings')}
             />
         </Row>
     );

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useTrainer } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import type { Ad } from '@/services/ads/adSlot';
-import { ifPrompt } from '@/services/ads/ifPrompt';
+import { showIfLoadedInTime } from '@/services/ads/showIfLoadedInTime';
 
 import { useHomeStyles } from '../styles';
 
@@ -16,7 +16,7 @@ const SHOWN_MS = 4000;
 /** Comes on the way home from Results, so it never stands before a Retry or between steps. */
 export const Interstitial = (): ReactElement | null => {
     const st = useHomeStyles();
-    const { t } = useWords();
+    const { t } = useI18n();
     const { preferences, services } = useTrainer();
     const [ad, setAd] = useState<Ad | null>(null);
     const runsAtLastVisit = useRef(Infinity);
@@ -27,7 +27,7 @@ export const Interstitial = (): ReactElement | null => {
             const isDue = runs > runsAtLastVisit.current && runs >= RUNS_PER_AD;
             runsAtLastVisit.current = runs;
             if (!isDue) return;
-            return ifPrompt(services.ads.maybeShowInterstitial(), (loaded) => {
+            return showIfLoadedInTime(services.ads.maybeShowInterstitial(), (loaded) => {
                 change({ runsSinceInterstitial: 0 });
                 runsAtLastVisit.current = 0;
                 setAd(loaded);

@@ -5,16 +5,16 @@ import { Typography } from '@/components/ui/Typography';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLocks } from '@/hooks/useLocks';
-import { useStack } from '@/hooks/useStack';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePreference } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { useHomeStyles } from '../styles';
 
 export const StartTile = (): ReactElement => {
     const st = useHomeStyles();
-    const { t, format } = useWords();
-    const stack = useStack();
+    const { t, format } = useI18n();
+    const navigation = useAppNavigation();
     const { isLocked, unlessLocked } = useLocks();
     const [patternId] = usePreference('patternId');
     const [bpm] = usePreference('bpm');
@@ -25,7 +25,7 @@ export const StartTile = (): ReactElement => {
             testID="start-run"
             style={st.startTile}
             contentStyle={st.startContent}
-            onPress={() => unlessLocked(plan, () => stack.navigate('Play', { plan }))}
+            onPress={() => unlessLocked(plan, () => navigation.navigate('Play', { plan }))}
         >
             <View style={st.wordmark}>
                 <Typography size="title" tone="ink">

@@ -8,7 +8,7 @@ import { Card, Row } from '@/components/ui/containers';
 import { clamp } from '@/core/numbers';
 import { BPM_LIMITS } from '@/core/plan';
 import { usePreference, useTrainer } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
 import { useHomeStyles } from '../styles';
@@ -17,7 +17,7 @@ import { RepeatButton } from './RepeatButton';
 export const TempoDial = (): ReactElement => {
     const st = useHomeStyles();
     const palette = usePalette();
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const { preferences } = useTrainer();
     const [bpm, setBpm] = usePreference('bpm');
     const choose = (value: number): void =>

@@ -5,7 +5,7 @@ import { Typography } from '@/components/ui/Typography';
 import { PillButton } from '@/components/ui/PillButton';
 import { useOutput } from '@/hooks/useOutput';
 import { useTrainer } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { usePlayStyles } from '../styles';
 
@@ -16,7 +16,7 @@ export const BluetoothSuggestion = ({
     onCalibrate: () => void;
 }): ReactElement | null => {
     const st = usePlayStyles();
-    const { t } = useWords();
+    const { t } = useI18n();
     const { preferences } = useTrainer();
     const { route, isCalibrated } = useOutput();
     const [suggestedBefore] = useState(preferences.getState().suggestedRouteIds);

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { Typography } from '@/components/ui/Typography';
 import { useIsShort } from '@/hooks/useIsShort';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import type { LiveRun } from '@/state/liveRun';
 
 import { usePlayStyles } from '../styles';
@@ -12,7 +12,7 @@ import { usePlayStyles } from '../styles';
 /** The count-in, then the latest tap. None of it is a live region: nothing may speak over the click. */
 export const Feedback = ({ live }: { live: LiveRun }): ReactElement => {
     const st = usePlayStyles();
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const isShort = useIsShort();
     const phase = useStore(live, (state) => state.phase);
     const countIn = useStore(live, (state) => state.countIn);

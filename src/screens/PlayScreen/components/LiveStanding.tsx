@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Typography, Hint } from '@/components/ui/Typography';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import type { RunSetup } from '@/core/plan';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import type { LiveRun } from '@/state/liveRun';
 
 import { usePlayStyles } from '../styles';
@@ -18,7 +18,7 @@ export const LiveStanding = ({
     plan: RunSetup;
 }): ReactElement => {
     const st = usePlayStyles();
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const combo = useStore(live, (state) => state.combo);
     const accuracyPct = useStore(live, (state) => state.accuracyPct);
     const barsBegun = useStore(live, (state) => (state.phase === 'playing' ? state.bar + 1 : 0));

@@ -6,7 +6,7 @@ import { RATING_BANDS } from '@/components/charts/bands';
 import { Hint } from '@/components/ui/Typography';
 import { clamp } from '@/core/numbers';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import { KEPT_VERDICTS, type LiveRun } from '@/state/liveRun';
 import { usePalette } from '@/theme/paletteContext';
 
@@ -40,7 +40,7 @@ const Needles = ({ live }: { live: LiveRun }): ReactElement[] => {
 export const OffsetMeter = ({ live }: { live: LiveRun }): ReactElement => {
     const st = usePlayStyles();
     const palette = usePalette();
-    const { t } = useWords();
+    const { t } = useI18n();
     return (
         <View aria-hidden testID="offset-meter">
             <View style={st.meter}>

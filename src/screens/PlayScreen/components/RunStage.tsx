@@ -7,8 +7,8 @@ import { TapSurface } from '@/components/TapSurface/TapSurface';
 import { Timeline } from '@/components/Timeline/Timeline';
 import type { RunSetup } from '@/core/plan';
 import type { Offset } from '@/core/scoring/ratings';
-import { useStack } from '@/hooks/useStack';
-import { useWords } from '@/hooks/useWords';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useI18n } from '@/hooks/useI18n';
 import type { LiveRun, LiveState } from '@/state/liveRun';
 
 import { usePlayStyles } from '../styles';
@@ -43,13 +43,13 @@ interface RunStageProps extends RunOutcomes {
 /** One attempt. Each part follows the run by itself, so a tap does not render this again. */
 export const RunStage = ({ plan, shadow, ...outcomes }: RunStageProps): ReactElement => {
     const st = usePlayStyles();
-    const { t } = useWords();
-    const stack = useStack();
+    const { t } = useI18n();
+    const navigation = useAppNavigation();
     const { schedule, live, playback } = useLiveRun(plan, outcomes);
     const pause = (): void => outcomes.onAbandon('paused');
     const calibrate = (): void => {
         pause();
-        stack.navigate('Calibration');
+        navigation.navigate('Calibration');
     };
     return (
         <TapSurface playback={playback} onTap={live.tap}>

@@ -6,7 +6,7 @@ import { Message } from '@/components/layout/Message';
 import { PatternSketch } from '@/components/patterns/PatternSketch';
 import { Typography, Hint } from '@/components/ui/Typography';
 import type { RunSetup } from '@/core/plan';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { PauseButton } from './PauseButton';
 
@@ -20,7 +20,7 @@ interface StepBreakProps {
 const BREAK_SECONDS = 3;
 
 export const StepBreak = ({ title, next, onOver, onPause }: StepBreakProps): ReactElement => {
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const [secondsLeft, setSecondsLeft] = useState(BREAK_SECONDS);
     const end = useEffectEvent(onOver);
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });

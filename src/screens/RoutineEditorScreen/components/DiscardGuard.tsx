@@ -3,13 +3,13 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { useStack } from '@/hooks/useStack';
-import { useWords } from '@/hooks/useWords';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useI18n } from '@/hooks/useI18n';
 
 /** While `isOn`, asks before the screen is left. */
 export const DiscardGuard = ({ isOn }: { isOn: boolean }): ReactElement | null => {
-    const { t } = useWords();
-    const stack = useStack();
+    const { t } = useI18n();
+    const navigation = useAppNavigation();
     const [leaving, setLeaving] = useState<NavigationAction | null>(null);
     usePreventRemove(isOn, ({ data }) => setLeaving(data.action));
     useEffect(() => {
@@ -24,7 +24,7 @@ export const DiscardGuard = ({ isOn }: { isOn: boolean }): ReactElement | null =
         <ConfirmDialog
             title={t('editor.discardTitle')}
             body={t('editor.discardBody')}
-            confirm={{ label: t('editor.discard'), onPress: () => stack.dispatch(leaving) }}
+            confirm={{ label: t('editor.discard'), onPress: () => navigation.dispatch(leaving) }}
             onClose={() => setLeaving(null)}
         />
     );

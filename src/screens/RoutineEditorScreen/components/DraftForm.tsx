@@ -6,7 +6,7 @@ import { Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { readName, type StepDraft } from '@/core/routineDraft';
 import { NAME_LIMITS, STEP_LIMITS } from '@/core/routines';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import type { RoutineDraft } from '../useRoutineDraft';
 import { LadderForm } from './LadderForm';
@@ -15,7 +15,7 @@ import { StepCard } from './StepCard';
 const FIRST_STEP: StepDraft = { patternId: 'classic', bpm: '100', bars: '4' };
 
 export const DraftForm = ({ draft }: { draft: RoutineDraft }): ReactElement => {
-    const { t } = useWords();
+    const { t } = useI18n();
     const [isLadderOpen, setIsLadderOpen] = useState(false);
     const { name, steps, room, isChecked } = draft;
     const append = (added: StepDraft[]): void => {

@@ -12,7 +12,7 @@ import {
     type LadderDraft,
     type StepDraft,
 } from '@/core/routineDraft';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { useEditorStyles } from '../styles';
 import { NumberField } from './NumberField';
@@ -44,7 +44,7 @@ const FIRST_LADDER: LadderDraft = {
 
 export const LadderForm = ({ room, onApply, onClose }: LadderFormProps): ReactElement => {
     const st = useEditorStyles();
-    const { t } = useWords();
+    const { t } = useI18n();
     const [ladder, setLadder] = useState(FIRST_LADDER);
     const [isChecked, setIsChecked] = useState(false);
     const steps = readLadder(ladder);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Field } from '@/components/ui/Field';
 import type { Limits } from '@/core/plan';
 import { readWhole } from '@/core/routineDraft';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 interface NumberFieldProps {
     label: string;
@@ -16,7 +16,7 @@ interface NumberFieldProps {
 }
 
 export const NumberField = ({ limits, isChecked, ...field }: NumberFieldProps): ReactElement => {
-    const { t } = useWords();
+    const { t } = useI18n();
     const isBad = isChecked && readWhole(field.value, limits) === null;
     return (
         <Field

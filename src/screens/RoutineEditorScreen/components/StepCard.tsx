@@ -6,7 +6,7 @@ import { Typography } from '@/components/ui/Typography';
 import { Card, Wrap } from '@/components/ui/containers';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { BAR_LIMITS, BPM_LIMITS } from '@/core/plan';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { useEditorStyles } from '../styles';
 import type { RoutineDraft } from '../useRoutineDraft';
@@ -20,7 +20,7 @@ export const StepCard = ({
     index: number;
 }): ReactElement => {
     const st = useEditorStyles();
-    const { t } = useWords();
+    const { t } = useI18n();
     const step = draft.steps[index];
     const number = { step: index + 1 };
     return (

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Spinner } from '@/components/ui/Spinner';
 import { useTrainer } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import type { StoreOutcome } from '@/state/pro';
 
 const RESTORE_MESSAGES = {
@@ -17,7 +17,7 @@ const RESTORE_MESSAGES = {
 } as const;
 
 export const ProSection = (): ReactElement => {
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const { pro, services } = useTrainer();
     const { entitlement, hasPro, restore } = useStore(pro);
     const [restoring, setRestoring] = useState<StoreOutcome | 'busy' | null>(null);

@@ -10,7 +10,7 @@ import type { PatternRecords } from '@/core/progress/records';
 import { compareWeeks, type WeekFigures } from '@/core/progress/weeks';
 import type { Run } from '@/core/run';
 import { useTrainer } from '@/hooks/useTrainer';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { useStatsStyles } from '../styles';
 import { TREND_RUNS } from '../useHistory';
@@ -26,7 +26,7 @@ export const FullStats = ({
     runs: Run[];
 }): ReactElement => {
     const st = useStatsStyles();
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const {
         summary: { practice },
         today,

@@ -5,7 +5,7 @@ import { upright } from '@/components/charts/marks';
 import { countAxis, Plot, ticksAt } from '@/components/charts/Plot';
 import { Card } from '@/components/ui/containers';
 import { dateOfDay, daysEnding, practiceOn, type PracticeLog } from '@/core/progress/practice';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
 const DAYS = 30;
@@ -18,7 +18,7 @@ export const MinutesChart = ({
     today: string;
 }): ReactElement => {
     const palette = usePalette();
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const days = daysEnding(today, DAYS);
     const minutes = days.map((day) => practiceOn(practice, [day]).durationMs / 60_000);
     const nameOf = (index: number): string => format.shortDate(dateOfDay(days[index]));

@@ -6,13 +6,13 @@ import { Figure } from '@/components/ui/Figure';
 import { Column, Card } from '@/components/ui/containers';
 import type { PatternRecords } from '@/core/progress/records';
 import { gradeOf } from '@/core/scoring/ratings';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 
 import { useStatsStyles } from '../styles';
 
 export const RecordsPanel = ({ records }: { records: PatternRecords[] }): ReactElement => {
     const st = useStatsStyles();
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     return (
         <Card title={t('stats.records')}>
             {records.length === 0 && <Hint>{t('stats.noRecords')}</Hint>}

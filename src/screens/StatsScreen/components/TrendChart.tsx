@@ -6,13 +6,13 @@ import { Plot, ticksAt } from '@/components/charts/Plot';
 import { Card } from '@/components/ui/containers';
 import { dateOfDay } from '@/core/progress/practice';
 import { runAccuracy, type Run } from '@/core/run';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
 /** `runs` are oldest first. */
 export const TrendChart = ({ runs }: { runs: Run[] }): ReactElement => {
     const palette = usePalette();
-    const { t, format } = useWords();
+    const { t, format } = useI18n();
     const accuracies = runs.map(runAccuracy);
     const last = runs.length - 1;
     const margin = Math.max(1, last) * 0.07;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Column, Card, Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { useLocks } from '@/hooks/useLocks';
-import { useWords } from '@/hooks/useWords';
+import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
 import { useStatsStyles } from '../styles';
@@ -17,7 +17,7 @@ const SKETCH_HEIGHTS = [12, 20, 16, 28, 22, 32, 26, 40];
 export const VeiledStats = (): ReactElement => {
     const st = useStatsStyles();
     const { ground } = usePalette();
-    const { t } = useWords();
+    const { t } = useI18n();
     const { openPaywall } = useLocks();
     return (
         <View testID="stats-locked" style={st.veiled}>

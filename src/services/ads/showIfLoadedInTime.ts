@@ -4,7 +4,7 @@ import type { Ad } from './adSlot';
 const PATIENCE_MS = 1000;
 
 /** Shows an ad only if it loads promptly. Returns the way to withdraw the request. */
-export const ifPrompt = (request: Promise<Ad>, show: (ad: Ad) => void): (() => void) => {
+export const showIfLoadedInTime = (request: Promise<Ad>, show: (ad: Ad) => void): (() => void) => {
     let deadline = performance.now() + PATIENCE_MS;
     request.then(
         (ad) => performance.now() <= deadline && show(ad),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createFormat, type Format } from '@/i18n/format';
 
-export interface Words {
+export interface I18n {
     t: TFunction;
     format: Format;
 }
@@ -17,7 +17,7 @@ const formatOf = (translator: i18n): Format => {
     return format;
 };
 
-export const useWords = (): Words => {
+export const useI18n = (): I18n => {
     const { t, i18n: translator } = useTranslation();
     return { t, format: formatOf(translator) };
 };

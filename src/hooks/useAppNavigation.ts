@@ -26,5 +26,5 @@ export type StackParams = {
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
-export const useStack = (): NativeStackNavigationProp<StackParams> =>
+export const useAppNavigation = (): NativeStackNavigationProp<StackParams> =>
     useNavigation<NativeStackNavigationProp<StackParams>>();
