@@ -2,19 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 
-import { TrainerContext } from '@/hooks/useTrainer';
+import { StoresContext } from '@/hooks/useStores';
 import { Presentation } from '@/navigation/Presentation';
 import { Screens } from '@/navigation/Screens';
 import { useStartUp } from '@/navigation/useStartUp';
 import { CrashBoundary } from '@/screens/CrashScreen/CrashBoundary';
-import { createTrainer, type Services } from '@/state/trainer';
+import { createAppStores, type Services } from '@/state/appStores';
 
 export const RhythmTrainer = ({ services }: { services: Services }): ReactElement | null => {
-    const [trainer] = useState(() => createTrainer(services));
-    if (!useStartUp(trainer)) return null;
+    const [stores] = useState(() => createAppStores(services));
+    if (!useStartUp(stores)) return null;
     return (
         <GestureHandlerRootView>
-            <TrainerContext value={trainer}>
+            <StoresContext value={stores}>
                 <Presentation>
                     <CrashBoundary>
                         {/* Sheets and prompts render here, so that the boundary covers them too. */}
@@ -23,7 +23,7 @@ export const RhythmTrainer = ({ services }: { services: Services }): ReactElemen
                         </Portal.Host>
                     </CrashBoundary>
                 </Presentation>
-            </TrainerContext>
+            </StoresContext>
         </GestureHandlerRootView>
     );
 };

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { currentStreak, practiceOn } from '@/core/progress/practice';
-import { useTrainer } from '@/hooks/useTrainer';
+import { useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { Figure } from './ui/Figure';
@@ -11,7 +11,7 @@ import { Card, Wrap } from './ui/containers';
 /** The daily streak and the total run count. `idPrefix` keeps the testIDs apart between screens. */
 export const PracticeFigures = ({ idPrefix = '' }: { idPrefix?: string }): ReactElement => {
     const { t } = useI18n();
-    const { summary, today } = useStore(useTrainer().progress);
+    const { summary, today } = useStore(useStores().progress);
     return (
         <Card>
             <Wrap>

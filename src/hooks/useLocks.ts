@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { isLocked, type Lockable } from '@/core/access';
 
-import { useTrainer } from './useTrainer';
+import { useStores } from './useStores';
 
 export interface Locks {
     hasPro: boolean;
@@ -13,7 +13,7 @@ export interface Locks {
 }
 
 export const useLocks = (): Locks => {
-    const { pro } = useTrainer();
+    const { pro } = useStores();
     const hasPro = useStore(pro, (state) => state.hasPro);
     const openPaywall = (): void => pro.getState().setPaywallOpen(true);
     return {

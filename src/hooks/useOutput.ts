@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { calibrationOf, pickedRoute, type OutputRoute } from '@/core/latency';
 
-import { usePreference, useTrainer } from './useTrainer';
+import { usePreference, useStores } from './useStores';
 import { useI18n } from './useI18n';
 
 export interface Output {
@@ -16,7 +16,7 @@ export interface Output {
 
 export const useOutput = (): Output => {
     const { t, format } = useI18n();
-    const { output, profiles } = useTrainer();
+    const { output, profiles } = useStores();
     const [pickedOutput] = usePreference('pickedOutput');
     const systemRoute = useStore(output, (state) => state.systemRoute);
     const route = systemRoute ?? pickedRoute(pickedOutput);

@@ -2,9 +2,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
 import type { Playback } from '@/services/playback';
-import type { PlayRequest } from '@/state/trainer';
+import type { PlayRequest } from '@/state/appStores';
 
-import { useTrainer } from './useTrainer';
+import { useStores } from './useStores';
 
 export interface PlaybackControl {
     /** Null while nothing plays. */
@@ -16,7 +16,7 @@ export interface PlaybackControl {
 
 /** Sound that belongs to a screen: leaving the screen silences it. */
 export const usePlayback = (): PlaybackControl => {
-    const trainer = useTrainer();
+    const stores = useStores();
     const current = useRef<Playback | null>(null);
     const [playback, setPlayback] = useState<Playback | null>(null);
 
@@ -29,7 +29,7 @@ export const usePlayback = (): PlaybackControl => {
     const start = useCallback<PlaybackControl['start']>(
         (request) => {
             current.current?.stop();
-            const started = trainer.play({
+            const started = stores.play({
                 ...request,
                 onEnd: () => {
                     stop();
@@ -44,7 +44,7 @@ export const usePlayback = (): PlaybackControl => {
             setPlayback(started);
             return started;
         },
-        [trainer, stop],
+        [stores, stop],
     );
 
     useFocusEffect(useCallback(() => stop, [stop]));

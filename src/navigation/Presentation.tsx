@@ -6,7 +6,7 @@ import { I18nextProvider } from 'react-i18next';
 import { Platform, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import { usePreference } from '@/hooks/useTrainer';
+import { usePreference } from '@/hooks/useStores';
 import { chooseLanguage } from '@/i18n/languages';
 import { createTranslator } from '@/i18n/translator';
 import { paperThemeOf } from '@/theme/libraryThemes';

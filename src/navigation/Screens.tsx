@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import type { StackParams } from '@/hooks/useAppNavigation';
-import { useTrainer } from '@/hooks/useTrainer';
+import { useStores } from '@/hooks/useStores';
 import { Calibration } from '@/screens/CalibrationScreen/Calibration';
 import { Challenge } from '@/screens/ChallengeScreen/Challenge';
 import { Home } from '@/screens/HomeScreen/Home';
@@ -36,7 +36,7 @@ const BROWSER_HISTORY: LinkingOptions<StackParams> = {
 const WITH_PAD = { gestureEnabled: false };
 
 export const Screens = (): ReactElement => {
-    const { pro } = useTrainer();
+    const { pro } = useStores();
     const isPaywallOpen = useStore(pro, (state) => state.isPaywallOpen);
     const animation = useReducedMotion() ? 'none' : 'default';
     // After a crash the app restarts on Home, with nothing over it.

@@ -7,8 +7,8 @@ import { createLocalBilling } from '@/services/billing/localBilling';
 import { playWithExpoAudio } from '@/services/clock/expoPlayer';
 import { createTrackClock } from '@/services/clock/trackClock';
 import { createSystemRoute } from '@/services/route/systemRoute';
-import type { Services } from '@/state/trainer';
-import { createPurchaseLedger } from '@/storage/records';
+import type { Services } from '@/state/appStores';
+import { createPurchaseLedger } from '@/storage/collections';
 
 export const createDeviceServices = (): Services => ({
     storage: AsyncStorage,

@@ -5,14 +5,14 @@ import { hide } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import type { Trainer } from '@/state/trainer';
+import type { AppStores } from '@/state/appStores';
 import { DISPLAY_FONT } from '@/theme/metrics';
 
 /** For what raises no event: midnight, and an output switched by hand. */
 const WATCH_MS = 2000;
 
 /** Loads the fonts and the stored data, keeps the data fresh, and says when the first screen can show. */
-export const useStartUp = (trainer: Trainer): boolean => {
+export const useStartUp = (stores: AppStores): boolean => {
     const [hasFonts, fontError] = useFonts({
         [DISPLAY_FONT]: DaysOne_400Regular,
         ...Ionicons.font,
@@ -21,23 +21,23 @@ export const useStartUp = (trainer: Trainer): boolean => {
     const isReady = hasData && (hasFonts || fontError !== null);
 
     useEffect(() => {
-        const { refresh } = trainer.output.getState();
-        void trainer.load().then(() => setHasData(true));
+        const { refresh } = stores.output.getState();
+        void stores.load().then(() => setHasData(true));
         // Another tab may have saved something, and days may have passed.
         const appState = AppState.addEventListener('change', (state) => {
-            if (state === 'active') void trainer.load();
+            if (state === 'active') void stores.load();
         });
-        const stopWatching = trainer.services.routes.subscribe(refresh);
+        const stopWatching = stores.services.routes.subscribe(refresh);
         const timer = setInterval(() => {
             refresh();
-            trainer.progress.getState().noteDate();
+            stores.progress.getState().noteDate();
         }, WATCH_MS);
         return () => {
             appState.remove();
             stopWatching();
             clearInterval(timer);
         };
-    }, [trainer]);
+    }, [stores]);
 
     useEffect(() => {
         if (isReady) hide();

@@ -5,7 +5,7 @@ import type { LatencyProfile, OutputRoute } from '@/core/latency';
 import { clamp } from '@/core/numbers';
 import type { RouteSource } from '@/services/route/routeSource';
 
-import type { ShelfState } from './shelfStore';
+import type { CollectionState } from './collectionStore';
 
 export interface OutputState {
     /** Null where the system cannot name its output. */
@@ -28,7 +28,7 @@ export const profileFor = (
 
 export const createOutputStore = (
     routes: RouteSource,
-    profiles: StoreApi<ShelfState<LatencyProfile>>,
+    profiles: StoreApi<CollectionState<LatencyProfile>>,
 ): StoreApi<OutputState> =>
     createStore<OutputState>((set, get) => ({
         systemRoute: null,

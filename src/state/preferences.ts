@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createQueue } from '@/storage/keyValue';
-import { DEFAULT_PREFERENCES, ONLY, type Preferences } from '@/storage/records';
-import type { Shelf } from '@/storage/shelf';
+import { DEFAULT_PREFERENCES, SINGLETON_ID, type Preferences } from '@/storage/collections';
+import type { Collection } from '@/storage/collection';
 
 import { succeeds, watchRead, type HealthStore } from './health';
 
@@ -14,7 +14,7 @@ export interface PreferenceState extends Preferences {
 }
 
 export const createPreferenceStore = (
-    shelf: Shelf<Preferences>,
+    collection: Collection<Preferences>,
     health: HealthStore,
 ): StoreApi<PreferenceState> =>
     createStore<PreferenceState>((set) => {
@@ -26,7 +26,10 @@ export const createPreferenceStore = (
             const patch = unsaved;
             if (!patch) return;
             const isSaved = await succeeds(
-                shelf.update(ONLY, (stored = DEFAULT_PREFERENCES) => ({ ...stored, ...patch })),
+                collection.update(SINGLETON_ID, (stored = DEFAULT_PREFERENCES) => ({
+                    ...stored,
+                    ...patch,
+                })),
             );
             if (isSaved && unsaved === patch) unsaved = null;
             set({ didSaveFail: !isSaved });
@@ -37,7 +40,7 @@ export const createPreferenceStore = (
             didSaveFail: false,
             load: () =>
                 inTurn(async () => {
-                    const listing = await watchRead(health, shelf.list());
+                    const listing = await watchRead(health, collection.list());
                     set({ ...listing?.items[0], ...unsaved });
                 }),
             change: (patch) => {

@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { grantsPro, type Entitlement, type ProductId } from '@/core/access';
 import { BillingError, type Billing } from '@/services/billing/billing';
-import { ONLY } from '@/storage/records';
-import type { Shelf } from '@/storage/shelf';
+import { SINGLETON_ID } from '@/storage/collections';
+import type { Collection } from '@/storage/collection';
 
 import { succeeds, watchRead, type HealthStore } from './health';
 
@@ -25,7 +25,7 @@ export interface ProState {
 
 export const createProStore = (
     billing: Billing,
-    cache: Shelf<Entitlement>,
+    cache: Collection<Entitlement>,
     health: HealthStore,
 ): StoreApi<ProState> =>
     createStore<ProState>((set, get) => {
@@ -35,7 +35,7 @@ export const createProStore = (
         const accept = async (entitlement: Entitlement): Promise<void> => {
             hold(entitlement);
             // The store still has the purchase if this fails, and is asked again at each start.
-            await succeeds(cache.update(ONLY, () => entitlement));
+            await succeeds(cache.update(SINGLETON_ID, () => entitlement));
         };
 
         const ask = async (answer: Promise<Entitlement>): Promise<StoreOutcome> => {

@@ -22,7 +22,7 @@ export interface ProgressState {
     load: () => Promise<void>;
     noteDate: () => void;
     /** Resolves once the run is stored, or is held as unsaved. */
-    record: (run: Run) => Promise<FinishedRun>;
+    saveRun: (run: Run) => Promise<FinishedRun>;
     saveAgain: () => Promise<void>;
     recent: (count: number, since: number) => Promise<RecentRuns | undefined>;
     remove: (run: Run) => Promise<boolean>;
@@ -54,7 +54,7 @@ export const createProgressStore = (log: RunLog, health: HealthStore): StoreApi<
                 const today = localDay(Date.now());
                 if (today !== get().today) set({ today });
             },
-            record: async (run) => {
+            saveRun: async (run) => {
                 // Read afresh, since another tab may have set a record.
                 const stored = await readSummary();
                 const bests = stored && extendSummary(stored, get().unsaved).bests;

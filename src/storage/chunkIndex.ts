@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { wholeSchema } from '@/core/parsing';
 import type { Summary } from '@/core/progress/summary';
 
-import { seal, unseal } from './envelope';
+import { serialize, deserialize } from './envelope';
 import { keyOf, type KeyValueStore } from './keyValue';
 
 /** What the chunks add up to. Only a cache: it can be rebuilt from them at any time. */
@@ -35,11 +35,11 @@ export const createIndexCache = (store: KeyValueStore): IndexCache => {
         read: async () => {
             const text = await store.getItem(KEY);
             if (text === null) return undefined;
-            if (known?.text !== text) known = { text, index: unseal(text, indexSchema) };
+            if (known?.text !== text) known = { text, index: deserialize(text, indexSchema) };
             return known.index;
         },
         write: async (index) => {
-            known = { text: seal(index), index };
+            known = { text: serialize(index), index };
             await store.setItem(KEY, known.text).catch(() => undefined);
         },
         drop: () => store.multiRemove([KEY]),

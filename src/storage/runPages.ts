@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { isKeptRun, type LogEntry } from '@/core/progress/summary';
 
-import { seal, unseal } from './envelope';
+import { serialize, deserialize } from './envelope';
 import { keyOf, type KeyValueStore } from './keyValue';
 import { fromRow, toRow } from './runRows';
 
@@ -62,7 +62,7 @@ export const readPages = async (
 ): Promise<RunPage[]> =>
     (await store.multiGet(keys)).flatMap(([key, text]) => {
         if (!text?.includes(runId)) return [];
-        const rows = unseal(text, rowsSchema) ?? [];
+        const rows = deserialize(text, rowsSchema) ?? [];
         const entries = rows.map(fromRow).filter((entry) => entry !== undefined);
         return [
             {
@@ -79,7 +79,7 @@ export const writeEntries = (
     store: KeyValueStore,
     key: string,
     entries: readonly LogEntry[],
-): Promise<void> => store.setItem(key, seal(entries.map(toRow)));
+): Promise<void> => store.setItem(key, serialize(entries.map(toRow)));
 
 export const replaceEntry = (
     store: KeyValueStore,
@@ -88,7 +88,7 @@ export const replaceEntry = (
 ): Promise<void> =>
     store.setItem(
         key,
-        seal(rows.map((row) => (fromRow(row)?.id === entry.id ? toRow(entry) : row))),
+        serialize(rows.map((row) => (fromRow(row)?.id === entry.id ? toRow(entry) : row))),
     );
 
 /** Oldest first. An interrupted packing can leave a run in two pages; deleted in either is deleted. */

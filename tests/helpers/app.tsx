@@ -3,7 +3,7 @@ import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-
 import { RhythmTrainer } from '@/App';
 import { createLocalAds } from '@/services/ads/localAds';
 import { createLocalBilling } from '@/services/billing/localBilling';
-import { createPurchaseLedger, DEFAULT_PREFERENCES } from '@/storage/records';
+import { createPurchaseLedger, DEFAULT_PREFERENCES } from '@/storage/collections';
 
 import { controlAppState } from './appState';
 import { createFakeClock } from './fakeClock';

@@ -5,7 +5,7 @@ import { PATTERNS, positionLabel } from '@/core/patterns';
 import { planOf, type Run } from '@/core/run';
 import { useLocks } from '@/hooks/useLocks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useTrainer } from '@/hooks/useTrainer';
+import { useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { Typography } from '../ui/Typography';
@@ -18,7 +18,7 @@ export const AdvicePanel = ({ run }: { run: Run }): ReactElement => {
     const st = useReportStyles();
     const { t, format } = useI18n();
     const navigation = useAppNavigation();
-    const { preferences } = useTrainer();
+    const { preferences } = useStores();
     const { unlessLocked } = useLocks();
     const advice = useMemo(() => adviseOn(run), [run]);
 

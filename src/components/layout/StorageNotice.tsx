@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { useTrainer } from '@/hooks/useTrainer';
+import { useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { ErrorText } from '../ui/Typography';
@@ -26,7 +26,7 @@ const Notice = ({ message, testID, ...action }: NoticeProps): ReactElement => (
 /** Tells of anything that was not saved or could not be read. */
 export const StorageNotice = (): ReactElement => {
     const { t } = useI18n();
-    const { health, progress, preferences, load } = useTrainer();
+    const { health, progress, preferences, load } = useStores();
     const { didReadFail, hasUnreadable, isUnreadableDismissed } = useStore(health);
     const unsavedRuns = useStore(progress, (state) => state.unsaved.length);
     const didSaveFail = useStore(preferences, (state) => state.didSaveFail);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { PICKED_KINDS } from '@/core/latency';
 import { useOutput } from '@/hooks/useOutput';
-import { usePreference } from '@/hooks/useTrainer';
+import { usePreference } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { ChoiceChips } from '../ui/ChoiceChips';

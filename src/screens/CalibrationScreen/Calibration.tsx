@@ -12,7 +12,7 @@ import type { CalibrationResult } from '@/core/calibration';
 import type { OutputRoute } from '@/core/latency';
 import { useOutput } from '@/hooks/useOutput';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useTrainer } from '@/hooks/useTrainer';
+import { useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 import type { StopCause } from '@/services/playback';
 import { profileFor } from '@/state/output';
@@ -29,7 +29,7 @@ type Stage =
 
 export const Calibration = ({ navigation }: ScreenProps<'Calibration'>): ReactElement => {
     const { t, format } = useI18n();
-    const { profiles, currentRoute } = useTrainer();
+    const { profiles, currentRoute } = useStores();
     const output = useOutput();
     const [stage, setStage] = useState<Stage>({ outcome: 'intro' });
     const listen = (): void => setStage({ outcome: 'listening' });

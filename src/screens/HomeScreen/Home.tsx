@@ -7,7 +7,7 @@ import { PracticeFigures } from '@/components/PracticeFigures';
 import { Wrap } from '@/components/ui/containers';
 import { useLocks } from '@/hooks/useLocks';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { usePreference } from '@/hooks/useTrainer';
+import { usePreference } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { AdBanner } from './components/AdBanner';

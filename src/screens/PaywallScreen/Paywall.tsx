@@ -7,7 +7,7 @@ import { PillButton } from '@/components/ui/PillButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
 import type { ProductId } from '@/core/access';
-import { useTrainer } from '@/hooks/useTrainer';
+import { useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 import type { Product } from '@/services/billing/billing';
 
@@ -19,7 +19,7 @@ export const Paywall = (): ReactElement => {
     const {
         pro,
         services: { billing },
-    } = useTrainer();
+    } = useStores();
     const [products, setProducts] = useState<Product[]>([]);
     const [status, setStatus] = useState<'busy' | 'ready' | 'failed'>('busy');
     // State alone would let a second press in before the next render.

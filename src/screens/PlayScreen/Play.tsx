@@ -9,7 +9,7 @@ import { readShareCode } from '@/core/shareCode';
 import { useLocks } from '@/hooks/useLocks';
 import { useOutput } from '@/hooks/useOutput';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useTrainer } from '@/hooks/useTrainer';
+import { useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 import type { StopCause } from '@/services/playback';
 
@@ -20,7 +20,7 @@ import type { PlayedRun } from './useLiveRun';
 /** A single run, a challenge, or the steps of a routine with breaks between them. */
 export const Play = ({ navigation, route: { params } }: ScreenProps<'Play'>): ReactElement => {
     const { t } = useI18n();
-    const { progress, preferences, services } = useTrainer();
+    const { progress, preferences, services } = useStores();
     const { hasPro, isLocked, unlessLocked } = useLocks();
     const { isCalibrated } = useOutput();
 
@@ -42,7 +42,7 @@ export const Play = ({ navigation, route: { params } }: ScreenProps<'Play'>): Re
             routineId: routine?.id ?? null,
             challengeOfRunCode: shadowCode,
         };
-        const finished = await progress.getState().record(run);
+        const finished = await progress.getState().saveRun(run);
         const { runsSinceInterstitial, change } = preferences.getState();
         if (!hasPro) change({ runsSinceInterstitial: runsSinceInterstitial + 1 });
         if (!navigation.isFocused()) return;

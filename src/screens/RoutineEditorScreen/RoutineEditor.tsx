@@ -7,7 +7,7 @@ import { Card, Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { useLocks } from '@/hooks/useLocks';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useTrainer } from '@/hooks/useTrainer';
+import { useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { DiscardGuard } from './components/DiscardGuard';
@@ -19,7 +19,7 @@ export const RoutineEditor = ({
     route,
 }: ScreenProps<'RoutineEditor'>): ReactElement => {
     const { t, format } = useI18n();
-    const { routines, services } = useTrainer();
+    const { routines, services } = useStores();
     const { isLocked, openPaywall } = useLocks();
     const { routine: saved } = route.params;
     // Fixed here, so that a double press on Save makes one routine.

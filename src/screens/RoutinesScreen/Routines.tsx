@@ -12,7 +12,7 @@ import { planDurationMs } from '@/core/plan';
 import { BUILT_IN_ROUTINES } from '@/core/routines';
 import { useLocks } from '@/hooks/useLocks';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useTrainer } from '@/hooks/useTrainer';
+import { useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { useRoutinesStyles } from './styles';
@@ -21,7 +21,7 @@ export const Routines = ({ navigation }: ScreenProps<'Routines'>): ReactElement 
     const st = useRoutinesStyles();
     const { t, format } = useI18n();
     const { isLocked, unlessLocked } = useLocks();
-    const own = useStore(useTrainer().routines, (state) => state.items);
+    const own = useStore(useStores().routines, (state) => state.items);
     const all = [
         ...BUILT_IN_ROUTINES,
         ...[...own].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),

@@ -6,12 +6,12 @@ import { RunReport } from '@/components/RunReport/RunReport';
 import { Hint } from '@/components/ui/Typography';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useTrainer } from '@/hooks/useTrainer';
+import { useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 export const RunDetail = ({ navigation, route }: ScreenProps<'RunDetail'>): ReactElement => {
     const { t, format } = useI18n();
-    const { progress } = useTrainer();
+    const { progress } = useStores();
     const { run, canDelete } = route.params;
     const remove = async (): Promise<boolean> => {
         const isRemoved = await progress.getState().remove(run);

@@ -7,10 +7,10 @@ import { Column } from '@/components/ui/containers';
 import { CLICK_SOUNDS } from '@/core/audio/clickSounds';
 import { clicksOf, COUNT_IN_BEATS, scheduleBeats } from '@/core/schedule';
 import { usePlayback } from '@/hooks/usePlayback';
-import { usePreference } from '@/hooks/useTrainer';
+import { usePreference } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 import { LANGUAGE_CODES, LANGUAGE_NAMES } from '@/i18n/languages';
-import { APPEARANCES, RUN_BAR_CHOICES, type Preferences } from '@/storage/records';
+import { APPEARANCES, RUN_BAR_CHOICES, type Preferences } from '@/storage/collections';
 
 import { ProSection } from './components/ProSection';
 import { useSectionStyles } from './styles';

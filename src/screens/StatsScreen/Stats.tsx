@@ -14,7 +14,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { recordsByPattern } from '@/core/progress/records';
 import { useLocks } from '@/hooks/useLocks';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useTrainer } from '@/hooks/useTrainer';
+import { useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { FullStats } from './components/FullStats';
@@ -25,7 +25,7 @@ import { useHistory } from './useHistory';
 export const Stats = ({ navigation }: ScreenProps<'Stats'>): ReactElement => {
     const layout = useLayoutStyles();
     const { t, format } = useI18n();
-    const { progress, health } = useTrainer();
+    const { progress, health } = useStores();
     const { practice, bests } = useStore(progress, (state) => state.summary);
     const didReadFail = useStore(health, (state) => state.didReadFail);
     const isVeiled = useLocks().isLocked('fullStats');

@@ -4,14 +4,14 @@ import { useStore } from 'zustand';
 import { dateOfDay, daysEnding } from '@/core/progress/practice';
 import { COMPARED_DAYS } from '@/core/progress/weeks';
 import type { Run } from '@/core/run';
-import { useTrainer } from '@/hooks/useTrainer';
+import { useStores } from '@/hooks/useStores';
 import type { RecentRuns } from '@/storage/runLog';
 
 export const TREND_RUNS = 50;
 
 /** The newest runs: enough for the trend and the two weeks, and more as the list is scrolled. Null while loading. */
 export const useHistory = (isWanted: boolean): { runs: Run[] | null; loadMore: () => void } => {
-    const { summary, today, recent } = useStore(useTrainer().progress);
+    const { summary, today, recent } = useStore(useStores().progress);
     const [count, setCount] = useState(TREND_RUNS);
     const [history, setHistory] = useState<RecentRuns>();
 

@@ -5,12 +5,12 @@ import { Hint } from '@/components/ui/Typography';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Card, Row } from '@/components/ui/containers';
 import { Captioned } from '@/components/ui/ListRow';
-import { useTrainer } from '@/hooks/useTrainer';
+import { useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 export const ProfileList = (): ReactElement | null => {
     const { t, format } = useI18n();
-    const { items, remove } = useStore(useTrainer().profiles);
+    const { items, remove } = useStore(useStores().profiles);
     if (items.length === 0) return null;
     return (
         <Card title={t('calibration.profiles')}>

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import { View } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { useTrainer } from '@/hooks/useTrainer';
+import { useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 import type { Ad } from '@/services/ads/adSlot';
 import { showIfLoadedInTime } from '@/services/ads/showIfLoadedInTime';
@@ -17,7 +17,7 @@ const SHOWN_MS = 4000;
 export const Interstitial = (): ReactElement | null => {
     const st = useHomeStyles();
     const { t } = useI18n();
-    const { preferences, services } = useTrainer();
+    const { preferences, services } = useStores();
     const [ad, setAd] = useState<Ad | null>(null);
     const runsAtLastVisit = useRef(Infinity);
 

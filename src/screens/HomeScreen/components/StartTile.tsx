@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLocks } from '@/hooks/useLocks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { usePreference } from '@/hooks/useTrainer';
+import { usePreference } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { useHomeStyles } from '../styles';

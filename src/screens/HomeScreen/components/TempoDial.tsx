@@ -7,7 +7,7 @@ import { Typography, Hint } from '@/components/ui/Typography';
 import { Card, Row } from '@/components/ui/containers';
 import { clamp } from '@/core/numbers';
 import { BPM_LIMITS } from '@/core/plan';
-import { usePreference, useTrainer } from '@/hooks/useTrainer';
+import { usePreference, useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
@@ -18,7 +18,7 @@ export const TempoDial = (): ReactElement => {
     const st = useHomeStyles();
     const palette = usePalette();
     const { t, format } = useI18n();
-    const { preferences } = useTrainer();
+    const { preferences } = useStores();
     const [bpm, setBpm] = usePreference('bpm');
     const choose = (value: number): void =>
         setBpm(clamp(Math.round(value), BPM_LIMITS.min, BPM_LIMITS.max));

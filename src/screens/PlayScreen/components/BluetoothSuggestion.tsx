@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Typography } from '@/components/ui/Typography';
 import { PillButton } from '@/components/ui/PillButton';
 import { useOutput } from '@/hooks/useOutput';
-import { useTrainer } from '@/hooks/useTrainer';
+import { useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { usePlayStyles } from '../styles';
@@ -17,7 +17,7 @@ export const BluetoothSuggestion = ({
 }): ReactElement | null => {
     const st = usePlayStyles();
     const { t } = useI18n();
-    const { preferences } = useTrainer();
+    const { preferences } = useStores();
     const { route, isCalibrated } = useOutput();
     const [suggestedBefore] = useState(preferences.getState().suggestedRouteIds);
     const isShown =

@@ -6,7 +6,7 @@ import { Column } from '@/components/ui/containers';
 import { ListRow } from '@/components/ui/ListRow';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Spinner } from '@/components/ui/Spinner';
-import { useTrainer } from '@/hooks/useTrainer';
+import { useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 import type { StoreOutcome } from '@/state/pro';
 
@@ -18,7 +18,7 @@ const RESTORE_MESSAGES = {
 
 export const ProSection = (): ReactElement => {
     const { t, format } = useI18n();
-    const { pro, services } = useTrainer();
+    const { pro, services } = useStores();
     const { entitlement, hasPro, restore } = useStore(pro);
     const [restoring, setRestoring] = useState<StoreOutcome | 'busy' | null>(null);
     const [isPlanShown, setIsPlanShown] = useState(false);

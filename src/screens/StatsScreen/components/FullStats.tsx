@@ -9,7 +9,7 @@ import { longestStreak, practiceOn } from '@/core/progress/practice';
 import type { PatternRecords } from '@/core/progress/records';
 import { compareWeeks, type WeekFigures } from '@/core/progress/weeks';
 import type { Run } from '@/core/run';
-import { useTrainer } from '@/hooks/useTrainer';
+import { useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { useStatsStyles } from '../styles';
@@ -30,7 +30,7 @@ export const FullStats = ({
     const {
         summary: { practice },
         today,
-    } = useStore(useTrainer().progress);
+    } = useStore(useStores().progress);
     const { latest, before } = compareWeeks(practice, runs, today);
     const cleanTempos = records.flatMap(({ patternId, cleanBpm }) =>
         cleanBpm === null ? [] : [{ patternId, cleanBpm }],

@@ -8,7 +8,7 @@ import type { Clock } from '@/services/clock/clock';
 import { startPlayback, type Playback, type PlaybackOptions } from '@/services/playback';
 import type { RouteSource } from '@/services/route/routeSource';
 import type { KeyValueStore } from '@/storage/keyValue';
-import { createShelves } from '@/storage/records';
+import { createCollections } from '@/storage/collections';
 import { createRunLog } from '@/storage/runLog';
 
 import { createHealthStore, type HealthStore } from './health';
@@ -16,7 +16,7 @@ import { createOutputStore, type OutputState } from './output';
 import { createPreferenceStore, type PreferenceState } from './preferences';
 import { createProStore, type ProState } from './pro';
 import { createProgressStore, type ProgressState } from './progress';
-import { createShelfStore, type ShelfState } from './shelfStore';
+import { createCollectionStore, type CollectionState } from './collectionStore';
 
 /** Everything outside the app. Tests pass their own. */
 export interface Services {
@@ -34,13 +34,13 @@ export type PlayRequest = Omit<PlaybackOptions, 'sound' | 'calibrationMs'> & {
 };
 
 /** The app's state, wired to its services. */
-export interface Trainer {
+export interface AppStores {
     services: Services;
     health: HealthStore;
     preferences: StoreApi<PreferenceState>;
     progress: StoreApi<ProgressState>;
-    profiles: StoreApi<ShelfState<LatencyProfile>>;
-    routines: StoreApi<ShelfState<CustomRoutine>>;
+    profiles: StoreApi<CollectionState<LatencyProfile>>;
+    routines: StoreApi<CollectionState<CustomRoutine>>;
     output: StoreApi<OutputState>;
     pro: StoreApi<ProState>;
     /** Reads what is stored. Never rejects: trouble is noted in `health`. */
@@ -49,15 +49,15 @@ export interface Trainer {
     play: (request: PlayRequest) => Playback;
 }
 
-export const createTrainer = (services: Services): Trainer => {
-    const shelves = createShelves(services.storage);
+export const createAppStores = (services: Services): AppStores => {
+    const collections = createCollections(services.storage);
     const health = createHealthStore();
-    const preferences = createPreferenceStore(shelves.preferences, health);
+    const preferences = createPreferenceStore(collections.preferences, health);
     const progress = createProgressStore(createRunLog(services.storage), health);
-    const profiles = createShelfStore(shelves.profiles, health);
-    const routines = createShelfStore(shelves.routines, health);
+    const profiles = createCollectionStore(collections.profiles, health);
+    const routines = createCollectionStore(collections.routines, health);
     const output = createOutputStore(services.routes, profiles);
-    const pro = createProStore(services.billing, shelves.entitlement, health);
+    const pro = createProStore(services.billing, collections.entitlement, health);
 
     const currentRoute = (): OutputRoute => {
         output.getState().refresh();

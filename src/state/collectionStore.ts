@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Shelf } from '@/storage/shelf';
+import type { Collection } from '@/storage/collection';
 
 import { succeeds, watchRead, type HealthStore } from './health';
 
-export interface ShelfState<Item> {
+export interface CollectionState<Item> {
     items: Item[];
     load: () => Promise<void>;
     /** Resolves to whether it was saved. The list changes only if it was. */
@@ -12,14 +12,14 @@ export interface ShelfState<Item> {
     remove: (id: string) => Promise<boolean>;
 }
 
-/** Mirrors a shelf for the screens. */
-export const createShelfStore = <Item>(
-    shelf: Shelf<Item>,
+/** Mirrors a collection for the screens. */
+export const createCollectionStore = <Item>(
+    collection: Collection<Item>,
     health: HealthStore,
-): StoreApi<ShelfState<Item>> =>
-    createStore<ShelfState<Item>>((set) => {
+): StoreApi<CollectionState<Item>> =>
+    createStore<CollectionState<Item>>((set) => {
         const load = async (): Promise<void> => {
-            const listing = await watchRead(health, shelf.list());
+            const listing = await watchRead(health, collection.list());
             if (listing) set({ items: listing.items });
         };
         const write = async (pending: Promise<void>): Promise<boolean> => {
@@ -30,7 +30,7 @@ export const createShelfStore = <Item>(
         return {
             items: [],
             load,
-            update: (id, change) => write(shelf.update(id, change)),
-            remove: (id) => write(shelf.remove(id)),
+            update: (id, change) => write(collection.update(id, change)),
+            remove: (id) => write(collection.remove(id)),
         };
     });

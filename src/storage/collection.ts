@@ -1,6 +1,6 @@
 import type { Schema } from '@/core/parsing';
 
-import { seal, unseal } from './envelope';
+import { serialize, deserialize } from './envelope';
 import { createQueue, keyOf, type KeyValueStore } from './keyValue';
 
 export interface Listing<Item> {
@@ -10,20 +10,20 @@ export interface Listing<Item> {
 
 /**
  * Records of one kind, each under its own key, so that one damaged value or one other tab costs none
- * of the rest. Every call rejects when the store fails: a failed read is never an empty shelf.
+ * of the rest. Every call rejects when the store fails: a failed read is never an empty collection.
  */
-export interface Shelf<Item> {
+export interface Collection<Item> {
     list: () => Promise<Listing<Item>>;
     /** `change` gets what is stored now: undefined when that is nothing or is unreadable. */
     update: (id: string, change: (stored: Item | undefined) => Item) => Promise<void>;
     remove: (id: string) => Promise<void>;
 }
 
-export const createShelf = <Item>(
+export const createCollection = <Item>(
     store: KeyValueStore,
     name: string,
     schema: Schema<Item>,
-): Shelf<Item> => {
+): Collection<Item> => {
     const prefix = keyOf(`${name}:`);
     const inTurn = createQueue();
     return {
@@ -31,7 +31,7 @@ export const createShelf = <Item>(
             inTurn(async () => {
                 const keys = (await store.getAllKeys()).filter((key) => key.startsWith(prefix));
                 const read = (await store.multiGet(keys)).flatMap(([, text]) =>
-                    text === null ? [] : [unseal(text, schema)],
+                    text === null ? [] : [deserialize(text, schema)],
                 );
                 return {
                     items: read.filter((item) => item !== undefined),
@@ -41,11 +41,11 @@ export const createShelf = <Item>(
         update: (id, change) =>
             inTurn(async () => {
                 const text = await store.getItem(prefix + id);
-                const stored = text === null ? undefined : unseal(text, schema);
+                const stored = text === null ? undefined : deserialize(text, schema);
                 if (text !== null && stored === undefined) {
                     await store.setItem(keyOf(`aside:${Date.now()}:${name}:${id}`), text);
                 }
-                await store.setItem(prefix + id, seal(change(stored)));
+                await store.setItem(prefix + id, serialize(change(stored)));
             }),
         remove: (id) => inTurn(() => store.multiRemove([prefix + id])),
     };

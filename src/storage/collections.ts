@@ -11,13 +11,13 @@ import { LANGUAGE_CODES } from '@/i18n/languages';
 import type { PurchaseLedger } from '@/services/billing/localBilling';
 
 import type { KeyValueStore } from './keyValue';
-import { createShelf, type Shelf } from './shelf';
+import { createCollection, type Collection } from './collection';
 
 export const RUN_BAR_CHOICES = [4, 8, 16] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
-/** The id on a shelf that holds a single record. */
-export const ONLY = 'current';
+/** The id on a collection that holds a single record. */
+export const SINGLETON_ID = 'current';
 
 const isoTime = v.pipe(v.string(), v.isoTimestamp());
 
@@ -75,29 +75,29 @@ const entitlementSchema = v.object({
     lastCheckedAt: isoTime,
 });
 
-export interface Shelves {
-    preferences: Shelf<Preferences>;
-    profiles: Shelf<LatencyProfile>;
-    routines: Shelf<CustomRoutine>;
-    entitlement: Shelf<Entitlement>;
+export interface Collections {
+    preferences: Collection<Preferences>;
+    profiles: Collection<LatencyProfile>;
+    routines: Collection<CustomRoutine>;
+    entitlement: Collection<Entitlement>;
 }
 
-export const createShelves = (store: KeyValueStore): Shelves => ({
-    preferences: createShelf(store, 'settings', preferencesSchema),
-    profiles: createShelf(store, 'profile', profileSchema),
-    routines: createShelf(store, 'routine', routineSchema),
-    entitlement: createShelf(store, 'entitlement', entitlementSchema),
+export const createCollections = (store: KeyValueStore): Collections => ({
+    preferences: createCollection(store, 'settings', preferencesSchema),
+    profiles: createCollection(store, 'profile', profileSchema),
+    routines: createCollection(store, 'routine', routineSchema),
+    entitlement: createCollection(store, 'entitlement', entitlementSchema),
 });
 
 export const createPurchaseLedger = (store: KeyValueStore): PurchaseLedger => {
-    const shelf = createShelf(store, 'purchase', entitlementSchema);
+    const collection = createCollection(store, 'purchase', entitlementSchema);
     return {
         read: async () => {
-            const { items, hasUnreadable } = await shelf.list();
+            const { items, hasUnreadable } = await collection.list();
             // "No purchase" would be a guess, and would end Pro.
             if (hasUnreadable) throw new Error('The purchase record is unreadable');
             return items[0] ?? null;
         },
-        write: (purchase) => shelf.update(ONLY, () => purchase),
+        write: (purchase) => collection.update(SINGLETON_ID, () => purchase),
     };
 };
