@@ -1,9 +1,9 @@
 import type { RunSetup } from './plan';
-import type { Performance } from './scoring/judge';
+import type { MatchedTaps } from './scoring/judge';
 import { accuracyOf } from './scoring/score';
 
 /** A finished run. Ratings, counts, combo, drift, accuracy and grade are derived from it. */
-export interface Run extends RunSetup, Performance {
+export interface Run extends RunSetup, MatchedTaps {
     id: string;
     /** Ms since 1970. */
     startedAt: number;
@@ -14,7 +14,7 @@ export interface Run extends RunSetup, Performance {
     challengeOfRunCode: string | null;
 }
 
-export const runAccuracy = (run: Performance): number =>
+export const runAccuracy = (run: MatchedTaps): number =>
     accuracyOf(run.offsets, run.strayTimesMs.length);
 
 /** The plan alone, from anything that has one. */

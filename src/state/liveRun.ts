@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { barAt, beatsUpTo, clicksOf, COUNT_IN_BEATS, type BeatSchedule } from '@/core/schedule';
-import { createJudge, type Performance, type Verdict } from '@/core/scoring/judge';
+import { createJudge, type MatchedTaps, type Verdict } from '@/core/scoring/judge';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
 import { standingOf, type Standing } from '@/core/scoring/score';
 import type { Programme } from '@/services/playback';
@@ -15,7 +15,7 @@ export interface LiveState extends Standing {
     bar: number;
     /** How many beats can no longer be hit. */
     closedBeats: number;
-    performance: Performance;
+    matched: MatchedTaps;
     /** The latest taps, newest first. */
     verdicts: readonly Verdict[];
     /** Whether a beat has been missed since the latest tap. */
@@ -46,7 +46,7 @@ export const createLiveRun = (schedule: BeatSchedule): LiveRun => {
         countIn: COUNT_IN_BEATS,
         bar: 0,
         closedBeats: 0,
-        performance: judge.performance(),
+        matched: judge.matched(),
         verdicts: [],
         didMiss: false,
         accuracyPct: null,
@@ -73,12 +73,12 @@ export const createLiveRun = (schedule: BeatSchedule): LiveRun => {
         const beat = closedBeats - 1;
         // A stray near the beat says more than "miss" would, so it stays on screen.
         const isUntapped =
-            state.performance.offsets[beat] === null &&
+            state.matched.offsets[beat] === null &&
             lastTapMs < schedule.beatTimesMs[beat] - schedule.quarterMs / 2;
         store.setState({
             closedBeats,
             didMiss: state.didMiss || isUntapped,
-            ...standingOf(schedule, state.performance, closedBeats),
+            ...standingOf(schedule, state.matched, closedBeats),
         });
     };
 
@@ -87,13 +87,13 @@ export const createLiveRun = (schedule: BeatSchedule): LiveRun => {
         if (!verdict) return;
         lastTapMs = timeMs;
         const { verdicts, closedBeats } = store.getState();
-        const performance = judge.performance();
+        const matched = judge.matched();
         store.setState({
             phase: 'playing',
-            performance,
+            matched,
             verdicts: [verdict, ...verdicts].slice(0, KEPT_VERDICTS),
             didMiss: false,
-            ...standingOf(schedule, performance, closedBeats),
+            ...standingOf(schedule, matched, closedBeats),
         });
     };
 

@@ -12,7 +12,7 @@ export const CLASSIC = { patternId: 'classic', bpm: 100, bars: 8 };
 export const judged = (plan, tapTimesMs) => {
     const judge = createJudge(scheduleBeats(plan));
     tapTimesMs.forEach((timeMs) => judge.tap(timeMs));
-    return { ...plan, ...judge.performance() };
+    return { ...plan, ...judge.matched() };
 };
 
 /** A run to store: the `index`th, a minute after the one before, with every tap at `offsetMs`. */

@@ -33,7 +33,7 @@ describe('scoring, from time stamp to result', () => {
         }
         playback.stop();
 
-        const played = live.getState().performance;
+        const played = live.getState().matched;
         const score = scoreOffsets(played.offsets, played.strayTimesMs.length);
         expect({
             offsets: played.offsets,
@@ -85,7 +85,7 @@ describe('for any taps', () => {
                     [...taps].sort((a, b) => a - b),
                 );
                 expect(live.getState()).toMatchObject({
-                    performance: { offsets, strayTimesMs },
+                    matched: { offsets, strayTimesMs },
                     accuracyPct: scoreOffsets(offsets, strayTimesMs.length).accuracyPct,
                     maxCombo: standingOf(schedule, { offsets, strayTimesMs }).maxCombo,
                 });

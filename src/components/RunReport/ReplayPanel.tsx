@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { positionLabel } from '@/core/patterns';
 import { nearestBeat, type BeatSchedule } from '@/core/schedule';
-import type { Performance } from '@/core/scoring/judge';
+import type { MatchedTaps } from '@/core/scoring/judge';
 import { rate, type Offset } from '@/core/scoring/ratings';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { usePlayback } from '@/hooks/usePlayback';
@@ -24,13 +24,13 @@ import { useReportStyles } from './styles';
 
 interface ReplayPanelProps {
     schedule: BeatSchedule;
-    performance: Performance;
+    matched: MatchedTaps;
     shadow?: readonly Offset[];
 }
 
 const FOLLOW_MS = 60;
 
-export const ReplayPanel = ({ schedule, performance, shadow }: ReplayPanelProps): ReactElement => {
+export const ReplayPanel = ({ schedule, matched, shadow }: ReplayPanelProps): ReactElement => {
     const st = useReportStyles();
     const { t, format } = useI18n();
     const [beat, setBeat] = useState<number | null>(null);
@@ -62,7 +62,7 @@ export const ReplayPanel = ({ schedule, performance, shadow }: ReplayPanelProps)
         t('chart.beatReading', {
             bar: Math.floor(index / perBar) + 1,
             position: positionLabel(schedule.pattern, index % perBar),
-            result: resultOf(performance.offsets[index]),
+            result: resultOf(matched.offsets[index]),
         });
 
     return (
@@ -84,7 +84,7 @@ export const ReplayPanel = ({ schedule, performance, shadow }: ReplayPanelProps)
                 <Timeline
                     schedule={schedule}
                     playback={playback}
-                    performance={performance}
+                    matched={matched}
                     closedBeats={Infinity}
                     shadow={shadow}
                 />
@@ -98,13 +98,13 @@ export const ReplayPanel = ({ schedule, performance, shadow }: ReplayPanelProps)
                         label: t('chart.replayLabel'),
                         value: beat ?? 0,
                         valueText: readingOf(beat ?? 0),
-                        limits: { min: 0, max: performance.offsets.length - 1 },
+                        limits: { min: 0, max: matched.offsets.length - 1 },
                         onChange: setBeat,
                     })}
                 >
                     <OffsetChart
                         schedule={schedule}
-                        offsets={performance.offsets}
+                        offsets={matched.offsets}
                         shadow={shadow}
                         chosenBeat={beat}
                     />

@@ -29,7 +29,7 @@ export const RunReport = ({ run, previousBestPct }: FinishedRun): ReactElement =
             {shadow && <Comparison score={score} shadow={shadow} />}
             <TendencyPanel driftMs={score.driftMs} spreadMs={score.spreadMs} />
             <CountsPanel counts={score.counts} maxCombo={standingOf(schedule, run).maxCombo} />
-            <ReplayPanel schedule={schedule} performance={run} shadow={shadow?.offsets} />
+            <ReplayPanel schedule={schedule} matched={run} shadow={shadow?.offsets} />
             {score.driftMs === null ? (
                 <Hint isCentred>{t('chart.noTaps')}</Hint>
             ) : (

@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { range } from '@/core/numbers';
 import { barAt, COUNT_IN_BEATS, type BeatSchedule } from '@/core/schedule';
-import type { Performance } from '@/core/scoring/judge';
+import type { MatchedTaps } from '@/core/scoring/judge';
 import type { Offset } from '@/core/scoring/ratings';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';
@@ -31,7 +31,7 @@ import { useScroll } from './useScroll';
 interface TimelineProps {
     schedule: BeatSchedule;
     playback: Playback | null;
-    performance: Performance;
+    matched: MatchedTaps;
     /** How many beats can no longer be hit. */
     closedBeats: number;
     shadow?: readonly Offset[];
@@ -47,7 +47,7 @@ const COUNT_IN_PATH = range(COUNT_IN_BEATS)
 export const Timeline = ({
     schedule,
     playback,
-    performance,
+    matched,
     closedBeats,
     shadow,
 }: TimelineProps): ReactElement => {
@@ -74,13 +74,13 @@ export const Timeline = ({
     const marksOf = (bar: number): BarMarks => {
         const perBar = schedule.pattern.beatsPerBar.length;
         const first = bar * perBar;
-        const offsets = performance.offsets.slice(first, first + perBar);
+        const offsets = matched.offsets.slice(first, first + perBar);
         return {
             offsets,
             misses: offsets.map(
                 (offset, position) => offset === null && first + position < closedBeats,
             ),
-            straysMs: performance.strayTimesMs
+            straysMs: matched.strayTimesMs
                 .filter((timeMs) => barAt(schedule, timeMs) === bar)
                 .map((timeMs) => timeMs - bar * schedule.barMs),
             shadow: shadow?.slice(first, first + perBar) ?? [],

@@ -1,6 +1,6 @@
 import { BPM_LIMITS, type RunSetup } from '../plan';
 import { scheduleBeats } from '../schedule';
-import type { Performance } from '../scoring/judge';
+import type { MatchedTaps } from '../scoring/judge';
 import { isClean } from '../scoring/ratings';
 import { matchedOffsets, scoreOffsets } from '../scoring/score';
 import { driftWord, spreadWord } from './breakdown';
@@ -32,7 +32,7 @@ const ONE_SIDED_Z = 1.65;
 const TEMPO_STEP_BPM = 5;
 
 /** The one thing to work on, named only when the taps show it beyond chance. */
-export const adviseOn = (run: RunSetup & Performance): Advice => {
+export const adviseOn = (run: RunSetup & MatchedTaps): Advice => {
     const { offsets, strayTimesMs } = run;
     const matched = matchedOffsets(offsets);
     if (matched.length + strayTimesMs.length < MIN_TAPS) return { kind: 'tooFew' };

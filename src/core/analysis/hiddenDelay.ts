@@ -1,7 +1,7 @@
 import { CALIBRATION_LIMITS } from '../calibration';
 import { mean, range } from '../numbers';
 import { nearestBeat, type BeatSchedule } from '../schedule';
-import type { Performance } from '../scoring/judge';
+import type { MatchedTaps } from '../scoring/judge';
 import { MATCH_WINDOW_MS } from '../scoring/ratings';
 
 const STEP_MS = 10;
@@ -19,7 +19,7 @@ const SAMPLE_TAPS = 96;
 /** The delay, to 10 ms, that explains taps which are steady but far late. Null if none does. */
 export const hiddenDelayOf = (
     schedule: BeatSchedule,
-    { offsets, strayTimesMs }: Performance,
+    { offsets, strayTimesMs }: MatchedTaps,
 ): number | null => {
     const beats = schedule.beatTimesMs;
     const all = offsets

@@ -3,7 +3,7 @@ import { beatsUpTo, nearestBeat, type BeatSchedule } from '../schedule';
 import { MATCH_WINDOW_MS, rate, type Offset, type Rating } from './ratings';
 
 /** What was played. With the plan, it gives every figure of a run. */
-export interface Performance {
+export interface MatchedTaps {
     /** One entry for each beat. */
     offsets: readonly Offset[];
     /** Whole ms from the first beat, in time order. */
@@ -19,7 +19,7 @@ export interface Verdict {
 export interface Judge {
     /** Takes a tap at ms from the first beat as heard. Null when it falls outside the run. */
     tap: (timeMs: number) => Verdict | null;
-    performance: () => Performance;
+    matched: () => MatchedTaps;
 }
 
 /** Matches taps to beats. The outcome depends on the taps' times alone, not on their order of arrival. */
@@ -66,6 +66,6 @@ export const createJudge = (schedule: BeatSchedule): Judge => {
             strayTimesMs.length = 0;
             return tapTimesMs.map(match)[place];
         },
-        performance: () => ({ offsets: [...offsets], strayTimesMs: [...strayTimesMs] }),
+        matched: () => ({ offsets: [...offsets], strayTimesMs: [...strayTimesMs] }),
     };
 };

@@ -1,6 +1,6 @@
 import { mean, roundMs, scatter, sum } from '../numbers';
 import type { BeatSchedule } from '../schedule';
-import type { Performance } from './judge';
+import type { MatchedTaps } from './judge';
 import {
     gradeOf,
     rate,
@@ -60,7 +60,7 @@ export interface Standing {
  */
 export const standingOf = (
     { beatTimesMs }: BeatSchedule,
-    { offsets, strayTimesMs }: Performance,
+    { offsets, strayTimesMs }: MatchedTaps,
     closedBeats: number = offsets.length,
 ): Standing => {
     const judged: Offset[] = [];

@@ -31,7 +31,7 @@ export const useLiveRun = (
     const onEnd = useEffectEvent((startedAt: number, latencyMsUsed: number) =>
         outcomes.onFinish({
             ...planOf(plan),
-            ...live.getState().performance,
+            ...live.getState().matched,
             startedAt,
             day: localDay(startedAt),
             latencyMsUsed,

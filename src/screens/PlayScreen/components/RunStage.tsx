@@ -19,17 +19,17 @@ import { LiveStanding } from './LiveStanding';
 import { OffsetMeter } from './OffsetMeter';
 import { PauseButton } from './PauseButton';
 
-type LiveTimelineProps = Omit<ComponentProps<typeof Timeline>, 'performance' | 'closedBeats'> & {
+type LiveTimelineProps = Omit<ComponentProps<typeof Timeline>, 'matched' | 'closedBeats'> & {
     live: LiveRun;
 };
 
 /** A beat that closes with a tap looks no different, so only a miss redraws the timeline. */
-const beatsToLastMiss = ({ performance, closedBeats }: LiveState): number =>
-    performance.offsets.slice(0, closedBeats).lastIndexOf(null) + 1;
+const beatsToLastMiss = ({ matched, closedBeats }: LiveState): number =>
+    matched.offsets.slice(0, closedBeats).lastIndexOf(null) + 1;
 
 const LiveTimeline = ({ live, ...rest }: LiveTimelineProps): ReactElement => (
     <Timeline
-        performance={useStore(live, (state) => state.performance)}
+        matched={useStore(live, (state) => state.matched)}
         closedBeats={useStore(live, beatsToLastMiss)}
         {...rest}
     />
