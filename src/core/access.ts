@@ -1,5 +1,5 @@
 import { PATTERNS } from './patterns';
-import type { RunSetup } from './plan';
+import type { RunSetup } from './setup';
 
 export const PRODUCT_IDS = ['monthly', 'yearly', 'lifetime'] as const;
 export type ProductId = (typeof PRODUCT_IDS)[number];

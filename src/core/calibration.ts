@@ -1,6 +1,6 @@
 import type { Click } from './audio/clickSounds';
 import { clamp, median, range, roundMs, sum } from './numbers';
-import type { Limits } from './plan';
+import type { Limits } from './setup';
 
 const INTERVAL_MS = 600;
 const WARM_UP_CLICKS = 3;

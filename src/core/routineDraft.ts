@@ -1,5 +1,5 @@
 import type { PatternId } from './patterns';
-import { BAR_LIMITS, BPM_LIMITS, type Limits, type RunSetup } from './plan';
+import { BAR_LIMITS, BPM_LIMITS, type Limits, type RunSetup } from './setup';
 import { ladderTempos, NAME_LIMITS, STEP_LIMITS } from './routines';
 
 /** A step as typed. Its text is never rewritten, so a mistake loses nothing. */

@@ -1,6 +1,6 @@
 import { range } from './numbers';
 import type { PatternId } from './patterns';
-import type { Limits, RunSetup } from './plan';
+import type { Limits, RunSetup } from './setup';
 
 export const STEP_LIMITS: Limits = { min: 1, max: 30 };
 export const NAME_LIMITS: Limits = { min: 1, max: 40 };

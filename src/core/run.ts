@@ -1,4 +1,4 @@
-import type { RunSetup } from './plan';
+import type { RunSetup } from './setup';
 import type { MatchedTaps } from './scoring/judge';
 import { accuracyOf } from './scoring/score';
 
@@ -17,5 +17,5 @@ export interface Run extends RunSetup, MatchedTaps {
 export const runAccuracy = (run: MatchedTaps): number =>
     accuracyOf(run.offsets, run.strayTimesMs.length);
 
-/** The plan alone, from anything that has one. */
-export const planOf = ({ patternId, bpm, bars }: RunSetup): RunSetup => ({ patternId, bpm, bars });
+/** The setup alone, from anything that has one. */
+export const setupOf = ({ patternId, bpm, bars }: RunSetup): RunSetup => ({ patternId, bpm, bars });

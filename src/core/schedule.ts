@@ -1,7 +1,7 @@
 import type { Click } from './audio/clickSounds';
 import { clamp, range } from './numbers';
 import { PATTERNS, quartersPerBar, type Pattern } from './patterns';
-import { beatCount, planDurationMs, type RunSetup } from './plan';
+import { beatCount, setupDurationMs, type RunSetup } from './setup';
 
 export const COUNT_IN_BEATS = 4;
 
@@ -15,19 +15,19 @@ export interface BeatSchedule {
     beatTimesMs: readonly number[];
 }
 
-export const scheduleBeats = (plan: RunSetup): BeatSchedule => {
-    const pattern = PATTERNS[plan.patternId];
+export const scheduleBeats = (setup: RunSetup): BeatSchedule => {
+    const pattern = PATTERNS[setup.patternId];
     const perBar = pattern.beatsPerBar.length;
     const quarters = quartersPerBar(pattern);
-    const toMs = (quarterNotes: number): number => (quarterNotes * 60_000) / plan.bpm;
+    const toMs = (quarterNotes: number): number => (quarterNotes * 60_000) / setup.bpm;
     return {
         pattern,
-        bars: plan.bars,
+        bars: setup.bars,
         quarterMs: toMs(1),
         barMs: toMs(quarters),
-        durationMs: planDurationMs(plan),
+        durationMs: setupDurationMs(setup),
         // Each time comes from its index: adding intervals up would add their rounding up too.
-        beatTimesMs: range(beatCount(plan)).map((index) =>
+        beatTimesMs: range(beatCount(setup)).map((index) =>
             toMs(Math.floor(index / perBar) * quarters + pattern.beatsPerBar[index % perBar]),
         ),
     };

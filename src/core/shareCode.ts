@@ -2,7 +2,7 @@ import { decode, encodeURI as encodeBase64Url } from 'js-base64';
 import * as v from 'valibot';
 
 import { parseJsonAs } from './parsing';
-import { beatCount, planSchema, wholeWithin, type RunSetup } from './plan';
+import { beatCount, setupSchema, wholeWithin, type RunSetup } from './setup';
 import { MATCH_WINDOW_MS, type Offset } from './scoring/ratings';
 
 export const MAX_PASTE_LENGTH = 20_000;
@@ -19,9 +19,9 @@ export const offsetsSchema = v.array(
 
 const payloadSchema = v.object({
     v: v.literal(1),
-    p: planSchema.entries.patternId,
-    b: planSchema.entries.bpm,
-    n: planSchema.entries.bars,
+    p: setupSchema.entries.patternId,
+    b: setupSchema.entries.bpm,
+    n: setupSchema.entries.bars,
     o: offsetsSchema,
     s: v.optional(wholeWithin({ min: 0, max: Infinity })),
 });

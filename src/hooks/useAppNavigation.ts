@@ -4,7 +4,7 @@ import type {
     NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { RunSetup } from '@/core/plan';
+import type { RunSetup } from '@/core/setup';
 import type { CustomRoutine, Routine } from '@/core/routines';
 import type { Run } from '@/core/run';
 import type { FinishedRun } from '@/state/progress';
@@ -12,7 +12,7 @@ import type { FinishedRun } from '@/state/progress';
 // An interface would lack the index signature that React Navigation asks for.
 export type StackParams = {
     Home: undefined;
-    Play: { plan: RunSetup; shadowCode?: string | null } | { routine: Routine };
+    Play: { setup: RunSetup; shadowCode?: string | null } | { routine: Routine };
     Results: FinishedRun;
     RunDetail: { run: Run; canDelete: boolean };
     Calibration: undefined;

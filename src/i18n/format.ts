@@ -2,7 +2,7 @@ import type { i18n } from 'i18next';
 
 import type { OutputRoute } from '@/core/latency';
 import { roundMs } from '@/core/numbers';
-import type { RunSetup } from '@/core/plan';
+import type { RunSetup } from '@/core/setup';
 import type { Routine } from '@/core/routines';
 import { shownAccuracy } from '@/core/scoring/ratings';
 
@@ -22,9 +22,9 @@ export interface Format {
     tempo: (bpm: number) => string;
     minutes: (durationMs: number) => string;
     /** "100 BPM · 8 bars". */
-    length: (plan: RunSetup) => string;
+    length: (setup: RunSetup) => string;
     /** "Classic 4/4 · 100 BPM · 8 bars". */
-    plan: (plan: RunSetup) => string;
+    setup: (setup: RunSetup) => string;
     route: (route: Pick<OutputRoute, 'kind' | 'label'>) => string;
     routine: (routine: Routine) => string;
     shortDate: (time: Date) => string;
@@ -60,7 +60,7 @@ export const createFormat = ({ t, language }: i18n): Format => {
         tempo,
         minutes: (durationMs) => t('unit.minutes', { value: decimal.format(durationMs / 60_000) }),
         length,
-        plan: (plan) => `${t(`pattern.${plan.patternId}`)} · ${length(plan)}`,
+        setup: (setup) => `${t(`pattern.${setup.patternId}`)} · ${length(setup)}`,
         route: ({ kind, label }) => label || t(`route.${kind}`),
         routine: (routine) => (routine.builtIn ? t(`routines.${routine.id}`) : routine.name),
         shortDate: dates({ month: 'short', day: 'numeric' }),

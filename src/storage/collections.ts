@@ -5,7 +5,7 @@ import { CLICK_SOUNDS } from '@/core/audio/clickSounds';
 import { CALIBRATION_LIMITS } from '@/core/calibration';
 import { PICKED_KINDS, ROUTE_KINDS, type LatencyProfile } from '@/core/latency';
 import { wholeSchema } from '@/core/parsing';
-import { planSchema, wholeWithin } from '@/core/plan';
+import { setupSchema, wholeWithin } from '@/core/setup';
 import { STEP_LIMITS, type CustomRoutine } from '@/core/routines';
 import { LANGUAGE_CODES } from '@/i18n/languages';
 import type { PurchaseLedger } from '@/services/billing/localBilling';
@@ -27,8 +27,8 @@ const preferencesSchema = v.object({
     runBars: v.picklist(RUN_BAR_CHOICES),
     clickSound: v.picklist(CLICK_SOUNDS),
     appearance: v.picklist(APPEARANCES),
-    bpm: planSchema.entries.bpm,
-    patternId: planSchema.entries.patternId,
+    bpm: setupSchema.entries.bpm,
+    patternId: setupSchema.entries.patternId,
     pickedOutput: v.picklist(PICKED_KINDS),
     /** The routes on which calibrating has been suggested. */
     suggestedRouteIds: v.array(v.string()),
@@ -63,7 +63,7 @@ const routineSchema = v.object({
     builtIn: v.literal(false),
     pro: v.literal(true),
     name: v.string(),
-    steps: v.pipe(v.array(planSchema), v.minLength(STEP_LIMITS.min), v.maxLength(STEP_LIMITS.max)),
+    steps: v.pipe(v.array(setupSchema), v.minLength(STEP_LIMITS.min), v.maxLength(STEP_LIMITS.max)),
     createdAt: isoTime,
     updatedAt: isoTime,
 });

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 
 import { parseAs, wholeSchema } from '@/core/parsing';
-import { beatCount, planSchema } from '@/core/plan';
+import { beatCount, setupSchema } from '@/core/setup';
 import { isKeptRun, type LogEntry } from '@/core/progress/summary';
 import { offsetsSchema } from '@/core/shareCode';
 
-const { patternId, bpm, bars } = planSchema.entries;
+const { patternId, bpm, bars } = setupSchema.entries;
 const head = [v.string(), wholeSchema, v.pipe(v.string(), v.isoDate())] as const;
 const optionalText = v.nullable(v.string());
 
@@ -26,9 +26,9 @@ const deletedRowSchema = v.strictTuple([...head, wholeSchema]);
 export const toRow = (entry: LogEntry): unknown[] => {
     const { id, startedAt, day } = entry;
     if (!isKeptRun(entry)) return [id, startedAt, day, entry.durationMs];
-    const plan = [entry.patternId, entry.bpm, entry.bars];
+    const setup = [entry.patternId, entry.bpm, entry.bars];
     const played = [entry.latencyMsUsed, entry.offsets, entry.strayTimesMs];
-    return [id, startedAt, day, ...plan, ...played, entry.routineId, entry.challengeOfRunCode];
+    return [id, startedAt, day, ...setup, ...played, entry.routineId, entry.challengeOfRunCode];
 };
 
 export const fromRow = (row: unknown): LogEntry | undefined => {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { PATTERN_IDS } from '@/core/patterns';
-import { beatCount } from '@/core/plan';
+import { beatCount } from '@/core/setup';
 import { localDay } from '@/core/progress/practice';
 import { scheduleBeats } from '@/core/schedule';
 import { createJudge } from '@/core/scoring/judge';
@@ -9,10 +9,10 @@ import { createJudge } from '@/core/scoring/judge';
 export const CLASSIC = { patternId: 'classic', bpm: 100, bars: 8 };
 
 /** The run that tapping at these times makes. */
-export const judged = (plan, tapTimesMs) => {
-    const judge = createJudge(scheduleBeats(plan));
+export const judged = (setup, tapTimesMs) => {
+    const judge = createJudge(scheduleBeats(setup));
     tapTimesMs.forEach((timeMs) => judge.tap(timeMs));
-    return { ...plan, ...judge.matched() };
+    return { ...setup, ...judge.matched() };
 };
 
 /** A run to store: the `index`th, a minute after the one before, with every tap at `offsetMs`. */
@@ -35,21 +35,21 @@ export const storedRun = (index, { offsetMs = 0, ...rest } = {}) => {
     };
 };
 
-/** Any plan, with taps both near its beats and anywhere at all. */
+/** Any setup, with taps both near its beats and anywhere at all. */
 export const anyTake = fc
     .record({
         patternId: fc.constantFrom(...PATTERN_IDS),
         bpm: fc.integer({ min: 40, max: 240 }),
         bars: fc.integer({ min: 1, max: 4 }),
     })
-    .chain((plan) => {
-        const { beatTimesMs, durationMs } = scheduleBeats(plan);
+    .chain((setup) => {
+        const { beatTimesMs, durationMs } = scheduleBeats(setup);
         const near = fc
             .tuple(fc.constantFrom(...beatTimesMs), fc.integer({ min: -1200, max: 1200 }))
             .map(([beatMs, tenths]) => beatMs + tenths / 10);
         const anywhere = fc.integer({ min: -500, max: Math.ceil(durationMs) + 500 });
         return fc.record({
-            plan: fc.constant(plan),
+            setup: fc.constant(setup),
             taps: fc.array(fc.oneof(near, near, anywhere), { maxLength: 60, size: 'max' }),
         });
     });

@@ -89,16 +89,16 @@ describe.each([
     CLASSIC,
     { patternId: 'shuffle', bpm: 80, bars: 8 },
     { patternId: 'gallop', bpm: 70, bars: 8 },
-])('simulated players of $patternId', (plan) => {
+])('simulated players of $patternId', (setup) => {
     const RUNS = 300;
-    const beats = scheduleBeats(plan).beatTimesMs;
-    const perBar = PATTERNS[plan.patternId].beatsPerBar.length;
+    const beats = scheduleBeats(setup).beatTimesMs;
+    const perBar = PATTERNS[setup.patternId].beatsPerBar.length;
     const shareTold = (kinds, spreadMs, habit) => {
         const random = seededRandom(7);
         const advice = range(RUNS).map(() =>
             adviseOn(
                 judged(
-                    plan,
+                    setup,
                     beats.map((timeMs, beat) => timeMs + habit(beat) + spreadMs * gaussian(random)),
                 ),
             ),

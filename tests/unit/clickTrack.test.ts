@@ -7,8 +7,8 @@ import { readWav } from '../helpers/wav';
 
 const LEAD_MS = 700;
 
-const piecesOf = (plan, sampleRate, sound = 'wood') => {
-    const schedule = scheduleBeats(plan);
+const piecesOf = (setup, sampleRate, sound = 'wood') => {
+    const schedule = scheduleBeats(setup);
     const zeroMs = LEAD_MS + 4 * schedule.quarterMs;
     const clicks = clicksOf(schedule).map((click) => ({ ...click, timeMs: click.timeMs + zeroMs }));
     return renderTrack({ clicks, lengthMs: zeroMs + schedule.durationMs, sound, sampleRate });

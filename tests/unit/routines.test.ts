@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { grantsPro } from '@/core/access';
-import { BPM_LIMITS } from '@/core/plan';
+import { BPM_LIMITS } from '@/core/setup';
 import { readName, readWhole } from '@/core/routineDraft';
 import { ladderTempos } from '@/core/routines';
 

@@ -49,13 +49,13 @@ describe('scoring, from time stamp to result', () => {
 describe('for any taps', () => {
     it('accuracy stays within 0 to 100 and the counts add up to the beats', () => {
         fc.assert(
-            fc.property(anyTake, ({ plan, taps }) => {
-                const { offsets, strayTimesMs } = judged(plan, taps);
+            fc.property(anyTake, ({ setup, taps }) => {
+                const { offsets, strayTimesMs } = judged(setup, taps);
                 const { accuracyPct, counts } = scoreOffsets(offsets, strayTimesMs.length);
                 expect(accuracyPct).toBeGreaterThanOrEqual(0);
                 expect(accuracyPct).toBeLessThanOrEqual(100);
                 expect(sum(RATINGS.map((rating) => counts[rating]))).toBe(
-                    PATTERNS[plan.patternId].beatsPerBar.length * plan.bars,
+                    PATTERNS[setup.patternId].beatsPerBar.length * setup.bars,
                 );
             }),
         );
@@ -67,8 +67,8 @@ describe('for any taps', () => {
             maxLength: 60,
         });
         fc.assert(
-            fc.property(anyTake, anyDelays, ({ plan, taps }, delays) => {
-                const schedule = scheduleBeats(plan);
+            fc.property(anyTake, anyDelays, ({ setup, taps }, delays) => {
+                const schedule = scheduleBeats(setup);
                 const live = createLiveRun(schedule);
                 const deliveries = taps.map((timeMs, index) => ({
                     timeMs,
@@ -81,7 +81,7 @@ describe('for any taps', () => {
                 live.advance(programmeOf(schedule).endMs);
 
                 const { offsets, strayTimesMs } = judged(
-                    plan,
+                    setup,
                     [...taps].sort((a, b) => a - b),
                 );
                 expect(live.getState()).toMatchObject({

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { beatCount } from '@/core/plan';
+import { beatCount } from '@/core/setup';
 import { readShareCode, writeShareCode } from '@/core/shareCode';
 
 import { cases } from '../fixtures/pasted-codes.json';
@@ -46,9 +46,9 @@ it('reads 20,000 characters and refuses one more', () => {
 
 it('carries any run whole, whatever is written after the code', () => {
     fc.assert(
-        fc.property(anyTake, fc.string({ unit: 'grapheme' }), ({ plan, taps }, after) => {
-            const { offsets, strayTimesMs } = judged(plan, taps);
-            const shadow = { ...plan, offsets, strayCount: strayTimesMs.length };
+        fc.property(anyTake, fc.string({ unit: 'grapheme' }), ({ setup, taps }, after) => {
+            const { offsets, strayTimesMs } = judged(setup, taps);
+            const shadow = { ...setup, offsets, strayCount: strayTimesMs.length };
             expect(readShareCode(`${writeShareCode(shadow)} ${after}`)).toEqual(shadow);
         }),
     );

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { adviseOn } from '@/core/analysis/advice';
 import { PATTERNS, positionLabel } from '@/core/patterns';
-import { planOf, type Run } from '@/core/run';
+import { setupOf, type Run } from '@/core/run';
 import { useLocks } from '@/hooks/useLocks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStores } from '@/hooks/useStores';
@@ -32,7 +32,7 @@ export const AdvicePanel = ({ run }: { run: Run }): ReactElement => {
                 home.bpm === run.bpm &&
                 home.patternId === run.patternId;
             if (isHomeChoice) home.change({ bpm });
-            navigation.replace('Play', { plan: { ...planOf(run), bpm } });
+            navigation.replace('Play', { setup: { ...setupOf(run), bpm } });
         });
 
     return (

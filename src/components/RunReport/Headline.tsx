@@ -25,7 +25,7 @@ export const Headline = ({
     const isRecordKnown = previousBestPct !== undefined;
     return (
         <Card>
-            <Hint>{format.plan(run)}</Hint>
+            <Hint>{format.setup(run)}</Hint>
             <View style={st.headline}>
                 <View
                     accessible

@@ -9,7 +9,7 @@ import { ListRow } from '../ui/ListRow';
 import type { TouchableProps } from '../ui/Touchable';
 import { useReportStyles } from './styles';
 
-/** A run in a list: its grade, accuracy and plan. */
+/** A run in a list: its grade, accuracy and setup. */
 export const RunRow = ({
     run,
     note,

@@ -1,7 +1,7 @@
 import type { ViewProps } from 'react-native';
 
 import { clamp } from '@/core/numbers';
-import type { Limits } from '@/core/plan';
+import type { Limits } from '@/core/setup';
 
 interface Adjustable {
     label: string;

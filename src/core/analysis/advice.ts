@@ -1,4 +1,4 @@
-import { BPM_LIMITS, type RunSetup } from '../plan';
+import { BPM_LIMITS, type RunSetup } from '../setup';
 import { scheduleBeats } from '../schedule';
 import type { MatchedTaps } from '../scoring/judge';
 import { isClean } from '../scoring/ratings';

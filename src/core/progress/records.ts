@@ -1,5 +1,5 @@
 import { PATTERN_IDS, type PatternId } from '../patterns';
-import type { RunSetup } from '../plan';
+import type { RunSetup } from '../setup';
 import { isClean } from '../scoring/ratings';
 
 export interface BestRecord {

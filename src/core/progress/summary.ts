@@ -1,4 +1,4 @@
-import { planDurationMs } from '../plan';
+import { setupDurationMs } from '../setup';
 import { runAccuracy, type Run } from '../run';
 import type { PracticeLog } from './practice';
 import { isNewBest, recordKey, type BestRecords } from './records';
@@ -23,7 +23,7 @@ export const EMPTY_SUMMARY: Summary = { practice: {}, bests: {} };
 export const isKeptRun = (entry: LogEntry): entry is Run => 'offsets' in entry;
 
 const durationOf = (entry: LogEntry): number =>
-    isKeptRun(entry) ? Math.round(planDurationMs(entry)) : entry.durationMs;
+    isKeptRun(entry) ? Math.round(setupDurationMs(entry)) : entry.durationMs;
 
 export const asDeleted = (entry: LogEntry): DeletedRun => ({
     id: entry.id,

@@ -25,11 +25,11 @@ export const Play = ({ navigation, route: { params } }: ScreenProps<'Play'>): Re
     const { isCalibrated } = useOutput();
 
     const routine = 'routine' in params ? params.routine : null;
-    const steps = 'routine' in params ? params.routine.steps : [params.plan];
-    const shadowCode = 'plan' in params ? (params.shadowCode ?? null) : null;
+    const steps = 'routine' in params ? params.routine.steps : [params.setup];
+    const shadowCode = 'setup' in params ? (params.shadowCode ?? null) : null;
     const [runs, setRuns] = useState<Run[]>([]);
-    const plan = steps[runs.length];
-    const item = routine ?? plan;
+    const setup = steps[runs.length];
+    const item = routine ?? setup;
     // A browser's Forward button can reopen this screen after Pro has lapsed.
     const [stage, setStage] = useState<'playing' | 'break' | StopCause>(
         isLocked(item) ? 'paused' : 'playing',
@@ -57,7 +57,7 @@ export const Play = ({ navigation, route: { params } }: ScreenProps<'Play'>): Re
     if (stage === 'playing') {
         return (
             <RunStage
-                plan={plan}
+                setup={setup}
                 shadow={readShareCode(shadowCode ?? '')?.offsets}
                 onFinish={(played) => void finish(played)}
                 onAbandon={setStage}
@@ -68,7 +68,7 @@ export const Play = ({ navigation, route: { params } }: ScreenProps<'Play'>): Re
         return (
             <StepBreak
                 title={stepTitle}
-                next={plan}
+                next={setup}
                 onOver={() => setStage('playing')}
                 onPause={() => setStage('paused')}
             />

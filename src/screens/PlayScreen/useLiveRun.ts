@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { RunSetup } from '@/core/plan';
+import type { RunSetup } from '@/core/setup';
 import { localDay } from '@/core/progress/practice';
-import { planOf, type Run } from '@/core/run';
+import { setupOf, type Run } from '@/core/run';
 import { scheduleBeats, type BeatSchedule } from '@/core/schedule';
 import { usePlayback } from '@/hooks/usePlayback';
 import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';
@@ -20,17 +20,17 @@ const ADVANCE_MS = 15;
 
 /** Plays one run, from when the component mounts until it ends or the component goes. */
 export const useLiveRun = (
-    plan: RunSetup,
+    setup: RunSetup,
     outcomes: RunOutcomes,
 ): { schedule: BeatSchedule; live: LiveRun; playback: Playback | null } => {
-    const [schedule] = useState(() => scheduleBeats(plan));
+    const [schedule] = useState(() => scheduleBeats(setup));
     const [live] = useState(() => createLiveRun(schedule));
     const { playback, start } = usePlayback();
 
     const onAbandon = useEffectEvent(outcomes.onAbandon);
     const onEnd = useEffectEvent((startedAt: number, latencyMsUsed: number) =>
         outcomes.onFinish({
-            ...planOf(plan),
+            ...setupOf(setup),
             ...live.getState().matched,
             startedAt,
             day: localDay(startedAt),

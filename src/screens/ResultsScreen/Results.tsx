@@ -4,7 +4,7 @@ import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ReportActions } from '@/components/RunReport/ReportActions';
 import { RunReport } from '@/components/RunReport/RunReport';
 import { PillButton } from '@/components/ui/PillButton';
-import { planOf, runAccuracy } from '@/core/run';
+import { setupOf, runAccuracy } from '@/core/run';
 import { gradeOf } from '@/core/scoring/ratings';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocks } from '@/hooks/useLocks';
@@ -26,7 +26,7 @@ export const Results = ({
         }),
     );
     const retry = (): void =>
-        navigation.replace('Play', { plan: planOf(run), shadowCode: run.challengeOfRunCode });
+        navigation.replace('Play', { setup: setupOf(run), shadowCode: run.challengeOfRunCode });
     return (
         <ScreenLayout
             isAfterPad

@@ -98,7 +98,7 @@ export const RoutineEditor = ({
                     <Hint>{t('editor.readOnly')}</Hint>
                     {saved?.steps.map((step, index) => (
                         <Card key={index} testID="routine-step">
-                            <Typography>{format.plan(step)}</Typography>
+                            <Typography>{format.setup(step)}</Typography>
                         </Card>
                     ))}
                 </>

@@ -58,7 +58,7 @@ export const RoutineSummary = ({
             {routine.steps.slice(runs.length).map((step, index) => (
                 <Card key={index}>
                     <Row>
-                        <Captioned title={t('routines.notPlayed')} detail={format.plan(step)} />
+                        <Captioned title={t('routines.notPlayed')} detail={format.setup(step)} />
                     </Row>
                 </Card>
             ))}

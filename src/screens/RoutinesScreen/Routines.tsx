@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PillButton } from '@/components/ui/PillButton';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { sum } from '@/core/numbers';
-import { planDurationMs } from '@/core/plan';
+import { setupDurationMs } from '@/core/setup';
 import { BUILT_IN_ROUTINES } from '@/core/routines';
 import { useLocks } from '@/hooks/useLocks';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
@@ -47,7 +47,7 @@ export const Routines = ({ navigation }: ScreenProps<'Routines'>): ReactElement 
                     <View style={st.item}>
                         <ListRow
                             title={format.routine(routine)}
-                            detail={`${t('unit.steps', { count: routine.steps.length })} · ${format.minutes(sum(routine.steps.map(planDurationMs)))}`}
+                            detail={`${t('unit.steps', { count: routine.steps.length })} · ${format.minutes(sum(routine.steps.map(setupDurationMs)))}`}
                             icon="play"
                             isLocked={isLocked(routine)}
                             testID="routine-item"

@@ -19,23 +19,23 @@ export const StartTile = (): ReactElement => {
     const [patternId] = usePreference('patternId');
     const [bpm] = usePreference('bpm');
     const [bars] = usePreference('runBars');
-    const plan = { patternId, bpm, bars };
+    const setup = { patternId, bpm, bars };
     return (
         <Touchable
             testID="start-run"
             style={st.startTile}
             contentStyle={st.startContent}
-            onPress={() => unlessLocked(plan, () => navigation.navigate('Play', { plan }))}
+            onPress={() => unlessLocked(setup, () => navigation.navigate('Play', { setup }))}
         >
             <View style={st.wordmark}>
                 <Typography size="title" tone="ink">
                     {t('common.start')}
                 </Typography>
                 <Typography size="small" tone="ink">
-                    {format.length(plan)}
+                    {format.length(setup)}
                 </Typography>
             </View>
-            <Icon name={isLocked(plan) ? 'lock-closed' : 'play-circle'} tone="ink" size={40} />
+            <Icon name={isLocked(setup) ? 'lock-closed' : 'play-circle'} tone="ink" size={40} />
         </Touchable>
     );
 };

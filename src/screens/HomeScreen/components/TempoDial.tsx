@@ -6,7 +6,7 @@ import { adjustable } from '@/components/ui/adjustable';
 import { Typography, Hint } from '@/components/ui/Typography';
 import { Card, Row } from '@/components/ui/containers';
 import { clamp } from '@/core/numbers';
-import { BPM_LIMITS } from '@/core/plan';
+import { BPM_LIMITS } from '@/core/setup';
 import { usePreference, useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';

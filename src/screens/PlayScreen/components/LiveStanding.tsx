@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { Typography, Hint } from '@/components/ui/Typography';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import type { RunSetup } from '@/core/plan';
+import type { RunSetup } from '@/core/setup';
 import { useI18n } from '@/hooks/useI18n';
 import type { LiveRun } from '@/state/liveRun';
 
@@ -12,10 +12,10 @@ import { usePlayStyles } from '../styles';
 
 export const LiveStanding = ({
     live,
-    plan: { bpm, bars },
+    setup: { bpm, bars },
 }: {
     live: LiveRun;
-    plan: RunSetup;
+    setup: RunSetup;
 }): ReactElement => {
     const st = usePlayStyles();
     const { t, format } = useI18n();

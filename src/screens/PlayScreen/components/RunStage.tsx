@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { TapSurface } from '@/components/TapSurface/TapSurface';
 import { Timeline } from '@/components/Timeline/Timeline';
-import type { RunSetup } from '@/core/plan';
+import type { RunSetup } from '@/core/setup';
 import type { Offset } from '@/core/scoring/ratings';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
@@ -36,16 +36,16 @@ const LiveTimeline = ({ live, ...rest }: LiveTimelineProps): ReactElement => (
 );
 
 interface RunStageProps extends RunOutcomes {
-    plan: RunSetup;
+    setup: RunSetup;
     shadow?: readonly Offset[];
 }
 
 /** One attempt. Each part follows the run by itself, so a tap does not render this again. */
-export const RunStage = ({ plan, shadow, ...outcomes }: RunStageProps): ReactElement => {
+export const RunStage = ({ setup, shadow, ...outcomes }: RunStageProps): ReactElement => {
     const st = usePlayStyles();
     const { t } = useI18n();
     const navigation = useAppNavigation();
-    const { schedule, live, playback } = useLiveRun(plan, outcomes);
+    const { schedule, live, playback } = useLiveRun(setup, outcomes);
     const pause = (): void => outcomes.onAbandon('paused');
     const calibrate = (): void => {
         pause();
@@ -54,12 +54,12 @@ export const RunStage = ({ plan, shadow, ...outcomes }: RunStageProps): ReactEle
     return (
         <TapSurface playback={playback} onTap={live.tap}>
             <TitleBar
-                title={t(`pattern.${plan.patternId}`)}
+                title={t(`pattern.${setup.patternId}`)}
                 action={<PauseButton onPress={pause} />}
             />
             <View style={st.body}>
                 <BluetoothSuggestion onCalibrate={calibrate} />
-                <LiveStanding live={live} plan={plan} />
+                <LiveStanding live={live} setup={setup} />
                 <Feedback live={live} />
                 <LiveTimeline live={live} schedule={schedule} playback={playback} shadow={shadow} />
                 <OffsetMeter live={live} />

@@ -5,7 +5,7 @@ import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { Message } from '@/components/layout/Message';
 import { PatternSketch } from '@/components/patterns/PatternSketch';
 import { Typography, Hint } from '@/components/ui/Typography';
-import type { RunSetup } from '@/core/plan';
+import type { RunSetup } from '@/core/setup';
 import { useI18n } from '@/hooks/useI18n';
 
 import { PauseButton } from './PauseButton';
@@ -41,7 +41,7 @@ export const StepBreak = ({ title, next, onOver, onPause }: StepBreakProps): Rea
                 <Hint>{t('routines.next')}</Hint>
                 <PatternSketch patternId={next.patternId} />
                 <Typography size="heading" testID="routine-break" isCentred>
-                    {format.plan(next)}
+                    {format.setup(next)}
                 </Typography>
             </Message>
         </ScreenLayout>

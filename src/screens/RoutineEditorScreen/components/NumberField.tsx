@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Field } from '@/components/ui/Field';
-import type { Limits } from '@/core/plan';
+import type { Limits } from '@/core/setup';
 import { readWhole } from '@/core/routineDraft';
 import { useI18n } from '@/hooks/useI18n';
 

@@ -5,7 +5,7 @@ import { PatternPicker } from '@/components/patterns/PatternPicker';
 import { Typography } from '@/components/ui/Typography';
 import { Card, Wrap } from '@/components/ui/containers';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { BAR_LIMITS, BPM_LIMITS } from '@/core/plan';
+import { BAR_LIMITS, BPM_LIMITS } from '@/core/setup';
 import { useI18n } from '@/hooks/useI18n';
 
 import { useEditorStyles } from '../styles';

@@ -21,7 +21,7 @@ export interface RunSetup {
 export const wholeWithin = ({ min, max }: Limits): Schema<number> =>
     v.pipe(wholeSchema, v.minValue(min), v.maxValue(max));
 
-export const planSchema = v.object({
+export const setupSchema = v.object({
     patternId: v.picklist(PATTERN_IDS),
     bpm: wholeWithin(BPM_LIMITS),
     bars: wholeWithin(BAR_LIMITS),
@@ -31,5 +31,5 @@ export const beatCount = ({ patternId, bars }: RunSetup): number =>
     PATTERNS[patternId].beatsPerBar.length * bars;
 
 /** The length of the bars, without the count-in. */
-export const planDurationMs = ({ patternId, bpm, bars }: RunSetup): number =>
+export const setupDurationMs = ({ patternId, bpm, bars }: RunSetup): number =>
     (quartersPerBar(PATTERNS[patternId]) * bars * 60_000) / bpm;
