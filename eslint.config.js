@@ -57,6 +57,7 @@ module.exports = defineConfig([
             '@typescript-eslint/explicit-module-boundary-types': 'error',
             // react-native-svg marks x and y as old transforms even where they are a shape's own place.
             '@typescript-eslint/no-deprecated': ['error', { allow: ['x', 'y'] }],
+            '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
             '@typescript-eslint/prefer-nullish-coalescing': 'error',
             '@typescript-eslint/switch-exhaustiveness-check': 'error',
         },

@@ -1,23 +1,20 @@
-import type { PatternId } from './patterns';
-import { BAR_LIMITS, BPM_LIMITS, type Limits, type RunSetup } from './setup';
+import { BAR_LIMITS, BPM_LIMITS, setupOf, type Limits, type RunSetup } from './setup';
 import { ladderTempos, NAME_LIMITS, STEP_LIMITS } from './routines';
 
 /** A step as typed. Its text is never rewritten, so a mistake loses nothing. */
-export interface StepDraft {
-    patternId: PatternId;
+export interface StepDraft extends Omit<RunSetup, 'bpm' | 'bars'> {
     bpm: string;
     bars: string;
 }
 
-export interface LadderDraft {
-    patternId: PatternId;
+export interface LadderDraft extends Omit<RunSetup, 'bpm' | 'bars'> {
     start: string;
     end: string;
     step: string;
     bars: string;
 }
 
-export const LADDER_LIMITS: Record<Exclude<keyof LadderDraft, 'patternId'>, Limits> = {
+export const LADDER_LIMITS: Record<'start' | 'end' | 'step' | 'bars', Limits> = {
     start: BPM_LIMITS,
     end: BPM_LIMITS,
     step: { min: 1, max: BPM_LIMITS.max - BPM_LIMITS.min },
@@ -42,10 +39,10 @@ export const readName = (text: string): string | null => {
     return isWithin(length, NAME_LIMITS) ? name : null;
 };
 
-export const draftOfStep = ({ patternId, bpm, bars }: RunSetup): StepDraft => ({
-    patternId,
-    bpm: String(bpm),
-    bars: String(bars),
+export const draftOfStep = (step: RunSetup): StepDraft => ({
+    ...step,
+    bpm: String(step.bpm),
+    bars: String(step.bars),
 });
 
 /** The steps as they are saved, or null when there are too few, too many or a bad one. */
@@ -53,7 +50,7 @@ export const readSteps = (drafts: readonly StepDraft[]): RunSetup[] | null => {
     const steps = drafts.flatMap((draft) => {
         const bpm = readWhole(draft.bpm, BPM_LIMITS);
         const bars = readWhole(draft.bars, BAR_LIMITS);
-        return bpm === null || bars === null ? [] : [{ patternId: draft.patternId, bpm, bars }];
+        return bpm === null || bars === null ? [] : [setupOf({ ...draft, bpm, bars })];
     });
     return steps.length === drafts.length && isWithin(steps.length, STEP_LIMITS) ? steps : null;
 };
@@ -64,5 +61,5 @@ export const readLadder = (draft: LadderDraft): RunSetup[] | null => {
         readWhole(draft[field], LADDER_LIMITS[field]),
     );
     if (start === null || end === null || step === null || bars === null) return null;
-    return ladderTempos(start, end, step).map((bpm) => ({ patternId: draft.patternId, bpm, bars }));
+    return ladderTempos(start, end, step).map((bpm) => setupOf({ ...draft, bpm, bars }));
 };

@@ -1,5 +1,5 @@
 import { range } from './numbers';
-import type { PatternId } from './patterns';
+
 import type { Limits, RunSetup } from './setup';
 
 export const STEP_LIMITS: Limits = { min: 1, max: 30 };
@@ -25,38 +25,34 @@ export interface CustomRoutine {
 
 export type Routine = BuiltInRoutine | CustomRoutine;
 
-const builtIn = (
-    id: BuiltInRoutine['id'],
-    pro: boolean,
-    steps: [PatternId, number, number][],
-): BuiltInRoutine => ({
+const builtIn = (id: BuiltInRoutine['id'], pro: boolean, steps: RunSetup[]): BuiltInRoutine => ({
     id,
     builtIn: true,
     pro,
-    steps: steps.map(([patternId, bpm, bars]) => ({ patternId, bpm, bars })),
+    steps,
 });
 
 export const BUILT_IN_ROUTINES: readonly BuiltInRoutine[] = [
     builtIn('warmUp', false, [
-        ['classic', 70, 4],
-        ['classic', 90, 4],
-        ['classic', 110, 8],
-        ['waltz', 100, 8],
+        { patternId: 'classic', bpm: 70, bars: 4 },
+        { patternId: 'classic', bpm: 90, bars: 4 },
+        { patternId: 'classic', bpm: 110, bars: 8 },
+        { patternId: 'waltz', bpm: 100, bars: 8 },
     ]),
     builtIn('groove', false, [
-        ['classic', 100, 4],
-        ['shuffle', 80, 4],
-        ['gallop', 70, 4],
-        ['poly', 70, 4],
-        ['shuffle', 100, 8],
+        { patternId: 'classic', bpm: 100, bars: 4 },
+        { patternId: 'shuffle', bpm: 80, bars: 4 },
+        { patternId: 'gallop', bpm: 70, bars: 4 },
+        { patternId: 'poly', bpm: 70, bars: 4 },
+        { patternId: 'shuffle', bpm: 100, bars: 8 },
     ]),
     builtIn('oddMeter', true, [
-        ['5-4', 100, 4],
-        ['7-4', 100, 4],
-        ['6-8', 90, 8],
-        ['5-8', 90, 8],
-        ['7-8', 90, 8],
-        ['9-8', 90, 8],
+        { patternId: '5-4', bpm: 100, bars: 4 },
+        { patternId: '7-4', bpm: 100, bars: 4 },
+        { patternId: '6-8', bpm: 90, bars: 8 },
+        { patternId: '5-8', bpm: 90, bars: 8 },
+        { patternId: '7-8', bpm: 90, bars: 8 },
+        { patternId: '9-8', bpm: 90, bars: 8 },
     ]),
 ];
 

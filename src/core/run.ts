@@ -16,6 +16,3 @@ export interface Run extends RunSetup, MatchedTaps {
 
 export const runAccuracy = (run: MatchedTaps): number =>
     accuracyOf(run.offsets, run.strayTimesMs.length);
-
-/** The setup alone, from anything that has one. */
-export const setupOf = ({ patternId, bpm, bars }: RunSetup): RunSetup => ({ patternId, bpm, bars });

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { wholeSchema, type Schema } from './parsing';
-import { PATTERN_IDS, PATTERNS, quartersPerBar, type PatternId } from './patterns';
+import { PATTERN_IDS, PATTERNS, quartersPerBar } from './patterns';
 
 export interface Limits {
     min: number;
@@ -11,21 +11,40 @@ export interface Limits {
 export const BPM_LIMITS: Limits = { min: 40, max: 240 };
 export const BAR_LIMITS: Limits = { min: 1, max: 64 };
 
-/** What to play. BPM counts quarter notes in every meter. */
-export interface RunSetup {
-    patternId: PatternId;
-    bpm: number;
-    bars: number;
-}
-
 export const wholeWithin = ({ min, max }: Limits): Schema<number> =>
     v.pipe(wholeSchema, v.minValue(min), v.maxValue(max));
 
+/** The one list of a setup's fields. Storage, routines, records and share codes all follow it. */
 export const setupSchema = v.object({
     patternId: v.picklist(PATTERN_IDS),
+    /** Counts quarter notes in every meter. */
     bpm: wholeWithin(BPM_LIMITS),
     bars: wholeWithin(BAR_LIMITS),
 });
+
+/** What to play. An optional field is left out when it has its default. */
+export type RunSetup = v.InferOutput<typeof setupSchema>;
+
+export type SetupOptions = Omit<RunSetup, 'patternId' | 'bpm' | 'bars'>;
+
+export const DEFAULT_SETUP: RunSetup = { patternId: 'classic', bpm: 100, bars: 8 };
+
+/** The setup alone, from anything that has one. */
+export const setupOf = (source: RunSetup): RunSetup => {
+    const fields = Object.keys(setupSchema.entries) as (keyof RunSetup)[];
+    return Object.fromEntries(
+        fields
+            .filter((field) => source[field] !== undefined)
+            .map((field) => [field, source[field]]),
+    ) as RunSetup;
+};
+
+export const optionsOf = (source: RunSetup): SetupOptions => {
+    const { patternId, bpm, bars, ...options } = setupOf(source);
+    return options;
+};
+
+export const hasOptions = (setup: RunSetup): boolean => Object.keys(optionsOf(setup)).length > 0;
 
 export const beatCount = ({ patternId, bars }: RunSetup): number =>
     PATTERNS[patternId].beatsPerBar.length * bars;

@@ -2,7 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 
 import { adviseOn } from '@/core/analysis/advice';
 import { PATTERNS, positionLabel } from '@/core/patterns';
-import { setupOf, type Run } from '@/core/run';
+import type { Run } from '@/core/run';
+import { setupOf } from '@/core/setup';
 import { useLocks } from '@/hooks/useLocks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStores } from '@/hooks/useStores';

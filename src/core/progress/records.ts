@@ -1,17 +1,20 @@
 import { PATTERN_IDS, type PatternId } from '../patterns';
-import type { RunSetup } from '../setup';
 import { isClean } from '../scoring/ratings';
+import { hasOptions, optionsOf, type RunSetup } from '../setup';
 
 export interface BestRecord {
     runId: string;
     accuracyPct: number;
+    /** As the best run played it. */
+    setup: RunSetup;
 }
 
-/** By `patternId@bpm`. */
+/** By `recordKey`. */
 export type BestRecords = Record<string, BestRecord>;
 
-export const recordKey = ({ patternId, bpm }: Pick<RunSetup, 'patternId' | 'bpm'>): string =>
-    `${patternId}@${bpm}`;
+/** Runs with one key compete for one record. Their length plays no part. A key is never parsed. */
+export const recordKey = (setup: RunSetup): string =>
+    [`${setup.patternId}@${setup.bpm}`, ...Object.entries(optionsOf(setup)).flat()].join('-');
 
 /** `previousPct` is null where there is no record yet. */
 export const isNewBest = (accuracyPct: number, previousPct: number | null): boolean =>
@@ -20,21 +23,20 @@ export const isNewBest = (accuracyPct: number, previousPct: number | null): bool
 export interface PatternRecords {
     patternId: PatternId;
     /** Fastest first. */
-    tempos: { bpm: number; accuracyPct: number }[];
-    /** The highest tempo played at grade A or better. */
+    records: BestRecord[];
+    /** The highest tempo played at grade A or better, with no options. */
     cleanBpm: number | null;
 }
 
-export const recordsByPattern = (records: BestRecords): PatternRecords[] => {
-    const all = Object.entries(records).map(([key, { accuracyPct }]) => {
-        const [patternId, bpm] = key.split('@');
-        return { patternId, bpm: Number(bpm), accuracyPct };
+export const recordsByPattern = (bests: BestRecords): PatternRecords[] =>
+    PATTERN_IDS.flatMap((patternId) => {
+        const records = Object.values(bests)
+            .filter(({ setup }) => setup.patternId === patternId)
+            .sort((a, b) => b.setup.bpm - a.setup.bpm);
+        const clean = records.find(
+            ({ setup, accuracyPct }) => isClean(accuracyPct) && !hasOptions(setup),
+        );
+        return records.length > 0
+            ? [{ patternId, records, cleanBpm: clean?.setup.bpm ?? null }]
+            : [];
     });
-    return PATTERN_IDS.flatMap((patternId) => {
-        const tempos = all
-            .filter((record) => record.patternId === patternId)
-            .sort((a, b) => b.bpm - a.bpm);
-        const cleanBpm = tempos.find(({ accuracyPct }) => isClean(accuracyPct))?.bpm ?? null;
-        return tempos.length > 0 ? [{ patternId, tempos, cleanBpm }] : [];
-    });
-};

@@ -1,4 +1,4 @@
-import { setupDurationMs } from '../setup';
+import { setupDurationMs, setupOf } from '../setup';
 import { runAccuracy, type Run } from '../run';
 import type { PracticeLog } from './practice';
 import { isNewBest, recordKey, type BestRecords } from './records';
@@ -43,7 +43,7 @@ export const extendSummary = (summary: Summary, entries: readonly LogEntry[]): S
         const key = recordKey(entry);
         const accuracyPct = runAccuracy(entry);
         if (isNewBest(accuracyPct, bests[key]?.accuracyPct ?? null))
-            bests[key] = { runId: entry.id, accuracyPct };
+            bests[key] = { runId: entry.id, accuracyPct, setup: setupOf(entry) };
     }
     return { practice, bests };
 };

@@ -8,7 +8,7 @@ import { Field } from '@/components/ui/Field';
 import { Card, Row, Wrap } from '@/components/ui/containers';
 import { Captioned } from '@/components/ui/ListRow';
 import { PillButton } from '@/components/ui/PillButton';
-import { setupOf } from '@/core/run';
+import { setupOf } from '@/core/setup';
 import { scoreOffsets } from '@/core/scoring/score';
 import { MAX_PASTE_LENGTH, readShareCode, writeShareCode, type Shadow } from '@/core/shareCode';
 import { useLocks } from '@/hooks/useLocks';

@@ -2,7 +2,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { RunSetup } from '@/core/setup';
 import { localDay } from '@/core/progress/practice';
-import { setupOf, type Run } from '@/core/run';
+import type { Run } from '@/core/run';
+import { setupOf } from '@/core/setup';
 import { scheduleBeats, type BeatSchedule } from '@/core/schedule';
 import { usePlayback } from '@/hooks/usePlayback';
 import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';

@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 import { Typography, Hint } from '@/components/ui/Typography';
 import { Figure } from '@/components/ui/Figure';
 import { Column, Card } from '@/components/ui/containers';
-import type { PatternRecords } from '@/core/progress/records';
+import { recordKey, type PatternRecords } from '@/core/progress/records';
 import { gradeOf } from '@/core/scoring/ratings';
 import { useI18n } from '@/hooks/useI18n';
 
@@ -16,23 +16,23 @@ export const RecordsPanel = ({ records }: { records: PatternRecords[] }): ReactE
     return (
         <Card title={t('stats.records')}>
             {records.length === 0 && <Hint>{t('stats.noRecords')}</Hint>}
-            {records.map(({ patternId, tempos }) => (
+            {records.map(({ patternId, records: bests }) => (
                 <Column key={patternId} style={st.records}>
                     <Typography size="strong">{t(`pattern.${patternId}`)}</Typography>
                     <FlatList
                         horizontal
                         tabIndex={0}
-                        data={tempos}
+                        data={bests}
                         initialNumToRender={4}
                         windowSize={2}
-                        keyExtractor={({ bpm }) => String(bpm)}
+                        keyExtractor={({ setup }) => recordKey(setup)}
                         contentContainerStyle={st.records}
-                        renderItem={({ item: { bpm, accuracyPct } }) => (
+                        renderItem={({ item: { setup, accuracyPct } }) => (
                             <Figure
-                                label={`${format.tempo(bpm)} · ${gradeOf(accuracyPct)}`}
+                                label={`${format.tempo(setup.bpm)} · ${gradeOf(accuracyPct)}`}
                                 value={format.accuracy(accuracyPct)}
                                 style={st.record}
-                                testID={`record-${patternId}@${bpm}`}
+                                testID={`record-${recordKey(setup)}`}
                             />
                         )}
                     />
