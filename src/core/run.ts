@@ -9,7 +9,15 @@ export interface Run extends RunSetup, MatchedTaps {
     startedAt: number;
     /** The local date on which it started, as YYYY-MM-DD. Travel does not change it. */
     day: string;
+    /** Taps just before and after the run, which the score leaves out. Timed as the strays are. */
+    outsideTimesMs: readonly number[];
     latencyMsUsed: number;
+    /** How far the clock may have been off. Null where that was not kept. */
+    clockErrorMs: number | null;
+    /** The output that it was played on. Null where that was not kept. */
+    routeId: string | null;
+    /** Whether the delay taken off held the player's own habit, so that drift is against that. */
+    isDriftRelative: boolean;
     routineId: string | null;
     challengeOfRunCode: string | null;
 }

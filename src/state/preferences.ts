@@ -1,7 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { clamp } from '@/core/numbers';
+import { BPM_LIMITS, setupOf, type RunSetup } from '@/core/setup';
 import { createQueue } from '@/storage/keyValue';
-import { DEFAULT_PREFERENCES, SINGLETON_ID, type Preferences } from '@/storage/collections';
+import { SINGLETON_ID } from '@/storage/collections';
+import { DEFAULT_PREFERENCES, type Preferences } from '@/storage/preferencesFormat';
 import type { Collection } from '@/storage/collection';
 
 import { succeeds, watchRead, type HealthStore } from './health';
@@ -11,28 +14,45 @@ export interface PreferenceState extends Preferences {
     load: () => Promise<void>;
     /** Takes effect at once. Saving follows, along with any earlier change that failed to save. */
     change: (patch: Partial<Preferences>) => void;
+    changeSetup: (patch: Partial<RunSetup>) => void;
+    /** From the stored tempo, not a rendered one, so that two presses within a frame both count. */
+    nudgeTempo: (byBpm: number) => void;
+    saveAgain: () => void;
 }
+
+type Patch = Partial<Omit<Preferences, 'setup'>> & { setup?: Partial<RunSetup> };
+
+const patched = (preferences: Preferences, patch: Patch | null): Preferences => ({
+    ...preferences,
+    ...patch,
+    setup: setupOf({ ...preferences.setup, ...patch?.setup }),
+});
 
 export const createPreferenceStore = (
     collection: Collection<Preferences>,
     health: HealthStore,
 ): StoreApi<PreferenceState> =>
-    createStore<PreferenceState>((set) => {
+    createStore<PreferenceState>((set, get) => {
         const inTurn = createQueue();
         // Only changed fields are written, so a failed read or another tab loses none of the others.
-        let unsaved: Partial<Preferences> | null = null;
+        let unsaved: Patch | null = null;
 
         const save = async (): Promise<void> => {
             const patch = unsaved;
             if (!patch) return;
             const isSaved = await succeeds(
-                collection.update(SINGLETON_ID, (stored = DEFAULT_PREFERENCES) => ({
-                    ...stored,
-                    ...patch,
-                })),
+                collection.update(SINGLETON_ID, (stored = DEFAULT_PREFERENCES) =>
+                    patched(stored, patch),
+                ),
             );
             if (isSaved && unsaved === patch) unsaved = null;
             set({ didSaveFail: !isSaved });
+        };
+
+        const change = (patch: Patch): void => {
+            unsaved = { ...unsaved, ...patch, setup: { ...unsaved?.setup, ...patch.setup } };
+            set(patched(get(), patch));
+            void inTurn(save);
         };
 
         return {
@@ -41,12 +61,15 @@ export const createPreferenceStore = (
             load: () =>
                 inTurn(async () => {
                     const listing = await watchRead(health, collection.list());
-                    set({ ...listing?.items[0], ...unsaved });
+                    const stored = listing?.items.at(0);
+                    if (stored) set(patched(stored, unsaved));
                 }),
-            change: (patch) => {
-                unsaved = { ...unsaved, ...patch };
-                set(patch);
-                void inTurn(save);
-            },
+            change,
+            changeSetup: (setup) => change({ setup }),
+            nudgeTempo: (byBpm) =>
+                change({
+                    setup: { bpm: clamp(get().setup.bpm + byBpm, BPM_LIMITS.min, BPM_LIMITS.max) },
+                }),
+            saveAgain: () => void inTurn(save),
         };
     });

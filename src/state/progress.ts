@@ -25,6 +25,8 @@ export interface ProgressState {
     saveRun: (run: Run) => Promise<FinishedRun>;
     saveAgain: () => Promise<void>;
     recent: (count: number, since: number) => Promise<RecentRuns | undefined>;
+    /** Puts a run that was scored again in the place of the one with its id. */
+    replace: (run: Run) => Promise<boolean>;
     remove: (run: Run) => Promise<boolean>;
 }
 
@@ -75,6 +77,16 @@ export const createProgressStore = (log: RunLog, health: HealthStore): StoreApi<
                 await load();
             },
             recent: (count, since) => watchRead(health, log.recent(count, since)),
+            replace: async (run) => {
+                const isReplaced = await succeeds(log.replace(run));
+                if (isReplaced)
+                    set({
+                        unsaved: get().unsaved.map((held) => (held.id === run.id ? run : held)),
+                    });
+                await load();
+                return isReplaced;
+            },
+
             remove: async (run) => {
                 const isRemoved = await succeeds(log.remove(run));
                 await load();

@@ -2,8 +2,10 @@ import * as v from 'valibot';
 
 import { wholeSchema } from '@/core/parsing';
 import type { Summary } from '@/core/progress/summary';
+import { SCORING_FINGERPRINT } from '@/core/scoring/score';
+import { setupSchema } from '@/core/setup';
 
-import { serialize, deserialize } from './envelope';
+import { deserialize, serialize, type StoredFormat } from './envelope';
 import { keyOf, type KeyValueStore } from './keyValue';
 
 /** What the chunks add up to. Only a cache: it can be rebuilt from them at any time. */
@@ -21,12 +23,23 @@ export interface IndexCache {
 
 const KEY = keyOf('index');
 
-const indexSchema = v.object({
+const schema = v.object({
+    /** Accuracies worked out by other rules are no use. */
+    scoring: v.literal(SCORING_FINGERPRINT),
     chunks: v.array(v.string()),
     hasUnreadable: v.boolean(),
     practice: v.record(v.string(), v.object({ runs: wholeSchema, durationMs: wholeSchema })),
-    bests: v.record(v.string(), v.object({ runId: v.string(), accuracyPct: v.number() })),
+    bests: v.record(
+        v.string(),
+        v.object({ runId: v.string(), accuracyPct: v.number(), setup: setupSchema }),
+    ),
 });
+
+/** Version 1 named no scoring rules. Passed on as it is, it is refused, and so is rebuilt. */
+const INDEX_FORMAT: StoredFormat<v.InferOutput<typeof schema>> = {
+    schema,
+    migrations: [(data) => data],
+};
 
 export const createIndexCache = (store: KeyValueStore): IndexCache => {
     // It changes once in dozens of saves, and validating it is the one cost that grows with history.
@@ -35,11 +48,14 @@ export const createIndexCache = (store: KeyValueStore): IndexCache => {
         read: async () => {
             const text = await store.getItem(KEY);
             if (text === null) return undefined;
-            if (known?.text !== text) known = { text, index: deserialize(text, indexSchema) };
+            if (known?.text !== text) known = { text, index: deserialize(INDEX_FORMAT, text) };
             return known.index;
         },
         write: async (index) => {
-            known = { text: serialize(index), index };
+            known = {
+                text: serialize(INDEX_FORMAT, { ...index, scoring: SCORING_FINGERPRINT }),
+                index,
+            };
             await store.setItem(KEY, known.text).catch(() => undefined);
         },
         drop: () => store.multiRemove([KEY]),

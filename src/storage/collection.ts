@@ -1,6 +1,4 @@
-import type { Schema } from '@/core/parsing';
-
-import { serialize, deserialize } from './envelope';
+import { deserialize, serialize, type StoredFormat } from './envelope';
 import { createQueue, keyOf, type KeyValueStore } from './keyValue';
 
 export interface Listing<Item> {
@@ -9,7 +7,7 @@ export interface Listing<Item> {
 }
 
 /**
- * Records of one kind, each under its own key, so that one damaged value or one other tab costs none
+ * Items of one kind, each under its own key, so that one damaged value or one other tab costs none
  * of the rest. Every call rejects when the store fails: a failed read is never an empty collection.
  */
 export interface Collection<Item> {
@@ -22,7 +20,7 @@ export interface Collection<Item> {
 export const createCollection = <Item>(
     store: KeyValueStore,
     name: string,
-    schema: Schema<Item>,
+    format: StoredFormat<Item>,
 ): Collection<Item> => {
     const prefix = keyOf(`${name}:`);
     const inTurn = createQueue();
@@ -31,7 +29,7 @@ export const createCollection = <Item>(
             inTurn(async () => {
                 const keys = (await store.getAllKeys()).filter((key) => key.startsWith(prefix));
                 const read = (await store.multiGet(keys)).flatMap(([, text]) =>
-                    text === null ? [] : [deserialize(text, schema)],
+                    text === null ? [] : [deserialize(format, text)],
                 );
                 return {
                     items: read.filter((item) => item !== undefined),
@@ -41,11 +39,11 @@ export const createCollection = <Item>(
         update: (id, change) =>
             inTurn(async () => {
                 const text = await store.getItem(prefix + id);
-                const stored = text === null ? undefined : deserialize(text, schema);
+                const stored = text === null ? undefined : deserialize(format, text);
                 if (text !== null && stored === undefined) {
                     await store.setItem(keyOf(`aside:${Date.now()}:${name}:${id}`), text);
                 }
-                await store.setItem(prefix + id, serialize(change(stored)));
+                await store.setItem(prefix + id, serialize(format, change(stored)));
             }),
         remove: (id) => inTurn(() => store.multiRemove([prefix + id])),
     };

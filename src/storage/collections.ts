@@ -1,79 +1,47 @@
 import * as v from 'valibot';
 
 import { PRODUCT_IDS, type Entitlement } from '@/core/access';
-import { CLICK_SOUNDS } from '@/core/audio/clickSounds';
-import { CALIBRATION_LIMITS } from '@/core/calibration';
-import { PICKED_KINDS, ROUTE_KINDS, type LatencyProfile } from '@/core/latency';
-import { wholeSchema } from '@/core/parsing';
-import { setupSchema, wholeWithin } from '@/core/setup';
+import type { LatencyProfile } from '@/core/latency';
+import { isoTimeSchema } from '@/core/parsing';
 import { STEP_LIMITS, type CustomRoutine } from '@/core/routines';
-import { LANGUAGE_CODES } from '@/i18n/languages';
+import { setupSchema } from '@/core/setup';
 import type { PurchaseLedger } from '@/services/billing/localBilling';
 
-import type { KeyValueStore } from './keyValue';
 import { createCollection, type Collection } from './collection';
+import type { StoredFormat } from './envelope';
+import type { KeyValueStore } from './keyValue';
+import { PREFERENCES_FORMAT, type Preferences } from './preferencesFormat';
+import { PROFILE_FORMAT } from './profileFormat';
 
-export const RUN_BAR_CHOICES = [4, 8, 16] as const;
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
-
-/** The id on a collection that holds a single record. */
+/** The id in a collection that holds a single item. */
 export const SINGLETON_ID = 'current';
 
-const isoTime = v.pipe(v.string(), v.isoTimestamp());
-
-const preferencesSchema = v.object({
-    /** Null follows the system. */
-    language: v.nullable(v.picklist(LANGUAGE_CODES)),
-    runBars: v.picklist(RUN_BAR_CHOICES),
-    clickSound: v.picklist(CLICK_SOUNDS),
-    appearance: v.picklist(APPEARANCES),
-    bpm: setupSchema.entries.bpm,
-    patternId: setupSchema.entries.patternId,
-    pickedOutput: v.picklist(PICKED_KINDS),
-    /** The routes on which calibrating has been suggested. */
-    suggestedRouteIds: v.array(v.string()),
-    runsSinceInterstitial: wholeSchema,
-});
-
-export type Preferences = v.InferOutput<typeof preferencesSchema>;
-
-export const DEFAULT_PREFERENCES: Preferences = {
-    language: null,
-    runBars: 8,
-    clickSound: 'wood',
-    appearance: 'system',
-    bpm: 100,
-    patternId: 'classic',
-    pickedOutput: 'speaker',
-    suggestedRouteIds: [],
-    runsSinceInterstitial: 0,
+const ROUTINE_FORMAT: StoredFormat<CustomRoutine> = {
+    schema: v.object({
+        id: v.string(),
+        builtIn: v.literal(false),
+        pro: v.literal(true),
+        name: v.string(),
+        steps: v.pipe(
+            v.array(setupSchema),
+            v.minLength(STEP_LIMITS.min),
+            v.maxLength(STEP_LIMITS.max),
+        ),
+        createdAt: isoTimeSchema,
+        updatedAt: isoTimeSchema,
+    }),
+    migrations: [],
 };
 
-const profileSchema = v.object({
-    routeId: v.string(),
-    kind: v.picklist(ROUTE_KINDS),
-    label: v.string(),
-    offsetMs: wholeWithin(CALIBRATION_LIMITS),
-    measuredAt: isoTime,
-    source: v.picklist(['auto', 'calibration']),
-});
-
-const routineSchema = v.object({
-    id: v.string(),
-    builtIn: v.literal(false),
-    pro: v.literal(true),
-    name: v.string(),
-    steps: v.pipe(v.array(setupSchema), v.minLength(STEP_LIMITS.min), v.maxLength(STEP_LIMITS.max)),
-    createdAt: isoTime,
-    updatedAt: isoTime,
-});
-
-const entitlementSchema = v.object({
-    pro: v.boolean(),
-    productId: v.nullable(v.picklist(PRODUCT_IDS)),
-    expiresAt: v.nullable(isoTime),
-    lastCheckedAt: isoTime,
-});
+const ENTITLEMENT_FORMAT: StoredFormat<Entitlement> = {
+    schema: v.object({
+        pro: v.boolean(),
+        productId: v.nullable(v.picklist(PRODUCT_IDS)),
+        expiresAt: v.nullable(isoTimeSchema),
+        lastCheckedAt: isoTimeSchema,
+    }),
+    migrations: [],
+};
 
 export interface Collections {
     preferences: Collection<Preferences>;
@@ -83,19 +51,19 @@ export interface Collections {
 }
 
 export const createCollections = (store: KeyValueStore): Collections => ({
-    preferences: createCollection(store, 'settings', preferencesSchema),
-    profiles: createCollection(store, 'profile', profileSchema),
-    routines: createCollection(store, 'routine', routineSchema),
-    entitlement: createCollection(store, 'entitlement', entitlementSchema),
+    preferences: createCollection(store, 'settings', PREFERENCES_FORMAT),
+    profiles: createCollection(store, 'profile', PROFILE_FORMAT),
+    routines: createCollection(store, 'routine', ROUTINE_FORMAT),
+    entitlement: createCollection(store, 'entitlement', ENTITLEMENT_FORMAT),
 });
 
 export const createPurchaseLedger = (store: KeyValueStore): PurchaseLedger => {
-    const collection = createCollection(store, 'purchase', entitlementSchema);
+    const collection = createCollection(store, 'purchase', ENTITLEMENT_FORMAT);
     return {
         read: async () => {
             const { items, hasUnreadable } = await collection.list();
             // "No purchase" would be a guess, and would end Pro.
-            if (hasUnreadable) throw new Error('The purchase record is unreadable');
+            if (hasUnreadable) throw new Error('The stored purchase is unreadable');
             return items[0] ?? null;
         },
         write: (purchase) => collection.update(SINGLETON_ID, () => purchase),

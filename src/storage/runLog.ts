@@ -4,6 +4,7 @@ import {
     EMPTY_SUMMARY,
     extendSummary,
     isKeptRun,
+    type LogEntry,
     type Summary,
 } from '@/core/progress/summary';
 import type { Run } from '@/core/run';
@@ -41,11 +42,14 @@ export interface RecentRuns {
 export interface RunLog {
     /** Reads the index and the loose runs, never the whole history unless the index is lost. */
     overview: () => Promise<LogOverview>;
+    /** Changes nothing if the run is there already, or was there and has been deleted. */
     add: (run: Run) => Promise<void>;
     /** Packs loose runs into a chunk, if enough have gathered. */
     pack: () => Promise<void>;
     /** At least `count` of the newest runs, and all that started at or after `since`. */
     recent: (count: number, since: number) => Promise<RecentRuns>;
+    /** Stores a run that was scored again in the place of the one with its id. */
+    replace: (run: Run) => Promise<void>;
     remove: (run: Run) => Promise<void>;
 }
 
@@ -54,6 +58,18 @@ const CHUNK_RUNS = 40;
 const CHUNK_CHARACTERS = 200_000;
 
 const hasDamage = (pages: readonly RunPage[]): boolean => pages.some(({ isWhole }) => !isWhole);
+
+/** The first pages, as many as fill one chunk. */
+const firstChunkOf = (pages: readonly RunPage[]): RunPage[] => {
+    const chunk: RunPage[] = [];
+    let characters = 0;
+    for (const page of pages) {
+        if (chunk.length === CHUNK_RUNS || characters >= CHUNK_CHARACTERS) break;
+        chunk.push(page);
+        characters += page.size;
+    }
+    return chunk;
+};
 
 export const createRunLog = (store: KeyValueStore): RunLog => {
     const inTurn = createQueue();
@@ -90,6 +106,24 @@ export const createRunLog = (store: KeyValueStore): RunLog => {
             : rebuildIndex(chunks, loose);
     };
 
+    /** The pages that hold the entry. For a new run there is no chunk to read. */
+    const pagesWith = async (entry: LogEntry): Promise<RunPage[]> => {
+        const { chunks } = await listPages(store);
+        const keys = [looseKey(entry), ...chunks.filter((key) => reaches(key, entry.startedAt))];
+        const pages = await readPages(store, keys, entry.id);
+        return pages.filter(({ entries }) => entries.some(({ id }) => id === entry.id));
+    };
+
+    const overwrite = async (run: Run, entry: LogEntry): Promise<void> => {
+        const { index } = await open();
+        const pages = await pagesWith(run);
+        const isPacked = pages.some(({ key }) => key !== looseKey(run));
+        const canMoveRecord = isKeptRun(entry) || index.bests[recordKey(run)]?.runId === run.id;
+        // The next read rebuilds the index, which finds the best run afresh.
+        if (isPacked && canMoveRecord) await cache.drop();
+        for (const page of pages) await replaceEntry(store, page, entry);
+    };
+
     return {
         overview: () =>
             inTurn(async () => {
@@ -100,7 +134,14 @@ export const createRunLog = (store: KeyValueStore): RunLog => {
                 };
             }),
 
-        add: (run) => inTurn(() => writeEntries(store, looseKey(run), [run])),
+        add: (run) =>
+            inTurn(async () => {
+                const pages = await pagesWith(run).catch(() => null);
+                if (pages?.length) return;
+                // A run is saved even when it cannot be looked for. Rebuilding the index removes any copy.
+                if (!pages) await cache.drop();
+                await writeEntries(store, looseKey(run), [run]);
+            }),
 
         pack: () =>
             inTurn(async () => {
@@ -108,10 +149,7 @@ export const createRunLog = (store: KeyValueStore): RunLog => {
                 const { index, loose } = await open();
                 const whole = loose.filter(({ isWhole }) => isWhole);
                 if (whole.length < CHUNK_RUNS) return;
-                let characters = 0;
-                const pages = whole
-                    .slice(0, CHUNK_RUNS)
-                    .filter(({ size }) => (characters += size) - size < CHUNK_CHARACTERS);
+                const pages = firstChunkOf(whole);
                 const entries = entriesOf(pages);
                 const key = chunkKey(entries);
                 // In this order: while the index lacks the chunk, the next read rebuilds and tidies.
@@ -141,20 +179,8 @@ export const createRunLog = (store: KeyValueStore): RunLog => {
                 return { runs, hasMore: chunks.length > 0, hasUnreadable: hasDamage(pages) };
             }),
 
-        remove: (run) =>
-            inTurn(async () => {
-                const { index, loose } = await open();
-                const candidates = await readPages(
-                    store,
-                    index.chunks.filter((key) => reaches(key, run.startedAt)),
-                    run.id,
-                );
-                // The next read rebuilds the index, and the record falls to the next best run.
-                if (index.bests[recordKey(run)]?.runId === run.id) await cache.drop();
-                for (const page of [...loose, ...candidates]) {
-                    if (page.entries.some(({ id }) => id === run.id))
-                        await replaceEntry(store, page, asDeleted(run));
-                }
-            }),
+        replace: (run) => inTurn(() => overwrite(run, run)),
+
+        remove: (run) => inTurn(() => overwrite(run, asDeleted(run))),
     };
 };

@@ -1,10 +1,8 @@
-import * as v from 'valibot';
-
 import { isKeptRun, type LogEntry } from '@/core/progress/summary';
 
 import { serialize, deserialize } from './envelope';
 import { keyOf, type KeyValueStore } from './keyValue';
-import { fromRow, toRow } from './runRows';
+import { fromRow, ROWS_FORMAT, toRow } from './runRows';
 
 /** One stored value of the log: a loose run, or a chunk of runs. */
 export interface RunPage {
@@ -19,7 +17,6 @@ export interface RunPage {
 
 const LOOSE = keyOf('run:');
 const CHUNK = keyOf('runs:');
-const rowsSchema = v.array(v.unknown());
 
 /** Sorts as text in the order of time. */
 const timeText = (time: number): string => String(time).padStart(14, '0');
@@ -62,7 +59,7 @@ export const readPages = async (
 ): Promise<RunPage[]> =>
     (await store.multiGet(keys)).flatMap(([key, text]) => {
         if (!text?.includes(runId)) return [];
-        const rows = deserialize(text, rowsSchema) ?? [];
+        const rows = deserialize(ROWS_FORMAT, text) ?? [];
         const entries = rows.map(fromRow).filter((entry) => entry !== undefined);
         return [
             {
@@ -79,17 +76,20 @@ export const writeEntries = (
     store: KeyValueStore,
     key: string,
     entries: readonly LogEntry[],
-): Promise<void> => store.setItem(key, serialize(entries.map(toRow)));
+): Promise<void> => store.setItem(key, serialize(ROWS_FORMAT, entries.map(toRow)));
 
+/** A deleted run stays deleted. */
 export const replaceEntry = (
     store: KeyValueStore,
     { key, rows }: RunPage,
     entry: LogEntry,
-): Promise<void> =>
-    store.setItem(
-        key,
-        serialize(rows.map((row) => (fromRow(row)?.id === entry.id ? toRow(entry) : row))),
-    );
+): Promise<void> => {
+    const replaced = rows.map((row) => {
+        const stored = fromRow(row);
+        return stored?.id === entry.id && isKeptRun(stored) ? toRow(entry) : row;
+    });
+    return store.setItem(key, serialize(ROWS_FORMAT, replaced));
+};
 
 /** Oldest first. An interrupted packing can leave a run in two pages; deleted in either is deleted. */
 export const distinctEntries = (entries: readonly LogEntry[]): LogEntry[] => {

@@ -1,69 +1,82 @@
 import * as v from 'valibot';
 
 import { parseAs, wholeSchema } from '@/core/parsing';
-import { beatCount, setupSchema } from '@/core/setup';
 import { isKeptRun, type LogEntry } from '@/core/progress/summary';
+import { beatCount, setupSchema } from '@/core/setup';
 import { offsetsSchema } from '@/core/shareCode';
 
-const { patternId, bpm, bars } = setupSchema.entries;
-const head = [v.string(), wholeSchema, v.pipe(v.string(), v.isoDate())] as const;
-const optionalText = v.nullable(v.string());
+import type { StoredFormat } from './envelope';
 
-const runRowSchema = v.strictTuple([
-    ...head,
-    patternId,
-    bpm,
-    bars,
-    v.number(),
-    offsetsSchema,
-    v.array(wholeSchema),
-    optionalText,
-    optionalText,
-]);
+const optionalText = v.optional(v.nullable(v.string()), null);
+const optionalTimes = v.optional(v.array(wholeSchema), []);
+
+/** A field that has its default is not stored, and one with a default can be added at any time. */
+const detailsSchema = v.object({
+    ...setupSchema.entries,
+    strayTimesMs: optionalTimes,
+    outsideTimesMs: optionalTimes,
+    latencyMsUsed: v.optional(v.number(), 0),
+    clockErrorMs: v.optional(v.nullable(v.number()), null),
+    routeId: optionalText,
+    isDriftRelative: v.optional(v.boolean(), false),
+    routineId: optionalText,
+    challengeOfRunCode: optionalText,
+});
+
+const DEFAULTS: Record<string, unknown> = v.getDefaults(detailsSchema);
+
+const head = [v.string(), wholeSchema, v.pipe(v.string(), v.isoDate())] as const;
+const runRowSchema = v.strictTuple([...head, offsetsSchema, detailsSchema]);
 const deletedRowSchema = v.strictTuple([...head, wholeSchema]);
 
-/** A run is an array, not an object: the names would be a third of what is stored. */
+/** What every run has goes by position, which saves a tenth of the store. The rest goes by name. */
 export const toRow = (entry: LogEntry): unknown[] => {
-    const { id, startedAt, day } = entry;
-    if (!isKeptRun(entry)) return [id, startedAt, day, entry.durationMs];
-    const setup = [entry.patternId, entry.bpm, entry.bars];
-    const played = [entry.latencyMsUsed, entry.offsets, entry.strayTimesMs];
-    return [id, startedAt, day, ...setup, ...played, entry.routineId, entry.challengeOfRunCode];
+    if (!isKeptRun(entry)) return [entry.id, entry.startedAt, entry.day, entry.durationMs];
+    const { id, startedAt, day, offsets, ...details } = entry;
+    const changed = Object.entries(details).filter(
+        ([field, value]) => JSON.stringify(value) !== JSON.stringify(DEFAULTS[field]),
+    );
+    return [id, startedAt, day, offsets, Object.fromEntries(changed)];
 };
 
 export const fromRow = (row: unknown): LogEntry | undefined => {
     const kept = parseAs(runRowSchema, row);
     if (kept) {
-        const [
-            id,
-            startedAt,
-            day,
-            patternId,
-            bpm,
-            bars,
-            latencyMsUsed,
-            offsets,
-            strayTimesMs,
-            routineId,
-            challengeOfRunCode,
-        ] = kept;
-        const run = {
-            id,
-            startedAt,
-            day,
-            patternId,
-            bpm,
-            bars,
-            latencyMsUsed,
-            offsets,
-            strayTimesMs,
-            routineId,
-            challengeOfRunCode,
-        };
-        return offsets.length === beatCount(run) ? run : undefined;
+        const [id, startedAt, day, offsets, details] = kept;
+        const isWhole = offsets.length === beatCount(details);
+        return isWhole ? { id, startedAt, day, offsets, ...details } : undefined;
     }
     const deleted = parseAs(deletedRowSchema, row);
     if (!deleted) return undefined;
     const [id, startedAt, day, durationMs] = deleted;
     return { id, startedAt, day, durationMs };
+};
+
+const VERSION_1_FIELDS = [
+    'id',
+    'startedAt',
+    'day',
+    'patternId',
+    'bpm',
+    'bars',
+    'latencyMsUsed',
+    'offsets',
+    'strayTimesMs',
+    'routineId',
+    'challengeOfRunCode',
+];
+
+/** Version 1 stored every field of a kept run by position. */
+const nameDetails = (row: unknown): unknown => {
+    if (!Array.isArray(row) || row.length !== VERSION_1_FIELDS.length) return row;
+    const { id, startedAt, day, offsets, ...details } = Object.fromEntries<unknown>(
+        VERSION_1_FIELDS.map((field, index) => [field, row[index]]),
+    );
+    return [id, startedAt, day, offsets, details];
+};
+
+/** Rows are checked one by one, by `fromRow`, so that a damaged one costs none of the others. */
+export const ROWS_FORMAT: StoredFormat<unknown[]> = {
+    schema: v.array(v.unknown()),
+    migrations: [(rows) => (Array.isArray(rows) ? rows.map(nameDetails) : rows)],
 };

@@ -1,9 +1,10 @@
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { RhythmTrainer } from '@/App';
+import { DEFAULT_SETUP, setupOf } from '@/core/setup';
 import { createLocalAds } from '@/services/ads/localAds';
 import { createLocalBilling } from '@/services/billing/localBilling';
-import { createPurchaseLedger, DEFAULT_PREFERENCES } from '@/storage/collections';
+import { createPurchaseLedger } from '@/storage/collections';
 
 import { controlAppState } from './appState';
 import { createFakeClock } from './fakeClock';
@@ -51,14 +52,17 @@ export const openApp = async ({
     storage = createFaultyStore(),
     route = SPEAKER,
     outputLatencyMs = 0,
-    preferences = { runBars: 4, bpm: 200 },
+    preferences = { bars: 4, bpm: 200 },
     purchase,
     ...overrides
 } = {}) => {
     if (preferences && !storage.values.has('rt:settings:current')) {
         storage.values.set(
             'rt:settings:current',
-            JSON.stringify({ v: 1, data: { ...DEFAULT_PREFERENCES, ...preferences } }),
+            JSON.stringify({
+                v: 2,
+                data: { ...preferences, setup: setupOf({ ...DEFAULT_SETUP, ...preferences }) },
+            }),
         );
     }
     const clocks = [];

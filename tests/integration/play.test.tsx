@@ -161,7 +161,7 @@ describe('Results', () => {
     });
 
     it('takes steady, far-late taps for headphone delay, and leaves the calibration alone', async () => {
-        const app = await openApp({ preferences: { runBars: 4 } });
+        const app = await openApp({ preferences: { bars: 4 } });
         await app.playRun(190);
         expect(text('result-advice')).toMatch(
             /about 190 ms late, which looks like headphone delay/,

@@ -145,7 +145,7 @@ describe('ads', () => {
     it('never come for Pro', async () => {
         const app = await openApp({
             purchase: 'lifetime',
-            preferences: { runBars: 4, bpm: 240, runsSinceInterstitial: 5 },
+            preferences: { bars: 4, bpm: 240, runsSinceInterstitial: 5 },
         });
         expect(await adsAfterRuns(app, 1)).toEqual([false]);
     });
@@ -162,7 +162,7 @@ describe('ads', () => {
     ])('that %s show nothing and do not hold up play', async (_, ads) => {
         const app = await openApp({
             ads,
-            preferences: { runBars: 4, bpm: 240, runsSinceInterstitial: 2 },
+            preferences: { bars: 4, bpm: 240, runsSinceInterstitial: 2 },
         });
         await adsAfterRuns(app, 1);
         await wait(2000);

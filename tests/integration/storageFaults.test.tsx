@@ -50,7 +50,7 @@ it('saves a run while reads fail, and claims no record that it cannot check', as
     expect(text('run-count-value')).toBe('1');
 });
 
-it.each(['{"v":1,"data":{"bpm', '{"v":2,"data":{}}'])(
+it.each(['{"v":1,"data":{"bpm', '{"v":3,"data":{}}'])(
     'tells of the unreadable settings %s and keeps them aside',
     async (bad) => {
         const storage = createFaultyStore(new Map([['rt:settings:current', bad]]));
@@ -64,6 +64,14 @@ it.each(['{"v":1,"data":{"bpm', '{"v":2,"data":{}}'])(
         ).toEqual([bad]);
     },
 );
+
+it('keeps the stored settings when a field is missing from them', async () => {
+    const stored = { v: 2, data: { setup: { patternId: 'waltz', bpm: 77, bars: 4 } } };
+    await openApp({
+        storage: createFaultyStore(new Map([['rt:settings:current', JSON.stringify(stored)]])),
+    });
+    expect([isShown('unreadable'), text('tempo-value')]).toEqual([false, '77']);
+});
 
 it('keeps a routine in the editor when it cannot be saved', async () => {
     const app = await openApp({ purchase: 'lifetime' });

@@ -6,8 +6,9 @@ import { recordsByPattern } from '@/core/progress/records';
 import { createRunLog } from '@/storage/runLog';
 
 import { seededRandom } from '../../bench/support/random';
+import format1 from '../fixtures/format-1.json';
 import { createFaultyStore } from '../helpers/faultyStore';
-import { storedRun } from '../helpers/runs';
+import { CLASSIC, storedRun } from '../helpers/runs';
 
 const save = async (log, runs) => {
     for (const run of runs) {
@@ -46,7 +47,13 @@ it('keeps every run and an agreeing summary when the app dies between any two wr
         const expected = {
             runs,
             total: 80,
-            bests: { 'classic@100': { runId: 'run-79', accuracyPct: 100 } },
+            bests: {
+                'classic@100': {
+                    runId: 'run-79',
+                    accuracyPct: 100,
+                    setup: { ...CLASSIC, bars: 1 },
+                },
+            },
             hasUnreadable: false,
         };
         expect(await reopen(store.values)).toEqual(expected);
@@ -82,6 +89,68 @@ it('refuses a run when the store is full, loses none, and has room again after d
     expect((await reopen(store.values)).runs).toEqual([...runs.slice(1), storedRun(39)]);
 });
 
+it('changes nothing when runs that it holds, or has deleted, are added again', async () => {
+    const runs = runsUpTo(45);
+    const store = createFaultyStore(await filled(runs));
+    const log = createRunLog(store);
+    await log.remove(runs[3]);
+    await log.remove(runs[43]);
+    await log.overview();
+    const before = new Map(store.values);
+    await save(log, [...runs.slice(0, 10), ...runs.slice(40)]);
+    expect(store.values).toEqual(before);
+    expect(await reopen(store.values)).toMatchObject({ total: 45, runs: { length: 43 } });
+});
+
+it('counts a packed run once when it is added again while reads fail', async () => {
+    const runs = runsUpTo(40);
+    const store = Object.assign(createFaultyStore(await filled(runs)), { canRead: false });
+    await createRunLog(store).add(runs[7]);
+    expect(await reopen(store.values)).toMatchObject({ total: 40, runs });
+});
+
+it.each([5, 42])('replaces run %i, which takes the record and is counted once', async (index) => {
+    const values = await filled(runsUpTo(45));
+    await createRunLog(createFaultyStore(values)).replace(storedRun(index));
+    const { total, runs, bests } = await reopen(values);
+    expect([total, runs[index], bests['classic@100'].runId]).toEqual([
+        45,
+        storedRun(index),
+        `run-${index}`,
+    ]);
+});
+
+it('rebuilds an index that was worked out by other scoring rules', async () => {
+    const values = await filled(runsUpTo(40));
+    const index = JSON.parse(values.get('rt:index'));
+    index.data.bests['classic@100'].accuracyPct = 12;
+    const bestWith = async (scoring) => {
+        values.set('rt:index', JSON.stringify({ ...index, data: { ...index.data, scoring } }));
+        return (await reopen(values)).bests['classic@100'].accuracyPct;
+    };
+    expect([await bestWith(index.data.scoring), await bestWith(1)]).toEqual([12, 80]);
+});
+
+it('has every run of format 1 when the app dies between any two writes after the upgrade', async () => {
+    const { runs, bests } = await reopen(new Map(Object.entries(format1)));
+    expect(runs).toHaveLength(40);
+    for (const writes of range(5)) {
+        const store = Object.assign(createFaultyStore(new Map(Object.entries(format1))), {
+            writesLeft: writes,
+        });
+        const log = createRunLog(store);
+        await log.overview();
+        // Rewrites the old chunk in the new format.
+        await log.replace(runs[3]).catch(() => {});
+        expect(await reopen(store.values)).toEqual({
+            runs,
+            bests,
+            total: 41,
+            hasUnreadable: false,
+        });
+    }
+});
+
 it('rejects when a read fails, and writes nothing', async () => {
     const values = await filled(runsUpTo(45));
     const store = Object.assign(createFaultyStore(new Map(values)), { canRead: false });
@@ -93,7 +162,7 @@ it('rejects when a read fails, and writes nothing', async () => {
 
 it.each([
     ['damaged', '{"v":1,"data":[["run'],
-    ['from a newer version', '{"v":2,"data":{"runs":[]}}'],
+    ['from a newer version', '{"v":3,"data":{"runs":[]}}'],
 ])('leaves a value that is %s as it is, reports it, and loads the rest', async (_, bad) => {
     const values = await filled(runsUpTo(85));
     const badKeys = [

@@ -6,7 +6,7 @@ import type { Run } from '@/core/run';
 import { setupOf } from '@/core/setup';
 import { useLocks } from '@/hooks/useLocks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useStores } from '@/hooks/useStores';
+import { usePreferences } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { Typography } from '../ui/Typography';
@@ -19,20 +19,20 @@ export const AdvicePanel = ({ run }: { run: Run }): ReactElement => {
     const st = useReportStyles();
     const { t, format } = useI18n();
     const navigation = useAppNavigation();
-    const { preferences } = useStores();
+    const home = usePreferences((state) => state.setup);
+    const changeSetup = usePreferences((state) => state.changeSetup);
     const { unlessLocked } = useLocks();
     const advice = useMemo(() => adviseOn(run), [run]);
 
     const playAt = (bpm: number): void =>
         unlessLocked(run, () => {
-            const home = preferences.getState();
             // Home moves up with the player only if this run was Home's own choice.
             const isHomeChoice =
                 !run.challengeOfRunCode &&
                 !run.routineId &&
                 home.bpm === run.bpm &&
                 home.patternId === run.patternId;
-            if (isHomeChoice) home.change({ bpm });
+            if (isHomeChoice) changeSetup({ bpm });
             navigation.replace('Play', { setup: { ...setupOf(run), bpm } });
         });
 

@@ -31,7 +31,7 @@ export const StorageNotice = (): ReactElement => {
     const unsavedRuns = useStore(progress, (state) => state.unsaved.length);
     const didSaveFail = useStore(preferences, (state) => state.didSaveFail);
     const saveAgain = (): void => {
-        preferences.getState().change({});
+        preferences.getState().saveAgain();
         void progress.getState().saveAgain();
     };
     return (

@@ -1,8 +1,9 @@
-import { mean, roundMs, scatter, sum } from '../numbers';
+import { mean, range, roundMs, scatter, sum } from '../numbers';
 import type { BeatSchedule } from '../schedule';
 import type { MatchedTaps } from './judge';
 import {
     gradeOf,
+    MATCH_WINDOW_MS,
     rate,
     STRAY_PENALTY_POINTS,
     windowOf,
@@ -39,6 +40,9 @@ export const accuracyOf = (offsets: readonly Offset[], strayCount: number): numb
     const points = sum(offsets.map((offset) => windowOf(offset)?.points ?? 0));
     return Math.max(0, points - strayCount * STRAY_PENALTY_POINTS) / offsets.length;
 };
+
+/** Changes when a window, a weight or the formula does: the accuracy of a run that meets them all. */
+export const SCORING_FINGERPRINT = accuracyOf(range(MATCH_WINDOW_MS + 2), 1);
 
 export const scoreOffsets = (offsets: readonly Offset[], strayCount: number): Score => {
     const counts = { perfect: 0, great: 0, good: 0, okay: 0, miss: 0, stray: strayCount };

@@ -7,7 +7,7 @@ import { PracticeFigures } from '@/components/PracticeFigures';
 import { Wrap } from '@/components/ui/containers';
 import { useLocks } from '@/hooks/useLocks';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { usePreference } from '@/hooks/useStores';
+import { usePreferences } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { AdBanner } from './components/AdBanner';
@@ -22,7 +22,8 @@ export const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
     const st = useHomeStyles();
     const { t } = useI18n();
     const { hasPro, openPaywall } = useLocks();
-    const [patternId, setPatternId] = usePreference('patternId');
+    const patternId = usePreferences((state) => state.setup.patternId);
+    const changeSetup = usePreferences((state) => state.changeSetup);
     return (
         <ScreenLayout
             footer={
@@ -34,7 +35,11 @@ export const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
         >
             <HomeHeader />
             <TempoDial />
-            <PatternPicker chosen={patternId} onChoose={setPatternId} testID="pattern-picker" />
+            <PatternPicker
+                chosen={patternId}
+                onChoose={(chosen) => changeSetup({ patternId: chosen })}
+                testID="pattern-picker"
+            />
             <OutputRow testID="current-output" />
             <PracticeFigures />
             <Wrap style={st.tiles}>

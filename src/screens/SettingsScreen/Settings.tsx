@@ -7,15 +7,15 @@ import { Column } from '@/components/ui/containers';
 import { CLICK_SOUNDS } from '@/core/audio/clickSounds';
 import { clicksOf, COUNT_IN_BEATS, scheduleBeats } from '@/core/schedule';
 import { usePlayback } from '@/hooks/usePlayback';
-import { usePreference } from '@/hooks/useStores';
+import { usePreference, usePreferences } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 import { LANGUAGE_CODES, LANGUAGE_NAMES } from '@/i18n/languages';
-import { APPEARANCES, RUN_BAR_CHOICES, type Preferences } from '@/storage/collections';
+import { APPEARANCES, RUN_BAR_CHOICES, type Preferences } from '@/storage/preferencesFormat';
 
 import { ProSection } from './components/ProSection';
 import { useSectionStyles } from './styles';
 
-type ChoiceKey = 'runBars' | 'clickSound' | 'appearance' | 'language';
+type ChoiceKey = 'clickSound' | 'appearance' | 'language';
 
 interface PreferenceChoiceProps<Key extends ChoiceKey> extends Omit<
     ComponentProps<typeof ChoiceChips<Preferences[Key]>>,
@@ -52,16 +52,21 @@ export const Settings = (): ReactElement => {
     const st = useSectionStyles();
     const { t } = useI18n();
     const { start } = usePlayback();
+    const bars = usePreferences((state) => state.setup.bars);
+    const changeSetup = usePreferences((state) => state.changeSetup);
     return (
         <ScreenLayout title={t('settings.title')}>
             <Column style={st.sections}>
-                <PreferenceChoice
-                    preference="runBars"
-                    label={t('settings.runLength')}
-                    options={RUN_BAR_CHOICES}
-                    nameOf={(count) => t('unit.bars', { count })}
-                    testID="run-bars"
-                />
+                <Column title={t('settings.runLength')}>
+                    <ChoiceChips<number>
+                        label={t('settings.runLength')}
+                        options={RUN_BAR_CHOICES}
+                        chosen={bars}
+                        nameOf={(count) => t('unit.bars', { count })}
+                        onChoose={(count) => changeSetup({ bars: count })}
+                        testID="run-bars"
+                    />
+                </Column>
                 <PreferenceChoice
                     preference="clickSound"
                     label={t('settings.clickSound')}

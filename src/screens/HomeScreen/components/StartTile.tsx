@@ -16,10 +16,7 @@ export const StartTile = (): ReactElement => {
     const { t, format } = useI18n();
     const navigation = useAppNavigation();
     const { isLocked, unlessLocked } = useLocks();
-    const [patternId] = usePreference('patternId');
-    const [bpm] = usePreference('bpm');
-    const [bars] = usePreference('runBars');
-    const setup = { patternId, bpm, bars };
+    const [setup] = usePreference('setup');
     return (
         <Touchable
             testID="start-run"

@@ -7,7 +7,7 @@ import { Typography, Hint } from '@/components/ui/Typography';
 import { Card, Row } from '@/components/ui/containers';
 import { clamp } from '@/core/numbers';
 import { BPM_LIMITS } from '@/core/setup';
-import { usePreference, useStores } from '@/hooks/useStores';
+import { usePreferences } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
@@ -18,12 +18,11 @@ export const TempoDial = (): ReactElement => {
     const st = useHomeStyles();
     const palette = usePalette();
     const { t, format } = useI18n();
-    const { preferences } = useStores();
-    const [bpm, setBpm] = usePreference('bpm');
+    const bpm = usePreferences((state) => state.setup.bpm);
+    const changeSetup = usePreferences((state) => state.changeSetup);
+    const nudge = usePreferences((state) => state.nudgeTempo);
     const choose = (value: number): void =>
-        setBpm(clamp(Math.round(value), BPM_LIMITS.min, BPM_LIMITS.max));
-    // From the store, not this render, so that two presses within one frame both count.
-    const nudge = (by: number): void => choose(preferences.getState().bpm + by);
+        changeSetup({ bpm: clamp(Math.round(value), BPM_LIMITS.min, BPM_LIMITS.max) });
     return (
         <Card style={st.tempo}>
             <Row>

@@ -1,0 +1,42 @@
+import * as v from 'valibot';
+
+import { CLICK_SOUNDS } from '@/core/audio/clickSounds';
+import { PICKED_KINDS } from '@/core/latency';
+import { parseAs, wholeSchema } from '@/core/parsing';
+import { DEFAULT_SETUP, setupSchema } from '@/core/setup';
+import { LANGUAGE_CODES } from '@/i18n/languages';
+
+import type { StoredFormat } from './envelope';
+
+export const RUN_BAR_CHOICES = [4, 8, 16] as const;
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
+/** Every field has a default, so a field that is added later leaves the stored ones as they are. */
+const schema = v.object({
+    /** What Start plays. */
+    setup: v.optional(setupSchema, DEFAULT_SETUP),
+    /** Null follows the system. */
+    language: v.optional(v.nullable(v.picklist(LANGUAGE_CODES)), null),
+    clickSound: v.optional(v.picklist(CLICK_SOUNDS), 'wood'),
+    appearance: v.optional(v.picklist(APPEARANCES), 'system'),
+    pickedOutput: v.optional(v.picklist(PICKED_KINDS), 'speaker'),
+    /** The routes on which calibrating has been suggested. */
+    suggestedRouteIds: v.optional(v.array(v.string()), []),
+    runsSinceInterstitial: v.optional(wholeSchema, 0),
+});
+
+export type Preferences = v.InferOutput<typeof schema>;
+
+export const DEFAULT_PREFERENCES: Preferences = v.getDefaults(schema);
+
+/** Version 1 had the setup's fields among the others. */
+const gatherSetup = (data: unknown): unknown => {
+    const fields = parseAs(v.record(v.string(), v.unknown()), data);
+    if (!fields) return data;
+    return {
+        ...fields,
+        setup: { patternId: fields.patternId, bpm: fields.bpm, bars: fields.runBars },
+    };
+};
+
+export const PREFERENCES_FORMAT: StoredFormat<Preferences> = { schema, migrations: [gatherSetup] };

@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+
+import { CALIBRATION_LIMITS } from '@/core/calibration';
+import { ROUTE_KINDS, type LatencyProfile } from '@/core/latency';
+import { isoTimeSchema } from '@/core/parsing';
+import { wholeWithin } from '@/core/setup';
+
+import type { StoredFormat } from './envelope';
+
+export const PROFILE_FORMAT: StoredFormat<LatencyProfile> = {
+    schema: v.object({
+        routeId: v.string(),
+        kind: v.picklist(ROUTE_KINDS),
+        label: v.string(),
+        offsetMs: wholeWithin(CALIBRATION_LIMITS),
+        measuredAt: isoTimeSchema,
+        source: v.picklist(['auto', 'calibration']),
+    }),
+    migrations: [],
+};
