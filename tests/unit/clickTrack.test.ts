@@ -101,3 +101,24 @@ it('holds the longest track, of 65 MB, in under 1 MB', () => {
     expect(bytesIn(pieces)).toBeGreaterThan(65e6);
     expect(bytesIn([...new Set(pieces)])).toBeLessThan(1e6);
 });
+
+it.each([0, 7])('mixes a sound that comes %i ms after another, and moves neither', (gapMs) => {
+    const clicks = [
+        { timeMs: 300, accent: 'plain' },
+        { timeMs: 100 + gapMs, accent: 'tap' },
+        { timeMs: 100, accent: 'plain' },
+    ];
+    const { samples, onsets } = readWav(
+        renderTrack({ clicks, lengthMs: 400, sound: 'wood', sampleRate: 48_000 }),
+    );
+    expect([onsets, samples.length]).toEqual([[4800, 14_400], 19_200]);
+    const [click, tap] = ['plain', 'tap'].map((accent) => synthesiseClick('wood', accent, 48_000));
+    const sums = Array.from(
+        { length: tap.length + gapMs * 48 },
+        (_, at) => (click[at] ?? 0) + (tap[at - gapMs * 48] ?? 0),
+    );
+    const gain = Math.min(1, 32_767 / Math.max(...sums.map(Math.abs)));
+    expect(
+        Math.max(...sums.map((sum, at) => Math.abs(samples[4800 + at] - gain * sum))),
+    ).toBeLessThanOrEqual(1);
+});

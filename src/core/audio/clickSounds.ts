@@ -1,7 +1,8 @@
 export const CLICK_SOUNDS = ['wood', 'beep', 'rim'] as const;
 export type ClickSound = (typeof CLICK_SOUNDS)[number];
 
-export type Accent = 'countIn' | 'strong' | 'plain';
+/** `tap` is the player's own tap, in a replay. */
+export type Accent = 'countIn' | 'strong' | 'plain' | 'tap';
 
 export interface Click {
     timeMs: number;
@@ -44,6 +45,7 @@ const VOICES: Record<Accent, { pitch: number; level: number }> = {
     countIn: { pitch: 0.75, level: 0.8 },
     plain: { pitch: 1, level: 0.7 },
     strong: { pitch: 1.5, level: 0.95 },
+    tap: { pitch: 0.4, level: 0.7 },
 };
 
 /** 16-bit samples. Cosines put the peak on the first sample, so the onset is unambiguous. */

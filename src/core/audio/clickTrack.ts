@@ -1,7 +1,7 @@
 import { synthesiseClick, type Accent, type Click, type ClickSound } from './clickSounds';
 
 export interface TrackSpec {
-    /** In time order, in ms from the start of the track. */
+    /** In ms from the start of the track. */
     clicks: readonly Click[];
     lengthMs: number;
     sound: ClickSound;
@@ -34,6 +34,27 @@ const wavHeader = (samples: number, sampleRate: number): TrackPiece => {
     return header;
 };
 
+type Samples = Int16Array<ArrayBuffer>;
+
+/** Sounds that overlap, and so have to be mixed. */
+interface Cluster {
+    firstSample: number;
+    length: number;
+    parts: { accent: Accent; delay: number }[];
+}
+
+const FULL_SCALE = 32_767;
+
+/** Turned down as a whole where the sum would clip. */
+const mix = ({ length, parts }: Cluster, soundOf: (accent: Accent) => Samples): Samples => {
+    if (parts.length === 1) return soundOf(parts[0].accent);
+    const sums = new Int32Array(length);
+    for (const { accent, delay } of parts)
+        soundOf(accent).forEach((sample, at) => (sums[delay + at] += sample));
+    const peak = sums.reduce((most, sample) => Math.max(most, Math.abs(sample)), FULL_SCALE);
+    return Int16Array.from(sums, (sample) => (sample * FULL_SCALE) / peak);
+};
+
 /** A mono 16-bit WAV file with each click on its exact sample, as the pieces to write in order. */
 export const renderTrack = ({ clicks, lengthMs, sound, sampleRate }: TrackSpec): TrackPiece[] => {
     const toSample = (timeMs: number): number => Math.round((timeMs * sampleRate) / 1000);
@@ -41,10 +62,10 @@ export const renderTrack = ({ clicks, lengthMs, sound, sampleRate }: TrackSpec):
         Math.round((Math.random() * 2 - 1) * HISS_PEAK),
     );
     const pieces = [wavHeader(toSample(lengthMs), sampleRate)];
-    const shared = new Map<Accent | number, TrackPiece>();
+    const shared = new Map<string | number, TrackPiece>();
     let written = 0;
 
-    const write = (key: Accent | number, make: () => Int16Array<ArrayBuffer>): void => {
+    const write = (key: string | number, make: () => Samples): void => {
         const piece = shared.get(key) ?? new Uint8Array(make().buffer);
         shared.set(key, piece);
         pieces.push(piece);
@@ -57,9 +78,26 @@ export const renderTrack = ({ clicks, lengthMs, sound, sampleRate }: TrackSpec):
         }
     };
 
-    for (const { timeMs, accent } of clicks) {
-        fillUntil(toSample(timeMs));
-        write(accent, () => synthesiseClick(sound, accent, sampleRate));
+    const sounds: Partial<Record<Accent, Samples>> = {};
+    const soundOf = (accent: Accent): Samples =>
+        (sounds[accent] ??= synthesiseClick(sound, accent, sampleRate));
+
+    const clusters: Cluster[] = [];
+    for (const { timeMs, accent } of [...clicks].sort((a, b) => a.timeMs - b.timeMs)) {
+        const sample = toSample(timeMs);
+        let cluster = clusters.at(-1);
+        if (!cluster || sample >= cluster.firstSample + cluster.length) {
+            cluster = { firstSample: sample, length: 0, parts: [] };
+            clusters.push(cluster);
+        }
+        const delay = sample - cluster.firstSample;
+        cluster.parts.push({ accent, delay });
+        cluster.length = Math.max(cluster.length, delay + soundOf(accent).length);
+    }
+
+    for (const cluster of clusters) {
+        fillUntil(cluster.firstSample);
+        write(JSON.stringify(cluster.parts), () => mix(cluster, soundOf));
     }
     fillUntil(toSample(lengthMs));
     return pieces;
