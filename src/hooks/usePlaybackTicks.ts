@@ -1,12 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import type { HeardTime } from '@/core/time';
 import type { Playback } from '@/services/playback';
 
 /** Calls back with the playback's time at intervals, from when its sound has begun. */
 export const usePlaybackTicks = (
     playback: Playback | null,
     intervalMs: number,
-    onTick: (nowMs: number) => void,
+    onTick: (nowMs: HeardTime) => void,
 ): void => {
     const tick = useEffectEvent(onTick);
     useEffect(() => {

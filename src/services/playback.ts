@@ -1,16 +1,19 @@
 import { AppState } from 'react-native';
 
 import type { Click, ClickSound } from '@/core/audio/clickSounds';
-import { plausibleStamp } from '@/core/audio/timeMap';
+import { heardTime, trackTime, type EventTime, type HeardTime, type TrackTime } from '@/core/time';
 
 import type { Clock, ClockFault } from './clock/clock';
 import type { RouteSource } from './route/routeSource';
 
 export type StopCause = ClockFault | 'paused' | 'background' | 'routeChanged';
 
-/** Its times share any zero that suits the caller, and so do the playback's. */
+/** What to play. Its times are in ms from the first beat, so a count-in's are negative. */
 export interface Programme {
+    /** What sounds, earliest first. */
     clicks: readonly Click[];
+    /** The beats that taps are measured against, whether or not they sound. */
+    scoredTimesMs?: readonly number[];
     /** From when taps are measured. Left out where none are. */
     measuredFromMs?: number;
     endMs: number;
@@ -27,8 +30,11 @@ export interface PlaybackOptions extends Programme {
 export interface Playback {
     latencyMs: number;
     /** Null until the sound has begun. */
-    now: () => number | null;
-    timeOfTap: (stampMs: number) => number | null;
+    now: () => HeardTime | null;
+    /** Ask again once it has ended: the clock knows more by then. */
+    timeOfTap: (stampMs: EventTime) => HeardTime | null;
+    /** Once it has ended, how far a tap's time may be off. */
+    clockErrorMs: () => number | null;
     stop: () => void;
 }
 
@@ -47,6 +53,7 @@ export const startPlayback = (
 ): Playback => {
     const {
         clicks,
+        scoredTimesMs = [],
         measuredFromMs = Infinity,
         endMs,
         sound,
@@ -56,8 +63,9 @@ export const startPlayback = (
     } = options;
     const zeroMs = Math.max(LEAD_IN_MS - clicks[0].timeMs, TRUSTED_FROM_MS - measuredFromMs);
     const latencyMs = clock.outputLatencyMs() + calibrationMs;
-    const asHeard = (clockMs: number | null): number | null =>
-        clockMs === null ? null : clockMs - zeroMs - latencyMs;
+    const asHeard = (clockMs: TrackTime | null): HeardTime | null =>
+        clockMs === null ? null : heardTime(clockMs - zeroMs - latencyMs);
+    const inTrack = (timeMs: number): TrackTime => trackTime(zeroMs + timeMs);
 
     const routeId = routes.read()?.id;
     const hasRouteChanged = (): boolean => routes.read()?.id !== routeId;
@@ -91,11 +99,12 @@ export const startPlayback = (
         clock.stop();
     };
 
-    for (const { timeMs, accent } of clicks) clock.scheduleClick(zeroMs + timeMs, accent);
+    for (const { timeMs, accent } of clicks) clock.scheduleClick(inTrack(timeMs), accent);
     clock.start({
         sound,
         sampleRate: routes.sampleRate(),
-        endMs: zeroMs + endMs + latencyMs,
+        scoredTimesMs: scoredTimesMs.map(inTrack),
+        endMs: inTrack(endMs + latencyMs),
         onEnd: () => finish(outsideCause()),
         // Unplugging and leaving the app also pause the player; those are the causes to name.
         onFault: (fault) => finish(outsideCause() ?? fault),
@@ -104,8 +113,8 @@ export const startPlayback = (
     return {
         latencyMs,
         now: () => asHeard(clock.now()),
-        timeOfTap: (stampMs) =>
-            asHeard(clock.timeOfEvent(plausibleStamp(stampMs, performance.now()))),
+        timeOfTap: (stampMs) => asHeard(clock.timeOfEvent(stampMs)),
+        clockErrorMs: clock.errorMs,
         stop,
     };
 };

@@ -4,6 +4,7 @@ import { barAt, beatsUpTo, clicksOf, COUNT_IN_BEATS, type BeatSchedule } from '@
 import { createJudge, type MatchedTaps, type Verdict } from '@/core/scoring/judge';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
 import { standingOf, type Standing } from '@/core/scoring/score';
+import type { HeardTime } from '@/core/time';
 import type { Programme } from '@/services/playback';
 
 /** What Play shows. It changes on a tap or a beat, never with a frame. */
@@ -22,10 +23,10 @@ export interface LiveState extends Standing {
     didMiss: boolean;
 }
 
-/** Follows one run. Times are in ms from the first beat, as heard. */
+/** Follows one run.  */
 export interface LiveRun extends StoreApi<LiveState> {
-    advance: (nowMs: number) => void;
-    tap: (timeMs: number) => void;
+    advance: (nowMs: HeardTime) => void;
+    tap: (timeMs: HeardTime) => void;
 }
 
 export const KEPT_VERDICTS = 6;
@@ -34,6 +35,7 @@ const DELIVERY_GRACE_MS = 250;
 
 export const programmeOf = (schedule: BeatSchedule): Programme => ({
     clicks: clicksOf(schedule),
+    scoredTimesMs: schedule.beatTimesMs,
     measuredFromMs: 0,
     endMs:
         schedule.beatTimesMs[schedule.beatTimesMs.length - 1] + MATCH_WINDOW_MS + DELIVERY_GRACE_MS,
@@ -55,7 +57,7 @@ export const createLiveRun = (schedule: BeatSchedule): LiveRun => {
     }));
     let lastTapMs = -Infinity;
 
-    const advance = (nowMs: number): void => {
+    const advance = (nowMs: HeardTime): void => {
         const state = store.getState();
         const quartersToGo = Math.ceil(-nowMs / schedule.quarterMs);
         if (state.phase !== 'playing' && quartersToGo <= COUNT_IN_BEATS) {
@@ -82,7 +84,7 @@ export const createLiveRun = (schedule: BeatSchedule): LiveRun => {
         });
     };
 
-    const tap = (timeMs: number): void => {
+    const tap = (timeMs: HeardTime): void => {
         const verdict = judge.tap(timeMs);
         if (!verdict) return;
         lastTapMs = timeMs;

@@ -84,10 +84,7 @@ export const openApp = async ({
     await mount();
 
     const clock = () => clocks.at(-1);
-    const beatsMs = () =>
-        clock()
-            .clicks.filter(({ accent }) => accent !== 'countIn')
-            .map(({ timeMs }) => timeMs);
+    const beatsMs = () => clock().options.scoredTimesMs;
     const reach = (timeMs) => wait(Math.max(0, Math.ceil(timeMs - clock().now())));
     const tapBeat = async (beat, offsetMs) => {
         const timeMs = beatsMs()[beat] + offsetMs;

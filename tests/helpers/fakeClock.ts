@@ -19,6 +19,7 @@ export const createFakeClock = (outputLatencyMs = 0) => {
         timeOfEvent: (stampMs) => (startedAt === null ? null : stampMs - startedAt),
         now: () => clock.timeOfEvent(performance.now()),
         outputLatencyMs: () => outputLatencyMs,
+        errorMs: () => 0,
         /** The time stamp of a moment on this clock. */
         stampOf: (timeMs) => startedAt + timeMs,
     };

@@ -27,7 +27,7 @@ describe('scoring, from time stamp to result', () => {
         });
         const live = createLiveRun(schedule);
         for (const tapMs of taps) {
-            const stampMs = clock.stampOf(clock.clicks[4].timeMs + tapMs);
+            const stampMs = clock.stampOf(clock.options.scoredTimesMs[0] + tapMs);
             jest.advanceTimersByTime(Math.max(0, Math.ceil(stampMs - performance.now())));
             live.tap(playback.timeOfTap(stampMs));
         }

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
-import { plausibleStamp } from '@/core/audio/timeMap';
+import { plausibleStamp } from '@/core/time';
 import { playWithExpoAudio } from '@/services/clock/expoPlayer';
 import { createTrackClock } from '@/services/clock/trackClock';
 
@@ -70,6 +70,7 @@ const startClock = (behaviour = {}, seed = 1) => {
     clock.start({
         sound: 'wood',
         sampleRate: 8000,
+        scoredTimesMs: [FIRST_BEAT_MS, LAST_BEAT_MS],
         endMs: END_MS,
         onEnd: () => outcomes.push('end'),
         onFault: (fault) => outcomes.push(fault),

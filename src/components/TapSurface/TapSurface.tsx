@@ -5,24 +5,22 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { eventNow, plausibleStamp, type EventTime } from '@/core/time';
 import { useI18n } from '@/hooks/useI18n';
-import type { Playback } from '@/services/playback';
 
 import { Typography } from '../ui/Typography';
 import { usePadStyles } from './styles';
 import { useTapInput } from './useTapInput';
 
 interface TapSurfaceProps {
-    playback: Playback | null;
-    /** Gets each tap's time in the playback, as heard. */
-    onTap: (timeMs: number) => void;
+    onTap: (stampMs: EventTime) => void;
     children: ReactNode;
 }
 
 const FADE = { duration: 120 };
 
 /** A whole screen, kept awake, with `children` on top and the tap pad in all the space below. */
-export const TapSurface = ({ playback, onTap, children }: TapSurfaceProps): ReactElement => {
+export const TapSurface = ({ onTap, children }: TapSurfaceProps): ReactElement => {
     const st = usePadStyles();
     const { t } = useI18n();
     const { top } = useSafeAreaInsets();
@@ -41,10 +39,7 @@ export const TapSurface = ({ playback, onTap, children }: TapSurfaceProps): Reac
     );
 
     const input = useTapInput({
-        onTap: (stampMs) => {
-            const timeMs = playback?.timeOfTap(stampMs) ?? null;
-            if (timeMs !== null) onTap(timeMs);
-        },
+        onTap: (stampMs) => onTap(plausibleStamp(stampMs, eventNow())),
         onKey: (isDown) => light.set(isDown ? 1 : withTiming(0, FADE)),
     });
 

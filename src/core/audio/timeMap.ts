@@ -1,3 +1,5 @@
+import { trackTime, type EventTime, type TrackTime } from '../time';
+
 /** How many readings one estimate rests on. Counted, not timed, so a busy app never empties it. */
 export const WINDOW_READINGS = 40;
 /** Android's position can be wrong in either direction until this far into a track. */
@@ -14,9 +16,9 @@ export type MapFault = 'stalled' | 'jumped';
 /** Maps the time base of input events to the position in the playing track. */
 export interface TimeMap {
     /** Takes the player's position and the event time just *after* it was read. */
-    add: (positionMs: number, eventTimeMs: number) => MapFault | null;
+    add: (positionMs: TrackTime, eventTimeMs: EventTime) => MapFault | null;
     /** Null until the position has advanced. */
-    toTrackTime: (eventTimeMs: number) => number | null;
+    toTrackTime: (eventTimeMs: EventTime) => TrackTime | null;
     /** Whether the estimate rests on a full window of settled readings. */
     isFirm: () => boolean;
 }
@@ -58,15 +60,8 @@ export const createTimeMap = (): TimeMap => {
             keepLatest(estimatesMs, estimateMs);
             return Math.max(...estimatesMs) - Math.min(...estimatesMs) > JUMP_MS ? 'jumped' : null;
         },
-        toTrackTime: (eventTimeMs) => (estimateMs === null ? null : eventTimeMs + estimateMs),
+        toTrackTime: (eventTimeMs) =>
+            estimateMs === null ? null : trackTime(eventTimeMs + estimateMs),
         isFirm,
     };
 };
-
-const OLDEST_STAMP_MS = 3000;
-/** Browsers round stamps and the present separately, so a true stamp can seem a little ahead. */
-const NEWEST_STAMP_MS = 2;
-
-/** An input event's own time stamp, or the present where the stamp is on some other time base. */
-export const plausibleStamp = (stampMs: number, nowMs: number): number =>
-    stampMs <= nowMs + NEWEST_STAMP_MS && stampMs >= nowMs - OLDEST_STAMP_MS ? stampMs : nowMs;

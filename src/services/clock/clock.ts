@@ -1,13 +1,16 @@
 import type { Accent, ClickSound } from '@/core/audio/clickSounds';
 import type { MapFault } from '@/core/audio/timeMap';
+import type { EventTime, TrackTime } from '@/core/time';
 
 export type ClockFault = MapFault | 'interrupted' | 'noAudio';
 
 export interface ClockStart {
     sound: ClickSound;
     sampleRate: number;
+    /** The times that taps are measured against, whether or not they sound. In time order. */
+    scoredTimesMs: readonly TrackTime[];
     /** When the last tap can have arrived. */
-    endMs: number;
+    endMs: TrackTime;
     /** Time has held up until `endMs`. The clock has stopped. */
     onEnd: () => void;
     /** Time can no longer be trusted. The clock has stopped. */
@@ -16,15 +19,17 @@ export interface ClockStart {
 
 /** The audio clock of one playback. Times are in ms from the start of its sound. */
 export interface Clock {
-    /** Call before `start`, in time order. */
-    scheduleClick: (timeMs: number, accent: Accent) => void;
+    /** Call before `start`. */
+    scheduleClick: (timeMs: TrackTime, accent: Accent) => void;
     start: (options: ClockStart) => void;
     /** Silences it for good, and calls nothing back. */
     stop: () => void;
     /** Null until the sound has begun. */
-    now: () => number | null;
-    /** The clock's time at an input event's time stamp, which is on the base of `performance.now()`. */
-    timeOfEvent: (stampMs: number) => number | null;
+    now: () => TrackTime | null;
+    /** The clock's best estimate so far of its time at an input event. It still answers once stopped. */
+    timeOfEvent: (stampMs: EventTime) => TrackTime | null;
     /** The output delay that `now()` does not include yet. */
     outputLatencyMs: () => number;
+    /** Once it has ended, how far `timeOfEvent` may be off. Null where it cannot tell. */
+    errorMs: () => number | null;
 }

@@ -1,5 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
+import { trackTime } from '@/core/time';
+
 import type { PlayTrack } from './trackClock';
 import { storeTrack } from './trackFile';
 
@@ -36,5 +38,5 @@ export const playWithExpoAudio: PlayTrack = async (pieces, onHalt) => {
         release();
         throw error;
     }
-    return { positionMs: () => player.currentTime * 1000, release };
+    return { positionMs: () => trackTime(player.currentTime * 1000), release };
 };

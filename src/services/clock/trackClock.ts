@@ -1,11 +1,12 @@
 import type { Click } from '@/core/audio/clickSounds';
 import { renderTrack, type TrackPiece } from '@/core/audio/clickTrack';
 import { createTimeMap, SETTLED_AT_MS, WINDOW_READINGS } from '@/core/audio/timeMap';
+import { eventNow, type TrackTime } from '@/core/time';
 
 import type { Clock, ClockFault, ClockStart } from './clock';
 
 export interface TrackPlayer {
-    positionMs: () => number;
+    positionMs: () => TrackTime;
     /** Silences the player and frees its track. */
     release: () => void;
 }
@@ -34,7 +35,7 @@ export const createTrackClock = (playTrack: PlayTrack): Clock => {
     let startTimer: ReturnType<typeof setTimeout> | undefined;
     let isStopped = false;
 
-    const now = (): number | null => timeMap.toTrackTime(performance.now());
+    const now = (): TrackTime | null => timeMap.toTrackTime(eventNow());
 
     const stop = (): void => {
         isStopped = true;
@@ -44,10 +45,17 @@ export const createTrackClock = (playTrack: PlayTrack): Clock => {
         player = undefined;
     };
 
-    const start = ({ sound, sampleRate, endMs, onEnd, onFault }: ClockStart): void => {
+    const start = ({
+        sound,
+        sampleRate,
+        scoredTimesMs,
+        endMs,
+        onEnd,
+        onFault,
+    }: ClockStart): void => {
         const lengthMs = endMs + TAIL_MS;
-        const lastClickMs = clicks[clicks.length - 1].timeMs;
-        let readingsSinceLastClick = 0;
+        const lastBeatMs = scoredTimesMs.at(-1) ?? 0;
+        let readingsSinceLastBeat = 0;
 
         const finish = (fault: ClockFault | null): void => {
             if (isStopped) return;
@@ -61,17 +69,17 @@ export const createTrackClock = (playTrack: PlayTrack): Clock => {
             if (!player) return;
             const positionMs = player.positionMs();
             if (isPlayedOut(positionMs)) return finish(null);
-            const fault = timeMap.add(positionMs, performance.now());
+            const fault = timeMap.add(positionMs, eventNow());
             if (fault) return finish(fault);
             if (positionMs > 0) clearTimeout(startTimer);
 
             // A slip shows only once it fills the window, so the last beats need one of their own.
-            if (positionMs > lastClickMs) readingsSinceLastClick++;
-            const isChecked = readingsSinceLastClick >= WINDOW_READINGS;
+            if (positionMs > lastBeatMs) readingsSinceLastBeat++;
+            const isChecked = readingsSinceLastBeat >= WINDOW_READINGS;
             if (isChecked && positionMs >= endMs) return finish(null);
 
             const isFilling = positionMs >= SETTLED_AT_MS && !timeMap.isFirm();
-            const isChecking = readingsSinceLastClick > 0 && !isChecked;
+            const isChecking = readingsSinceLastBeat > 0 && !isChecked;
             // The jitter keeps the readings out of step with the player's own refresh.
             pollTimer = setTimeout(
                 poll,
@@ -104,5 +112,6 @@ export const createTrackClock = (playTrack: PlayTrack): Clock => {
         timeOfEvent: timeMap.toTrackTime,
         // The player's position already allows for the output delay that the system knows.
         outputLatencyMs: () => 0,
+        errorMs: () => null,
     };
 };

@@ -13,6 +13,7 @@ import {
     type CalibrationResult,
 } from '@/core/calibration';
 import { clamp } from '@/core/numbers';
+import type { EventTime } from '@/core/time';
 import { useOutput } from '@/hooks/useOutput';
 import { usePlayback } from '@/hooks/usePlayback';
 import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';
@@ -42,24 +43,27 @@ export const Listening = ({ onResult, onAbandon }: ListeningProps): ReactElement
     const { t } = useI18n();
     const { name } = useOutput();
     const { playback, start } = usePlayback();
-    const tapTimesMs = useRef<number[]>([]);
-    const end = useEffectEvent(() => onResult(measureDelay(tapTimesMs.current)));
+    const stampsMs = useRef<EventTime[]>([]);
+    const end = useEffectEvent(({ timeOfTap }: Playback) =>
+        onResult(measureDelay(stampsMs.current.flatMap((stampMs) => timeOfTap(stampMs) ?? []))),
+    );
     const abandon = useEffectEvent(onAbandon);
 
     useEffect(() => {
-        start({
+        const started: Playback = start({
             clicks: CALIBRATION_CLICKS,
+            scoredTimesMs: CALIBRATION_CLICKS.map(({ timeMs }) => timeMs),
             measuredFromMs: CALIBRATION_FROM_MS,
             endMs: CALIBRATION_END_MS,
             // Without the saved calibration, so that calibrating twice gives the same value.
             calibrationMs: 0,
-            onEnd: () => end(),
+            onEnd: () => end(started),
             onAbandon: (cause) => abandon(cause),
         });
     }, [start]);
 
     return (
-        <TapSurface playback={playback} onTap={(timeMs) => tapTimesMs.current.push(timeMs)}>
+        <TapSurface onTap={(stampMs) => stampsMs.current.push(stampMs)}>
             <TitleBar title={t('calibration.title')} />
             <View style={st.listening}>
                 <Typography size="title" isCentred>
