@@ -9,8 +9,7 @@ export interface Run extends RunSetup, MatchedTaps {
     startedAt: number;
     /** The local date on which it started, as YYYY-MM-DD. Travel does not change it. */
     day: string;
-    /** Taps just before and after the run, which the score leaves out. Timed as the strays are. */
-    outsideTimesMs: readonly number[];
+
     latencyMsUsed: number;
     /** How far the clock may have been off. Null where that was not kept. */
     clockErrorMs: number | null;

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { sum } from '@/core/numbers';
+import { clamp, sum } from '@/core/numbers';
 import { PATTERN_IDS, PATTERNS, positionLabel } from '@/core/patterns';
 import { scheduleBeats } from '@/core/schedule';
-import { nextGrade, RATINGS, shownAccuracy } from '@/core/scoring/ratings';
+import { nextGrade, rate, RATINGS, shownAccuracy } from '@/core/scoring/ratings';
 import { scoreOffsets, standingOf } from '@/core/scoring/score';
 import { startPlayback } from '@/services/playback';
 import { createLiveRun, programmeOf } from '@/state/liveRun';
@@ -94,6 +94,44 @@ describe('for any taps', () => {
     });
 });
 
+it('for a player within 30 ms of every note, one extra or displaced tap changes at most three ratings', () => {
+    const anySlip = fc.record({
+        setup: fc.record({
+            patternId: fc.constantFrom(...PATTERN_IDS),
+            bpm: fc.oneof(fc.integer({ min: 40, max: 240 }), fc.integer({ min: 200, max: 240 })),
+            bars: fc.constant(4),
+        }),
+        leanMs: fc.integer({ min: -30, max: 30 }),
+        wobblesMs: fc.array(fc.integer({ min: -30, max: 30 }), { minLength: 48, maxLength: 48 }),
+        near: fc.nat(),
+        slipMs: fc.integer({ min: -200, max: 200 }),
+        isExtra: fc.boolean(),
+    });
+    fc.assert(
+        fc.property(anySlip, ({ setup, leanMs, wobblesMs, near, slipMs, isExtra }) => {
+            const taps = scheduleBeats(setup).beatTimesMs.map(
+                (timeMs, beat) => timeMs + clamp(leanMs + wobblesMs[beat], -30, 30),
+            );
+            const slipped = near % taps.length;
+            const others = taps.filter((_, beat) => isExtra || beat !== slipped);
+            const [before, after] = [taps, [...others, taps[slipped] + slipMs]].map((times) =>
+                judged(setup, times).offsets.map(rate),
+            );
+            expect(
+                before.filter((rating, beat) => rating !== after[beat]).length,
+            ).toBeLessThanOrEqual(3);
+        }),
+        { numRuns: 1500 },
+    );
+});
+
+it('keeps the taps made with the count-in and after the end, apart from the score', () => {
+    expect(judged({ ...CLASSIC, bars: 1 }, [2400, -600, -301, -300, 2100, 2101])).toMatchObject({
+        strayTimesMs: [-300, 2100],
+        outsideTimesMs: [-600, -301, 2101, 2400],
+    });
+});
+
 describe('the live run', () => {
     it('takes back a miss when its tap arrives late', () => {
         const live = createLiveRun(scheduleBeats(CLASSIC));
@@ -109,7 +147,7 @@ describe('the live run', () => {
         live.tap(460);
         live.advance(750);
         expect(live.getState()).toMatchObject({ didMiss: false, combo: 0 });
-        expect(live.getState().verdicts[0]).toEqual({ rating: 'stray', offsetMs: -140 });
+        expect(live.getState().verdicts[0]).toEqual({ rating: 'stray', beat: 1, offsetMs: -140 });
     });
 });
 
