@@ -38,3 +38,12 @@ export const calibrationOf = (
 ): number | null =>
     profiles.find((profile) => profile.routeId === routeId && profile.source === 'calibration')
         ?.offsetMs ?? null;
+
+/** Whether the route's calibration holds the player's own habit as well as the output's delay. */
+export const hidesHabit = (profiles: readonly LatencyProfile[], routeId: string): boolean =>
+    profiles.some(
+        (profile) =>
+            profile.routeId === routeId &&
+            profile.source === 'calibration' &&
+            profile.kind !== 'speaker',
+    );

@@ -1,12 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { CALIBRATION_LIMITS } from '@/core/calibration';
-import { barAt, beatsUpTo, clicksOf, COUNT_IN_BEATS, type BeatSchedule } from '@/core/schedule';
-import { createJudge, scoredSpan, type MatchedTaps, type Verdict } from '@/core/scoring/judge';
+import { barAt, beatsUpTo, COUNT_IN_BEATS, type BeatSchedule } from '@/core/schedule';
+import { createJudge, type MatchedTaps, type Verdict } from '@/core/scoring/judge';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
 import { standingOf, type Standing } from '@/core/scoring/score';
 import type { HeardTime } from '@/core/time';
-import type { Programme } from '@/services/playback';
 
 /** What Play shows. It changes on a tap or a beat, never with a frame. */
 export interface LiveState extends Standing {
@@ -31,23 +29,6 @@ export interface LiveRun extends StoreApi<LiveState> {
 }
 
 export const KEPT_VERDICTS = 6;
-/** A tap made in time can reach a busy app this much later. */
-const DELIVERY_GRACE_MS = 250;
-
-/** The run listens on for a last tap made on an uncalibrated output, so that it can be scored again. */
-export const programmeOf = (schedule: BeatSchedule): Programme => {
-    const lastBeatMs = schedule.beatTimesMs[schedule.beatTimesMs.length - 1];
-    const lastTapMs = Math.max(
-        scoredSpan(schedule).untilMs,
-        lastBeatMs + CALIBRATION_LIMITS.max + MATCH_WINDOW_MS,
-    );
-    return {
-        clicks: clicksOf(schedule),
-        scoredTimesMs: schedule.beatTimesMs,
-        measuredFromMs: 0,
-        endMs: lastTapMs + DELIVERY_GRACE_MS,
-    };
-};
 
 export const createLiveRun = (schedule: BeatSchedule): LiveRun => {
     const judge = createJudge(schedule);

@@ -6,7 +6,8 @@ import { scheduleBeats } from '@/core/schedule';
 import { nextGrade, rate, RATINGS, shownAccuracy } from '@/core/scoring/ratings';
 import { scoreOffsets, standingOf } from '@/core/scoring/score';
 import { startPlayback } from '@/services/playback';
-import { createLiveRun, programmeOf } from '@/state/liveRun';
+import { programmeOf } from '@/state/attempt';
+import { createLiveRun } from '@/state/liveRun';
 
 import { cases } from '../fixtures/scoring.json';
 import { createFakeClock } from '../helpers/fakeClock';

@@ -11,7 +11,7 @@ import { usePlayback } from '@/hooks/usePlayback';
 import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';
 import { useI18n } from '@/hooks/useI18n';
 import type { StopCause } from '@/services/playback';
-import { programmeOf } from '@/state/liveRun';
+import { programmeOf } from '@/state/attempt';
 
 import { PLOT_INSET, PLOT_MARGIN } from '../charts/Plot';
 import { Timeline } from '../Timeline/Timeline';

@@ -1,82 +1,65 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { Stopped } from '@/components/output/Stopped';
 import { Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
-import type { Run } from '@/core/run';
+
 import { readShareCode } from '@/core/shareCode';
 import { useLocks } from '@/hooks/useLocks';
 import { useOutput } from '@/hooks/useOutput';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useStores } from '@/hooks/useStores';
+
 import { useI18n } from '@/hooks/useI18n';
-import type { StopCause } from '@/services/playback';
 
 import { RunStage } from './components/RunStage';
 import { StepBreak } from './components/StepBreak';
-import type { PlayedRun } from './useLiveRun';
+import { useRunSession } from './useRunSession';
 
 /** A single run, a challenge, or the steps of a routine with breaks between them. */
-export const Play = ({ navigation, route: { params } }: ScreenProps<'Play'>): ReactElement => {
+export const Play = ({
+    navigation,
+    route: { params },
+}: ScreenProps<'Play'>): ReactElement | null => {
     const { t } = useI18n();
-    const { progress, preferences, services } = useStores();
-    const { hasPro, isLocked, unlessLocked } = useLocks();
+
+    const { isLocked, unlessLocked } = useLocks();
     const { isCalibrated } = useOutput();
 
     const routine = 'routine' in params ? params.routine : null;
     const steps = 'routine' in params ? params.routine.steps : [params.setup];
     const shadowCode = 'setup' in params ? (params.shadowCode ?? null) : null;
-    const [runs, setRuns] = useState<Run[]>([]);
-    const setup = steps[runs.length];
-    const item = routine ?? setup;
-    // A browser's Forward button can reopen this screen after Pro has lapsed.
-    const [stage, setStage] = useState<'playing' | 'break' | StopCause>(
-        isLocked(item) ? 'paused' : 'playing',
+    const item = routine ?? steps[0];
+    const { stage, runs, start, pause } = useRunSession(
+        { steps, routineId: routine?.id ?? null, challengeOfRunCode: shadowCode },
+        // A browser's Forward button can reopen this screen after Pro has lapsed.
+        !isLocked(item),
     );
 
-    const finish = async (played: PlayedRun): Promise<void> => {
-        const run = {
-            ...played,
-            id: services.newId(),
-            routineId: routine?.id ?? null,
-            challengeOfRunCode: shadowCode,
-        };
-        const finished = await progress.getState().saveRun(run);
-        const { runsSinceInterstitial, change } = preferences.getState();
-        if (!hasPro) change({ runsSinceInterstitial: runsSinceInterstitial + 1 });
-        if (!navigation.isFocused()) return;
-        if (!routine) return navigation.replace('Results', finished);
-        if (runs.length + 1 === steps.length)
-            return navigation.replace('RoutineSummary', { routine, runs: [...runs, run] });
-        setRuns([...runs, run]);
-        setStage('break');
-    };
+    useEffect(() => {
+        if (stage.name !== 'finished' || !navigation.isFocused()) return;
+        if (routine) navigation.replace('RoutineSummary', { routine, runs });
+        else navigation.replace('Results', stage.last);
+    }, [stage, routine, runs, navigation]);
 
     const stepTitle = t('routines.step', { step: runs.length + 1, steps: steps.length });
-    if (stage === 'playing') {
+    if (stage.name === 'playing') {
         return (
             <RunStage
-                setup={setup}
+                attempt={stage.attempt}
                 shadow={readShareCode(shadowCode ?? '')?.offsets}
-                onFinish={(played) => void finish(played)}
-                onAbandon={setStage}
+                onPause={pause}
             />
         );
     }
-    if (stage === 'break') {
+    if (stage.name === 'break')
         return (
-            <StepBreak
-                title={stepTitle}
-                next={setup}
-                onOver={() => setStage('playing')}
-                onPause={() => setStage('paused')}
-            />
+            <StepBreak title={stepTitle} next={steps[runs.length]} onOver={start} onPause={pause} />
         );
-    }
+    if (stage.name !== 'stopped') return null;
     return (
         <ScreenLayout
-            isAfterPad={stage !== 'paused'}
+            isAfterPad={stage.cause !== 'paused'}
             title={routine ? stepTitle : t('stopped.title')}
             footer={
                 <Wrap>
@@ -93,7 +76,7 @@ export const Play = ({ navigation, route: { params } }: ScreenProps<'Play'>): Re
                             onPress={() => navigation.popToTop()}
                         />
                     )}
-                    {stage === 'routeChanged' && !isCalibrated && (
+                    {stage.cause === 'routeChanged' && !isCalibrated && (
                         <PillButton
                             label={t('common.calibrate')}
                             testID="abandoned-calibrate"
@@ -104,12 +87,12 @@ export const Play = ({ navigation, route: { params } }: ScreenProps<'Play'>): Re
                         look="primary"
                         label={t('common.retry')}
                         testID="abandoned-retry"
-                        onPress={() => unlessLocked(item, () => setStage('playing'))}
+                        onPress={() => unlessLocked(item, start)}
                     />
                 </Wrap>
             }
         >
-            <Stopped cause={stage} />
+            <Stopped cause={stage.cause} />
         </ScreenLayout>
     );
 };

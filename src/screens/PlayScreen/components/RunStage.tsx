@@ -5,14 +5,16 @@ import { useStore } from 'zustand';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { TapSurface } from '@/components/TapSurface/TapSurface';
 import { Timeline } from '@/components/Timeline/Timeline';
-import type { RunSetup } from '@/core/setup';
+
 import type { Offset } from '@/core/scoring/ratings';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
+import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';
+import type { Attempt } from '@/state/attempt';
 import type { LiveRun, LiveState } from '@/state/liveRun';
 
 import { usePlayStyles } from '../styles';
-import { useLiveRun, type RunOutcomes } from '../useLiveRun';
+
 import { BluetoothSuggestion } from './BluetoothSuggestion';
 import { Feedback } from './Feedback';
 import { LiveStanding } from './LiveStanding';
@@ -35,27 +37,30 @@ const LiveTimeline = ({ live, ...rest }: LiveTimelineProps): ReactElement => (
     />
 );
 
-interface RunStageProps extends RunOutcomes {
-    setup: RunSetup;
+const ADVANCE_MS = 15;
+
+interface RunStageProps {
+    attempt: Attempt;
+    onPause: () => void;
     shadow?: readonly Offset[];
 }
 
 /** One attempt. Each part follows the run by itself, so a tap does not render this again. */
-export const RunStage = ({ setup, shadow, ...outcomes }: RunStageProps): ReactElement => {
+export const RunStage = ({ attempt, shadow, onPause }: RunStageProps): ReactElement => {
     const st = usePlayStyles();
     const { t } = useI18n();
     const navigation = useAppNavigation();
-    const { schedule, live, playback } = useLiveRun(setup, outcomes);
-    const pause = (): void => outcomes.onAbandon('paused');
+    const { setup, schedule, live, playback, tap } = attempt;
+    usePlaybackTicks(playback, ADVANCE_MS, live.advance);
     const calibrate = (): void => {
-        pause();
+        onPause();
         navigation.navigate('Calibration');
     };
     return (
-        <TapSurface playback={playback} onTap={live.tap}>
+        <TapSurface onTap={tap}>
             <TitleBar
                 title={t(`pattern.${setup.patternId}`)}
-                action={<PauseButton onPress={pause} />}
+                action={<PauseButton onPress={onPause} />}
             />
             <View style={st.body}>
                 <BluetoothSuggestion onCalibrate={calibrate} />

@@ -1,0 +1,85 @@
+import { CALIBRATION_LIMITS } from '@/core/calibration';
+import { hidesHabit } from '@/core/latency';
+import { localDay } from '@/core/progress/practice';
+import type { Run } from '@/core/run';
+import { clicksOf, scheduleBeats, type BeatSchedule } from '@/core/schedule';
+import { matchTaps, scoredSpan } from '@/core/scoring/judge';
+import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
+import { setupOf, type RunSetup } from '@/core/setup';
+import type { EventTime } from '@/core/time';
+import type { Playback, Programme, StopCause } from '@/services/playback';
+
+import type { AppStores } from './appStores';
+import { createLiveRun, type LiveRun } from './liveRun';
+
+/** One play-through of a setup, from its count-in until it ends or is stopped. */
+export interface Attempt {
+    setup: RunSetup;
+    schedule: BeatSchedule;
+    live: LiveRun;
+    playback: Playback;
+    tap: (stampMs: EventTime) => void;
+}
+
+export interface AttemptRequest extends Pick<Run, 'routineId' | 'challengeOfRunCode'> {
+    setup: RunSetup;
+    onEnd: (run: Run) => void;
+    onAbandon: (cause: StopCause) => void;
+}
+
+/** A tap made in time can reach a busy app this much later. */
+const DELIVERY_GRACE_MS = 250;
+
+/** The run listens on for a last tap made on an uncalibrated output, so that it can be scored again. */
+export const programmeOf = (schedule: BeatSchedule): Programme => {
+    const lastBeatMs = schedule.beatTimesMs[schedule.beatTimesMs.length - 1];
+    const lastTapMs = Math.max(
+        scoredSpan(schedule).untilMs,
+        lastBeatMs + CALIBRATION_LIMITS.max + MATCH_WINDOW_MS,
+    );
+    return {
+        clicks: clicksOf(schedule),
+        scoredTimesMs: schedule.beatTimesMs,
+        measuredFromMs: 0,
+        endMs: lastTapMs + DELIVERY_GRACE_MS,
+    };
+};
+
+/** Starts the sound. This is the one place where a `Run` is made. */
+export const startAttempt = (
+    stores: AppStores,
+    { setup, onEnd, onAbandon, ...origin }: AttemptRequest,
+): Attempt => {
+    const schedule = scheduleBeats(setup);
+    const live = createLiveRun(schedule);
+    const stampsMs: EventTime[] = [];
+    const startedAt = Date.now();
+    const route = stores.currentRoute();
+    const isDriftRelative = hidesHabit(stores.profiles.getState().items, route.id);
+
+    const finish = (): void => {
+        // Timed afresh, since the clock now has readings from both sides of each tap.
+        const timesMs = stampsMs.flatMap((stampMs) => playback.timeOfTap(stampMs) ?? []);
+        onEnd({
+            ...setupOf(setup),
+            ...matchTaps(schedule, timesMs),
+            ...origin,
+            id: stores.services.newId(),
+            startedAt,
+            day: localDay(startedAt),
+            latencyMsUsed: playback.latencyMs,
+            clockErrorMs: playback.clockErrorMs(),
+            routeId: route.id,
+            isDriftRelative,
+        });
+    };
+    const playback = stores.play({ ...programmeOf(schedule), onEnd: finish, onAbandon });
+
+    const tap = (stampMs: EventTime): void => {
+        const timeMs = playback.timeOfTap(stampMs);
+        if (timeMs === null) return;
+        stampsMs.push(stampMs);
+        live.tap(timeMs);
+    };
+    return { setup, schedule, live, playback, tap };
+};

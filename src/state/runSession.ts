@@ -1,0 +1,77 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Run } from '@/core/run';
+import type { RunSetup } from '@/core/setup';
+import type { StopCause } from '@/services/playback';
+
+import type { AppStores } from './appStores';
+import { startAttempt, type Attempt } from './attempt';
+import type { FinishedRun } from './progress';
+
+export interface SessionRequest extends Pick<Run, 'routineId' | 'challengeOfRunCode'> {
+    /** One for a single run. */
+    steps: readonly RunSetup[];
+}
+
+export type Stage =
+    | { name: 'ready' | 'break' }
+    | { name: 'playing'; attempt: Attempt }
+    | { name: 'stopped'; cause: StopCause }
+    | { name: 'finished'; last: FinishedRun };
+
+export interface RunSessionState {
+    stage: Stage;
+    /** The finished steps. */
+    runs: Run[];
+    /** Plays the first step that is not finished. */
+    start: () => void;
+    /** Silences it, and abandons the step in progress. */
+    pause: () => void;
+}
+
+/** A single run, a challenge or a routine: plays each step, saves it, and counts it towards an ad. */
+export const createRunSession = (
+    stores: AppStores,
+    { steps, ...origin }: SessionRequest,
+): StoreApi<RunSessionState> =>
+    createStore<RunSessionState>((set, get) => {
+        let isSaving = false;
+
+        const save = async (run: Run): Promise<void> => {
+            isSaving = true;
+            const last = await stores.progress.getState().saveRun(run);
+            isSaving = false;
+            const { runsSinceInterstitial, change } = stores.preferences.getState();
+            if (!stores.pro.getState().hasPro)
+                change({ runsSinceInterstitial: runsSinceInterstitial + 1 });
+            const runs = [...get().runs, run];
+            set({
+                runs,
+                stage: runs.length < steps.length ? { name: 'break' } : { name: 'finished', last },
+            });
+        };
+
+        const stop = (cause: StopCause): void => set({ stage: { name: 'stopped', cause } });
+
+        return {
+            stage: { name: 'ready' },
+            runs: [],
+            start: () => {
+                const { stage, runs } = get();
+                if (stage.name === 'playing' || stage.name === 'finished') return;
+                const attempt = startAttempt(stores, {
+                    ...origin,
+                    setup: steps[runs.length],
+                    onEnd: (run) => void save(run),
+                    onAbandon: stop,
+                });
+                set({ stage: { name: 'playing', attempt } });
+            },
+            pause: () => {
+                const { stage } = get();
+                if (isSaving || stage.name === 'stopped' || stage.name === 'finished') return;
+                if (stage.name === 'playing') stage.attempt.playback.stop();
+                stop('paused');
+            },
+        };
+    });
