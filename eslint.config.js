@@ -80,6 +80,18 @@ module.exports = defineConfig([
         },
     },
     {
+        files: ['src/{screens,components}/**/*.{ts,tsx}'],
+        rules: {
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector: 'MemberExpression[property.name="getState"]',
+                    message: 'Read a store through its hook in src/hooks/useStores.ts.',
+                },
+            ],
+        },
+    },
+    {
         files: ['src/core/**/*.ts'],
         rules: {
             'no-restricted-imports': [

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { currentStreak, practiceOn } from '@/core/progress/practice';
-import { useStores } from '@/hooks/useStores';
+import { useProgress } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { Figure } from './ui/Figure';
@@ -11,7 +10,8 @@ import { Card, Wrap } from './ui/containers';
 /** The daily streak and the total run count. `idPrefix` keeps the testIDs apart between screens. */
 export const PracticeFigures = ({ idPrefix = '' }: { idPrefix?: string }): ReactElement => {
     const { t } = useI18n();
-    const { summary, today } = useStore(useStores().progress);
+    const summary = useProgress((state) => state.summary);
+    const today = useProgress((state) => state.today);
     return (
         <Card>
             <Wrap>

@@ -1,8 +1,6 @@
-import { useStore } from 'zustand';
-
 import { isLocked, type Lockable } from '@/core/access';
 
-import { useStores } from './useStores';
+import { usePro } from './useStores';
 
 export interface Locks {
     hasPro: boolean;
@@ -13,9 +11,9 @@ export interface Locks {
 }
 
 export const useLocks = (): Locks => {
-    const { pro } = useStores();
-    const hasPro = useStore(pro, (state) => state.hasPro);
-    const openPaywall = (): void => pro.getState().setPaywallOpen(true);
+    const setPaywallOpen = usePro((state) => state.setPaywallOpen);
+    const hasPro = usePro((state) => state.hasPro);
+    const openPaywall = (): void => setPaywallOpen(true);
     return {
         hasPro,
         isLocked: (item) => isLocked(item, hasPro),

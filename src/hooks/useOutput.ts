@@ -1,8 +1,6 @@
-import { useStore } from 'zustand';
-
 import { calibrationOf, pickedRoute, type OutputRoute } from '@/core/latency';
 
-import { usePreference, useStores } from './useStores';
+import { usePreference, useProfiles, useSystemOutput } from './useStores';
 import { useI18n } from './useI18n';
 
 export interface Output {
@@ -16,11 +14,11 @@ export interface Output {
 
 export const useOutput = (): Output => {
     const { t, format } = useI18n();
-    const { output, profiles } = useStores();
+
     const [pickedOutput] = usePreference('pickedOutput');
-    const systemRoute = useStore(output, (state) => state.systemRoute);
+    const systemRoute = useSystemOutput((state) => state.systemRoute);
     const route = systemRoute ?? pickedRoute(pickedOutput);
-    const offsetMs = useStore(profiles, (state) => calibrationOf(state.items, route.id));
+    const offsetMs = useProfiles((state) => calibrationOf(state.items, route.id));
     return {
         route,
         isPickedByHand: systemRoute === null,

@@ -3,10 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
 import type { StackParams } from '@/hooks/useAppNavigation';
-import { useStores } from '@/hooks/useStores';
+import { usePro } from '@/hooks/useStores';
 import { Calibration } from '@/screens/CalibrationScreen/Calibration';
 import { Challenge } from '@/screens/ChallengeScreen/Challenge';
 import { Home } from '@/screens/HomeScreen/Home';
@@ -36,17 +35,18 @@ const BROWSER_HISTORY: LinkingOptions<StackParams> = {
 const WITH_PAD = { gestureEnabled: false };
 
 export const Screens = (): ReactElement => {
-    const { pro } = useStores();
-    const isPaywallOpen = useStore(pro, (state) => state.isPaywallOpen);
+    const setPaywallOpen = usePro((state) => state.setPaywallOpen);
+    const checkExpiry = usePro((state) => state.checkExpiry);
+    const isPaywallOpen = usePro((state) => state.isPaywallOpen);
     const animation = useReducedMotion() ? 'none' : 'default';
     // After a crash the app restarts on Home, with nothing over it.
-    useEffect(() => () => pro.getState().setPaywallOpen(false), [pro]);
+    useEffect(() => () => setPaywallOpen(false), [setPaywallOpen]);
     return (
         <NavigationContainer
             theme={navigationThemeOf(usePalette())}
             linking={BROWSER_HISTORY}
             documentTitle={{ enabled: false }}
-            onStateChange={pro.getState().checkExpiry}
+            onStateChange={checkExpiry}
         >
             <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
                 <Stack.Screen name="Home" component={Home} />

@@ -5,15 +5,17 @@ export interface StorageHealth {
     didReadFail: boolean;
     hasUnreadable: boolean;
     isUnreadableDismissed: boolean;
+    dismissUnreadable: () => void;
 }
 
 export type HealthStore = StoreApi<StorageHealth>;
 
 export const createHealthStore = (): HealthStore =>
-    createStore<StorageHealth>(() => ({
+    createStore<StorageHealth>((set) => ({
         didReadFail: false,
         hasUnreadable: false,
         isUnreadableDismissed: false,
+        dismissUnreadable: () => set({ isUnreadableDismissed: true }),
     }));
 
 /** The outcome of a read, or undefined when it failed. Either kind of trouble is noted. */

@@ -27,7 +27,7 @@ const schema = v.object({
 
 export type Preferences = v.InferOutput<typeof schema>;
 
-export const DEFAULT_PREFERENCES: Preferences = v.getDefaults(schema);
+export const DEFAULT_PREFERENCES: Preferences = v.parse(schema, {});
 
 /** Version 1 had the setup's fields among the others. */
 const gatherSetup = (data: unknown): unknown => {

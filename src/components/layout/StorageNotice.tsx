@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
-import { useStores } from '@/hooks/useStores';
+import { useHealth, usePreferences, useProgress, useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { ErrorText } from '../ui/Typography';
@@ -26,13 +25,17 @@ const Notice = ({ message, testID, ...action }: NoticeProps): ReactElement => (
 /** Tells of anything that was not saved or could not be read. */
 export const StorageNotice = (): ReactElement => {
     const { t } = useI18n();
-    const { health, progress, preferences, load } = useStores();
-    const { didReadFail, hasUnreadable, isUnreadableDismissed } = useStore(health);
-    const unsavedRuns = useStore(progress, (state) => state.unsaved.length);
-    const didSaveFail = useStore(preferences, (state) => state.didSaveFail);
+    const { load } = useStores();
+    const { didReadFail, hasUnreadable, isUnreadableDismissed, dismissUnreadable } = useHealth(
+        (state) => state,
+    );
+    const savePreferences = usePreferences((state) => state.saveAgain);
+    const saveRuns = useProgress((state) => state.saveAgain);
+    const unsavedRuns = useProgress((state) => state.unsaved.length);
+    const didSaveFail = usePreferences((state) => state.didSaveFail);
     const saveAgain = (): void => {
-        preferences.getState().saveAgain();
-        void progress.getState().saveAgain();
+        savePreferences();
+        void saveRuns();
     };
     return (
         <>
@@ -61,7 +64,7 @@ export const StorageNotice = (): ReactElement => {
                     testID="unreadable"
                     message={t('storage.unreadable')}
                     label={t('common.close')}
-                    onPress={() => health.setState({ isUnreadableDismissed: true })}
+                    onPress={dismissUnreadable}
                 />
             )}
         </>

@@ -12,7 +12,7 @@ import type { CalibrationResult } from '@/core/calibration';
 import type { OutputRoute } from '@/core/latency';
 import { useOutput } from '@/hooks/useOutput';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useStores } from '@/hooks/useStores';
+import { useProfiles, useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 import type { StopCause } from '@/services/playback';
 import { profileFor } from '@/state/output';
@@ -29,7 +29,8 @@ type Stage =
 
 export const Calibration = ({ navigation }: ScreenProps<'Calibration'>): ReactElement => {
     const { t, format } = useI18n();
-    const { profiles, currentRoute } = useStores();
+    const { currentRoute } = useStores();
+    const updateProfile = useProfiles((state) => state.update);
     const output = useOutput();
     const [stage, setStage] = useState<Stage>({ outcome: 'intro' });
     const listen = (): void => setStage({ outcome: 'listening' });
@@ -102,9 +103,9 @@ export const Calibration = ({ navigation }: ScreenProps<'Calibration'>): ReactEl
     }
 
     const save = async (): Promise<void> => {
-        const isSaved = await profiles
-            .getState()
-            .update(stage.route.id, () => profileFor(stage.route, stage.savedMs, 'calibration'));
+        const isSaved = await updateProfile(stage.route.id, () =>
+            profileFor(stage.route, stage.savedMs, 'calibration'),
+        );
         if (!isSaved) setStage({ ...stage, didSaveFail: true });
         else if (navigation.isFocused()) navigation.goBack();
     };

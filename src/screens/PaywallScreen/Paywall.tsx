@@ -7,7 +7,7 @@ import { PillButton } from '@/components/ui/PillButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
 import type { ProductId } from '@/core/access';
-import { useStores } from '@/hooks/useStores';
+import { usePro, useServices } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 import type { Product } from '@/services/billing/billing';
 
@@ -16,15 +16,14 @@ const BENEFITS = ['meters', 'routines', 'stats', 'noAds'] as const;
 /** A sheet over whichever screen asked for it, so closing it returns there. */
 export const Paywall = (): ReactElement => {
     const { t } = useI18n();
-    const {
-        pro,
-        services: { billing },
-    } = useStores();
+    const { billing } = useServices();
+    const purchase = usePro((state) => state.purchase);
+    const setPaywallOpen = usePro((state) => state.setPaywallOpen);
     const [products, setProducts] = useState<Product[]>([]);
     const [status, setStatus] = useState<'busy' | 'ready' | 'failed'>('busy');
     // State alone would let a second press in before the next render.
     const isBuying = useRef(false);
-    const close = (): void => pro.getState().setPaywallOpen(false);
+    const close = (): void => setPaywallOpen(false);
 
     const loadProducts = useCallback(() => {
         billing.getProducts().then(
@@ -45,7 +44,7 @@ export const Paywall = (): ReactElement => {
         if (isBuying.current) return;
         isBuying.current = true;
         setStatus('busy');
-        const outcome = await pro.getState().purchase(productId);
+        const outcome = await purchase(productId);
         isBuying.current = false;
         if (outcome === 'pro') close();
         else setStatus(outcome === 'cancelled' ? 'ready' : 'failed');

@@ -7,7 +7,7 @@ import { Card, Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { useLocks } from '@/hooks/useLocks';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useStores } from '@/hooks/useStores';
+import { useRoutines, useServices } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { DiscardGuard } from './components/DiscardGuard';
@@ -19,11 +19,13 @@ export const RoutineEditor = ({
     route,
 }: ScreenProps<'RoutineEditor'>): ReactElement => {
     const { t, format } = useI18n();
-    const { routines, services } = useStores();
+    const { newId } = useServices();
+    const updateRoutine = useRoutines((state) => state.update);
+    const removeRoutine = useRoutines((state) => state.remove);
     const { isLocked, openPaywall } = useLocks();
     const { routine: saved } = route.params;
     // Fixed here, so that a double press on Save makes one routine.
-    const [id] = useState(() => saved?.id ?? services.newId());
+    const [id] = useState(() => saved?.id ?? newId());
     const draft = useRoutineDraft(saved);
     const [status, setStatus] = useState<'editing' | 'failed' | 'done'>('editing');
 
@@ -36,7 +38,7 @@ export const RoutineEditor = ({
         const { content } = draft;
         if (!content) return draft.showMistakes();
         const now = new Date().toISOString();
-        const isSaved = await routines.getState().update(id, (stored) => ({
+        const isSaved = await updateRoutine(id, (stored) => ({
             ...content,
             id,
             builtIn: false,
@@ -47,7 +49,7 @@ export const RoutineEditor = ({
         setStatus(isSaved ? 'done' : 'failed');
     };
     const remove = async (): Promise<boolean> => {
-        const isRemoved = await routines.getState().remove(id);
+        const isRemoved = await removeRoutine(id);
         if (isRemoved) setStatus('done');
         return isRemoved;
     };

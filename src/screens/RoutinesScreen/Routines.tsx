@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { Row } from '@/components/ui/containers';
@@ -12,7 +11,7 @@ import { setupDurationMs } from '@/core/setup';
 import { BUILT_IN_ROUTINES } from '@/core/routines';
 import { useLocks } from '@/hooks/useLocks';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useStores } from '@/hooks/useStores';
+import { useRoutines } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { useRoutinesStyles } from './styles';
@@ -21,7 +20,7 @@ export const Routines = ({ navigation }: ScreenProps<'Routines'>): ReactElement 
     const st = useRoutinesStyles();
     const { t, format } = useI18n();
     const { isLocked, unlessLocked } = useLocks();
-    const own = useStore(useStores().routines, (state) => state.items);
+    const own = useRoutines((state) => state.items);
     const all = [
         ...BUILT_IN_ROUTINES,
         ...[...own].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),

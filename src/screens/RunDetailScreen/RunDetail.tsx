@@ -6,15 +6,15 @@ import { RunReport } from '@/components/RunReport/RunReport';
 import { Hint } from '@/components/ui/Typography';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useStores } from '@/hooks/useStores';
+import { useProgress } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 export const RunDetail = ({ navigation, route }: ScreenProps<'RunDetail'>): ReactElement => {
     const { t, format } = useI18n();
-    const { progress } = useStores();
+    const removeRun = useProgress((state) => state.remove);
     const { run, canDelete } = route.params;
     const remove = async (): Promise<boolean> => {
-        const isRemoved = await progress.getState().remove(run);
+        const isRemoved = await removeRun(run);
         if (isRemoved && navigation.isFocused()) navigation.goBack();
         return isRemoved;
     };

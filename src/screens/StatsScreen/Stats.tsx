@@ -1,6 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { useStore } from 'zustand';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { Message } from '@/components/layout/Message';
@@ -14,7 +13,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { recordsByPattern } from '@/core/progress/records';
 import { useLocks } from '@/hooks/useLocks';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useStores } from '@/hooks/useStores';
+import { useHealth, useProgress } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { FullStats } from './components/FullStats';
@@ -25,9 +24,9 @@ import { useHistory } from './useHistory';
 export const Stats = ({ navigation }: ScreenProps<'Stats'>): ReactElement => {
     const layout = useLayoutStyles();
     const { t, format } = useI18n();
-    const { progress, health } = useStores();
-    const { practice, bests } = useStore(progress, (state) => state.summary);
-    const didReadFail = useStore(health, (state) => state.didReadFail);
+
+    const { practice, bests } = useProgress((state) => state.summary);
+    const didReadFail = useHealth((state) => state.didReadFail);
     const isVeiled = useLocks().isLocked('fullStats');
     const { runs, loadMore } = useHistory(!isVeiled);
     const records = useMemo(() => recordsByPattern(bests), [bests]);

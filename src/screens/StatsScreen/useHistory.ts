@@ -1,17 +1,18 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { dateOfDay, daysEnding } from '@/core/progress/practice';
 import { COMPARED_DAYS } from '@/core/progress/weeks';
 import type { Run } from '@/core/run';
-import { useStores } from '@/hooks/useStores';
+import { useProgress } from '@/hooks/useStores';
 import type { RecentRuns } from '@/storage/runLog';
 
 export const TREND_RUNS = 50;
 
 /** The newest runs: enough for the trend and the two weeks, and more as the list is scrolled. Null while loading. */
 export const useHistory = (isWanted: boolean): { runs: Run[] | null; loadMore: () => void } => {
-    const { summary, today, recent } = useStore(useStores().progress);
+    const summary = useProgress((state) => state.summary);
+    const today = useProgress((state) => state.today);
+    const recent = useProgress((state) => state.recent);
     const [count, setCount] = useState(TREND_RUNS);
     const [history, setHistory] = useState<RecentRuns>();
 

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { Hint } from '@/components/ui/Typography';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Card, Row } from '@/components/ui/containers';
 import { Captioned } from '@/components/ui/ListRow';
-import { useStores } from '@/hooks/useStores';
+import { useProfiles } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 export const ProfileList = (): ReactElement | null => {
     const { t, format } = useI18n();
-    const { items, remove } = useStore(useStores().profiles);
+    const items = useProfiles((state) => state.items);
+    const remove = useProfiles((state) => state.remove);
     if (items.length === 0) return null;
     return (
         <Card title={t('calibration.profiles')}>

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Hint } from '@/components/ui/Typography';
-import { useStores } from '@/hooks/useStores';
+import { useServices } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 import type { Ad } from '@/services/ads/adSlot';
 import { showIfLoadedInTime } from '@/services/ads/showIfLoadedInTime';
@@ -12,7 +12,7 @@ import { useHomeStyles } from '../styles';
 export const AdBanner = (): ReactElement | null => {
     const st = useHomeStyles();
     const { t } = useI18n();
-    const { ads } = useStores().services;
+    const { ads } = useServices();
     const [ad, setAd] = useState<Ad | null>(null);
     useEffect(() => showIfLoadedInTime(ads.showBanner(), setAd), [ads]);
     if (!ad) return null;

@@ -1,9 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { useStores } from '@/hooks/useStores';
+import { usePreference, useServices } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 import type { Ad } from '@/services/ads/adSlot';
 import { showIfLoadedInTime } from '@/services/ads/showIfLoadedInTime';
@@ -17,23 +17,23 @@ const SHOWN_MS = 4000;
 export const Interstitial = (): ReactElement | null => {
     const st = useHomeStyles();
     const { t } = useI18n();
-    const { preferences, services } = useStores();
+    const { ads } = useServices();
+    const [runs, setRuns] = usePreference('runsSinceInterstitial');
+    const isFocused = useIsFocused();
     const [ad, setAd] = useState<Ad | null>(null);
     const runsAtLastVisit = useRef(Infinity);
 
-    useFocusEffect(
-        useCallback(() => {
-            const { runsSinceInterstitial: runs, change } = preferences.getState();
-            const isDue = runs > runsAtLastVisit.current && runs >= RUNS_PER_AD;
-            runsAtLastVisit.current = runs;
-            if (!isDue) return;
-            return showIfLoadedInTime(services.ads.maybeShowInterstitial(), (loaded) => {
-                change({ runsSinceInterstitial: 0 });
-                runsAtLastVisit.current = 0;
-                setAd(loaded);
-            });
-        }, [preferences, services]),
-    );
+    const showIfDue = useEffectEvent(() => {
+        const isDue = runs > runsAtLastVisit.current && runs >= RUNS_PER_AD;
+        runsAtLastVisit.current = runs;
+        if (!isDue) return;
+        return showIfLoadedInTime(ads.maybeShowInterstitial(), (loaded) => {
+            setRuns(0);
+            runsAtLastVisit.current = 0;
+            setAd(loaded);
+        });
+    });
+    useEffect(() => (isFocused ? showIfDue() : undefined), [isFocused]);
 
     useEffect(() => {
         if (!ad) return;

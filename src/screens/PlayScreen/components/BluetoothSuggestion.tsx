@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Typography } from '@/components/ui/Typography';
 import { PillButton } from '@/components/ui/PillButton';
 import { useOutput } from '@/hooks/useOutput';
-import { useStores } from '@/hooks/useStores';
+import { usePreferences } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { usePlayStyles } from '../styles';
@@ -17,16 +17,15 @@ export const BluetoothSuggestion = ({
 }): ReactElement | null => {
     const st = usePlayStyles();
     const { t } = useI18n();
-    const { preferences } = useStores();
+    const change = usePreferences((state) => state.change);
     const { route, isCalibrated } = useOutput();
-    const [suggestedBefore] = useState(preferences.getState().suggestedRouteIds);
+    const [suggestedBefore] = useState(usePreferences((state) => state.suggestedRouteIds));
     const isShown =
         route.kind === 'bluetooth' && !isCalibrated && !suggestedBefore.includes(route.id);
 
     useEffect(() => {
-        if (isShown)
-            preferences.getState().change({ suggestedRouteIds: [...suggestedBefore, route.id] });
-    }, [isShown, preferences, route.id, suggestedBefore]);
+        if (isShown) change({ suggestedRouteIds: [...suggestedBefore, route.id] });
+    }, [isShown, change, route.id, suggestedBefore]);
 
     if (!isShown) return null;
     return (

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { Typography, Hint } from '@/components/ui/Typography';
 import { Column } from '@/components/ui/containers';
 import { ListRow } from '@/components/ui/ListRow';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Spinner } from '@/components/ui/Spinner';
-import { useStores } from '@/hooks/useStores';
+import { usePro, useServices } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 import type { StoreOutcome } from '@/state/pro';
 
@@ -18,8 +17,10 @@ const RESTORE_MESSAGES = {
 
 export const ProSection = (): ReactElement => {
     const { t, format } = useI18n();
-    const { pro, services } = useStores();
-    const { entitlement, hasPro, restore } = useStore(pro);
+    const { billing } = useServices();
+    const entitlement = usePro((state) => state.entitlement);
+    const hasPro = usePro((state) => state.hasPro);
+    const restore = usePro((state) => state.restore);
     const [restoring, setRestoring] = useState<StoreOutcome | 'busy' | null>(null);
     const [isPlanShown, setIsPlanShown] = useState(false);
 
@@ -67,7 +68,7 @@ export const ProSection = (): ReactElement => {
                     body={describePlan()}
                     onClose={() => setIsPlanShown(false)}
                 >
-                    {!services.billing.takesMoney && <Hint>{t('paywall.noCharge')}</Hint>}
+                    {!billing.takesMoney && <Hint>{t('paywall.noCharge')}</Hint>}
                 </ConfirmDialog>
             )}
         </Column>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { Typography, Heading, Hint } from '@/components/ui/Typography';
 import { Figure } from '@/components/ui/Figure';
@@ -9,7 +8,7 @@ import { longestStreak, practiceOn } from '@/core/progress/practice';
 import type { PatternRecords } from '@/core/progress/records';
 import { compareWeeks, type WeekFigures } from '@/core/progress/weeks';
 import type { Run } from '@/core/run';
-import { useStores } from '@/hooks/useStores';
+import { useProgress } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { useStatsStyles } from '../styles';
@@ -27,10 +26,8 @@ export const FullStats = ({
 }): ReactElement => {
     const st = useStatsStyles();
     const { t, format } = useI18n();
-    const {
-        summary: { practice },
-        today,
-    } = useStore(useStores().progress);
+    const practice = useProgress((state) => state.summary.practice);
+    const today = useProgress((state) => state.today);
     const { latest, before } = compareWeeks(practice, runs, today);
     const cleanTempos = records.flatMap(({ patternId, cleanBpm }) =>
         cleanBpm === null ? [] : [{ patternId, cleanBpm }],
