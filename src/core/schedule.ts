@@ -1,4 +1,5 @@
 import type { Click } from './audio/clickSounds';
+import { asSounded, barClicks, isSilentBar } from './clickOptions';
 import { clamp, range } from './numbers';
 import { PATTERNS, quartersPerBar, type Pattern } from './patterns';
 import { beatCount, setupDurationMs, type RunSetup } from './setup';
@@ -7,6 +8,7 @@ export const COUNT_IN_BEATS = 4;
 
 /** Every time is in ms from the first scored beat, so the count-in is negative. */
 export interface BeatSchedule {
+    setup: RunSetup;
     pattern: Pattern;
     bars: number;
     quarterMs: number;
@@ -21,6 +23,7 @@ export const scheduleBeats = (setup: RunSetup): BeatSchedule => {
     const quarters = quartersPerBar(pattern);
     const toMs = (quarterNotes: number): number => (quarterNotes * 60_000) / setup.bpm;
     return {
+        setup: asSounded(setup),
         pattern,
         bars: setup.bars,
         quarterMs: toMs(1),
@@ -33,20 +36,34 @@ export const scheduleBeats = (setup: RunSetup): BeatSchedule => {
     };
 };
 
+/** What sounds, which the click options set apart from what is scored. */
 export const clicksOf = ({
-    pattern: { accents },
+    setup,
+    pattern,
+    bars,
     quarterMs,
-    beatTimesMs,
-}: BeatSchedule): Click[] => [
-    ...range(COUNT_IN_BEATS).map((index): Click => ({
+    barMs,
+    durationMs,
+}: BeatSchedule): Click[] => {
+    const countIn = range(COUNT_IN_BEATS).map((index): Click => ({
         timeMs: (index - COUNT_IN_BEATS) * quarterMs,
         accent: 'countIn',
-    })),
-    ...beatTimesMs.map((timeMs, index): Click => ({
-        timeMs,
-        accent: accents[index % accents.length] ? 'strong' : 'plain',
-    })),
-];
+    }));
+    const inBar = barClicks(pattern, setup.clickOn);
+    const clicks = range(bars)
+        .filter((bar) => !isSilentBar(setup, bar))
+        .flatMap((bar) =>
+            inBar.map(({ quarters, isAccent }): Click => ({
+                timeMs: bar * barMs + quarters * quarterMs,
+                accent: isAccent ? 'strong' : 'plain',
+            })),
+        );
+    // A run that ends in silence closes on the next downbeat, which tells how far off the player came back.
+    const closing: Click[] = isSilentBar(setup, bars - 1)
+        ? [{ timeMs: durationMs, accent: 'strong' }]
+        : [];
+    return [...countIn, ...clicks, ...closing];
+};
 
 /** The bar, from 0, that `timeMs` falls in. A time outside the run belongs to its first or last bar. */
 export const barAt = ({ barMs, bars }: BeatSchedule, timeMs: number): number =>

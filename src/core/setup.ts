@@ -20,6 +20,10 @@ export const setupSchema = v.object({
     /** Counts quarter notes in every meter. */
     bpm: wholeWithin(BPM_LIMITS),
     bars: wholeWithin(BAR_LIMITS),
+    /** What clicks, where that is not every note. */
+    clickOn: v.optional(v.picklist(['pulse', 'backbeat', 'bar'])),
+    /** How many bars at the end of every four are silent. */
+    silentBars: v.optional(v.picklist([1, 2, 3])),
 });
 
 /** What to play. An optional field is left out when it has its default. */

@@ -5,7 +5,7 @@ import type { Run } from '@/core/run';
 import { clicksOf, scheduleBeats, type BeatSchedule } from '@/core/schedule';
 import { matchTaps, scoredSpan } from '@/core/scoring/judge';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
-import { setupOf, type RunSetup } from '@/core/setup';
+import type { RunSetup } from '@/core/setup';
 import type { EventTime } from '@/core/time';
 import type { Playback, Programme, StopCause } from '@/services/playback';
 
@@ -32,13 +32,17 @@ const DELIVERY_GRACE_MS = 250;
 
 /** The run listens on for a last tap made on an uncalibrated output, so that it can be scored again. */
 export const programmeOf = (schedule: BeatSchedule): Programme => {
-    const lastBeatMs = schedule.beatTimesMs[schedule.beatTimesMs.length - 1];
+    const clicks = clicksOf(schedule);
+    const lastMs = Math.max(
+        schedule.beatTimesMs[schedule.beatTimesMs.length - 1],
+        clicks[clicks.length - 1].timeMs,
+    );
     const lastTapMs = Math.max(
         scoredSpan(schedule).untilMs,
-        lastBeatMs + CALIBRATION_LIMITS.max + MATCH_WINDOW_MS,
+        lastMs + CALIBRATION_LIMITS.max + MATCH_WINDOW_MS,
     );
     return {
-        clicks: clicksOf(schedule),
+        clicks,
         scoredTimesMs: schedule.beatTimesMs,
         measuredFromMs: 0,
         endMs: lastTapMs + DELIVERY_GRACE_MS,
@@ -61,7 +65,7 @@ export const startAttempt = (
         // Timed afresh, since the clock now has readings from both sides of each tap.
         const timesMs = stampsMs.flatMap((stampMs) => playback.timeOfTap(stampMs) ?? []);
         onEnd({
-            ...setupOf(setup),
+            ...schedule.setup,
             ...matchTaps(schedule, timesMs),
             ...origin,
             id: stores.services.newId(),
@@ -81,5 +85,5 @@ export const startAttempt = (
         stampsMs.push(stampMs);
         live.tap(timeMs);
     };
-    return { setup, schedule, live, playback, tap };
+    return { setup: schedule.setup, schedule, live, playback, tap };
 };

@@ -1,0 +1,93 @@
+import { range, sum } from './numbers';
+import { PATTERNS, type Pattern } from './patterns';
+import { setupOf, type RunSetup } from './setup';
+
+/** From the most help to the least. */
+export const CLICK_ON_CHOICES = ['note', 'pulse', 'backbeat', 'bar'] as const;
+export type ClickOn = (typeof CLICK_ON_CHOICES)[number];
+
+export const SILENT_BAR_CHOICES = [0, 1, 2, 3] as const;
+export type SilentBars = (typeof SILENT_BAR_CHOICES)[number];
+
+/** Silent bars come at the end of every this many. */
+export const PHRASE_BARS = 4;
+
+export interface BarClick {
+    /** From the start of the bar. */
+    quarters: number;
+    isAccent: boolean;
+}
+
+export const canClickOn = ({ meterNum, meterDen }: Pattern, clickOn: ClickOn): boolean =>
+    clickOn !== 'backbeat' || (meterNum === 4 && meterDen === 4);
+
+/** Each quarter note in x/4, whether or not a note falls there, and each group's first note in x/8. */
+const pulseOf = ({ meterNum, meterDen, grouping }: Pattern): BarClick[] => {
+    const groupStarts = grouping.map((_, group) => sum(grouping.slice(0, group)));
+    return meterDen === 4
+        ? range(meterNum).map((quarters) => ({
+              quarters,
+              isAccent: groupStarts.includes(quarters),
+          }))
+        : groupStarts.map((eighths) => ({ quarters: eighths / 2, isAccent: eighths === 0 }));
+};
+
+/** What sounds in a bar that is not silent. */
+export const barClicks = (pattern: Pattern, clickOn: ClickOn = 'note'): BarClick[] => {
+    switch (clickOn) {
+        case 'note':
+            return pattern.beatsPerBar.map((quarters, position) => ({
+                quarters,
+                isAccent: pattern.accents[position],
+            }));
+        case 'pulse':
+            return pulseOf(pattern);
+        case 'backbeat':
+            return [1, 3].map((quarters) => ({ quarters, isAccent: false }));
+        case 'bar':
+            return [{ quarters: 0, isAccent: true }];
+    }
+};
+
+export const isSilentBar = ({ silentBars }: RunSetup, bar: number): boolean =>
+    bar % PHRASE_BARS >= PHRASE_BARS - (silentBars ?? 0);
+
+/** A stretch of silent bars, counted from 0. */
+export interface Gap {
+    firstBar: number;
+    /** The bar on which the click returns. */
+    endBar: number;
+}
+
+export const gapsOf = ({ bars, silentBars }: RunSetup): Gap[] =>
+    range(silentBars ? Math.ceil(bars / PHRASE_BARS) : 0)
+        .map((phrase) => ({
+            firstBar: (phrase + 1) * PHRASE_BARS - (silentBars ?? 0),
+            endBar: Math.min(bars, (phrase + 1) * PHRASE_BARS),
+        }))
+        .filter(({ firstBar }) => firstBar < bars);
+
+/**
+ * The setup as it sounds, which is how it is played, saved and shared. An option that changes nothing
+ * is left out, and 2 and 4 become the pulse where the meter has none.
+ */
+export const asSounded = (setup: RunSetup): RunSetup => {
+    const pattern = PATTERNS[setup.patternId];
+    const clickOn = canClickOn(pattern, setup.clickOn ?? 'note') ? setup.clickOn : 'pulse';
+    const isEveryNote =
+        JSON.stringify(barClicks(pattern, clickOn)) === JSON.stringify(barClicks(pattern));
+    return setupOf({
+        ...setup,
+        clickOn: isEveryNote ? undefined : clickOn,
+        silentBars: gapsOf(setup).length > 0 ? setup.silentBars : undefined,
+    });
+};
+
+/** The fields of a setup that say so. */
+export const clickOptions = (
+    clickOn: ClickOn,
+    silentBars: SilentBars,
+): Pick<RunSetup, 'clickOn' | 'silentBars'> => ({
+    clickOn: clickOn === 'note' ? undefined : clickOn,
+    silentBars: silentBars === 0 ? undefined : silentBars,
+});
