@@ -1,8 +1,9 @@
 import { decode, encodeURI as encodeBase64Url } from 'js-base64';
 import * as v from 'valibot';
 
-import { parseJsonAs } from './parsing';
-import { beatCount, setupSchema, wholeWithin, type RunSetup } from './setup';
+import { asSounded } from './clickOptions';
+import { parseAs, parseJsonAs } from './parsing';
+import { beatCount, hasOptions, optionsOf, setupSchema, wholeWithin, type RunSetup } from './setup';
 import { MATCH_WINDOW_MS, type Offset } from './scoring/ratings';
 
 export const MAX_PASTE_LENGTH = 20_000;
@@ -17,17 +18,24 @@ export const offsetsSchema = v.array(
     v.nullable(wholeWithin({ min: -MATCH_WINDOW_MS, max: MATCH_WINDOW_MS })),
 );
 
-const payloadSchema = v.object({
-    v: v.literal(1),
-    p: setupSchema.entries.patternId,
-    b: setupSchema.entries.bpm,
-    n: setupSchema.entries.bars,
+/** The setup's own schema checks `p`, `b`, `n` and the options, which go by their names in it. */
+const payloadSchema = v.looseObject({
+    v: v.picklist([1, 2]),
     o: offsetsSchema,
     s: v.optional(wholeWithin({ min: 0, max: Infinity })),
 });
 
-export const writeShareCode = ({ patternId, bpm, bars, offsets, strayCount }: Shadow): string => {
-    const payload = { v: 1, p: patternId, b: bpm, n: bars, o: offsets, s: strayCount || undefined };
+export const writeShareCode = (shadow: Shadow): string => {
+    const { patternId, bpm, bars, offsets, strayCount } = shadow;
+    const payload = {
+        v: hasOptions(shadow) ? 2 : 1,
+        p: patternId,
+        b: bpm,
+        n: bars,
+        o: offsets,
+        s: strayCount || undefined,
+        ...optionsOf(shadow),
+    };
     return `RT1-${encodeBase64Url(JSON.stringify(payload))}`;
 };
 
@@ -44,20 +52,27 @@ const leadingObject = (text: string): string => {
     return '';
 };
 
+/** No valid object is this short in base64. A text of thousands of prefixes is thus refused quickly. */
+const SHORTEST_BODY = 40;
+
 const readBody = (text: string): Shadow | null => {
     const [base64] = text.split(/[^\w-]/, 1);
+    if (base64.length < SHORTEST_BODY) return null;
     // Words after the code make any length possible, and base64 decodes in fours.
     const json = leadingObject(decode(base64.padEnd(Math.ceil(base64.length / 4) * 4, 'A')));
     const data = parseJsonAs(payloadSchema, json);
     if (!data) return null;
-    const shadow = {
+    const options = data.v === 2 ? data : {};
+    const setup = parseAs(setupSchema, {
+        ...options,
         patternId: data.p,
         bpm: data.b,
         bars: data.n,
-        offsets: data.o,
-        strayCount: data.s ?? 0,
-    };
-    return shadow.offsets.length === beatCount(shadow) ? shadow : null;
+    });
+    if (!setup || data.o.length !== beatCount(setup)) return null;
+    // Played without its options, a version 2 run would not be the run that was sent.
+    if (data.v === 2 && !hasOptions(setup)) return null;
+    return { ...asSounded(setup), offsets: data.o, strayCount: data.s ?? 0 };
 };
 
 /**

@@ -39,6 +39,15 @@ it('writes the spec’s format, with s only when there are strays', () => {
     expect(writeShareCode(shadowOf({ ...PAYLOAD, s: 2 }))).toBe(codeOf({ ...PAYLOAD, s: 2 }));
 });
 
+it('writes version 2 for a run with click options, and reads it only with them', () => {
+    const shadow = { ...shadowOf(PAYLOAD), clickOn: 'bar' };
+    expect(writeShareCode(shadow)).toBe(codeOf({ ...PAYLOAD, v: 2, clickOn: 'bar' }));
+    expect(readShareCode(writeShareCode(shadow))).toEqual(shadow);
+    for (const options of [{}, { clickOn: 'offbeat' }, { silentBars: 4 }, { silentBars: '2' }])
+        expect(readShareCode(codeOf({ ...PAYLOAD, v: 2, ...options }))).toBeNull();
+    expect(readShareCode(codeOf({ ...PAYLOAD, clickOn: 'bar' }))).toEqual(shadowOf(PAYLOAD));
+});
+
 it('reads 20,000 characters and refuses one more', () => {
     expect(readShareCode(CODE.padStart(20_000))).not.toBeNull();
     expect(readShareCode(CODE.padStart(20_001))).toBeNull();
