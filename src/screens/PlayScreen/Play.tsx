@@ -7,6 +7,7 @@ import { PillButton } from '@/components/ui/PillButton';
 
 import { readShareCode } from '@/core/shareCode';
 import { useLocks } from '@/hooks/useLocks';
+import { useRoutine } from '@/hooks/useRoutine';
 import { useOutput } from '@/hooks/useOutput';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 
@@ -26,21 +27,25 @@ export const Play = ({
     const { isLocked, unlessLocked } = useLocks();
     const { isCalibrated } = useOutput();
 
-    const routine = 'routine' in params ? params.routine : null;
-    const steps = 'routine' in params ? params.routine.steps : [params.setup];
+    const routine = useRoutine('routineId' in params ? params.routineId : undefined);
+    const steps = 'setup' in params ? [params.setup] : (routine?.steps ?? []);
     const shadowCode = 'setup' in params ? (params.shadowCode ?? null) : null;
-    const item = routine ?? steps[0];
+    const item = routine ?? steps.at(0) ?? 'editor';
     const { stage, runs, start, pause } = useRunSession(
         { steps, routineId: routine?.id ?? null, challengeOfRunCode: shadowCode },
         // A browser's Forward button can reopen this screen after Pro has lapsed.
-        !isLocked(item),
+        steps.length > 0 && !isLocked(item),
     );
 
     useEffect(() => {
         if (stage.name !== 'finished' || !navigation.isFocused()) return;
-        if (routine) navigation.replace('RoutineSummary', { routine, runs });
+        if (routine) navigation.replace('RoutineSummary', { routineId: routine.id, runs });
         else navigation.replace('Results', stage.last);
     }, [stage, routine, runs, navigation]);
+
+    useEffect(() => {
+        if (steps.length === 0) navigation.goBack();
+    }, [steps.length, navigation]);
 
     const stepTitle = t('routines.step', { step: runs.length + 1, steps: steps.length });
     if (stage.name === 'playing') {
@@ -67,7 +72,12 @@ export const Play = ({
                         <PillButton
                             label={t('routines.finish')}
                             testID="routine-end"
-                            onPress={() => navigation.replace('RoutineSummary', { routine, runs })}
+                            onPress={() =>
+                                navigation.replace('RoutineSummary', {
+                                    routineId: routine.id,
+                                    runs,
+                                })
+                            }
                         />
                     ) : (
                         <PillButton

@@ -23,7 +23,9 @@ export const RoutineEditor = ({
     const updateRoutine = useRoutines((state) => state.update);
     const removeRoutine = useRoutines((state) => state.remove);
     const { isLocked, openPaywall } = useLocks();
-    const { routine: saved } = route.params;
+    const saved = useRoutines((state) =>
+        state.items.find((one) => one.id === route.params.routineId),
+    );
     // Fixed here, so that a double press on Save makes one routine.
     const [id] = useState(() => saved?.id ?? newId());
     const draft = useRoutineDraft(saved);

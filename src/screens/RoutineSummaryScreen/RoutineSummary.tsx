@@ -9,6 +9,7 @@ import { PillButton } from '@/components/ui/PillButton';
 import { runAccuracy } from '@/core/run';
 import { gradeOf } from '@/core/scoring/ratings';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useRoutine } from '@/hooks/useRoutine';
 import { useLocks } from '@/hooks/useLocks';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
@@ -19,7 +20,8 @@ export const RoutineSummary = ({
 }: ScreenProps<'RoutineSummary'>): ReactElement => {
     const { t, format } = useI18n();
     const { unlessLocked } = useLocks();
-    const { routine, runs } = route.params;
+    const { routineId, runs } = route.params;
+    const routine = useRoutine(routineId);
     useAnnouncement(
         `${t('routines.summary')}: ${runs.map((run) => gradeOf(runAccuracy(run))).join(', ')}`,
     );
@@ -34,18 +36,22 @@ export const RoutineSummary = ({
                         testID="result-home"
                         onPress={() => navigation.popToTop()}
                     />
-                    <PillButton
-                        look="primary"
-                        label={t('common.retry')}
-                        testID="result-retry"
-                        onPress={() =>
-                            unlessLocked(routine, () => navigation.replace('Play', { routine }))
-                        }
-                    />
+                    {routine && (
+                        <PillButton
+                            look="primary"
+                            label={t('common.retry')}
+                            testID="result-retry"
+                            onPress={() =>
+                                unlessLocked(routine, () =>
+                                    navigation.replace('Play', { routineId }),
+                                )
+                            }
+                        />
+                    )}
                 </Wrap>
             }
         >
-            <Heading>{format.routine(routine)}</Heading>
+            {routine && <Heading>{format.routine(routine)}</Heading>}
             {runs.map((run, index) => (
                 <RunRow
                     key={run.id}
@@ -55,7 +61,7 @@ export const RoutineSummary = ({
                     onPress={() => navigation.navigate('RunDetail', { run, canDelete: false })}
                 />
             ))}
-            {routine.steps.slice(runs.length).map((step, index) => (
+            {routine?.steps.slice(runs.length).map((step, index) => (
                 <Card key={index}>
                     <Row>
                         <Captioned title={t('routines.notPlayed')} detail={format.setup(step)} />

@@ -52,7 +52,7 @@ export const Routines = ({ navigation }: ScreenProps<'Routines'>): ReactElement 
                             testID="routine-item"
                             onPress={() =>
                                 unlessLocked(routine, () =>
-                                    navigation.navigate('Play', { routine }),
+                                    navigation.navigate('Play', { routineId: routine.id }),
                                 )
                             }
                         />
@@ -64,7 +64,9 @@ export const Routines = ({ navigation }: ScreenProps<'Routines'>): ReactElement 
                                 name: routine.name,
                             })}
                             testID="routine-edit"
-                            onPress={() => navigation.navigate('RoutineEditor', { routine })}
+                            onPress={() =>
+                                navigation.navigate('RoutineEditor', { routineId: routine.id })
+                            }
                         />
                     )}
                 </Row>
