@@ -1,5 +1,6 @@
 import type { i18n } from 'i18next';
 
+import { asSounded } from '@/core/clickOptions';
 import type { OutputRoute } from '@/core/latency';
 import { roundMs } from '@/core/numbers';
 import type { RunSetup } from '@/core/setup';
@@ -21,7 +22,9 @@ export interface Format {
     accuracy: (accuracyPct: number | null) => string;
     tempo: (bpm: number) => string;
     minutes: (durationMs: number) => string;
-    /** "100 BPM · 8 bars". */
+    /** "Click on the pulse · 2 silent bars in 4". Empty for the default click. */
+    clickOptions: (setup: RunSetup) => string;
+    /** "100 BPM · 8 bars", and any click options. */
     length: (setup: RunSetup) => string;
     /** "Classic 4/4 · 100 BPM · 8 bars". */
     setup: (setup: RunSetup) => string;
@@ -46,8 +49,19 @@ export const createFormat = ({ t, language }: i18n): Format => {
         return `${['−', '', '+'][Math.sign(whole) + 1]}${Math.abs(whole)}`;
     };
     const tempo = (bpm: number): string => `${bpm} ${t('unit.bpm')}`;
-    const length = ({ bpm, bars }: RunSetup): string =>
-        `${tempo(bpm)} · ${t('unit.bars', { count: bars })}`;
+    const clickOptions = (setup: RunSetup): string => {
+        const { clickOn, silentBars } = asSounded(setup);
+        return [
+            clickOn && t(`click.${clickOn}`),
+            silentBars && t('click.silentBars', { count: silentBars }),
+        ]
+            .filter(Boolean)
+            .join(' · ');
+    };
+    const length = (setup: RunSetup): string =>
+        [tempo(setup.bpm), t('unit.bars', { count: setup.bars }), clickOptions(setup)]
+            .filter(Boolean)
+            .join(' · ');
 
     return {
         number: (value) => decimal.format(value),
@@ -59,6 +73,7 @@ export const createFormat = ({ t, language }: i18n): Format => {
             accuracyPct === null ? NO_VALUE : percent.format(shownAccuracy(accuracyPct) / 100),
         tempo,
         minutes: (durationMs) => t('unit.minutes', { value: decimal.format(durationMs / 60_000) }),
+        clickOptions,
         length,
         setup: (setup) => `${t(`pattern.${setup.patternId}`)} · ${length(setup)}`,
         route: ({ kind, label }) => label || t(`route.${kind}`),

@@ -45,6 +45,15 @@ export const general = {
         '7-8': '7/8',
         '9-8': 'Balkan 9/8',
     },
+    // What the metronome sounds. Each also stands in a line such as "100 BPM · 8 bars · Click on the pulse".
+    click: {
+        note: 'Click on every note',
+        pulse: 'Click on the pulse',
+        backbeat: 'Click on 2 and 4',
+        bar: 'Click once a bar',
+        silentBars_one: '{{count}} silent bar in 4',
+        silentBars_other: '{{count}} silent bars in 4',
+    },
     rating: {
         perfect: 'PERFECT',
         great: 'GREAT',

@@ -31,6 +31,7 @@ export const RecordsPanel = ({ records }: { records: PatternRecords[] }): ReactE
                             <Figure
                                 label={`${format.tempo(setup.bpm)} · ${gradeOf(accuracyPct)}`}
                                 value={format.accuracy(accuracyPct)}
+                                note={format.clickOptions(setup) || undefined}
                                 style={st.record}
                                 testID={`record-${recordKey(setup)}`}
                             />
