@@ -7,7 +7,7 @@ export const NAME_LIMITS: Limits = { min: 1, max: 40 };
 
 export interface BuiltInRoutine {
     /** Also the key of its translated name. */
-    id: 'warmUp' | 'groove' | 'oddMeter';
+    id: 'warmUp' | 'groove' | 'innerClock' | 'oddMeter';
     builtIn: true;
     pro: boolean;
     steps: RunSetup[];
@@ -45,6 +45,14 @@ export const BUILT_IN_ROUTINES: readonly BuiltInRoutine[] = [
         { patternId: 'gallop', bpm: 70, bars: 4 },
         { patternId: 'poly', bpm: 70, bars: 4 },
         { patternId: 'shuffle', bpm: 100, bars: 8 },
+    ]),
+    builtIn('innerClock', false, [
+        { patternId: 'classic', bpm: 100, bars: 4 },
+        { patternId: 'classic', bpm: 100, bars: 4, clickOn: 'backbeat' },
+        { patternId: 'classic', bpm: 100, bars: 4, clickOn: 'bar' },
+        { patternId: 'classic', bpm: 100, bars: 8, silentBars: 1 },
+        { patternId: 'classic', bpm: 100, bars: 8, silentBars: 2 },
+        { patternId: 'classic', bpm: 100, bars: 8, silentBars: 3 },
     ]),
     builtIn('oddMeter', true, [
         { patternId: '5-4', bpm: 100, bars: 4 },

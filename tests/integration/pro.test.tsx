@@ -118,7 +118,7 @@ it('after a lapse locks Retry and the remembered pattern, and keeps runs and rou
         false,
     ]);
     await press('routine-delete', 'prompt-confirm');
-    expect(texts('routine-item')).toHaveLength(3);
+    expect(texts('routine-item')).toHaveLength(4);
     await press('go-back');
     expect(text('run-count-value')).toBe('1');
 });

@@ -25,7 +25,7 @@ it('acceptance 7, custom routine: a ladder of 5 steps is saved, listed and delet
     await press('open-routines');
     expect(view('routine-edit')).toHaveAccessibleName('Edit <b>Лестница</b> {{x}}');
     await press('routine-edit', 'routine-delete', 'prompt-confirm');
-    expect(texts('routine-item')).toHaveLength(3);
+    expect(texts('routine-item')).toHaveLength(4);
 });
 
 it('reorders, duplicates and deletes steps, and asks before changes are lost', async () => {
@@ -38,7 +38,7 @@ it('reorders, duplicates and deletes steps, and asks before changes are lost', a
     await press('go-back', 'prompt-close');
     expect(tempos()).toEqual(['80', '100', '80']);
     await press('go-back', 'prompt-confirm');
-    expect(texts('routine-item')).toHaveLength(3);
+    expect(texts('routine-item')).toHaveLength(4);
 });
 
 it('names each mistake at its field and keeps what was typed', async () => {
@@ -100,4 +100,18 @@ it('plays steps with a count-in and a 3-second break, and a pause abandons only 
     expect(screen.getAllByText('Not played')).toHaveLength(3);
     await app.restart();
     expect(text('run-count-value')).toBe('2');
+});
+
+it('plays Inner Clock for a free user, from the full click to three silent bars', async () => {
+    const app = await openApp();
+    await press('open-routines');
+    await press(screen.getByText('Inner Clock'));
+    const clickCounts = [];
+    while (!isShown('summary-step')) {
+        clickCounts.push(app.clock().clicks.length - 4);
+        await app.tapAlong(null);
+        await wait(3000);
+    }
+    expect(clickCounts).toEqual([16, 8, 4, 25, 17, 9]);
+    expect(text('summary-step')).toContain('3 silent bars in 4');
 });

@@ -41,6 +41,7 @@ export const library = {
         title: 'Routines',
         warmUp: 'Warm-up: Steady Pulse',
         groove: 'Groove Builder',
+        innerClock: 'Inner Clock',
         oddMeter: 'Odd Meter Workout',
         new: 'New routine',
         edit: 'Edit {{name}}',
