@@ -65,10 +65,34 @@ export const PATTERNS: Record<PatternId, Pattern> = {
 export const quartersPerBar = ({ meterNum, meterDen }: Pattern): number =>
     (meterNum * 4) / meterDen;
 
-const TWELFTHS: Record<number, string> = { 0: '', 3: '¼', 4: '⅓', 6: '½', 8: '⅔', 9: '¾' };
+/** By the twelfths of a count that have passed. */
+const SUBDIVISIONS = { 0: 'beat', 3: 'e', 4: 'trip', 6: 'and', 8: 'let', 9: 'a' } as const;
 
-/** A beat's place as it is counted in its meter: the last sixteenth of 4/4 is "4¾". */
-export const positionLabel = (pattern: Pattern, position: number): string => {
+/** As English-speaking musicians count: "1 e and a", and "1 trip let". */
+export type Subdivision = (typeof SUBDIVISIONS)[keyof typeof SUBDIVISIONS];
+
+/** Where a note stands in its meter: the last sixteenth of 4/4 is the "a" of count 4. */
+export const placeOf = (
+    pattern: Pattern,
+    position: number,
+): { count: number; subdivision: Subdivision } => {
     const twelfths = Math.round(pattern.beatsPerBar[position] * pattern.meterDen * 3);
-    return `${Math.floor(twelfths / 12) + 1}${TWELFTHS[twelfths % 12]}`;
+    return {
+        count: Math.floor(twelfths / 12) + 1,
+        subdivision: SUBDIVISIONS[(twelfths % 12) as keyof typeof SUBDIVISIONS],
+    };
+};
+
+const FRACTIONS: Record<Subdivision, string> = {
+    beat: '',
+    e: '¼',
+    trip: '⅓',
+    and: '½',
+    let: '⅔',
+    a: '¾',
+};
+
+export const positionLabel = (pattern: Pattern, position: number): string => {
+    const { count, subdivision } = placeOf(pattern, position);
+    return `${count}${FRACTIONS[subdivision]}`;
 };
