@@ -78,5 +78,5 @@ const nameDetails = (row: unknown): unknown => {
 /** Rows are checked one by one, by `fromRow`, so that a damaged one costs none of the others. */
 export const ROWS_FORMAT: StoredFormat<unknown[]> = {
     schema: v.array(v.unknown()),
-    migrations: [(rows) => (Array.isArray(rows) ? rows.map(nameDetails) : rows)],
+    migrations: [(rows: unknown): unknown => (Array.isArray(rows) ? rows.map(nameDetails) : rows)],
 };

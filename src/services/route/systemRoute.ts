@@ -31,7 +31,7 @@ const KNOWN_TYPES: [RouteKind, string[]][] = [
 ];
 const USUAL_SAMPLE_RATE = 48_000;
 
-const describe = ({ type, name, uid, latencyMs }: NativeOutput, kind: RouteKind): OutputRoute => ({
+const describe = ({ name, uid, latencyMs }: NativeOutput, kind: RouteKind): OutputRoute => ({
     // Android's own id changes with each connection.
     id: uid ?? `${kind}:${name}`,
     kind,
