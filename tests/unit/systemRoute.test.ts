@@ -15,6 +15,17 @@ describe('naming the output', () => {
         ]);
     });
 
+    it('does not take a watch that older Android lists for calls for the output', () => {
+        const watch = { type: '7', name: 'Watch' };
+        const phone = ['1', '2'].map((type) => ({ type, name: 'Pixel' }));
+        expect(chooseRoute([watch, ...phone]).id).toBe('speaker:Pixel');
+        expect(chooseRoute([watch, ...phone, { type: '8', name: 'Buds' }]).label).toBe('Buds');
+    });
+
+    it('names a headset in call mode where the system says that it is the output', () => {
+        expect(chooseRoute([{ type: '7', name: 'Headset' }]).id).toBe('bluetooth:Headset');
+    });
+
     it('uses the port’s uid and reported latency on iOS', () => {
         expect(
             chooseRoute([{ type: 'AirPlay', name: 'Kitchen', uid: 'ab', latencyMs: 2000 }]),

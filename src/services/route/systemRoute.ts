@@ -29,6 +29,8 @@ const KNOWN_TYPES: [RouteKind, string[]][] = [
     ['wired', ['Headphones', 'LineOut', 'USBAudio', '3', '4', '5', '11', '22']],
     ['speaker', ['Speaker', '2']],
 ];
+/** Android's Bluetooth SCO. */
+const CALLS_ONLY = '7';
 const USUAL_SAMPLE_RATE = 48_000;
 
 const describe = ({ name, uid, latencyMs }: NativeOutput, kind: RouteKind): OutputRoute => ({
@@ -40,7 +42,9 @@ const describe = ({ name, uid, latencyMs }: NativeOutput, kind: RouteKind): Outp
     reportedLatencyMs: latencyMs ?? null,
 });
 
-export const chooseRoute = (outputs: NativeOutput[]): OutputRoute | null => {
+export const chooseRoute = (listed: NativeOutput[]): OutputRoute | null => {
+    // Android 12 and older list every device. One that only takes calls, such as a watch, plays no media.
+    const outputs = listed.length > 1 ? listed.filter(({ type }) => type !== CALLS_ONLY) : listed;
     for (const [kind, types] of KNOWN_TYPES) {
         const output = outputs.find(({ type }) => types.includes(type));
         if (output) return describe(output, kind);
