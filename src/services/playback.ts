@@ -21,7 +21,8 @@ export interface Programme {
 
 export interface PlaybackOptions extends Programme {
     sound: ClickSound;
-    calibrationMs: number;
+    /** A function is asked once the output is known. */
+    calibrationMs: number | (() => number);
     onEnd: () => void;
     onAbandon: (cause: StopCause) => void;
 }
@@ -62,7 +63,9 @@ export const startPlayback = (
         onAbandon,
     } = options;
     const zeroMs = Math.max(LEAD_IN_MS - clicks[0].timeMs, TRUSTED_FROM_MS - measuredFromMs);
-    const latencyMs = clock.outputLatencyMs() + calibrationMs;
+    const latencyMs =
+        clock.outputLatencyMs() +
+        (typeof calibrationMs === 'number' ? calibrationMs : calibrationMs());
     const asHeard = (clockMs: TrackTime | null): HeardTime | null =>
         clockMs === null ? null : heardTime(clockMs - zeroMs - latencyMs);
     const inTrack = (timeMs: number): TrackTime => trackTime(zeroMs + timeMs);

@@ -8,6 +8,11 @@ import { createTrackClock } from '@/services/clock/trackClock';
 
 import { seededRandom } from '../../bench/support/random';
 
+jest.mock('expo-audio', () => ({
+    createAudioPlayer: jest.fn(),
+    setAudioModeAsync: jest.fn(),
+    setIsAudioActiveAsync: jest.fn(async () => {}),
+}));
 const mockReleaseTrack = jest.fn();
 jest.mock('@/services/clock/trackFile', () => ({
     storeTrack: () => ({ uri: 'track.wav', release: mockReleaseTrack }),

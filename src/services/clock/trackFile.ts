@@ -7,12 +7,14 @@ export interface StoredTrack {
     release: () => void;
 }
 
-let latestTrack = 0;
+/** Which write each file holds. */
+const latestWrites = new Map<string, symbol>();
 
-/** Writes the one cache file that every playback reuses, so a crash leaves at most one behind. */
-export const storeTrack = (pieces: TrackPiece[]): StoredTrack => {
-    const track = ++latestTrack;
-    const file = new File(Paths.cache, 'click-track.wav');
+/** Writes a cache file that every playback reuses, so a crash leaves at most one of a name behind. */
+export const storeTrack = (pieces: TrackPiece[], name = 'click-track'): StoredTrack => {
+    const write = Symbol();
+    latestWrites.set(name, write);
+    const file = new File(Paths.cache, `${name}.wav`);
     file.create({ overwrite: true });
     const handle = file.open(FileMode.WriteOnly);
     try {
@@ -24,7 +26,7 @@ export const storeTrack = (pieces: TrackPiece[]): StoredTrack => {
         uri: file.uri,
         release: () => {
             // The file may belong to a later playback by now, or the system may have cleared it.
-            if (track === latestTrack && file.exists) file.delete();
+            if (write === latestWrites.get(name) && file.exists) file.delete();
         },
     };
 };

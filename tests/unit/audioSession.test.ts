@@ -1,0 +1,111 @@
+/** expo-audio's session handling, after AudioModule.swift and AudioModule.kt. */
+const mockPhone = (os) => {
+    const phone = { isMusicPaused: false, musicResumes: 0, isInCall: false, players: new Set() };
+    let isEnabled = true;
+    const giveBack = () => {
+        if (phone.isMusicPaused) phone.musicResumes++;
+        phone.isMusicPaused = false;
+    };
+    const activate = () => {
+        if (phone.isInCall) throw new Error('Session activation failed');
+        phone.isMusicPaused = true;
+    };
+    const isAnyPlaying = () => [...phone.players].some(({ playing }) => playing);
+    phone.module = {
+        setAudioModeAsync: jest.fn(async () => {}),
+        setIsAudioActiveAsync: async (isActive) => {
+            isEnabled = isActive;
+            if (!isActive) giveBack();
+            else if (os === 'ios') activate();
+        },
+        createAudioPlayer: (_, { keepAudioSessionActive }) => {
+            const player = {
+                playing: false,
+                play: () => {
+                    if (os === 'android' && !isEnabled) return;
+                    activate();
+                    player.playing = true;
+                },
+                pause: () => {
+                    player.playing = false;
+                    if ((os === 'android' || !keepAudioSessionActive) && !isAnyPlaying())
+                        giveBack();
+                },
+                addListener: () => ({ remove: () => {} }),
+                remove: () => phone.players.delete(player),
+                release: () => {},
+            };
+            phone.players.add(player);
+            return player;
+        },
+    };
+    return Object.assign(phone, { isAnyPlaying });
+};
+
+describe.each(['ios', 'android'])('on %s', (os) => {
+    let phone, play, holdAudioSession;
+    const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
+
+    beforeEach(() => {
+        jest.useFakeTimers();
+        jest.resetModules();
+        phone = mockPhone(os);
+        jest.doMock('expo-audio', () => phone.module);
+        jest.doMock('react-native', () => ({ Platform: { OS: os } }));
+        jest.doMock('@/services/clock/trackFile', () => ({
+            storeTrack: () => ({ uri: 'track.wav', release: () => {} }),
+        }));
+        ({ holdAudioSession } = require('@/services/clock/audioSession'));
+        const { playWithExpoAudio } = require('@/services/clock/expoPlayer');
+        play = () => playWithExpoAudio([], () => {});
+    });
+    afterEach(() => jest.useRealTimers());
+
+    it('gives the player’s music back after a lone playback, and sounds again after that', async () => {
+        for (const resumes of [1, 2]) {
+            const playback = await play();
+            expect([phone.isAnyPlaying(), phone.isMusicPaused]).toEqual([true, true]);
+            playback.release();
+            await wait(1000);
+            expect([phone.musicResumes, phone.players.size]).toEqual([resumes, 0]);
+        }
+    });
+
+    it('keeps the music paused through a routine’s breaks, until the hold ends', async () => {
+        const letGo = holdAudioSession();
+        for (let step = 0; step < 3; step++) {
+            (await play()).release();
+            await wait(3000);
+        }
+        expect(phone.musicResumes).toBe(0);
+        letGo();
+        await wait(1000);
+        expect([phone.musicResumes, phone.players.size]).toEqual([1, 0]);
+    });
+
+    it('does not cut a playback that starts just after another has ended', async () => {
+        (await play()).release();
+        await wait(300);
+        await play();
+        await wait(5000);
+        expect([phone.isAnyPlaying(), phone.isMusicPaused]).toEqual([true, true]);
+    });
+
+    it('counts a hold once, however often it is let go', async () => {
+        const letGo = holdAudioSession();
+        await play();
+        letGo();
+        letGo();
+        await wait(1000);
+        expect(phone.isMusicPaused).toBe(true);
+    });
+
+    it('keeps no hold from a playback that a call refused', async () => {
+        phone.isInCall = true;
+        await expect(play()).rejects.toThrow('activation failed');
+        phone.isInCall = false;
+        (await play()).release();
+        await wait(1000);
+        expect([phone.musicResumes, phone.players.size]).toEqual([1, 0]);
+    });
+});
