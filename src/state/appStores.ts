@@ -88,7 +88,8 @@ export const createAppStores = (services: Services): AppStores => {
         play: (request) =>
             startPlayback(services.createClock(), services.routes, {
                 sound: preferences.getState().clickSound,
-                calibrationMs: calibrationOf(profiles.getState().items, currentRoute().id) ?? 0,
+                calibrationMs: () =>
+                    calibrationOf(profiles.getState().items, currentRoute().id) ?? 0,
                 ...request,
                 onAbandon: (cause) => {
                     output.getState().refresh();
