@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { localDay } from '@/core/progress/practice';
 import { recordKey } from '@/core/progress/records';
-import { EMPTY_SUMMARY, extendSummary, type Summary } from '@/core/progress/summary';
+import { EMPTY_SUMMARY, extendSummary, isKeptRun, type Summary } from '@/core/progress/summary';
 import type { Run } from '@/core/run';
 import type { RecentRuns, RunLog } from '@/storage/runLog';
 
@@ -28,7 +28,12 @@ export interface ProgressState {
     /** Puts a run that was scored again in the place of the one with its id. */
     replace: (run: Run) => Promise<boolean>;
     remove: (run: Run) => Promise<boolean>;
+    /** The runs to give up when the store is full, oldest first. None of them holds a record. */
+    oldest: () => Promise<Run[] | undefined>;
+    removeAll: (runs: readonly Run[]) => Promise<boolean>;
 }
+
+const OLDEST_SHARE = 1 / 4;
 
 export const createProgressStore = (log: RunLog, health: HealthStore): StoreApi<ProgressState> =>
     createStore<ProgressState>((set, get) => {
@@ -43,8 +48,18 @@ export const createProgressStore = (log: RunLog, health: HealthStore): StoreApi<
         const saveWithHeld = async (runs: Run[]): Promise<Run[]> => {
             const all = [...get().unsaved, ...runs];
             const outcomes = await Promise.all(all.map((run) => succeeds(log.add(run))));
-            set({ unsaved: all.filter((_, index) => !outcomes[index]) });
-            return all.filter((_, index) => outcomes[index]);
+            const saved = all.filter((_, index) => outcomes[index]);
+            // Another run may have come to be held in the meantime.
+            set({ unsaved: [...get().unsaved, ...runs].filter((run) => !saved.includes(run)) });
+            return saved;
+        };
+
+        const removeAll = async (runs: readonly Run[]): Promise<boolean> => {
+            const isRemoved = await succeeds(log.remove(runs));
+            const isHeld = ({ id }: Run): boolean => !runs.some((run) => run.id === id);
+            if (isRemoved) set({ unsaved: get().unsaved.filter(isHeld) });
+            await load();
+            return isRemoved;
         };
 
         return {
@@ -86,11 +101,17 @@ export const createProgressStore = (log: RunLog, health: HealthStore): StoreApi<
                 await load();
                 return isReplaced;
             },
-
-            remove: async (run) => {
-                const isRemoved = await succeeds(log.remove(run));
-                await load();
-                return isRemoved;
+            remove: (run) => removeAll([run]),
+            oldest: async () => {
+                const stored = await watchRead(health, log.all());
+                const bests = (await readSummary())?.bests;
+                if (!stored || !bests) return undefined;
+                const recordIds = new Set(Object.values(bests).map(({ runId }) => runId));
+                const spare = stored.entries
+                    .filter(isKeptRun)
+                    .filter(({ id }) => !recordIds.has(id));
+                return spare.slice(0, Math.ceil(spare.length * OLDEST_SHARE));
             },
+            removeAll,
         };
     });

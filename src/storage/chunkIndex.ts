@@ -44,6 +44,7 @@ const INDEX_FORMAT: StoredFormat<v.InferOutput<typeof schema>> = {
 export const createIndexCache = (store: KeyValueStore): IndexCache => {
     // It changes once in dozens of saves, and validating it is the one cost that grows with history.
     let known: { text: string; index: ChunkIndex | undefined } | undefined;
+    const drop = (): Promise<void> => store.multiRemove([KEY]);
     return {
         read: async () => {
             const text = await store.getItem(KEY);
@@ -56,8 +57,12 @@ export const createIndexCache = (store: KeyValueStore): IndexCache => {
                 text: serialize(INDEX_FORMAT, { ...index, scoring: SCORING_FINGERPRINT }),
                 index,
             };
-            await store.setItem(KEY, known.text).catch(() => undefined);
+            // In a full store, the old index would only take up room.
+            await store
+                .setItem(KEY, known.text)
+                .catch(drop)
+                .catch(() => undefined);
         },
-        drop: () => store.multiRemove([KEY]),
+        drop,
     };
 };

@@ -1,6 +1,4 @@
-import { recordKey } from '@/core/progress/records';
 import {
-    asDeleted,
     EMPTY_SUMMARY,
     extendSummary,
     isKeptRun,
@@ -9,19 +7,26 @@ import {
 } from '@/core/progress/summary';
 import type { Run } from '@/core/run';
 
+import { inBatches, type OnProgress } from './batches';
 import { createIndexCache, type ChunkIndex } from './chunkIndex';
 import { createQueue, type KeyValueStore } from './keyValue';
+import { createRunChanges } from './runChanges';
 import {
+    asChunks,
+    CHUNK_RUNS,
     chunkKey,
+    distinctEntries,
     entriesOf,
+    hasDamage,
     listPages,
     looseKey,
+    pagesWith,
     reaches,
     readPages,
-    replaceEntry,
-    writeEntries,
+    writeRows,
     type RunPage,
 } from './runPages';
+import { toRow } from './runRows';
 
 export interface LogOverview {
     summary: Summary;
@@ -29,14 +34,20 @@ export interface LogOverview {
 }
 
 export interface RecentRuns {
-    /** Newest first. */
+    /** Newest first, with none left out between them. */
     runs: Run[];
     hasMore: boolean;
     hasUnreadable: boolean;
 }
 
+export interface WholeLog {
+    /** Oldest first. */
+    entries: LogEntry[];
+    hasUnreadable: boolean;
+}
+
 /**
- * Every finished run. Saving writes one new key, so neither a crash nor another tab can cost a run.
+ * Every finished run. Saving writes one new key, so neither a crash nor another window can cost a run.
  * Loose runs are later packed into chunks, which an index sums up. docs/storage.md has the format.
  */
 export interface RunLog {
@@ -44,36 +55,44 @@ export interface RunLog {
     overview: () => Promise<LogOverview>;
     /** Changes nothing if the run is there already, or was there and has been deleted. */
     add: (run: Run) => Promise<void>;
+    /** The same for many, written as chunks, newest first. What was added before a failure stays. */
+    addAll: (entries: readonly LogEntry[], onProgress?: OnProgress) => Promise<void>;
     /** Packs loose runs into a chunk, if enough have gathered. */
     pack: () => Promise<void>;
     /** At least `count` of the newest runs, and all that started at or after `since`. */
     recent: (count: number, since: number) => Promise<RecentRuns>;
+    all: (onProgress?: OnProgress) => Promise<WholeLog>;
     /** Stores a run that was scored again in the place of the one with its id. */
     replace: (run: Run) => Promise<void>;
-    remove: (run: Run) => Promise<void>;
+    /** Takes runs oldest first. The practice log keeps them. */
+    remove: (runs: readonly Run[]) => Promise<void>;
 }
 
-const CHUNK_RUNS = 40;
-/** A chunk ends once it is this long. Android cannot read a value over 2 MB. */
-const CHUNK_CHARACTERS = 200_000;
-
-const hasDamage = (pages: readonly RunPage[]): boolean => pages.some(({ isWhole }) => !isWhole);
-
-/** The first pages, as many as fill one chunk. */
-const firstChunkOf = (pages: readonly RunPage[]): RunPage[] => {
-    const chunk: RunPage[] = [];
-    let characters = 0;
-    for (const page of pages) {
-        if (chunk.length === CHUNK_RUNS || characters >= CHUNK_CHARACTERS) break;
-        chunk.push(page);
-        characters += page.size;
-    }
-    return chunk;
+/** The entries, each once, that are in `known` neither as runs nor as deleted runs. */
+export const entriesNotIn = (
+    known: readonly LogEntry[],
+    entries: readonly LogEntry[],
+): LogEntry[] => {
+    const knownIds = new Set(known.map(({ id }) => id));
+    return distinctEntries(entries).filter(({ id }) => !knownIds.has(id));
 };
 
 export const createRunLog = (store: KeyValueStore): RunLog => {
     const inTurn = createQueue();
     const cache = createIndexCache(store);
+    const changes = createRunChanges(store, cache);
+
+    /** Every read begins here. */
+    const settle = async (): Promise<void> => changes.enforce((await listPages(store)).notes);
+
+    /** The loose runs, and then the chunks that there are. */
+    const readLoose = async (): Promise<{ loose: RunPage[]; chunks: string[] }> => {
+        const keys = await listPages(store);
+        const loose = await readPages(store, keys.loose);
+        // A run that has gone since it was listed is in a chunk that another window has just written.
+        const { chunks } = loose.length < keys.loose.length ? await listPages(store) : keys;
+        return { loose, chunks };
+    };
 
     /** Also finishes an interrupted packing, by removing the loose copies of runs in chunks. */
     const rebuildIndex = async (
@@ -95,33 +114,25 @@ export const createRunLog = (store: KeyValueStore): RunLog => {
     };
 
     const open = async (): Promise<{ index: ChunkIndex; loose: RunPage[] }> => {
+        await settle();
         // The index comes first: once it names a chunk, that chunk's loose copies are gone.
         const index = await cache.read();
-        const keys = await listPages(store);
-        const loose = await readPages(store, keys.loose);
-        // A run that has gone since it was listed is in a chunk that another tab has just written.
-        const { chunks } = loose.length < keys.loose.length ? await listPages(store) : keys;
+        const { loose, chunks } = await readLoose();
         return index?.chunks.join() === chunks.join()
             ? { index, loose }
             : rebuildIndex(chunks, loose);
     };
 
-    /** The pages that hold the entry. For a new run there is no chunk to read. */
-    const pagesWith = async (entry: LogEntry): Promise<RunPage[]> => {
-        const { chunks } = await listPages(store);
-        const keys = [looseKey(entry), ...chunks.filter((key) => reaches(key, entry.startedAt))];
-        const pages = await readPages(store, keys, entry.id);
-        return pages.filter(({ entries }) => entries.some(({ id }) => id === entry.id));
+    const readAll = async (onProgress?: OnProgress): Promise<WholeLog> => {
+        await settle();
+        const { loose, chunks } = await readLoose();
+        const packed = await inBatches(chunks, (keys) => readPages(store, keys), onProgress);
+        const pages = [...packed.flat(), ...loose];
+        return { entries: entriesOf(pages), hasUnreadable: hasDamage(pages) };
     };
 
-    const overwrite = async (run: Run, entry: LogEntry): Promise<void> => {
-        const { index } = await open();
-        const pages = await pagesWith(run);
-        const isPacked = pages.some(({ key }) => key !== looseKey(run));
-        const canMoveRecord = isKeptRun(entry) || index.bests[recordKey(run)]?.runId === run.id;
-        // The next read rebuilds the index, which finds the best run afresh.
-        if (isPacked && canMoveRecord) await cache.drop();
-        for (const page of pages) await replaceEntry(store, page, entry);
+    const writeChunks = async (chunks: readonly LogEntry[][]): Promise<void> => {
+        for (const entries of chunks) await writeRows(store, chunkKey(entries), entries.map(toRow));
     };
 
     return {
@@ -136,11 +147,18 @@ export const createRunLog = (store: KeyValueStore): RunLog => {
 
         add: (run) =>
             inTurn(async () => {
-                const pages = await pagesWith(run).catch(() => null);
+                const pages = await pagesWith(store, [run]).catch(() => null);
                 if (pages?.length) return;
                 // A run is saved even when it cannot be looked for. Rebuilding the index removes any copy.
                 if (!pages) await cache.drop();
-                await writeEntries(store, looseKey(run), [run]);
+                await writeRows(store, looseKey(run), [toRow(run)]);
+            }),
+
+        // The index does not name the new chunks, so the next read rebuilds it.
+        addAll: (entries, onProgress) =>
+            inTurn(async () => {
+                const missing = entriesNotIn((await readAll()).entries, entries);
+                await inBatches(asChunks(missing).reverse(), writeChunks, onProgress);
             }),
 
         pack: () =>
@@ -149,11 +167,15 @@ export const createRunLog = (store: KeyValueStore): RunLog => {
                 const { index, loose } = await open();
                 const whole = loose.filter(({ isWhole }) => isWhole);
                 if (whole.length < CHUNK_RUNS) return;
-                const pages = firstChunkOf(whole);
+                const pages = whole.slice(0, asChunks(whole.map(({ rows }) => rows))[0].length);
                 const entries = entriesOf(pages);
                 const key = chunkKey(entries);
                 // In this order: while the index lacks the chunk, the next read rebuilds and tidies.
-                await writeEntries(store, key, entries);
+                await writeRows(
+                    store,
+                    key,
+                    pages.flatMap(({ rows }) => rows),
+                );
                 await store.multiRemove(pages.map((page) => page.key));
                 await cache.write({
                     ...index,
@@ -164,11 +186,11 @@ export const createRunLog = (store: KeyValueStore): RunLog => {
 
         recent: (count, since) =>
             inTurn(async () => {
-                const { loose, chunks } = await listPages(store);
-                const pages = await readPages(store, loose);
+                await settle();
+                const { loose: pages, chunks } = await readLoose();
                 const keptRuns = (): Run[] => entriesOf(pages).filter(isKeptRun).reverse();
                 let runs = keptRuns();
-                // A changed clock can put an old run in a new page, so the next chunk's name decides.
+                // A changed clock or an import can put an old run in a new page, so the next chunk's name decides.
                 const isWanted = (key: string): boolean =>
                     runs.length < count || reaches(key, Math.min(since, runs[count - 1].startedAt));
                 while (chunks.length > 0 && isWanted(chunks[chunks.length - 1])) {
@@ -176,11 +198,18 @@ export const createRunLog = (store: KeyValueStore): RunLog => {
                     pages.push(...(await readPages(store, chunks.splice(-batch))));
                     runs = keptRuns();
                 }
-                return { runs, hasMore: chunks.length > 0, hasUnreadable: hasDamage(pages) };
+                const next = chunks.at(-1);
+                return {
+                    runs: runs.filter(({ startedAt }) => !next || !reaches(next, startedAt)),
+                    hasMore: next !== undefined,
+                    hasUnreadable: hasDamage(pages),
+                };
             }),
 
-        replace: (run) => inTurn(() => overwrite(run, run)),
+        all: (onProgress) => inTurn(() => readAll(onProgress)),
 
-        remove: (run) => inTurn(() => overwrite(run, asDeleted(run))),
+        replace: (run) => inTurn(() => changes.replace(run)),
+
+        remove: (runs) => inTurn(() => changes.remove(runs)),
     };
 };

@@ -4,19 +4,22 @@ import { serialize, deserialize } from './envelope';
 import { keyOf, type KeyValueStore } from './keyValue';
 import { fromRow, ROWS_FORMAT, toRow } from './runRows';
 
-/** One stored value of the log: a loose run, or a chunk of runs. */
+/** One stored value of the log: a loose run, a chunk of runs, or a note of a deletion. */
 export interface RunPage {
     key: string;
     /** As stored, unreadable rows included, so that rewriting the page keeps them. */
     rows: unknown[];
     entries: LogEntry[];
     isWhole: boolean;
-    /** In characters. */
-    size: number;
 }
+
+export const CHUNK_RUNS = 40;
+/** A chunk ends once it is this long. Android cannot read a value over 2 MB. */
+const CHUNK_CHARACTERS = 200_000;
 
 const LOOSE = keyOf('run:');
 const CHUNK = keyOf('runs:');
+const NOTE = keyOf('deleted:');
 
 /** Sorts as text in the order of time. */
 const timeText = (time: number): string => String(time).padStart(14, '0');
@@ -24,7 +27,7 @@ const timeText = (time: number): string => String(time).padStart(14, '0');
 export const looseKey = ({ startedAt, id }: LogEntry): string =>
     `${LOOSE}${timeText(startedAt)}:${id}`;
 
-/** Named for its contents: two tabs can write one key only with the same runs. */
+/** Named for its contents, oldest first: two windows can write one key only with the same runs. */
 export const chunkKey = (entries: readonly LogEntry[]): string => {
     const fingerprint = entries.reduce(
         (hash, { id }) =>
@@ -37,58 +40,82 @@ export const chunkKey = (entries: readonly LogEntry[]): string => {
     return `${CHUNK}${timeText(entries[entries.length - 1].startedAt)}:${fingerprint.toString(36)}`;
 };
 
+export const noteKey = (deletedAt: number, { id }: LogEntry): string =>
+    `${NOTE}${timeText(deletedAt)}:${id}`;
+
+export const timeOfNote = (key: string): number => parseInt(key.slice(NOTE.length), 10);
+
+export const isLoose = ({ key }: RunPage): boolean => key.startsWith(LOOSE);
+
 /** Whether the chunk's newest run started at or after `time`. */
 export const reaches = (key: string, time: number): boolean => key >= CHUNK + timeText(time);
 
-/** Both lists are oldest first. */
-export const listPages = async (
-    store: KeyValueStore,
-): Promise<{ loose: string[]; chunks: string[] }> => {
+/** Each list is oldest first. */
+export type PageKeys = Record<'loose' | 'chunks' | 'notes', string[]>;
+
+export const listPages = async (store: KeyValueStore): Promise<PageKeys> => {
     const keys = [...(await store.getAllKeys())].sort();
-    return {
-        loose: keys.filter((key) => key.startsWith(LOOSE)),
-        chunks: keys.filter((key) => key.startsWith(CHUNK)),
-    };
+    const under = (prefix: string): string[] => keys.filter((key) => key.startsWith(prefix));
+    return { loose: under(LOOSE), chunks: under(CHUNK), notes: under(NOTE) };
 };
 
-/** With `runId`, only the pages that mention it are parsed. */
 export const readPages = async (
     store: KeyValueStore,
     keys: readonly string[],
-    runId = '',
+    isWorthParsing: (text: string) => boolean = () => true,
 ): Promise<RunPage[]> =>
     (await store.multiGet(keys)).flatMap(([key, text]) => {
-        if (!text?.includes(runId)) return [];
+        if (text === null || !isWorthParsing(text)) return [];
         const rows = deserialize(ROWS_FORMAT, text) ?? [];
         const entries = rows.map(fromRow).filter((entry) => entry !== undefined);
-        return [
-            {
-                key,
-                rows,
-                entries,
-                isWhole: rows.length > 0 && entries.length === rows.length,
-                size: text.length,
-            },
-        ];
+        return [{ key, rows, entries, isWhole: rows.length > 0 && entries.length === rows.length }];
     });
 
-export const writeEntries = (
+/** The pages that hold any of the entries. For a new run there is no chunk to read. */
+export const pagesWith = async (
     store: KeyValueStore,
-    key: string,
     entries: readonly LogEntry[],
-): Promise<void> => store.setItem(key, serialize(ROWS_FORMAT, entries.map(toRow)));
+): Promise<RunPage[]> => {
+    const ids = new Set(entries.map(({ id }) => id));
+    const earliest = entries.reduce((time, { startedAt }) => Math.min(time, startedAt), Infinity);
+    const quotedIds = [...ids].map((id) => JSON.stringify(id));
+    // Searching the text is quicker than parsing it, unless there are many ids to search for.
+    const mayHold = (text: string): boolean =>
+        ids.size > CHUNK_RUNS || quotedIds.some((id) => text.includes(id));
+    const { loose, chunks } = await listPages(store);
+    const ownKeys = new Set(entries.map(looseKey));
+    const keys = [
+        ...loose.filter((key) => ownKeys.has(key)),
+        ...chunks.filter((key) => reaches(key, earliest)),
+    ];
+    const pages = await readPages(store, keys, mayHold);
+    return pages.filter((page) => page.entries.some(({ id }) => ids.has(id)));
+};
 
-/** A deleted run stays deleted. */
-export const replaceEntry = (
-    store: KeyValueStore,
-    { key, rows }: RunPage,
-    entry: LogEntry,
-): Promise<void> => {
-    const replaced = rows.map((row) => {
+export const writeRows = (store: KeyValueStore, key: string, rows: unknown[]): Promise<void> =>
+    store.setItem(key, serialize(ROWS_FORMAT, rows));
+
+/** The page's rows, with the entries in the places of the runs with their ids. A deleted run stays deleted. */
+export const rowsWith = ({ rows }: RunPage, entries: ReadonlyMap<string, LogEntry>): unknown[] =>
+    rows.map((row) => {
         const stored = fromRow(row);
-        return stored?.id === entry.id && isKeptRun(stored) ? toRow(entry) : row;
+        const entry = stored && isKeptRun(stored) && entries.get(stored.id);
+        return entry ? toRow(entry) : row;
     });
-    return store.setItem(key, serialize(ROWS_FORMAT, replaced));
+
+/** Splits items, in order, into groups that each fill one chunk. The last may fall short. */
+export const asChunks = <Item>(items: readonly Item[]): Item[][] => {
+    const chunks: Item[][] = [];
+    let characters = Infinity;
+    for (const item of items) {
+        if (characters >= CHUNK_CHARACTERS || chunks[chunks.length - 1].length === CHUNK_RUNS) {
+            chunks.push([]);
+            characters = 0;
+        }
+        chunks[chunks.length - 1].push(item);
+        characters += JSON.stringify(item).length;
+    }
+    return chunks;
 };
 
 /** Oldest first. An interrupted packing can leave a run in two pages; deleted in either is deleted. */
@@ -102,3 +129,6 @@ export const distinctEntries = (entries: readonly LogEntry[]): LogEntry[] => {
 
 export const entriesOf = (pages: readonly RunPage[]): LogEntry[] =>
     distinctEntries(pages.flatMap(({ entries }) => entries));
+
+export const hasDamage = (pages: readonly RunPage[]): boolean =>
+    pages.some(({ isWhole }) => !isWhole);

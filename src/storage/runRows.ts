@@ -25,6 +25,13 @@ const detailsSchema = v.object({
 
 const DEFAULTS: Record<string, unknown> = v.getDefaults(detailsSchema);
 
+const withoutDefaults = (details: object): object =>
+    Object.fromEntries(
+        Object.entries(details).filter(
+            ([field, value]) => JSON.stringify(value) !== JSON.stringify(DEFAULTS[field]),
+        ),
+    );
+
 const head = [v.string(), wholeSchema, v.pipe(v.string(), v.isoDate())] as const;
 const runRowSchema = v.strictTuple([...head, offsetsSchema, detailsSchema]);
 const deletedRowSchema = v.strictTuple([...head, wholeSchema]);
@@ -33,10 +40,7 @@ const deletedRowSchema = v.strictTuple([...head, wholeSchema]);
 export const toRow = (entry: LogEntry): unknown[] => {
     if (!isKeptRun(entry)) return [entry.id, entry.startedAt, entry.day, entry.durationMs];
     const { id, startedAt, day, offsets, ...details } = entry;
-    const changed = Object.entries(details).filter(
-        ([field, value]) => JSON.stringify(value) !== JSON.stringify(DEFAULTS[field]),
-    );
-    return [id, startedAt, day, offsets, Object.fromEntries(changed)];
+    return [id, startedAt, day, offsets, withoutDefaults(details)];
 };
 
 export const fromRow = (row: unknown): LogEntry | undefined => {
@@ -72,7 +76,7 @@ const nameDetails = (row: unknown): unknown => {
     const { id, startedAt, day, offsets, ...details } = Object.fromEntries<unknown>(
         VERSION_1_FIELDS.map((field, index) => [field, row[index]]),
     );
-    return [id, startedAt, day, offsets, details];
+    return [id, startedAt, day, offsets, withoutDefaults(details)];
 };
 
 /** Rows are checked one by one, by `fromRow`, so that a damaged one costs none of the others. */

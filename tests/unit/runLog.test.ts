@@ -35,6 +35,12 @@ const reopen = async (values) => {
         hasUnreadable,
     };
 };
+const jittery = (values, random) => {
+    const pause = async () => {
+        for (let turns = random() ** 4 * 300; turns > 0; turns--) await null;
+    };
+    return createRunLog(Object.assign(createFaultyStore(values), { pause }));
+};
 const chunkKeys = (values) => [...values.keys()].filter((key) => key.startsWith('rt:runs:')).sort();
 
 it('keeps every run and an agreeing summary when the app dies between any two writes of a packing', async () => {
@@ -68,7 +74,7 @@ it('agrees with its runs when the app dies between any two writes of a deletion'
     for (const writes of range(3)) {
         const store = Object.assign(createFaultyStore(new Map(before)), { writesLeft: writes });
         await createRunLog(store)
-            .remove(best)
+            .remove([best])
             .catch(() => {});
         const { runs, total, bests } = await reopen(store.values);
         expect([total, bests['classic@100'].runId]).toEqual([51, runs[0].id]);
@@ -83,7 +89,7 @@ it('refuses a run when the store is full, loses none, and has room again after d
     store.capacity = [...store.values.values()].join('').length + 20;
     const log = createRunLog(store);
     await expect(log.add(storedRun(39))).rejects.toThrow('full');
-    await log.remove(runs[0]);
+    await log.remove([runs[0]]);
     await log.add(storedRun(39));
     await expect(log.pack()).rejects.toThrow('full');
     expect((await reopen(store.values)).runs).toEqual([...runs.slice(1), storedRun(39)]);
@@ -93,8 +99,8 @@ it('changes nothing when runs that it holds, or has deleted, are added again', a
     const runs = runsUpTo(45);
     const store = createFaultyStore(await filled(runs));
     const log = createRunLog(store);
-    await log.remove(runs[3]);
-    await log.remove(runs[43]);
+    await log.remove([runs[3]]);
+    await log.remove([runs[43]]);
     await log.overview();
     const before = new Map(store.values);
     await save(log, [...runs.slice(0, 10), ...runs.slice(40)]);
@@ -155,7 +161,7 @@ it('rejects when a read fails, and writes nothing', async () => {
     const values = await filled(runsUpTo(45));
     const store = Object.assign(createFaultyStore(new Map(values)), { canRead: false });
     const log = createRunLog(store);
-    for (const call of [log.overview(), log.pack(), log.recent(1, 0), log.remove(storedRun(0))])
+    for (const call of [log.overview(), log.pack(), log.recent(1, 0), log.remove([storedRun(0)])])
         await expect(call).rejects.toThrow('read');
     expect(store.values).toEqual(values);
 });
@@ -182,7 +188,7 @@ it('keeps a damaged row when its chunk is rewritten, and rebuilds a damaged inde
     const values = await filled(runs);
     const [key] = chunkKeys(values);
     values.set(key, values.get(key).replace('"classic"', '"unknown"')).set('rt:index', '???');
-    await createRunLog(createFaultyStore(values)).remove(runs[5]);
+    await createRunLog(createFaultyStore(values)).remove([runs[5]]);
     expect(values.get(key)).toContain('"unknown"');
     expect(await reopen(values)).toMatchObject({
         total: 39,
@@ -197,19 +203,106 @@ it.each(range(25))(
         const random = seededRandom(seed);
         const runs = runsUpTo(130);
         const values = await filled(runs.slice(0, 30));
-        const tab = (parity) => {
-            const pause = async () => {
-                for (let turns = random() ** 4 * 300; turns > 0; turns--) await null;
-            };
-            return save(
-                createRunLog(Object.assign(createFaultyStore(values), { pause })),
+        const tab = (parity) =>
+            save(
+                jittery(values, random),
                 runs.slice(30).filter((_, index) => index % 2 === parity),
             );
-        };
         await Promise.all([tab(0), tab(1)]);
         expect(await reopen(values)).toMatchObject({ runs, total: 130 });
     },
 );
+
+it('never brings back a run that is deleted while another window packs it', async () => {
+    const runs = [storedRun(-1), ...runsUpTo(39)];
+    const before = new Map();
+    for (const run of runs) await createRunLog(createFaultyStore(before)).add(run);
+    // Each window is held up before each of its reads and writes in turn, while the other finishes.
+    const pack = (log) => log.pack();
+    const remove = (log) => log.remove([runs[0]]).then(log.overview);
+    for (const [slow, quick] of [
+        [pack, remove],
+        [remove, pack],
+    ]) {
+        for (const step of [...range(12), 44, 45, 46, 47, 48]) {
+            const values = new Map(before);
+            let steps = 0;
+            const other = () => quick(createRunLog(createFaultyStore(values)));
+            const pause = async () => steps++ === step && (await other());
+            await slow(createRunLog(Object.assign(createFaultyStore(values), { pause })));
+            if (steps <= step) await other();
+            expect(await reopen(values)).toMatchObject({
+                runs: runs.slice(1),
+                total: 40,
+                bests: { 'classic@100': { accuracyPct: 80 } },
+            });
+        }
+    }
+});
+
+it.each(range(15))(
+    'keeps to the deletions of two windows that also save (seed %i)',
+    async (seed) => {
+        const random = seededRandom(seed);
+        const runs = runsUpTo(60);
+        const values = await filled(runs.slice(0, 36));
+        const use = async (log, parity) => {
+            for (const index of range(12).map((turn) => 2 * turn + parity)) {
+                await save(log, [runs[36 + index]]);
+                await log.remove([runs[index]]);
+                await log.overview();
+            }
+        };
+        await Promise.all([0, 1].map((parity) => use(jittery(values, random), parity)));
+        expect(await reopen(values)).toMatchObject({ runs: runs.slice(24), total: 60 });
+    },
+);
+
+it('clears the note of a deletion after a minute', async () => {
+    const values = await filled(runsUpTo(2));
+    await createRunLog(createFaultyStore(values)).remove([storedRun(0)]);
+    await reopen(values);
+    expect(values.size).toBe(3);
+    const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 61_000);
+    expect(await reopen(values)).toMatchObject({ total: 2, runs: { length: 1 } });
+    later.mockRestore();
+    expect(values.size).toBe(2);
+});
+
+it('deletes a run from a full store of format 1', async () => {
+    const runs = range(80).map((index) => storedRun(index, { bpm: 40 + (index % 20) }));
+    const values = await filled(runs);
+    for (const key of chunkKeys(values)) {
+        const rows = JSON.parse(values.get(key)).data.map(([id, time, day, offsets, { bpm }]) => [
+            id,
+            time,
+            day,
+            'classic',
+            bpm,
+            1,
+            0,
+            offsets,
+            [],
+            null,
+            null,
+        ]);
+        values.set(key, JSON.stringify({ v: 1, data: rows }));
+    }
+    const capacity = [...values.values()].join('').length;
+    await createRunLog(Object.assign(createFaultyStore(values), { capacity })).remove([runs[33]]);
+    expect(await reopen(values)).toMatchObject({ total: 80, runs: { length: 79 } });
+});
+
+it('lists recent runs with no gap where imported runs fall between its own', async () => {
+    const runs = runsUpTo(280);
+    const log = createRunLog(createFaultyStore(await filled(runs.filter((_, at) => at % 7 > 0))));
+    await log.addAll(runs);
+    for (const count of [1, 50, 100, 280]) {
+        const recent = (await log.recent(count, Infinity)).runs;
+        expect(recent.length).toBeGreaterThanOrEqual(count);
+        expect(recent).toEqual(runs.slice(-recent.length).reverse());
+    }
+});
 
 it('reads no chunk to start or to save, and only the newest for recent history', async () => {
     const store = createFaultyStore(await filled(runsUpTo(439)));
@@ -250,7 +343,7 @@ it('has the records and clean tempos that the kept runs give, after any saves an
                     if (typeof action === 'object')
                         await save(log, [kept[kept.push(storedRun(index, action)) - 1]]);
                     else if (kept.length > 0)
-                        await log.remove(kept.splice(action % kept.length, 1)[0]);
+                        await log.remove(kept.splice(action % kept.length, 1));
                 }
                 const { summary } = await log.overview();
                 const expected = {};
