@@ -1,42 +1,61 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
+import type { BarClick } from '@/core/clickOptions';
 import { PATTERNS, quartersPerBar, type PatternId } from '@/core/patterns';
 import { usePalette } from '@/theme/paletteContext';
 
-import { level, upright } from '../charts/marks';
+import { dot, level, upright } from '../charts/marks';
 
-const WIDTH = 84;
-const HEIGHT = 30;
-const EDGE = 3;
+interface PatternSketchProps {
+    patternId: PatternId;
+    width?: number;
+    /** Drawn as dots over the notes. */
+    clicks?: readonly BarClick[];
+}
+
+const NOTES_HEIGHT = 30;
+const CLICKS_HEIGHT = 12;
+const EDGE = 4;
 
 /** One bar of a pattern: a stroke for each beat, taller where it is accented. */
-export const PatternSketch = ({ patternId }: { patternId: PatternId }): ReactElement => {
+export const PatternSketch = ({
+    patternId,
+    width = 84,
+    clicks,
+}: PatternSketchProps): ReactElement => {
     const palette = usePalette();
     const pattern = PATTERNS[patternId];
-    const base = HEIGHT - EDGE;
-    const beats = (isAccent: boolean, top: number): string =>
+    const top = clicks ? CLICKS_HEIGHT : 0;
+    const base = top + NOTES_HEIGHT - EDGE;
+    const xOf = (quarters: number): number =>
+        EDGE + (quarters / quartersPerBar(pattern)) * (width - EDGE);
+    const beats = (isAccent: boolean, height: number): string =>
         pattern.beatsPerBar
             .filter((_, position) => pattern.accents[position] === isAccent)
-            .map((quarters) =>
-                upright(EDGE + (quarters / quartersPerBar(pattern)) * (WIDTH - EDGE), base, top),
-            )
+            .map((quarters) => upright(xOf(quarters), base, base - height))
             .join('');
+    const dots = (clicks ?? [])
+        .map(({ quarters, isAccent }) =>
+            dot(xOf(quarters), CLICKS_HEIGHT / 2, isAccent ? 3.5 : 2.5),
+        )
+        .join('');
     return (
-        <Svg width={WIDTH} height={HEIGHT} aria-hidden>
-            <Path d={level(base + 1, 0, WIDTH)} stroke={palette.outline} strokeOpacity={0.5} />
+        <Svg width={width} height={top + NOTES_HEIGHT} aria-hidden>
+            <Path d={level(base + 1, 0, width)} stroke={palette.outline} strokeOpacity={0.5} />
             <Path
-                d={beats(false, 16)}
+                d={beats(false, 11)}
                 stroke={palette.secondary}
                 strokeWidth={2.5}
                 strokeLinecap="round"
             />
             <Path
-                d={beats(true, EDGE)}
-                stroke={palette.accent}
+                d={beats(true, 22)}
+                stroke={clicks ? palette.secondary : palette.accent}
                 strokeWidth={3.5}
                 strokeLinecap="round"
             />
+            {dots !== '' && <Path testID="click-dots" d={dots} fill={palette.accent} />}
         </Svg>
     );
 };

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { OutputRow } from '@/components/output/OutputRow';
+import { ClickOptionsPicker } from '@/components/patterns/ClickOptionsPicker';
 import { PatternPicker } from '@/components/patterns/PatternPicker';
 import { PracticeFigures } from '@/components/PracticeFigures';
 import { Wrap } from '@/components/ui/containers';
@@ -22,7 +23,7 @@ export const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
     const st = useHomeStyles();
     const { t } = useI18n();
     const { hasPro, openPaywall } = useLocks();
-    const patternId = usePreferences((state) => state.setup.patternId);
+    const setup = usePreferences((state) => state.setup);
     const changeSetup = usePreferences((state) => state.changeSetup);
     return (
         <ScreenLayout
@@ -36,10 +37,11 @@ export const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
             <HomeHeader />
             <TempoDial />
             <PatternPicker
-                chosen={patternId}
+                chosen={setup.patternId}
                 onChoose={(chosen) => changeSetup({ patternId: chosen })}
                 testID="pattern-picker"
             />
+            <ClickOptionsPicker setup={setup} onChange={changeSetup} testID="click-options" />
             <OutputRow testID="current-output" />
             <PracticeFigures />
             <Wrap style={st.tiles}>

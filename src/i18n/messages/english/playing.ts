@@ -8,6 +8,23 @@ export const playing = {
         runs: 'Runs',
         getPro: 'Get Pro',
     },
+    // The sheet that sets what the metronome sounds.
+    clickOptions: {
+        title: 'Click options',
+        // A heading over the four choices that follow it.
+        clickOn: 'Click on',
+        note: 'Every note',
+        pulse: 'The pulse',
+        backbeat: '2 and 4',
+        bar: 'Once a bar',
+        sameAsNotes: 'In this pattern the pulse is every note.',
+        silentBars: 'Silent bars in every four',
+        // No silent bars.
+        none: 'None',
+        silenceHint: 'Keep tapping through the silence. Every note is still scored.',
+        tooShort: 'This run ends before its first silent bar.',
+        picture: 'Dots are clicks. Strokes are the notes that you tap.',
+    },
     play: {
         pause: 'Pause',
         ready: 'Get ready',

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { barClicks, isSilentBar, PHRASE_BARS } from '@/core/clickOptions';
+import { range } from '@/core/numbers';
+import { PATTERNS } from '@/core/patterns';
+import type { RunSetup } from '@/core/setup';
+
+import { Wrap } from '../ui/containers';
+import { Icon } from '../ui/Icon';
+import { PatternSketch } from './PatternSketch';
+import { usePatternStyles } from './styles';
+
+/** What sounds in a run's first four bars. */
+export const PhraseSketch = ({ setup }: { setup: RunSetup }): ReactElement => {
+    const st = usePatternStyles();
+    const clicks = barClicks(PATTERNS[setup.patternId], setup.clickOn);
+    return (
+        <Wrap aria-hidden style={st.phrase}>
+            {range(Math.min(setup.bars, PHRASE_BARS)).map((bar) => {
+                const isSilent = isSilentBar(setup, bar);
+                return (
+                    <View
+                        key={bar}
+                        testID="phrase-bar"
+                        style={[st.phraseBar, isSilent && st.silentBar]}
+                    >
+                        <PatternSketch
+                            patternId={setup.patternId}
+                            width={100}
+                            clicks={isSilent ? [] : clicks}
+                        />
+                        <Icon
+                            name={isSilent ? 'volume-mute-outline' : 'volume-medium'}
+                            tone={isSilent ? 'secondary' : 'accent'}
+                            size={16}
+                        />
+                    </View>
+                );
+            })}
+        </Wrap>
+    );
+};
