@@ -1,12 +1,13 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { eventNow, plausibleStamp, type EventTime } from '@/core/time';
 import { useI18n } from '@/hooks/useI18n';
+import { useIsLandscape } from '@/hooks/useIsShort';
 
 import { Typography } from '../ui/Typography';
 import { usePadStyles } from './styles';
@@ -14,38 +15,56 @@ import { useTapInput } from './useTapInput';
 
 interface TapSurfaceProps {
     onTap: (stampMs: EventTime) => void;
+    /** Whatever is not a button belongs in an `Untouchable`. */
     children: ReactNode;
 }
 
-const FADE = { duration: 120 };
+const LIGHT_FADE = { duration: 120 };
+const WORDS_FADE = { duration: 260 };
 
 /** A whole screen, kept awake, with `children` on top and the tap pad in all the space below. */
 export const TapSurface = ({ onTap, children }: TapSurfaceProps): ReactElement => {
     const st = usePadStyles();
     const { t } = useI18n();
     const { top } = useSafeAreaInsets();
+    const isLandscape = useIsLandscape();
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
     const light = useSharedValue(0);
     const lightStyle = useAnimatedStyle(() => ({ opacity: light.get() }));
-    // The gesture only lights the pad. It never activates, so it cancels none of the timed touches.
+    // The gesture only lights the pad. Activating or ending it would cancel the timed touches, and
+    // left open it holds iOS's recogniser in `Possible` for good, so it fails.
     const gesture = useMemo(
         () =>
             Gesture.Manual()
+                .withTestId('pad-gesture')
                 .onTouchesDown(() => light.set(1))
-                .onTouchesUp(() => light.set(withTiming(0, FADE)))
-                .onTouchesCancelled(() => light.set(0)),
+                .onTouchesUp(({ numberOfTouches }, state) => {
+                    light.set(withTiming(0, LIGHT_FADE));
+                    if (numberOfTouches === 0) state.fail();
+                })
+                .onTouchesCancelled((_, state) => {
+                    light.set(withTiming(0, LIGHT_FADE));
+                    state.fail();
+                }),
         [light],
     );
 
+    const words = useSharedValue(1);
+    const wordsStyle = useAnimatedStyle(() => ({ opacity: words.get() }));
+    const hasTapped = useRef(false);
     const input = useTapInput({
-        onTap: (stampMs) => onTap(plausibleStamp(stampMs, eventNow())),
-        onKey: (isDown) => light.set(isDown ? 1 : withTiming(0, FADE)),
+        onTap: (stampMs) => {
+            onTap(plausibleStamp(stampMs, eventNow()));
+            if (!hasTapped.current) words.set(withTiming(0, WORDS_FADE));
+            hasTapped.current = true;
+        },
+        onKey: (isDown) => light.set(isDown ? 1 : withTiming(0, LIGHT_FADE)),
     });
 
     return (
         <View role="main" testID="tap-surface" style={st.surface} {...input.surface}>
-            <View style={[st.above, { paddingTop: top }]}>{children}</View>
+            <View style={[st.above, isLandscape && st.wide, { paddingTop: top }]}>{children}</View>
             <GestureDetector gesture={gesture}>
                 <View
                     accessible
@@ -57,14 +76,16 @@ export const TapSurface = ({ onTap, children }: TapSurfaceProps): ReactElement =
                     {...input.pad}
                 >
                     <Animated.View style={[st.light, lightStyle]} />
-                    <Typography size="title" tone="ink" isCentred>
-                        {t('play.pad')}
-                    </Typography>
-                    {Platform.OS === 'web' && (
-                        <Typography size="small" tone="ink" isCentred>
-                            {t('play.keys')}
+                    <Animated.View testID="pad-words" style={[st.words, wordsStyle]}>
+                        <Typography size="title" tone="ink" isCentred>
+                            {t('play.pad')}
                         </Typography>
-                    )}
+                        {input.hasKeyboard && (
+                            <Typography size="small" tone="ink" isCentred>
+                                {t('play.keys')}
+                            </Typography>
+                        )}
+                    </Animated.View>
                 </View>
             </GestureDetector>
         </View>

@@ -1,6 +1,9 @@
 import { COLUMN_WIDTH, GUTTER, OWN_LAYER, TILE_RADIUS } from '@/theme/metrics';
 import { themedSheet } from '@/theme/paletteContext';
 
+/** Room for a timeline beside its figures. */
+const LANDSCAPE_WIDTH = 860;
+
 export const usePadStyles = themedSheet((palette) => ({
     surface: { flex: 1, backgroundColor: palette.ground, userSelect: 'none' },
     above: {
@@ -9,13 +12,16 @@ export const usePadStyles = themedSheet((palette) => ({
         maxWidth: COLUMN_WIDTH,
         alignSelf: 'center',
         overflow: 'hidden',
+        pointerEvents: 'box-none',
     },
+    wide: { maxWidth: LANDSCAPE_WIDTH },
+    untouchable: { pointerEvents: 'none' },
+    words: { ...OWN_LAYER, gap: 4, pointerEvents: 'none' },
     pad: {
         flex: 1,
         minHeight: '22%',
         alignItems: 'center',
         justifyContent: 'center',
-        gap: 4,
         padding: GUTTER,
         overflow: 'hidden',
         borderTopLeftRadius: TILE_RADIUS,

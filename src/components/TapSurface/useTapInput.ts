@@ -5,6 +5,7 @@ export interface TapInput {
     /** For the view that fills the screen. */
     surface: ViewProps;
     pad: ViewProps;
+    hasKeyboard: boolean;
 }
 
 export interface TapListeners {
@@ -23,6 +24,7 @@ export const useTapInput = ({ onTap }: TapListeners): TapInput => {
     // iOS repeats the changed touches for each view that they landed on.
     const countedStamps = useRef(new Map<string, number>());
     return {
+        hasKeyboard: false,
         surface: {
             onTouchStart: ({ nativeEvent }) => {
                 for (const { identifier, timestamp, pageY } of nativeEvent.changedTouches) {

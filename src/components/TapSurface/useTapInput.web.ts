@@ -9,6 +9,11 @@ const isTappingKey = ({ code, key, ctrlKey, metaKey, altKey }: KeyboardEvent): b
     !altKey &&
     (code === 'Space' || code.startsWith('Key') || /^\p{L}$/u.test(key));
 
+const PAD_ID = 'tap-pad';
+/** A page cannot ask for a keyboard, but one comes with a mouse or a trackpad. */
+const WITH_KEYBOARD = '(any-hover: hover) and (any-pointer: fine)';
+
+/** Listens as events enter the page, so that a tap is rated before any library has seen it. */
 export const useTapInput = ({ onTap, onKey }: TapListeners): TapInput => {
     const handleKey = useEffectEvent((event: KeyboardEvent) => {
         if (!isTappingKey(event)) return;
@@ -20,14 +25,19 @@ export const useTapInput = ({ onTap, onKey }: TapListeners): TapInput => {
         onKey(event.type === 'keydown');
     });
 
+    const handlePointer = useEffectEvent(({ target, timeStamp }: PointerEvent) => {
+        if (target instanceof Element && target.id === PAD_ID) onTap(timeStamp);
+    });
+
     useEffect(() => {
         const listening = new AbortController();
         const options = { capture: true, signal: listening.signal };
+        window.addEventListener('pointerdown', (event) => handlePointer(event), options);
         window.addEventListener('keydown', (event) => handleKey(event), options);
         window.addEventListener('keyup', (event) => handleKey(event), options);
         window.addEventListener('contextmenu', (event) => event.preventDefault(), options);
         return () => listening.abort();
     }, []);
 
-    return { surface: {}, pad: { onPointerDown: ({ timeStamp }) => onTap(timeStamp) } };
+    return { surface: {}, pad: { id: PAD_ID }, hasKeyboard: matchMedia(WITH_KEYBOARD).matches };
 };
