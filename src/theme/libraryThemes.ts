@@ -1,14 +1,23 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import type { ProviderProps } from 'react-native-paper';
+import { configureFonts, type ProviderProps } from 'react-native-paper';
 
-import type { Palette } from './palettes';
+import { TYPE } from './metrics';
+import { DARK, LIGHT, type Palette } from './palettes';
 
 /** Every colour that the Paper components in use read. None of Paper's own are kept. */
 export const paperThemeOf = (palette: Palette): ProviderProps['theme'] => ({
     dark: palette.isDark,
+    fonts: { ...configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } }), ...TYPE },
     colors: {
         primary: palette.accent,
         background: palette.ground,
+        backdrop: palette.scrim,
+        surface: palette.ground,
+        surfaceVariant: palette.card,
+        inverseSurface: palette.text,
+        inverseOnSurface: palette.ground,
+        inversePrimary: palette.isDark ? LIGHT.accent : DARK.accent,
+        elevation: { level0: 'transparent', level1: palette.ground },
         surfaceDisabled: palette.hairline,
         onSurface: palette.text,
         onSurfaceVariant: palette.secondary,

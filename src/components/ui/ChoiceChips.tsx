@@ -16,6 +16,7 @@ interface ChoiceChipsProps<Value> {
     testID: string;
 }
 
+/** Paper's Chip cuts its label at one line, and on the web cannot tell a screen reader that it is chosen. */
 export const ChoiceChips = <Value extends string | number | null>({
     label,
     options,

@@ -10,7 +10,7 @@ interface ComparisonTableProps<Side> {
     rows: readonly { label: string; valueOf: (side: Side) => string | number; testID?: string }[];
 }
 
-/** The same figures for two things, as a table. */
+/** The same figures for two things, as a table. Paper's DataTable cuts each cell at one line. */
 export const ComparisonTable = <Side,>({
     sides,
     rows,

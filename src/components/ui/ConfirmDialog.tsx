@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { Dialog, Modal } from 'react-native-paper';
 
 import { useI18n } from '@/hooks/useI18n';
 
@@ -7,13 +8,12 @@ import { Typography, Heading } from './Typography';
 import { Wrap } from './containers';
 import { Overlay } from './Overlay';
 import { PillButton } from './PillButton';
-import { Scrim } from './Scrim';
 import { useUiStyles } from './styles';
 
 interface ConfirmDialogProps {
     title: string;
     body?: string;
-    /** The step that cannot be undone. Without it the prompt only informs. */
+    /** The step that cannot be undone. Without it the dialog only informs. */
     confirm?: { label: string; onPress: () => void };
     onClose: () => void;
     testID?: string;
@@ -33,24 +33,32 @@ export const ConfirmDialog = ({
     const { t } = useI18n();
     return (
         <Overlay label={title} onClose={onClose}>
-            <ScrollView contentContainerStyle={st.promptFrame}>
-                <Scrim onPress={onClose} />
-                <View style={st.prompt} testID={testID}>
-                    <Heading>{title}</Heading>
-                    {body !== undefined && <Typography>{body}</Typography>}
-                    {children}
-                    <Wrap>
-                        <PillButton
-                            label={t(confirm ? 'common.cancel' : 'common.close')}
-                            testID="prompt-close"
-                            onPress={onClose}
-                        />
-                        {confirm && (
-                            <PillButton look="danger" testID="prompt-confirm" {...confirm} />
-                        )}
-                    </Wrap>
-                </View>
-            </ScrollView>
+            {/* Paper's Dialog is this Modal, but labels its backdrop in English whatever the language. */}
+            <Modal
+                visible
+                overlayAccessibilityLabel={t('common.close')}
+                onDismiss={onClose}
+                style={st.dialogFrame}
+                contentContainerStyle={st.dialog}
+            >
+                <ScrollView>
+                    <Dialog.Content style={st.dialogContent} testID={testID}>
+                        <Heading>{title}</Heading>
+                        {body !== undefined && <Typography>{body}</Typography>}
+                        {children}
+                        <Wrap>
+                            <PillButton
+                                label={t(confirm ? 'common.cancel' : 'common.close')}
+                                testID="prompt-close"
+                                onPress={onClose}
+                            />
+                            {confirm && (
+                                <PillButton look="danger" testID="prompt-confirm" {...confirm} />
+                            )}
+                        </Wrap>
+                    </Dialog.Content>
+                </ScrollView>
+            </Modal>
         </Overlay>
     );
 };

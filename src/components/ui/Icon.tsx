@@ -12,7 +12,7 @@ interface IconProps {
     size?: number;
 }
 
-/** Decoration only: the control around it carries the label. */
+/** Ionicons, where Paper's are Material's. Decoration only: the control around it carries the label. */
 export const Icon = ({ name, tone = 'text', size = 22 }: IconProps): ReactElement => (
     <Ionicons name={name} size={size} color={usePalette()[tone]} aria-hidden />
 );

@@ -32,6 +32,7 @@ interface ListRowProps extends TouchableProps, CaptionedProps {
     isLocked?: boolean;
 }
 
+/** Paper's List.Item sets its own type and side margins, and cuts long titles short. */
 export const ListRow = ({
     title,
     detail,

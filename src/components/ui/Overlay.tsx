@@ -8,7 +8,7 @@ export interface OverlayProps {
     children: ReactNode;
 }
 
-/** Covers the app, holds the keyboard and screen-reader focus, and closes on system back or Escape. */
+/** Covers the app. Paper's Portal alone would not hold the keyboard's focus, or close on Escape. */
 export const Overlay = ({ label, onClose, children }: OverlayProps): ReactElement => (
     <Modal
         transparent

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { IconButton } from 'react-native-paper';
 
 import { Icon, type IconName } from './Icon';
 import { useUiStyles } from './styles';
-import { Touchable, type TouchableProps } from './Touchable';
+import { usePressProps, type TouchableProps } from './Touchable';
 
 export interface RoundButtonProps extends TouchableProps {
     label: string;
@@ -13,13 +14,12 @@ export interface RoundButtonProps extends TouchableProps {
 export const RoundButton = ({ label, icon, isFilled, ...rest }: RoundButtonProps): ReactElement => {
     const st = useUiStyles();
     return (
-        <Touchable
-            aria-label={label}
-            style={[st.round, isFilled && st.primary]}
-            contentStyle={st.roundContent}
-            {...rest}
-        >
-            <Icon name={icon} tone={isFilled ? 'ink' : 'text'} size={24} />
-        </Touchable>
+        <IconButton
+            accessibilityLabel={label}
+            icon={({ size }) => <Icon name={icon} tone={isFilled ? 'ink' : 'text'} size={size} />}
+            hitSlop={0}
+            style={[st.round, isFilled && st.primary, rest.isDisabled && st.disabled]}
+            {...usePressProps(rest)}
+        />
     );
 };

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useUiStyles } from './styles';
 
-/** Dims what is behind an overlay. It takes no focus: the overlay has its own button to close it. */
+/** Dims what is behind a sheet. Paper has a backdrop only inside its centred Modal. */
 export const Scrim = ({ onPress }: { onPress: () => void }): ReactElement => (
     <View
         style={useUiStyles().scrim}

@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { useI18n } from '@/hooks/useI18n';
-import { usePalette } from '@/theme/paletteContext';
 
 export const Spinner = (): ReactElement => (
-    <ActivityIndicator
-        testID="spinner"
-        aria-label={useI18n().t('common.loading')}
-        color={usePalette().accent}
-    />
+    <ActivityIndicator testID="spinner" size={20} aria-label={useI18n().t('common.loading')} />
 );

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
 
 import { usePalette } from '@/theme/paletteContext';
 
@@ -19,25 +19,29 @@ interface TouchableAreaProps extends TouchableProps {
     children: ReactNode;
 }
 
+/** A control's props as Paper's ripple takes them. */
+export const usePressProps = ({
+    isDisabled = false,
+    ...rest
+}: TouchableProps): Omit<TouchableRippleProps, 'children' | 'style'> => {
+    const { ripple } = usePalette();
+    return { rippleColor: ripple, underlayColor: ripple, disabled: isDisabled, ...rest };
+};
+
 /** Anything that can be pressed, and shows it. */
 export const Touchable = ({
-    isDisabled = false,
     style,
     contentStyle,
     children,
     ...rest
 }: TouchableAreaProps): ReactElement => {
     const st = useUiStyles();
-    const { ripple } = usePalette();
     return (
         <TouchableRipple
             role="button"
             borderless
-            rippleColor={ripple}
-            underlayColor={ripple}
-            disabled={isDisabled}
-            style={[st.clip, style, isDisabled && st.disabled]}
-            {...rest}
+            style={[style, rest.isDisabled && st.disabled]}
+            {...usePressProps(rest)}
         >
             <View style={contentStyle}>{children}</View>
         </TouchableRipple>

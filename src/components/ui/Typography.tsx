@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import type { TextProps } from 'react-native';
+import { customText } from 'react-native-paper';
 
 import { TYPE, type TypeSize } from '@/theme/metrics';
 import { usePalette } from '@/theme/paletteContext';
@@ -14,10 +15,12 @@ interface TypographyProps extends TextProps {
     children: ReactNode;
 }
 
+const Text = customText<TypeSize>();
+
 /** The system's text size setting enlarges text up to about this; the big figures are there already. */
 const LARGEST_SIZE = 48;
 
-/** All of the app's text. */
+/** All of the app's text: Paper's, in one of the theme's sizes and tones. */
 export const Typography = ({
     size = 'body',
     tone = 'text',
@@ -29,14 +32,9 @@ export const Typography = ({
     const palette = usePalette();
     return (
         <Text
+            variant={size}
             maxFontSizeMultiplier={Math.max(1, LARGEST_SIZE / TYPE[size].fontSize)}
-            style={[
-                TYPE[size],
-                st.shrink,
-                { color: palette[tone] },
-                isCentred && st.centredText,
-                style,
-            ]}
+            style={[st.shrink, { color: palette[tone] }, isCentred && st.centredText, style]}
             {...rest}
         />
     );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Card as PaperCard } from 'react-native-paper';
 
 import { Heading } from './Typography';
 import { useUiStyles } from './styles';
@@ -8,7 +9,7 @@ interface GroupProps extends ViewProps {
     title?: string;
 }
 
-const group = (layout: 'stack' | 'row' | 'wrap' | 'panel') => {
+const group = (layout: 'stack' | 'row' | 'wrap') => {
     const Group = ({ title, style, children, ...rest }: GroupProps): ReactElement => (
         <View style={[useUiStyles()[layout], style]} {...rest}>
             {title !== undefined && <Heading>{title}</Heading>}
@@ -24,5 +25,17 @@ export const Column = group('stack');
 export const Row = group('row');
 /** Children side by side, on as many lines as they need. */
 export const Wrap = group('wrap');
-/** A card. */
-export const Card = group('panel');
+
+/** `style` is for the content, and the card takes its corners from it. */
+export const Card = ({ title, style, children, ...rest }: GroupProps): ReactElement => {
+    const content = [useUiStyles().cardContent, style];
+    const { borderRadius } = StyleSheet.flatten(content);
+    return (
+        <PaperCard mode="contained" style={{ borderRadius }}>
+            <PaperCard.Content style={content} {...rest}>
+                {title !== undefined && <Heading>{title}</Heading>}
+                {children}
+            </PaperCard.Content>
+        </PaperCard>
+    );
+};

@@ -14,7 +14,6 @@ export const useUiStyles = themedSheet((palette) => ({
     // Without minWidth, a browser lets a long word push its row off the screen.
     shrink: { flexShrink: 1, minWidth: 0 },
     fill: { flex: 1 },
-    clip: { overflow: 'hidden' },
     disabled: { opacity: 0.45 },
 
     stack: { gap: GAP },
@@ -35,8 +34,7 @@ export const useUiStyles = themedSheet((palette) => ({
     },
     primary: { backgroundColor: palette.sand },
     plain: { backgroundColor: palette.hairline },
-    round: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: ROUND },
-    roundContent: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+    round: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0, borderRadius: ROUND },
 
     chip: { maxWidth: '100%', borderRadius: ROUND, borderWidth: 1, borderColor: palette.outline },
     chosenChip: { backgroundColor: palette.sand, borderColor: palette.sand },
@@ -50,7 +48,12 @@ export const useUiStyles = themedSheet((palette) => ({
         paddingVertical: 6,
     },
 
-    panel: { backgroundColor: palette.card, borderRadius: CARD_RADIUS, padding: 14, gap: GAP },
+    cardContent: {
+        borderRadius: CARD_RADIUS,
+        paddingHorizontal: 14,
+        paddingVertical: 14,
+        gap: GAP,
+    },
     listRow: { backgroundColor: palette.card, borderRadius: CARD_RADIUS },
     listRowContent: {
         minHeight: 56,
@@ -69,13 +72,7 @@ export const useUiStyles = themedSheet((palette) => ({
     loneField: { gap: 4 },
     singleLine: { minHeight: TOUCH_TARGET },
     multiline: { minHeight: 110, maxHeight: 180, paddingVertical: 8 },
-    gauge: {
-        height: 6,
-        borderRadius: ROUND,
-        backgroundColor: palette.hairline,
-        overflow: 'hidden',
-    },
-    gaugeFill: { height: 6, backgroundColor: palette.sandStrong },
+    progress: { height: 6, borderRadius: ROUND },
 
     scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
     sheet: { maxWidth: COLUMN_WIDTH, marginHorizontal: 'auto' },
@@ -92,13 +89,14 @@ export const useUiStyles = themedSheet((palette) => ({
         paddingVertical: 10,
     },
     sheetContent: { paddingHorizontal: GUTTER, gap: 8 },
-    promptFrame: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: GUTTER },
-    prompt: {
+    dialogFrame: { alignItems: 'center', padding: GUTTER },
+    dialog: {
         width: '100%',
         maxWidth: 400,
-        padding: 20,
-        gap: GUTTER,
+        maxHeight: '100%',
         borderRadius: TILE_RADIUS,
         backgroundColor: palette.ground,
+        shadowOpacity: 0,
     },
+    dialogContent: { paddingHorizontal: 20, paddingTop: 20, paddingBottom: 20, gap: GUTTER },
 }));
