@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 
+import { SnackbarProvider } from '@/components/layout/Snackbar';
 import { StoresContext } from '@/hooks/useStores';
 import { Presentation } from '@/navigation/Presentation';
 import { Screens } from '@/navigation/Screens';
@@ -18,9 +19,11 @@ export const RhythmTrainer = ({ services }: { services: Services }): ReactElemen
                 <Presentation>
                     <CrashBoundary>
                         {/* Sheets and prompts render here, so that the boundary covers them too. */}
-                        <Portal.Host>
-                            <Screens />
-                        </Portal.Host>
+                        <SnackbarProvider>
+                            <Portal.Host>
+                                <Screens />
+                            </Portal.Host>
+                        </SnackbarProvider>
                     </CrashBoundary>
                 </Presentation>
             </StoresContext>

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { Snackbar } from './Snackbar';
 import { StorageNotice } from './StorageNotice';
 import { useLayoutStyles } from './styles';
 import { TitleBar } from './TitleBar';
@@ -12,7 +13,7 @@ interface ScreenLayoutProps {
     /** For the right of the title bar. */
     action?: ReactNode;
     footer?: ReactNode;
-    /** For content that scrolls by itself, and so has to show the StorageNotice itself. */
+    /** For content that scrolls by itself. */
     isList?: boolean;
     /** For a screen that takes the place of the tap pad, under thumbs that are still keeping time. */
     isAfterPad?: boolean;
@@ -21,7 +22,7 @@ interface ScreenLayoutProps {
 
 const LAST_TAPS_MS = 1000;
 
-/** A screen: the title, content that scrolls, and the main actions within reach of a thumb. */
+/** A screen: the title, any trouble with storage, content that scrolls, and the main actions within reach of a thumb. */
 export const ScreenLayout = ({
     title,
     action,
@@ -41,6 +42,9 @@ export const ScreenLayout = ({
         <SafeAreaView style={st.ground}>
             <KeyboardAvoidingView behavior="padding" role="main" style={st.column}>
                 {title !== undefined && <TitleBar title={title} action={action} />}
+                <ScrollView style={st.notices} contentContainerStyle={st.noticesContent}>
+                    <StorageNotice />
+                </ScrollView>
                 {isList ? (
                     children
                 ) : (
@@ -49,10 +53,10 @@ export const ScreenLayout = ({
                         contentContainerStyle={st.content}
                         keyboardShouldPersistTaps="handled"
                     >
-                        <StorageNotice />
                         {children}
                     </ScrollView>
                 )}
+                <Snackbar />
                 {footer ? <View style={st.footer}>{footer}</View> : null}
                 {isDeaf && <View collapsable={false} style={st.lowerShield} />}
             </KeyboardAvoidingView>

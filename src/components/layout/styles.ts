@@ -1,4 +1,4 @@
-import { COLUMN_WIDTH, GAP, GUTTER, ROUND, TOUCH_TARGET } from '@/theme/metrics';
+import { CARD_RADIUS, COLUMN_WIDTH, GAP, GUTTER, ROUND, TOUCH_TARGET } from '@/theme/metrics';
 import { themedSheet } from '@/theme/paletteContext';
 
 export const useLayoutStyles = themedSheet((palette) => ({
@@ -38,7 +38,12 @@ export const useLayoutStyles = themedSheet((palette) => ({
         borderTopColor: palette.hairline,
     },
     lowerShield: { position: 'absolute', left: 0, right: 0, bottom: 0, top: '20%' },
+    notices: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
+    noticesContent: { paddingHorizontal: GUTTER, gap: 8 },
     notice: { borderWidth: 1, borderColor: palette.danger },
+    snackbarFrame: { position: 'relative', paddingBottom: 0 },
+    snackbar: { marginHorizontal: GUTTER, borderRadius: CARD_RADIUS },
+    snackbarAction: { minHeight: TOUCH_TARGET },
     message: {
         flexGrow: 1,
         alignItems: 'center',

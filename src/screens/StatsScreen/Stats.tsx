@@ -3,7 +3,6 @@ import { FlatList } from 'react-native';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { Message } from '@/components/layout/Message';
-import { StorageNotice } from '@/components/layout/StorageNotice';
 import { useLayoutStyles } from '@/components/layout/styles';
 import { PracticeFigures } from '@/components/PracticeFigures';
 import { RunRow } from '@/components/RunReport/RunRow';
@@ -56,7 +55,6 @@ export const Stats = ({ navigation }: ScreenProps<'Stats'>): ReactElement => {
                 contentContainerStyle={layout.content}
                 ListHeaderComponent={
                     <Column>
-                        <StorageNotice />
                         <PracticeFigures idPrefix="stats-" />
                         <RecordsPanel records={records} />
                         {isVeiled && <VeiledStats />}

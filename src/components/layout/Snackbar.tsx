@@ -1,0 +1,66 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+    createContext,
+    use,
+    useCallback,
+    useState,
+    type ReactElement,
+    type ReactNode,
+} from 'react';
+import { Snackbar as PaperSnackbar } from 'react-native-paper';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { ShowSnackbarContext, type ShowSnackbar, type SnackbarMessage } from '@/hooks/useSnackbar';
+
+import { useLayoutStyles } from './styles';
+
+interface Shown extends SnackbarMessage {
+    hide: () => void;
+}
+
+const SHOWN_MS = 5000;
+const SHOWN_WITH_ACTION_MS = 10_000;
+
+const ShownContext = createContext<Shown | null>(null);
+
+/** Holds the message and its time, so that both outlast a change of screen. */
+export const SnackbarProvider = ({ children }: { children: ReactNode }): ReactElement => {
+    const [shown, setShown] = useState<Shown | null>(null);
+    const show = useCallback<ShowSnackbar>((message) => {
+        const hide = (): void => setShown((current) => (current?.hide === hide ? null : current));
+        setShown({ ...message, hide });
+        setTimeout(hide, message.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+        return hide;
+    }, []);
+    return (
+        <ShowSnackbarContext value={show}>
+            <ShownContext value={shown}>{children}</ShownContext>
+        </ShowSnackbarContext>
+    );
+};
+
+const Bar = ({ text, action, hide, testID }: Shown): ReactElement => {
+    const st = useLayoutStyles();
+    useAnnouncement(text);
+    return (
+        <PaperSnackbar
+            visible
+            duration={Infinity}
+            elevation={0}
+            action={action && { ...action, contentStyle: st.snackbarAction }}
+            aria-live="off"
+            wrapperStyle={st.snackbarFrame}
+            style={st.snackbar}
+            testID={testID}
+            onDismiss={hide}
+        >
+            {text}
+        </PaperSnackbar>
+    );
+};
+
+/** The message takes room of its own, so it covers no control. */
+export const Snackbar = (): ReactElement | null => {
+    const shown = use(ShownContext);
+    return useIsFocused() && shown ? <Bar {...shown} /> : null;
+};
