@@ -58,10 +58,10 @@ export const startAttempt = (
     const live = createLiveRun(schedule);
     const stampsMs: EventTime[] = [];
     const startedAt = Date.now();
-    const route = stores.currentRoute();
-    const isDriftRelative = hidesHabit(stores.profiles.getState().items, route.id);
 
     const finish = (): void => {
+        // Read now, since iOS names the output rightly only while it plays. A change abandons a run.
+        const route = stores.currentRoute();
         // Timed afresh, since the clock now has readings from both sides of each tap.
         const timesMs = stampsMs.flatMap((stampMs) => playback.timeOfTap(stampMs) ?? []);
         onEnd({
@@ -74,7 +74,7 @@ export const startAttempt = (
             latencyMsUsed: playback.latencyMs,
             clockErrorMs: playback.clockErrorMs(),
             routeId: route.id,
-            isDriftRelative,
+            isDriftRelative: hidesHabit(stores.profiles.getState().items, route.id),
         });
     };
     const playback = stores.play({ ...programmeOf(schedule), onEnd: finish, onAbandon });

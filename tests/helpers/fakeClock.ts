@@ -7,6 +7,7 @@ export const createFakeClock = (outputLatencyMs = 0) => {
         options: null,
         isPlaying: false,
         scheduleClick: (timeMs, accent) => clock.clicks.push({ timeMs, accent }),
+        open: (onOpen) => onOpen(),
         start: (options) => {
             Object.assign(clock, { options, isPlaying: true });
             startedAt = performance.now();
