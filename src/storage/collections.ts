@@ -16,7 +16,7 @@ import { PROFILE_FORMAT } from './profileFormat';
 /** The id in a collection that holds a single item. */
 export const SINGLETON_ID = 'current';
 
-const ROUTINE_FORMAT: StoredFormat<CustomRoutine> = {
+export const ROUTINE_FORMAT: StoredFormat<CustomRoutine> = {
     schema: v.object({
         id: v.string(),
         builtIn: v.literal(false),

@@ -10,21 +10,42 @@ export interface StoredFormat<Data> {
     migrations: readonly ((data: unknown) => unknown)[];
 }
 
-const envelopeSchema = v.object({ v: v.pipe(wholeSchema, v.minValue(1)), data: v.unknown() });
+export const envelopeSchema = v.object({
+    v: v.pipe(wholeSchema, v.minValue(1)),
+    data: v.unknown(),
+});
+
+/** Data with the version of its format. */
+export type Envelope = v.InferOutput<typeof envelopeSchema>;
 
 const versionOf = ({ migrations }: StoredFormat<unknown>): number => migrations.length + 1;
 
-export const serialize = <Data>(format: StoredFormat<Data>, data: Data): string =>
-    JSON.stringify({ v: versionOf(format), data });
+export const isNewer = (format: StoredFormat<unknown>, envelope: Envelope): boolean =>
+    envelope.v > versionOf(format);
+
+export const toEnvelope = <Data>(format: StoredFormat<Data>, data: Data): Envelope => ({
+    v: versionOf(format),
+    data,
+});
 
 /**
- * The data in a stored value, migrated in memory. Reading writes nothing, so a migration cannot be
- * cut short. Undefined when the value is damaged or of a newer version.
+ * The data, migrated in memory. Reading writes nothing, so a migration cannot be cut short.
+ * Undefined when it is damaged or of a newer version.
  */
-export const deserialize = <Data>(format: StoredFormat<Data>, text: string): Data | undefined => {
-    const envelope = parseJsonAs(envelopeSchema, text);
-    if (!envelope || envelope.v > versionOf(format)) return undefined;
+export const fromEnvelope = <Data>(
+    format: StoredFormat<Data>,
+    envelope: Envelope,
+): Data | undefined => {
+    if (isNewer(format, envelope)) return undefined;
     let { data } = envelope;
     for (const migrate of format.migrations.slice(envelope.v - 1)) data = migrate(data);
     return parseAs(format.schema, data);
+};
+
+export const serialize = <Data>(format: StoredFormat<Data>, data: Data): string =>
+    JSON.stringify(toEnvelope(format, data));
+
+export const deserialize = <Data>(format: StoredFormat<Data>, text: string): Data | undefined => {
+    const envelope = parseJsonAs(envelopeSchema, text);
+    return envelope && fromEnvelope(format, envelope);
 };

@@ -11,8 +11,8 @@ import type { StoredFormat } from './envelope';
 export const RUN_BAR_CHOICES = [4, 8, 16] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
-/** Every field has a default, so a field that is added later leaves the stored ones as they are. */
-const schema = v.object({
+/** What the player chooses. Every field has a default, so one that is added leaves the others as they are. */
+const choicesSchema = v.object({
     /** What Start plays. */
     setup: v.optional(setupSchema, DEFAULT_SETUP),
     /** Null follows the system. */
@@ -20,11 +20,17 @@ const schema = v.object({
     clickSound: v.optional(v.picklist(CLICK_SOUNDS), 'wood'),
     appearance: v.optional(v.picklist(APPEARANCES), 'system'),
     pickedOutput: v.optional(v.picklist(PICKED_KINDS), 'speaker'),
+});
+
+/** With what the app notes by itself, which stays on the device. */
+const schema = v.object({
+    ...choicesSchema.entries,
     /** The routes on which calibrating has been suggested. */
     suggestedRouteIds: v.optional(v.array(v.string()), []),
     runsSinceInterstitial: v.optional(wholeSchema, 0),
 });
 
+export type Choices = v.InferOutput<typeof choicesSchema>;
 export type Preferences = v.InferOutput<typeof schema>;
 
 export const DEFAULT_PREFERENCES: Preferences = v.parse(schema, {});
@@ -40,3 +46,11 @@ const gatherSetup = (data: unknown): unknown => {
 };
 
 export const PREFERENCES_FORMAT: StoredFormat<Preferences> = { schema, migrations: [gatherSetup] };
+
+/** The same stored value, read for the player's choices alone. */
+export const CHOICES_FORMAT: StoredFormat<Choices> = {
+    ...PREFERENCES_FORMAT,
+    schema: choicesSchema,
+};
+
+export const choicesOf = (preferences: Preferences): Choices => v.parse(choicesSchema, preferences);
