@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
+import { version } from './package.json';
+
 const VARIANTS = {
     development: { idSuffix: '.dev', nameSuffix: ' (Dev)' },
     preview: { idSuffix: '.preview', nameSuffix: ' (Preview)' },
@@ -33,7 +35,7 @@ const withRoomyStorage: ConfigPlugin = (base) =>
 const config: ExpoConfig = {
     name: `Rhythm Trainer${nameSuffix}`,
     slug: 'rhythm-timing-trainer',
-    version: '1.0.0',
+    version,
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',

@@ -12,6 +12,7 @@ import { useI18n } from '@/hooks/useI18n';
 import { LANGUAGE_CODES, LANGUAGE_NAMES } from '@/i18n/languages';
 import { APPEARANCES, RUN_BAR_CHOICES, type Preferences } from '@/storage/preferencesFormat';
 
+import { AboutSection } from './components/AboutSection';
 import { ProSection } from './components/ProSection';
 import { useSectionStyles } from './styles';
 
@@ -93,6 +94,7 @@ export const Settings = (): ReactElement => {
                     nameOf={(code) => (code ? LANGUAGE_NAMES[code] : t('settings.followSystem'))}
                     testID="language"
                 />
+                <AboutSection />
             </Column>
         </ScreenLayout>
     );
