@@ -5,6 +5,7 @@ import { hide } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { askBeforeLeaving } from '@/services/browser/page';
 import type { AppStores } from '@/state/appStores';
 import { DISPLAY_FONT } from '@/theme/metrics';
 
@@ -23,7 +24,7 @@ export const useStartUp = (stores: AppStores): boolean => {
     useEffect(() => {
         const { refresh } = stores.output.getState();
         void stores.load().then(() => setHasData(true));
-        // Another tab may have saved something, and days may have passed.
+        // Days may have passed, and a page that was frozen hears of no changes.
         const appState = AppState.addEventListener('change', (state) => {
             if (state === 'active') void stores.load();
         });
@@ -38,6 +39,13 @@ export const useStartUp = (stores: AppStores): boolean => {
             clearInterval(timer);
         };
     }, [stores]);
+
+    useEffect(() => stores.followOtherWindows(), [stores]);
+
+    useEffect(
+        () => askBeforeLeaving(() => stores.progress.getState().unsaved.length > 0),
+        [stores],
+    );
 
     useEffect(() => {
         if (isReady) hide();

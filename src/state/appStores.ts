@@ -11,7 +11,9 @@ import type { KeyValueStore } from '@/storage/keyValue';
 import { createCollections } from '@/storage/collections';
 import { createRunLog } from '@/storage/runLog';
 
+import { createBackups, type Backups } from './backups';
 import { createHealthStore, type HealthStore } from './health';
+import { createOtherWindows } from './otherWindows';
 import { createOutputStore, type OutputState } from './output';
 import { createPreferenceStore, type PreferenceState } from './preferences';
 import { createProStore, type ProState } from './pro';
@@ -43,8 +45,11 @@ export interface AppStores {
     routines: StoreApi<CollectionState<CustomRoutine>>;
     output: StoreApi<OutputState>;
     pro: StoreApi<ProState>;
+    backups: Backups;
     /** Reads what is stored. Never rejects: trouble is noted in `health`. */
     load: () => Promise<void>;
+    /** Keeps up with what other windows store, until the returned function is called. */
+    followOtherWindows: () => () => void;
     currentRoute: () => OutputRoute;
     play: (request: PlayRequest) => Playback;
 }
@@ -53,7 +58,8 @@ export const createAppStores = (services: Services): AppStores => {
     const collections = createCollections(services.storage);
     const health = createHealthStore();
     const preferences = createPreferenceStore(collections.preferences, health);
-    const progress = createProgressStore(createRunLog(services.storage), health);
+    const log = createRunLog(services.storage);
+    const progress = createProgressStore(log, health);
     const profiles = createCollectionStore(collections.profiles, health);
     const routines = createCollectionStore(collections.routines, health);
     const output = createOutputStore(services.routes, profiles);
@@ -64,6 +70,13 @@ export const createAppStores = (services: Services): AppStores => {
         return output.getState().systemRoute ?? pickedRoute(preferences.getState().pickedOutput);
     };
 
+    const loadOwnData = async (): Promise<void> => {
+        await Promise.all(
+            [preferences, progress, profiles, routines].map((store) => store.getState().load()),
+        );
+    };
+    const otherWindows = createOtherWindows(loadOwnData, pro, collections.entitlement);
+
     return {
         services,
         health,
@@ -73,28 +86,46 @@ export const createAppStores = (services: Services): AppStores => {
         routines,
         output,
         pro,
+        backups: createBackups({
+            log,
+            collections,
+            health,
+            preferences,
+            progress,
+            reload: loadOwnData,
+        }),
         load: async () => {
             health.setState({ didReadFail: false });
-            await Promise.all(
-                [preferences, progress, profiles, routines, pro].map((store) =>
-                    store.getState().load(),
-                ),
-            );
+            await Promise.all([loadOwnData(), pro.getState().load()]);
             output.getState().refresh();
             // The store may be slow, so the app opens on the cached entitlement.
             void pro.getState().refresh();
         },
+        followOtherWindows: otherWindows.follow,
         currentRoute,
-        play: (request) =>
-            startPlayback(services.createClock(), services.routes, {
+        play: (request) => {
+            const resume = otherWindows.suspend();
+            const playback = startPlayback(services.createClock(), services.routes, {
                 sound: preferences.getState().clickSound,
                 calibrationMs: () =>
                     calibrationOf(profiles.getState().items, currentRoute().id) ?? 0,
                 ...request,
+                onEnd: () => {
+                    resume();
+                    request.onEnd();
+                },
                 onAbandon: (cause) => {
+                    resume();
                     output.getState().refresh();
                     request.onAbandon(cause);
                 },
-            }),
+            });
+            const { stop } = playback;
+            playback.stop = () => {
+                resume();
+                stop();
+            };
+            return playback;
+        },
     };
 };

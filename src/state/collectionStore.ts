@@ -24,6 +24,7 @@ export const createCollectionStore = <Item>(
         };
         const write = async (pending: Promise<void>): Promise<boolean> => {
             const isSaved = await succeeds(pending);
+            health.setState({ didWriteFail: !isSaved });
             if (isSaved) await load();
             return isSaved;
         };

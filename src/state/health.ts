@@ -5,7 +5,10 @@ export interface StorageHealth {
     didReadFail: boolean;
     hasUnreadable: boolean;
     isUnreadableDismissed: boolean;
+    /** A routine, a calibration or an import could not be written. */
+    didWriteFail: boolean;
     dismissUnreadable: () => void;
+    dismissWriteFailure: () => void;
 }
 
 export type HealthStore = StoreApi<StorageHealth>;
@@ -15,7 +18,9 @@ export const createHealthStore = (): HealthStore =>
         didReadFail: false,
         hasUnreadable: false,
         isUnreadableDismissed: false,
+        didWriteFail: false,
         dismissUnreadable: () => set({ isUnreadableDismissed: true }),
+        dismissWriteFailure: () => set({ didWriteFail: false }),
     }));
 
 /** The outcome of a read, or undefined when it failed. Either kind of trouble is noted. */

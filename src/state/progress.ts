@@ -4,6 +4,7 @@ import { localDay } from '@/core/progress/practice';
 import { recordKey } from '@/core/progress/records';
 import { EMPTY_SUMMARY, extendSummary, isKeptRun, type Summary } from '@/core/progress/summary';
 import type { Run } from '@/core/run';
+import { askToKeepData } from '@/services/browser/page';
 import type { RecentRuns, RunLog } from '@/storage/runLog';
 
 import { succeeds, watchRead, type HealthStore } from './health';
@@ -80,6 +81,7 @@ export const createProgressStore = (log: RunLog, health: HealthStore): StoreApi<
                     summary: extendSummary(stored ?? get().summary, saved),
                     today: localDay(Date.now()),
                 });
+                askToKeepData();
                 // If packing fails the runs stay loose, and the next save tries again.
                 void succeeds(log.pack());
                 return {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { isShown, openApp, press, text, type } from '../helpers/app';
 import { createFaultyStore } from '../helpers/faultyStore';
@@ -81,6 +81,21 @@ it('keeps a routine in the editor when it cannot be saved', async () => {
     await press('routine-save');
     expect(screen.getByText(/Your change is not saved/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Mine')).toBeOnTheScreen();
+    await press('remove-oldest');
+    expect(text('remove-oldest-question')).toMatch(/no runs to remove/);
+});
+
+it('tells of a failed save outside the part of Settings that scrolls', async () => {
+    const app = await openApp();
+    await press('open-settings');
+    app.storage.writesLeft = 0;
+    await press('language-de');
+    let scroller = screen.getByTestId('language-de');
+    while (scroller.type !== 'RCTScrollView') scroller = scroller.parent;
+    expect([text('unsaved'), within(scroller).queryByTestId('unsaved')]).toEqual([
+        expect.stringMatching(/nicht gespeichert/),
+        null,
+    ]);
 });
 
 it('offers a restart after a crash, and touches no stored data', async () => {

@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useHealth, usePreferences, useProgress, useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
+import { BackupStatus } from '../backup/BackupStatus';
+import { RemoveOldestButton } from '../backup/RemoveOldestButton';
+import { useBackupJob } from '../backup/useBackupJob';
 import { ErrorText } from '../ui/Typography';
-import { Card } from '../ui/containers';
+import { Card, Wrap } from '../ui/containers';
 import { PillButton } from '../ui/PillButton';
 import { useLayoutStyles } from './styles';
 
@@ -13,34 +16,59 @@ interface NoticeProps {
     label: string;
     onPress: () => void;
     testID: string;
+    status?: ReactNode;
+    /** More buttons. */
+    children?: ReactNode;
 }
 
-const Notice = ({ message, testID, ...action }: NoticeProps): ReactElement => (
+const Notice = ({ message, testID, status, children, ...action }: NoticeProps): ReactElement => (
     <Card style={useLayoutStyles().notice}>
         <ErrorText testID={testID}>{message}</ErrorText>
-        <PillButton testID={`${testID}-action`} {...action} />
+        {status}
+        <Wrap>
+            <PillButton testID={`${testID}-action`} {...action} />
+            {children}
+        </Wrap>
     </Card>
 );
+
+/** A notice with the ways out of a full store. */
+const FullStoreNotice = (notice: NoticeProps): ReactElement => {
+    const { t } = useI18n();
+    const { backups } = useStores();
+    const { stage, isBusy, start } = useBackupJob();
+    return (
+        <Notice {...notice} status={<BackupStatus stage={stage} />}>
+            <PillButton
+                label={t('backup.export')}
+                isDisabled={isBusy}
+                testID="export-unsaved"
+                onPress={() => start(backups.exportFile)}
+            />
+            <RemoveOldestButton onRemoved={notice.onPress} />
+        </Notice>
+    );
+};
 
 /** Tells of anything that was not saved or could not be read. */
 export const StorageNotice = (): ReactElement => {
     const { t } = useI18n();
     const { load } = useStores();
-    const { didReadFail, hasUnreadable, isUnreadableDismissed, dismissUnreadable } = useHealth(
-        (state) => state,
-    );
+    const health = useHealth((state) => state);
     const savePreferences = usePreferences((state) => state.saveAgain);
     const saveRuns = useProgress((state) => state.saveAgain);
     const unsavedRuns = useProgress((state) => state.unsaved.length);
     const didSaveFail = usePreferences((state) => state.didSaveFail);
+    const hasUnsaved = unsavedRuns > 0 || didSaveFail;
     const saveAgain = (): void => {
+        health.dismissWriteFailure();
         savePreferences();
         void saveRuns();
     };
     return (
         <>
-            {(unsavedRuns > 0 || didSaveFail) && (
-                <Notice
+            {hasUnsaved && (
+                <FullStoreNotice
                     testID="unsaved"
                     message={
                         unsavedRuns > 0
@@ -51,7 +79,15 @@ export const StorageNotice = (): ReactElement => {
                     onPress={saveAgain}
                 />
             )}
-            {didReadFail && (
+            {health.didWriteFail && !hasUnsaved && (
+                <FullStoreNotice
+                    testID="store-full"
+                    message={t('storage.full')}
+                    label={t('common.close')}
+                    onPress={health.dismissWriteFailure}
+                />
+            )}
+            {health.didReadFail && (
                 <Notice
                     testID="read-failed"
                     message={t('storage.readFailed')}
@@ -59,12 +95,12 @@ export const StorageNotice = (): ReactElement => {
                     onPress={() => void load()}
                 />
             )}
-            {hasUnreadable && !isUnreadableDismissed && (
+            {health.hasUnreadable && !health.isUnreadableDismissed && (
                 <Notice
                     testID="unreadable"
                     message={t('storage.unreadable')}
                     label={t('common.close')}
-                    onPress={dismissUnreadable}
+                    onPress={health.dismissUnreadable}
                 />
             )}
         </>

@@ -13,6 +13,7 @@ import { LANGUAGE_CODES, LANGUAGE_NAMES } from '@/i18n/languages';
 import { APPEARANCES, RUN_BAR_CHOICES, type Preferences } from '@/storage/preferencesFormat';
 
 import { AboutSection } from './components/AboutSection';
+import { BackupSection } from './components/BackupSection';
 import { ProSection } from './components/ProSection';
 import { useSectionStyles } from './styles';
 
@@ -86,6 +87,7 @@ export const Settings = (): ReactElement => {
                     nameOf={(appearance) => t(`settings.${appearance}`)}
                     testID="appearance"
                 />
+                <BackupSection />
                 <ProSection />
                 <PreferenceChoice
                     preference="language"

@@ -1,0 +1,192 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { LatencyProfile } from '@/core/latency';
+import { localDay } from '@/core/progress/practice';
+import { isKeptRun } from '@/core/progress/summary';
+import { askToKeepData } from '@/services/browser/page';
+import { offerJsonFile, pickFile } from '@/services/files/textFiles';
+import {
+    additionsFrom,
+    countAdditions,
+    type AdditionCounts,
+    type Additions,
+} from '@/storage/backup/additions';
+import {
+    BackupFileError,
+    readBackup,
+    writeBackup,
+    type FileFault,
+    type PlayerData,
+} from '@/storage/backup/backupFile';
+import type { OnProgress } from '@/storage/batches';
+import { SINGLETON_ID, type Collections } from '@/storage/collections';
+import { choicesOf, DEFAULT_PREFERENCES } from '@/storage/preferencesFormat';
+import type { RunLog } from '@/storage/runLog';
+import { distinctEntries } from '@/storage/runPages';
+
+import { succeeds, watchRead, type HealthStore } from './health';
+import type { PreferenceState } from './preferences';
+import type { ProgressState } from './progress';
+
+export type BackupFault =
+    FileFault | 'tooLarge' | 'fileUnread' | 'storeUnread' | 'storeFull' | 'notExported';
+
+export interface BackupPreview {
+    name: 'preview';
+    counts: AdditionCounts;
+    hasFork: boolean;
+    confirm: (onProgress: OnProgress) => Promise<BackupOutcome>;
+}
+
+export type BackupOutcome =
+    | BackupPreview
+    | { name: 'exported'; runs: number; isWhole: boolean }
+    | { name: 'imported' | 'nothingNew' }
+    | { name: 'failed'; fault: BackupFault };
+
+/** Neither rejects. */
+export interface Backups {
+    exportFile: (onProgress: OnProgress) => Promise<BackupOutcome>;
+    /** Changes nothing until the preview is confirmed. Null when no file is picked. */
+    previewFile: (onProgress: OnProgress) => Promise<BackupOutcome | null>;
+}
+
+interface BackupSources {
+    log: RunLog;
+    collections: Collections;
+    health: HealthStore;
+    preferences: StoreApi<PreferenceState>;
+    progress: StoreApi<ProgressState>;
+    reload: () => Promise<void>;
+}
+
+const LARGEST_FILE_BYTES = 50_000_000;
+
+const failed = (fault: BackupFault): BackupOutcome => ({ name: 'failed', fault });
+
+/** An `auto` profile is the system's figure for one device, and no calibration. */
+const calibrationsIn = (profiles: readonly LatencyProfile[] = []): LatencyProfile[] =>
+    profiles.filter(({ source }) => source === 'calibration');
+
+const halves = (onProgress: OnProgress): [OnProgress, OnProgress] => [
+    (share) => onProgress(share / 2),
+    (share) => onProgress((1 + share) / 2),
+];
+
+export const createBackups = ({
+    log,
+    collections,
+    health,
+    preferences,
+    progress,
+    reload,
+}: BackupSources): Backups => {
+    /** As much as can be read, with what is still waiting to be saved. */
+    const readDevice = async (
+        onProgress: OnProgress,
+    ): Promise<{ data: PlayerData; didFail: boolean; hasUnreadable: boolean }> => {
+        const { unsaved } = progress.getState();
+        const reads = await Promise.all([
+            watchRead(health, log.all(onProgress)),
+            watchRead(health, collections.profiles.list()),
+            watchRead(health, collections.routines.list()),
+            watchRead(health, collections.preferences.list()),
+        ]);
+        await preferences.getState().load();
+        const [runs, profiles, routines] = reads;
+        return {
+            data: {
+                choices: choicesOf(preferences.getState()),
+                calibrations: calibrationsIn(profiles?.items),
+                routines: routines?.items ?? [],
+                entries: distinctEntries([...(runs?.entries ?? []), ...unsaved]),
+            },
+            didFail: reads.includes(undefined),
+            hasUnreadable: reads.some((read) => read?.hasUnreadable),
+        };
+    };
+
+    /** Each write is whole by itself. The small things go first, so that a store that fills has them. */
+    const add = async (
+        { choices, setup, calibrations, routines, entries }: Additions,
+        onProgress: OnProgress,
+    ): Promise<void> => {
+        if (Object.keys({ ...choices, ...setup }).length > 0)
+            await collections.preferences.update(SINGLETON_ID, (stored = DEFAULT_PREFERENCES) => ({
+                ...stored,
+                ...choices,
+                setup: { ...stored.setup, ...setup },
+            }));
+        for (const profile of calibrations)
+            await collections.profiles.update(profile.routeId, () => profile);
+        for (const routine of Object.values(routines).flat())
+            await collections.routines.update(routine.id, () => routine);
+        await log.addAll(entries, onProgress);
+    };
+
+    const importData = async (
+        backup: PlayerData,
+        onProgress: OnProgress,
+    ): Promise<BackupOutcome> => {
+        onProgress(0);
+        const [onRead, onWritten] = halves(onProgress);
+        // Read again, since another window may have saved while the question was open.
+        const device = await readDevice(onRead);
+        if (device.didFail) return failed('storeUnread');
+        const isAdded = await succeeds(add(additionsFrom(backup, device.data), onWritten));
+        await reload();
+        askToKeepData();
+        health.setState({ didWriteFail: !isAdded });
+        return isAdded ? { name: 'imported' } : failed('storeFull');
+    };
+
+    const preview = async (text: string, onProgress: OnProgress): Promise<BackupOutcome> => {
+        const [onParsed, onRead] = halves(onProgress);
+        const contents = await readBackup(text, onParsed);
+        const backup = { ...contents, calibrations: calibrationsIn(contents.calibrations) };
+        const device = await readDevice(onRead);
+        if (device.didFail) return failed('storeUnread');
+        const additions = additionsFrom(backup, device.data);
+        const counts = countAdditions(additions);
+        if (Object.values(counts).every((count) => count === 0)) return { name: 'nothingNew' };
+        return {
+            name: 'preview',
+            counts,
+            hasFork: additions.routines.forked.length > 0,
+            confirm: (onImported) => importData(backup, onImported),
+        };
+    };
+
+    return {
+        exportFile: async (onProgress) => {
+            onProgress(0);
+            const [onRead, onWritten] = halves(onProgress);
+            const { data, didFail, hasUnreadable } = await readDevice(onRead);
+            const name = `rhythm-trainer-${localDay(Date.now())}.json`;
+            const isOffered = await succeeds(
+                writeBackup(data, onWritten).then((text) => offerJsonFile(name, text)),
+            );
+            if (!isOffered) return failed('notExported');
+            return {
+                name: 'exported',
+                runs: data.entries.filter(isKeptRun).length,
+                isWhole: !didFail && !hasUnreadable,
+            };
+        },
+        previewFile: async (onProgress) => {
+            try {
+                const file = await pickFile();
+                if (!file) return null;
+                try {
+                    if (file.bytes > LARGEST_FILE_BYTES) return failed('tooLarge');
+                    onProgress(0);
+                    return await preview(await file.readText(), onProgress);
+                } finally {
+                    file.release();
+                }
+            } catch (error) {
+                return failed(error instanceof BackupFileError ? error.fault : 'fileUnread');
+            }
+        },
+    };
+};

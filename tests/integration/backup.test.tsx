@@ -1,0 +1,203 @@
+import { screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { disk } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { range } from '@/core/numbers';
+import { createCollections } from '@/storage/collections';
+import { createRunLog } from '@/storage/runLog';
+
+import format1 from '../fixtures/format-1.json';
+import { isShown, openApp, press, text, texts, wait } from '../helpers/app';
+import { createFaultyStore } from '../helpers/faultyStore';
+import { storedRun } from '../helpers/runs';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => {
+    const files = new Map();
+    class File {
+        constructor(...parts) {
+            this.uri = parts.join('/');
+        }
+        create = () => files.set(this.uri, '');
+        write = (contents) => files.set(this.uri, contents);
+        text = async () => files.get(this.uri).toString();
+        delete = () => files.delete(this.uri);
+        get size() {
+            return files.get(this.uri).length;
+        }
+    }
+    return { File, Paths: { cache: 'cache' }, disk: files };
+});
+
+const openSettings = async (storage = createFaultyStore()) => {
+    const app = await openApp({ storage, route: null, preferences: null });
+    await press('open-settings');
+    return app;
+};
+const exported = async (button = 'backup-export') => {
+    await press(button);
+    await wait(10);
+    return disk.get(shareAsync.mock.lastCall[0]);
+};
+const pick = async (contents) => {
+    disk.set('picked', contents);
+    getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'picked' }] });
+    await press('backup-import');
+};
+const format1Store = () => createFaultyStore(new Map(Object.entries(format1)));
+const contentsOf = async ({ values }) => {
+    const store = createFaultyStore(values);
+    const { preferences, profiles, routines } = createCollections(store);
+    const log = createRunLog(store);
+    return Promise.all([
+        log.all(),
+        log.overview(),
+        preferences.list(),
+        profiles.list(),
+        routines.list(),
+    ]);
+};
+
+let file;
+beforeEach(async () => {
+    if (file) return;
+    await openSettings(format1Store());
+    file = await exported();
+    screen.unmount();
+});
+
+it('brings a store of format 1 back whole on a fresh install, without Pro, and only once', async () => {
+    const { storage } = await openSettings();
+    await pick(file);
+    expect(texts('backup-addition')).toEqual([
+        'Runs40',
+        'Deleted runs, for your streak and totals1',
+        'Routines1',
+        'Calibrations1',
+        'Settings6',
+    ]);
+    await press('backup-confirm');
+    expect(text('backup-result')).toBe('The backup has been added.');
+    expect(await contentsOf(storage)).toEqual(await contentsOf(format1Store()));
+    expect(screen.getByTestId('appearance-dark')).toBeChecked();
+
+    const before = new Map(storage.values);
+    await pick(file);
+    expect([text('backup-result'), isShown('backup-confirm')]).toEqual([
+        expect.stringMatching(/nothing to add/),
+        false,
+    ]);
+    expect([storage.values, disk.has('picked')]).toEqual([before, false]);
+
+    await press('go-back');
+    expect([text('run-count-value'), isShown('open-paywall')]).toEqual(['41', true]);
+    expect(text('current-output')).toMatch(/Bluetooth.*181 ms/);
+    expect(file).not.toMatch(/yearly|expiresAt/);
+});
+
+it('names the cause of each refusal, and changes nothing until it is confirmed', async () => {
+    const { storage } = await openSettings();
+    const before = new Map(storage.values);
+    const unread = () => {
+        throw new Error('unreadable');
+    };
+    for (const [contents, cause] of [
+        ['{"name":"something else"}', /not a Rhythm Trainer backup/],
+        [file.slice(0, -200), /cut short/],
+        [file.replace('"v":1', '"v":2'), /newer version/],
+        [file.replace('"7-8","bpm":101,"bars":4,"str', '"7-8","bpm":1,"bars":4,"str'), /damaged/],
+        [{ length: 50_000_001, toString: unread }, /over 50 MB/],
+        [{ length: 1, toString: unread }, /could not be opened/],
+    ]) {
+        await pick(contents);
+        expect(text('backup-result')).toMatch(cause);
+    }
+    getDocumentAsync.mockResolvedValueOnce({ assets: null });
+    await press('backup-import');
+    await pick(file);
+    await press('prompt-close');
+    expect(['backup-result', 'backup-confirm'].map(isShown)).toEqual([false, false]);
+
+    storage.canRead = false;
+    await pick(file);
+    expect(text('backup-result')).toMatch(/saved data could not be loaded/);
+    expect(storage.values).toEqual(before);
+});
+
+it('says so when the store fills part-way, and adds the rest at the next import', async () => {
+    const { storage } = await openSettings();
+    storage.capacity = 2000;
+    await pick(file);
+    await press('backup-confirm');
+    expect([text('backup-result'), isShown('remove-oldest')]).toEqual([
+        expect.stringMatching(/^Not all/),
+        true,
+    ]);
+
+    storage.capacity = Infinity;
+    await pick(file);
+    expect(texts('backup-addition')).toEqual([
+        'Runs39',
+        'Deleted runs, for your streak and totals1',
+    ]);
+    await press('backup-confirm');
+    expect(await contentsOf(storage)).toEqual(await contentsOf(format1Store()));
+    expect(isShown('store-full')).toBe(false);
+});
+
+it('says so when the file cannot be handed over, or lacks damaged data', async () => {
+    const storage = format1Store();
+    storage.values.set('rt:routine:broken', '{');
+    await openSettings(storage);
+    shareAsync.mockRejectedValueOnce(new Error('no room'));
+    await exported();
+    expect(text('backup-result')).toMatch(/could not be made/);
+    await exported();
+    expect(text('backup-result')).toMatch(/holds 40 runs.*could not be read/);
+});
+
+it('gives a free player a way out of a full store, which keeps records and streak', async () => {
+    const storage = createFaultyStore();
+    const dayMs = 86_400_000;
+    // The oldest holds the record.
+    const runs = range(41).map((day) =>
+        storedRun(day, {
+            bars: 8,
+            offsetMs: day === 0 ? 0 : -20,
+            startedAt: Date.now() - (41 - day) * dayMs,
+        }),
+    );
+    await createRunLog(storage).addAll(runs);
+    const app = await openApp({ storage });
+    storage.capacity = [...storage.values.values()].join('').length;
+    await app.playRun(20);
+    await wait(5000);
+    expect(text('unsaved')).toMatch(/^1 run is not saved/);
+
+    const backup = await exported('export-unsaved');
+    expect([text('backup-result'), backup]).toEqual([
+        expect.stringMatching(/holds 42 runs/),
+        expect.stringContaining('"bpm":200'),
+    ]);
+
+    await press('remove-oldest');
+    expect(text('remove-oldest-question')).toMatch(
+        /^Remove your oldest 10 runs\?They were played up to Dec 6, 2026/,
+    );
+    await press('prompt-confirm');
+    expect(isShown('unsaved')).toBe(false);
+
+    await app.restart();
+    expect(['run-count-value', 'streak-value'].map(text)).toEqual(['42', '42']);
+    const { runs: kept } = await createRunLog(storage).recent(100, 0);
+    expect(kept.slice(1).reverse()).toEqual([runs[0], ...runs.slice(11)]);
+    const { bests } = (await createRunLog(storage).overview()).summary;
+    expect(bests['classic@100'].accuracyPct).toBe(100);
+});
+
+it('shows the version', async () => {
+    await openSettings();
+    expect(text('app-version')).toBe(`Version ${require('../../package.json').version}`);
+});
