@@ -9,7 +9,7 @@ import {
     noteKey,
     pagesWith,
     readPages,
-    rowsWith,
+    rewritePage,
     timeOfNote,
     writeRows,
     type RunPage,
@@ -33,7 +33,6 @@ const NOTE_LIFE_MS = 60_000;
 export const createRunChanges = (store: KeyValueStore, cache: IndexCache): RunChanges => {
     const overwrite = async (entries: readonly LogEntry[]): Promise<void> => {
         const byId = new Map(entries.map((entry) => [entry.id, entry]));
-        const isChanged = ({ id }: LogEntry): boolean => byId.has(id);
         const pages = await pagesWith(store, entries);
         const packedIds = new Set(
             entriesOf(pages.filter((page) => !isLoose(page))).map(({ id }) => id),
@@ -46,13 +45,7 @@ export const createRunChanges = (store: KeyValueStore, cache: IndexCache): RunCh
             isLoose(page) && packedIds.has(page.entries[0].id);
         // The next read rebuilds the index, which finds the best runs afresh and removes loose copies.
         if (canMoveRecord || pages.some(isCopy)) await cache.drop();
-
-        for (const page of pages) {
-            if (!page.entries.filter(isKeptRun).some(isChanged)) continue;
-            const write = (): Promise<void> => writeRows(store, page.key, rowsWith(page, byId));
-            // A page of an older format grows as it is rewritten. In a full store the index makes way.
-            await write().catch(() => cache.drop().then(write));
-        }
+        for (const page of pages) await rewritePage(store, page, byId);
     };
 
     return {

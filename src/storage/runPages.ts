@@ -1,13 +1,15 @@
+import { parseJsonAs } from '@/core/parsing';
 import { isKeptRun, type LogEntry } from '@/core/progress/summary';
 
-import { serialize, deserialize } from './envelope';
+import { envelopeSchema, fromEnvelope, serialize, toEnvelope, type Envelope } from './envelope';
 import { keyOf, type KeyValueStore } from './keyValue';
 import { fromRow, ROWS_FORMAT, toRow } from './runRows';
 
 /** One stored value of the log: a loose run, a chunk of runs, or a note of a deletion. */
 export interface RunPage {
     key: string;
-    /** As stored, unreadable rows included, so that rewriting the page keeps them. */
+    stored: Envelope | undefined;
+    /** In the latest version, unreadable rows included, so that rewriting the page keeps them. */
     rows: unknown[];
     entries: LogEntry[];
     isWhole: boolean;
@@ -66,9 +68,18 @@ export const readPages = async (
 ): Promise<RunPage[]> =>
     (await store.multiGet(keys)).flatMap(([key, text]) => {
         if (text === null || !isWorthParsing(text)) return [];
-        const rows = deserialize(ROWS_FORMAT, text) ?? [];
+        const stored = parseJsonAs(envelopeSchema, text);
+        const rows = (stored && fromEnvelope(ROWS_FORMAT, stored)) ?? [];
         const entries = rows.map(fromRow).filter((entry) => entry !== undefined);
-        return [{ key, rows, entries, isWhole: rows.length > 0 && entries.length === rows.length }];
+        return [
+            {
+                key,
+                stored,
+                rows,
+                entries,
+                isWhole: rows.length > 0 && entries.length === rows.length,
+            },
+        ];
     });
 
 /** The pages that hold any of the entries. For a new run there is no chunk to read. */
@@ -95,13 +106,27 @@ export const pagesWith = async (
 export const writeRows = (store: KeyValueStore, key: string, rows: unknown[]): Promise<void> =>
     store.setItem(key, serialize(ROWS_FORMAT, rows));
 
-/** The page's rows, with the entries in the places of the runs with their ids. A deleted run stays deleted. */
-export const rowsWith = ({ rows }: RunPage, entries: ReadonlyMap<string, LogEntry>): unknown[] =>
-    rows.map((row) => {
-        const stored = fromRow(row);
-        const entry = stored && isKeptRun(stored) && entries.get(stored.id);
+/** Puts the entries in the places of the runs with their ids. A deleted run stays deleted. */
+export const rewritePage = async (
+    store: KeyValueStore,
+    { key, stored, rows }: RunPage,
+    entries: ReadonlyMap<string, LogEntry>,
+): Promise<void> => {
+    const changes = rows
+        .map(fromRow)
+        .map((run) => (run && isKeptRun(run) ? entries.get(run.id) : undefined));
+    if (!stored || changes.every((entry) => !entry)) return;
+    // A deleted run's row is the same in every version. So deleting leaves a page in its own version,
+    // where it can only shrink, and works in a full store.
+    const page = changes.some((entry) => entry && isKeptRun(entry))
+        ? toEnvelope(ROWS_FORMAT, rows)
+        : stored;
+    const data = (page.data as unknown[]).map((row, index) => {
+        const entry = changes[index];
         return entry ? toRow(entry) : row;
     });
+    await store.setItem(key, JSON.stringify({ ...page, data }));
+};
 
 /** Splits items, in order, into groups that each fill one chunk. The last may fall short. */
 export const asChunks = <Item>(items: readonly Item[]): Item[][] => {

@@ -288,6 +288,7 @@ it('deletes a run from a full store of format 1', async () => {
         ]);
         values.set(key, JSON.stringify({ v: 1, data: rows }));
     }
+    values.delete('rt:index');
     const capacity = [...values.values()].join('').length;
     await createRunLog(Object.assign(createFaultyStore(values), { capacity })).remove([runs[33]]);
     expect(await reopen(values)).toMatchObject({ total: 80, runs: { length: 79 } });
