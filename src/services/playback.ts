@@ -6,7 +6,8 @@ import { heardTime, trackTime, type EventTime, type HeardTime, type TrackTime } 
 import type { Clock, ClockFault } from './clock/clock';
 import type { RouteSource } from './route/routeSource';
 
-export type StopCause = ClockFault | 'paused' | 'background' | 'routeChanged';
+type OutsideCause = 'background' | 'routeChanged';
+export type StopCause = ClockFault | OutsideCause | 'paused';
 
 /** What to play. Its times are in ms from the first beat, so a count-in's are negative. */
 export interface Programme {
@@ -29,22 +30,61 @@ export interface PlaybackOptions extends Programme {
 
 /** Times are as heard: the latency is taken off here, once, for scoring and drawing alike. */
 export interface Playback {
-    latencyMs: number;
+    /** Final once the sound has begun. */
+    readonly latencyMs: number;
     /** Null until the sound has begun. */
     now: () => HeardTime | null;
     /** Ask again once it has ended: the clock knows more by then. */
     timeOfTap: (stampMs: EventTime) => HeardTime | null;
-    /** Once it has ended, how far a tap's time may be off. */
+    /** Once it has ended, the typical error of a tap's time. Null where the clock cannot tell. */
     clockErrorMs: () => number | null;
     stop: () => void;
 }
 
 /** Bluetooth links and cold speakers swallow the first sound. */
 const LEAD_IN_MS = 700;
-/** By now the clock has settled and has filled its window. */
+/** By now the clock has settled. */
 const TRUSTED_FROM_MS = 3500;
 /** Switching the output by hand raises no event. */
 const ROUTE_POLL_MS = 500;
+
+const firstBeatInTrackMs = ({ clicks, measuredFromMs = Infinity }: Programme): number =>
+    Math.max(LEAD_IN_MS - clicks[0].timeMs, TRUSTED_FROM_MS - measuredFromMs);
+
+/** From the start of its sound to its end, the lead-in included. */
+export const playbackLengthMs = (programme: Programme): number =>
+    firstBeatInTrackMs(programme) + programme.endMs;
+
+/** Watches for another output, and for the app leaving the foreground. */
+const watchSurroundings = (
+    routes: RouteSource,
+    onChange: (cause: OutsideCause) => void,
+): { change: () => OutsideCause | null; stop: () => void } => {
+    const routeId = routes.read()?.id;
+    const change = (): OutsideCause | null => {
+        if (routes.read()?.id !== routeId) return 'routeChanged';
+        return ['background', 'inactive'].includes(AppState.currentState) ? 'background' : null;
+    };
+    const check = (): void => {
+        const cause = change();
+        if (cause) onChange(cause);
+    };
+
+    const poll = setInterval(check, ROUTE_POLL_MS);
+    const appState = AppState.addEventListener('change', check);
+    // Where the output has no name to compare, any hint has to count as a change.
+    const unsubscribe = routes.subscribe(
+        routeId === undefined ? () => onChange('routeChanged') : check,
+    );
+    return {
+        change,
+        stop: () => {
+            clearInterval(poll);
+            appState.remove();
+            unsubscribe();
+        },
+    };
+};
 
 /** Plays a programme, and abandons it as soon as taps could be scored against the wrong time. */
 export const startPlayback = (
@@ -52,69 +92,48 @@ export const startPlayback = (
     routes: RouteSource,
     options: PlaybackOptions,
 ): Playback => {
-    const {
-        clicks,
-        scoredTimesMs = [],
-        measuredFromMs = Infinity,
-        endMs,
-        sound,
-        calibrationMs,
-        onEnd,
-        onAbandon,
-    } = options;
-    const zeroMs = Math.max(LEAD_IN_MS - clicks[0].timeMs, TRUSTED_FROM_MS - measuredFromMs);
-    const latencyMs =
-        clock.outputLatencyMs() +
-        (typeof calibrationMs === 'number' ? calibrationMs : calibrationMs());
+    const { clicks, scoredTimesMs = [], endMs, sound, calibrationMs, onEnd, onAbandon } = options;
+    const zeroMs = firstBeatInTrackMs(options);
+    const inTrack = (timeMs: number): TrackTime => trackTime(zeroMs + timeMs);
+    let latencyMs = 0;
+    let stopWatching: (() => void) | undefined;
+
     const asHeard = (clockMs: TrackTime | null): HeardTime | null =>
         clockMs === null ? null : heardTime(clockMs - zeroMs - latencyMs);
-    const inTrack = (timeMs: number): TrackTime => trackTime(zeroMs + timeMs);
-
-    const routeId = routes.read()?.id;
-    const hasRouteChanged = (): boolean => routes.read()?.id !== routeId;
-    const isInBackground = (): boolean =>
-        ['background', 'inactive'].includes(AppState.currentState);
-    const outsideCause = (): StopCause | null => {
-        if (hasRouteChanged()) return 'routeChanged';
-        return isInBackground() ? 'background' : null;
+    const stop = (): void => {
+        stopWatching?.();
+        clock.stop();
     };
-
     const finish = (cause: StopCause | null): void => {
         stop();
         if (cause) onAbandon(cause);
         else onEnd();
     };
-    const check = (): void => {
-        const cause = outsideCause();
-        if (cause) finish(cause);
-    };
 
-    const poll = setInterval(check, ROUTE_POLL_MS);
-    const appState = AppState.addEventListener('change', check);
-    // Where the output has no name to compare, any hint has to count as a change.
-    const stopWatching = routes.subscribe(
-        routeId === undefined ? () => finish('routeChanged') : check,
-    );
-    const stop = (): void => {
-        clearInterval(poll);
-        appState.remove();
-        stopWatching();
-        clock.stop();
+    // Everything about the output is read here, once the audio session is active.
+    const begin = (): void => {
+        const surroundings = watchSurroundings(routes, finish);
+        stopWatching = surroundings.stop;
+        latencyMs =
+            clock.outputLatencyMs() +
+            (typeof calibrationMs === 'number' ? calibrationMs : calibrationMs());
+        for (const { timeMs, accent } of clicks) clock.scheduleClick(inTrack(timeMs), accent);
+        clock.start({
+            sound,
+            sampleRate: routes.sampleRate(),
+            scoredTimesMs: scoredTimesMs.map(inTrack),
+            endMs: inTrack(endMs + latencyMs),
+            onEnd: () => finish(surroundings.change()),
+            // Unplugging and leaving the app also pause the player; those are the causes to name.
+            onFault: (fault) => finish(surroundings.change() ?? fault),
+        });
     };
-
-    for (const { timeMs, accent } of clicks) clock.scheduleClick(inTrack(timeMs), accent);
-    clock.start({
-        sound,
-        sampleRate: routes.sampleRate(),
-        scoredTimesMs: scoredTimesMs.map(inTrack),
-        endMs: inTrack(endMs + latencyMs),
-        onEnd: () => finish(outsideCause()),
-        // Unplugging and leaving the app also pause the player; those are the causes to name.
-        onFault: (fault) => finish(outsideCause() ?? fault),
-    });
+    clock.open(begin, () => finish('noAudio'));
 
     return {
-        latencyMs,
+        get latencyMs() {
+            return latencyMs;
+        },
         now: () => asHeard(clock.now()),
         timeOfTap: (stampMs) => asHeard(clock.timeOfEvent(stampMs)),
         clockErrorMs: clock.errorMs,

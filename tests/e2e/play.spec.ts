@@ -29,7 +29,9 @@ test('a run is scored against the clicks in its track, and its headline needs no
 
 test('a thumb that keeps time past the end does not press Retry', async ({ page, app }) => {
     await app.pressAndHold('start-run');
-    await page.clock.runFor((await app.queueTouches([0])).at(-1) + 600);
+    await page.clock.runFor((await app.queueTouches([0])).at(-1));
+    while (await page.evaluate(() => window.soundCard.playing !== null))
+        await page.clock.runFor(50);
     const { x, y } = await app.id('result-retry').boundingBox();
     await page.touchscreen.tap(x + 30, y + 20);
     await page.clock.runFor(1000);
@@ -113,7 +115,7 @@ for (const [name, interrupt, message] of [
         'output changed',
     ],
     ['a pause from outside', () => window.soundCard.playing.pause(), 'took over the sound'],
-    ['a skip of 20 ms', () => (window.soundCard.playing.startedAt += 20), 'skipped'],
+    ['a skip of 60 ms', () => (window.soundCard.playing.startedAt += 60), 'skipped'],
 ]) {
     test(`${name} abandons the run`, async ({ page, app }) => {
         await app.pressAndHold('start-run');
@@ -124,6 +126,33 @@ for (const [name, interrupt, message] of [
         expect(await page.evaluate(() => window.soundCard.playing)).toBeNull();
     });
 }
+
+test('a skip of 20 ms is followed, and the taps on both sides of it are scored against the sound', async ({
+    page,
+    app,
+}) => {
+    await app.pressAndHold('start-run');
+    const beatsMs = await app.queueTouches([0]);
+    await page.clock.runFor(beatsMs[15] + 300);
+    await page.evaluate(() => (window.soundCard.playing.startedAt += 20));
+    await page.clock.runFor(beatsMs[31] - beatsMs[15] + 1100);
+    await expect(app.id('result-count-perfect')).toHaveText('16');
+    await expect(app.id('result-count-great')).toHaveText('16');
+});
+
+test('a browser that blurs its timer gets no grade, and is told why before the count-in is over', async ({
+    page,
+    app,
+}) => {
+    await page.evaluate(() => {
+        const exact = performance.now.bind(performance);
+        performance.now = () => Math.floor(exact() / 100) * 100;
+    });
+    await app.pressAndHold('start-run');
+    await page.waitForFunction(() => window.soundCard.playing);
+    await page.clock.runFor(500);
+    await expect(app.id('run-abandoned')).toContainText('blurs its timer');
+});
 
 test('a two-step routine plays through to its summary', async ({ page, app }) => {
     await app.press('open-paywall', 'buy-lifetime', 'open-routines', 'routine-new', 'ladder-open');

@@ -1,15 +1,29 @@
 import { trackTime, type EventTime, type TrackTime } from '../time';
+import { clockError } from './clockError';
+import {
+    bestLead,
+    FEW_READINGS,
+    latestLead,
+    settledLead,
+    WINDOW_READINGS,
+    type Readings,
+} from './readings';
 
-/** How many readings one estimate rests on. Counted, not timed, so a busy app never empties it. */
-export const WINDOW_READINGS = 40;
 /** Android's position can be wrong in either direction until this far into a track. */
-export const SETTLED_AT_MS = 3000;
-/** An estimate that moves further than this within a window has mis-scored taps. */
-const JUMP_MS = 3;
-/** No player's reading is this stale while sound flows. */
+const SETTLED_AT_MS = 3000;
+/** Healthy players' positions step by up to this much, so such a step is followed. */
+const FOLLOWED_STEP_MS = 40;
+/** Stale readings can make a step seem this much larger than it was. */
+const STEP_DOUBT_MS = 5;
+/** No player's position is this stale while sound flows. */
 const STALL_MS = 120;
-/** While the output starts up, the position may rest for this long. */
-const STARTING_STALL_MS = 1000;
+/** While the output starts up, and where no tap is measured, the position may rest for this long. */
+const LONG_STALL_MS = 1000;
+/** Fewer late readings in a row may be a busy app that has yet to hear from its player. */
+const STALL_READINGS = 4;
+/** A position that rests for longer than this moves in coarse steps, as Firefox's does. */
+const COARSE_REST_MS = 15;
+const COARSE_FOR_MS = 1000;
 
 export type MapFault = 'stalled' | 'jumped';
 
@@ -17,51 +31,74 @@ export type MapFault = 'stalled' | 'jumped';
 export interface TimeMap {
     /** Takes the player's position and the event time just *after* it was read. */
     add: (positionMs: TrackTime, eventTimeMs: EventTime) => MapFault | null;
-    /** Null until the position has advanced. */
+    /** Null until the position has advanced. A past time settles as readings follow it. */
     toTrackTime: (eventTimeMs: EventTime) => TrackTime | null;
-    /** Whether the estimate rests on a full window of settled readings. */
-    isFirm: () => boolean;
+    /** True while the position moves in coarse steps, or too few readings have settled. */
+    needsQuickReadings: () => boolean;
+    /** Whether enough readings lie past a position for any slip before it to have shown. */
+    hasChecked: (positionMs: number) => boolean;
+    /** See `clockError`. */
+    errorMs: (stampEveryMs: number | null) => number | null;
 }
 
-const keepLatest = (values: number[], value: number): void => {
-    if (values.push(value) > WINDOW_READINGS) values.shift();
-};
-
-/**
- * A reading can be stale but never ahead, so the best estimate of position − event time is the
- * largest recent one. An average would be late by the mean staleness.
- */
-export const createTimeMap = (): TimeMap => {
-    const leadsMs: number[] = [];
-    const estimatesMs: number[] = [];
-    let estimateMs: number | null = null;
+/** Where `isMeasured` is false nothing can be mis-scored, so only a long stall is a fault. */
+export const createTimeMap = (isMeasured: boolean): TimeMap => {
+    const readings: Readings = { timesMs: [], leadsMs: [] };
+    const { timesMs, leadsMs } = readings;
+    let leadMs: number | null = null;
+    let lastPositionMs = 0;
+    let earlyReadings = 0;
     let isSettled = false;
-    let wasBehind = false;
+    let lateReadings = 0;
+    let coarseUntilMs = -Infinity;
 
-    const isFirm = (): boolean => isSettled && leadsMs.length === WINDOW_READINGS;
+    const record = (positionMs: number, eventTimeMs: number): void => {
+        lastPositionMs = positionMs;
+        timesMs.push(eventTimeMs);
+        leadsMs.push(positionMs - eventTimeMs);
+        if (!isSettled) {
+            if (positionMs < SETTLED_AT_MS) earlyReadings = timesMs.length;
+            isSettled = timesMs.length - earlyReadings >= FEW_READINGS;
+            if (isSettled) for (const list of [timesMs, leadsMs]) list.splice(0, earlyReadings);
+        }
+        leadMs = latestLead(readings);
+    };
+
+    const isFirm = (): boolean => isSettled && timesMs.length >= 2 * FEW_READINGS;
+
+    const hasJumped = (): boolean => {
+        const recent = timesMs.length - FEW_READINGS;
+        const stepMs =
+            bestLead(readings, recent, Infinity) -
+            bestLead(readings, recent - WINDOW_READINGS, recent);
+        return Math.abs(stepMs) > FOLLOWED_STEP_MS + STEP_DOUBT_MS;
+    };
 
     return {
         add: (positionMs, eventTimeMs) => {
-            if (estimateMs === null && positionMs <= 0) return null;
-            if (!isSettled && positionMs >= SETTLED_AT_MS) {
-                isSettled = true;
-                leadsMs.length = 0;
-            }
-            const leadMs = positionMs - eventTimeMs;
-            keepLatest(leadsMs, leadMs);
-            estimateMs = Math.max(...leadsMs);
+            // The first sight of a position is its freshest, so a repeat adds nothing.
+            if (positionMs !== lastPositionMs) record(positionMs, eventTimeMs);
+            if (leadMs === null) return null;
+            if (eventTimeMs - timesMs[timesMs.length - 1] > COARSE_REST_MS)
+                coarseUntilMs = eventTimeMs + COARSE_FOR_MS;
 
-            // One late reading may be the app losing the processor between the two reads.
-            const isBehind = estimateMs - leadMs > (isSettled ? STALL_MS : STARTING_STALL_MS);
-            if (isBehind && wasBehind) return 'stalled';
-            wasBehind = isBehind;
-
-            if (!isFirm()) return null;
-            keepLatest(estimatesMs, estimateMs);
-            return Math.max(...estimatesMs) - Math.min(...estimatesMs) > JUMP_MS ? 'jumped' : null;
+            const staleMs = eventTimeMs + leadMs - positionMs;
+            const isLate = staleMs > (isMeasured && isSettled ? STALL_MS : LONG_STALL_MS);
+            lateReadings = isLate ? lateReadings + 1 : 0;
+            if (lateReadings >= STALL_READINGS) return 'stalled';
+            return isMeasured && isFirm() && hasJumped() ? 'jumped' : null;
         },
         toTrackTime: (eventTimeMs) =>
-            estimateMs === null ? null : trackTime(eventTimeMs + estimateMs),
-        isFirm,
+            leadMs === null
+                ? null
+                : trackTime(eventTimeMs + (settledLead(readings, eventTimeMs) ?? leadMs)),
+        needsQuickReadings: () =>
+            timesMs[timesMs.length - 1] < coarseUntilMs ||
+            (lastPositionMs >= SETTLED_AT_MS && !isFirm()),
+        hasChecked: (positionMs) => {
+            const first = timesMs.length - FEW_READINGS;
+            return first >= 0 && timesMs[first] + leadsMs[first] > positionMs;
+        },
+        errorMs: (stampEveryMs) => clockError(readings, stampEveryMs),
     };
 };

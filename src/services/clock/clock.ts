@@ -2,7 +2,7 @@ import type { Accent, ClickSound } from '@/core/audio/clickSounds';
 import type { MapFault } from '@/core/audio/timeMap';
 import type { EventTime, TrackTime } from '@/core/time';
 
-export type ClockFault = MapFault | 'interrupted' | 'noAudio';
+export type ClockFault = MapFault | 'interrupted' | 'noAudio' | 'blurredTimer';
 
 export interface ClockStart {
     sound: ClickSound;
@@ -19,6 +19,8 @@ export interface ClockStart {
 
 /** The audio clock of one playback. Times are in ms from the start of its sound. */
 export interface Clock {
+    /** Takes the audio session. Call it first: iOS knows its output only from then on. */
+    open: (onOpen: () => void, onRefused: () => void) => void;
     /** Call before `start`. */
     scheduleClick: (timeMs: TrackTime, accent: Accent) => void;
     start: (options: ClockStart) => void;
@@ -30,6 +32,6 @@ export interface Clock {
     timeOfEvent: (stampMs: EventTime) => TrackTime | null;
     /** The output delay that `now()` does not include yet. */
     outputLatencyMs: () => number;
-    /** Once it has ended, how far `timeOfEvent` may be off. Null where it cannot tell. */
+    /** Once it has ended, the typical error of `timeOfEvent`. Null where it cannot tell. */
     errorMs: () => number | null;
 }

@@ -1,28 +1,32 @@
+import { Platform } from 'react-native';
+
 import { trackTime } from '@/core/time';
 
 import { takeAudioSession } from './audioSession';
 import { startPlayer } from './startPlayer';
-import type { PlayTrack } from './trackClock';
+import type { TrackOutput } from './trackClock';
 import { storeTrack } from './trackFile';
 
-export const playWithExpoAudio: PlayTrack = async (pieces, onHalt) => {
-    const letGo = await takeAudioSession();
-    try {
-        const { player, release } = startPlayer(storeTrack(pieces));
-        // A status event can be old by the time it arrives, so the player itself is asked.
-        const subscription = player.addListener('playbackStatusUpdate', ({ playing }) => {
-            if (!playing && !player.playing) onHalt();
-        });
-        return {
-            positionMs: () => trackTime(player.currentTime * 1000),
-            release: () => {
-                subscription.remove();
-                release();
-                letGo();
-            },
-        };
-    } catch (error) {
-        letGo();
-        throw error;
-    }
+/** Media3's AudioTimestampPoller takes one hardware time stamp this often, and extrapolates from it. */
+const ANDROID_STAMP_EVERY_MS = 10_000;
+
+const play: TrackOutput['play'] = (pieces, onHalt) => {
+    const { player, release } = startPlayer(storeTrack(pieces));
+    // A status event can be old by the time it arrives, so the player itself is asked.
+    const subscription = player.addListener('playbackStatusUpdate', ({ playing }) => {
+        if (!playing && !player.playing) onHalt();
+    });
+    return {
+        positionMs: () => trackTime(player.currentTime * 1000),
+        release: () => {
+            subscription.remove();
+            release();
+        },
+    };
 };
+
+export const playWithExpoAudio = async (): Promise<TrackOutput> => ({
+    play,
+    stampEveryMs: Platform.OS === 'android' ? ANDROID_STAMP_EVERY_MS : null,
+    close: await takeAudioSession(),
+});

@@ -1,9 +1,10 @@
 import type { Click } from '@/core/audio/clickSounds';
 import { renderTrack, type TrackPiece } from '@/core/audio/clickTrack';
-import { createTimeMap, SETTLED_AT_MS, WINDOW_READINGS } from '@/core/audio/timeMap';
+import { createTimeMap, type TimeMap } from '@/core/audio/timeMap';
 import { eventNow, type TrackTime } from '@/core/time';
 
 import type { Clock, ClockFault, ClockStart } from './clock';
+import { watchForTimerBlur } from './timerBlur';
 
 export interface TrackPlayer {
     positionMs: () => TrackTime;
@@ -11,11 +12,17 @@ export interface TrackPlayer {
     release: () => void;
 }
 
-/** Starts playing a WAV file. `onHalt` is called whenever the player is found not to be playing. */
-export type PlayTrack = (pieces: TrackPiece[], onHalt: () => void) => Promise<TrackPlayer>;
+/** The sound output, held for one playback. */
+export interface TrackOutput {
+    /** Starts playing a WAV file. `onHalt` is called whenever the player is found not to be playing. */
+    play: (pieces: TrackPiece[], onHalt: () => void) => TrackPlayer;
+    /** How often the position is checked against the hardware. Null where it follows it all the time. */
+    stampEveryMs: number | null;
+    close: () => void;
+}
 
 const POLL_MS = 45;
-/** Used to fill the window before the first beat, and to check it after the last. */
+/** Catches a coarse position soon after it moves, and gathers readings when time is short. */
 const QUICK_POLL_MS = 4;
 const START_TIMEOUT_MS = 4000;
 /** Keeps the position running while the last readings are taken. */
@@ -27,23 +34,41 @@ const END_SLACK_MS = 50;
  * A clock that renders every click into one track and reads the time from the player's position, so
  * that no JavaScript stall can move a click.
  */
-export const createTrackClock = (playTrack: PlayTrack): Clock => {
+export const createTrackClock = (openOutput: () => Promise<TrackOutput>): Clock => {
     const clicks: Click[] = [];
-    const timeMap = createTimeMap();
+    let timeMap: TimeMap | undefined;
+    let output: TrackOutput | undefined;
     let player: TrackPlayer | undefined;
     let pollTimer: ReturnType<typeof setTimeout> | undefined;
     let startTimer: ReturnType<typeof setTimeout> | undefined;
+    let stopWatchingTimer: (() => void) | undefined;
     let isStopped = false;
 
-    const now = (): TrackTime | null => timeMap.toTrackTime(eventNow());
+    const timeOfEvent: Clock['timeOfEvent'] = (stampMs) => timeMap?.toTrackTime(stampMs) ?? null;
+    const now = (): TrackTime | null => timeOfEvent(eventNow());
 
     const stop = (): void => {
+        if (isStopped) return;
         isStopped = true;
         clearTimeout(pollTimer);
         clearTimeout(startTimer);
+        stopWatchingTimer?.();
         player?.release();
         player = undefined;
+        output?.close();
     };
+
+    const open: Clock['open'] = (onOpen, onRefused) =>
+        void openOutput().then(
+            (opened) => {
+                if (isStopped) return opened.close();
+                output = opened;
+                onOpen();
+            },
+            () => {
+                if (!isStopped) onRefused();
+            },
+        );
 
     const start = ({
         sound,
@@ -54,8 +79,8 @@ export const createTrackClock = (playTrack: PlayTrack): Clock => {
         onFault,
     }: ClockStart): void => {
         const lengthMs = endMs + TAIL_MS;
-        const lastBeatMs = scoredTimesMs.at(-1) ?? 0;
-        let readingsSinceLastBeat = 0;
+        const lastBeatMs = scoredTimesMs.at(-1);
+        const map = (timeMap = createTimeMap(lastBeatMs !== undefined));
 
         const finish = (fault: ClockFault | null): void => {
             if (isStopped) return;
@@ -69,21 +94,18 @@ export const createTrackClock = (playTrack: PlayTrack): Clock => {
             if (!player) return;
             const positionMs = player.positionMs();
             if (isPlayedOut(positionMs)) return finish(null);
-            const fault = timeMap.add(positionMs, eventNow());
+            const fault = map.add(positionMs, eventNow());
             if (fault) return finish(fault);
             if (positionMs > 0) clearTimeout(startTimer);
 
-            // A slip shows only once it fills the window, so the last beats need one of their own.
-            if (positionMs > lastBeatMs) readingsSinceLastBeat++;
-            const isChecked = readingsSinceLastBeat >= WINDOW_READINGS;
-            if (isChecked && positionMs >= endMs) return finish(null);
-
-            const isFilling = positionMs >= SETTLED_AT_MS && !timeMap.isFirm();
-            const isChecking = readingsSinceLastBeat > 0 && !isChecked;
+            const isOver = positionMs >= endMs;
+            if (isOver && (lastBeatMs === undefined || map.hasChecked(lastBeatMs)))
+                return finish(null);
             // The jitter keeps the readings out of step with the player's own refresh.
             pollTimer = setTimeout(
                 poll,
-                (isFilling || isChecking ? QUICK_POLL_MS : POLL_MS) * (0.5 + Math.random()),
+                (isOver || map.needsQuickReadings() ? QUICK_POLL_MS : POLL_MS) *
+                    (0.5 + Math.random()),
             );
         };
 
@@ -94,24 +116,25 @@ export const createTrackClock = (playTrack: PlayTrack): Clock => {
 
         // A refused play() raises nothing on Android or through expo-audio on the web.
         startTimer = setTimeout(() => finish('noAudio'), START_TIMEOUT_MS);
-        playTrack(renderTrack({ clicks, lengthMs, sound, sampleRate }), onHalt).then(
-            (started) => {
-                player = started;
-                if (isStopped) stop();
-                else poll();
-            },
-            () => finish('noAudio'),
-        );
+        if (lastBeatMs !== undefined)
+            stopWatchingTimer = watchForTimerBlur(() => finish('blurredTimer'));
+        try {
+            player = output?.play(renderTrack({ clicks, lengthMs, sound, sampleRate }), onHalt);
+        } catch {
+            return finish('noAudio');
+        }
+        poll();
     };
 
     return {
+        open,
         scheduleClick: (timeMs, accent) => void clicks.push({ timeMs, accent }),
         start,
         stop,
         now,
-        timeOfEvent: timeMap.toTrackTime,
+        timeOfEvent,
         // The player's position already allows for the output delay that the system knows.
         outputLatencyMs: () => 0,
-        errorMs: () => null,
+        errorMs: () => timeMap?.errorMs(output?.stampEveryMs ?? null) ?? null,
     };
 };
