@@ -3,7 +3,6 @@ import { asDeleted, isKeptRun, type LogEntry } from '@/core/progress/summary';
 import type { IndexCache } from './chunkIndex';
 import type { KeyValueStore } from './keyValue';
 import {
-    CHUNK_RUNS,
     entriesOf,
     isLoose,
     noteKey,
@@ -31,7 +30,8 @@ export interface RunChanges {
 const NOTE_LIFE_MS = 60_000;
 
 export const createRunChanges = (store: KeyValueStore, cache: IndexCache): RunChanges => {
-    const overwrite = async (entries: readonly LogEntry[]): Promise<void> => {
+    /** Gives the pages that held them. */
+    const overwrite = async (entries: readonly LogEntry[]): Promise<RunPage[]> => {
         const byId = new Map(entries.map((entry) => [entry.id, entry]));
         const pages = await pagesWith(store, entries);
         const packedIds = new Set(
@@ -46,16 +46,19 @@ export const createRunChanges = (store: KeyValueStore, cache: IndexCache): RunCh
         // The next read rebuilds the index, which finds the best runs afresh and removes loose copies.
         if (canMoveRecord || pages.some(isCopy)) await cache.drop();
         for (const page of pages) await rewritePage(store, page, byId);
+        return pages;
     };
 
     return {
-        replace: (entry) => overwrite([entry]),
+        replace: async (entry) => void (await overwrite([entry])),
         remove: async (entries) => {
-            if (entries.length === 0) return;
             const deleted = entries.map(asDeleted);
-            await overwrite(deleted);
-            // Only the newest can still be loose. Without its note, the deletion is still done.
-            const noted = deleted.slice(-CHUNK_RUNS);
+            const pages = await overwrite(deleted);
+            // Many go at once to make room, which a note of them all would take up again.
+            const noted =
+                deleted.length === 1 ? deleted : entriesOf(pages.filter(isLoose)).map(asDeleted);
+            if (noted.length === 0) return;
+            // Without its note, the deletion is still done.
             await writeRows(store, noteKey(Date.now(), noted[0]), noted.map(toRow)).catch(
                 () => undefined,
             );

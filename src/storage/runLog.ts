@@ -64,7 +64,7 @@ export interface RunLog {
     all: (onProgress?: OnProgress) => Promise<WholeLog>;
     /** Stores a run that was scored again in the place of the one with its id. */
     replace: (run: Run) => Promise<void>;
-    /** Takes runs oldest first. The practice log keeps them. */
+    /** The practice log keeps them. */
     remove: (runs: readonly Run[]) => Promise<void>;
 }
 
