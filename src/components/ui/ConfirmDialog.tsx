@@ -14,7 +14,7 @@ interface ConfirmDialogProps {
     title: string;
     body?: string;
     /** The step that cannot be undone. Without it the dialog only informs. */
-    confirm?: { label: string; onPress: () => void };
+    confirm?: { label: string; onPress: () => void; look?: 'primary' | 'danger'; testID?: string };
     onClose: () => void;
     testID?: string;
     children?: ReactNode;
