@@ -10,9 +10,11 @@ export const useLayoutStyles = themedSheet((palette) => ({
         gap: 4,
         paddingHorizontal: 6,
         paddingVertical: 6,
+        // Above the pad only buttons may take a touch: Android sends later fingers to the first one's view.
+        pointerEvents: 'box-none',
     },
-    barSide: { width: TOUCH_TARGET },
-    barMiddle: { flex: 1, alignItems: 'center' },
+    barSide: { width: TOUCH_TARGET, pointerEvents: 'box-none' },
+    barMiddle: { flex: 1, alignItems: 'center', pointerEvents: 'none' },
     titleShape: {
         maxWidth: '100%',
         minWidth: 150,

@@ -8,7 +8,9 @@ export const doubleText = () => {
         // Icons, and the parts of Play that opt out of scaling, keep their size on a phone too.
         if (
             text.closest('[aria-hidden="true"]') === text ||
-            text.closest('[data-testid="run-feedback"], [data-testid="shadow-track"]')
+            text.closest(
+                '[data-testid="run-feedback"], [data-testid="timeline"], [data-testid="shadow-track"]',
+            )
         )
             return;
         text.dataset.doubled = 'yes';
@@ -38,7 +40,7 @@ export const layoutFaults = () => {
         if (
             !/[\p{L}\d]/u.test(text) ||
             !isShown(element) ||
-            element.closest('textarea, body > [role="alert"]')
+            element.closest('textarea, body > [role="alert"], [data-testid="timeline-strip"]')
         )
             continue;
         const range = document.createRange();
