@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 
 import { SnackbarProvider } from '@/components/layout/Snackbar';
+import { PressGuard } from '@/components/PressGuard/PressGuard';
 import { StoresContext } from '@/hooks/useStores';
 import { Presentation } from '@/navigation/Presentation';
 import { Screens } from '@/navigation/Screens';
@@ -17,14 +18,16 @@ export const RhythmTrainer = ({ services }: { services: Services }): ReactElemen
         <GestureHandlerRootView>
             <StoresContext value={stores}>
                 <Presentation>
-                    <CrashBoundary>
-                        {/* Sheets and prompts render here, so that the boundary covers them too. */}
-                        <SnackbarProvider>
-                            <Portal.Host>
-                                <Screens />
-                            </Portal.Host>
-                        </SnackbarProvider>
-                    </CrashBoundary>
+                    <PressGuard>
+                        <CrashBoundary>
+                            {/* Sheets and prompts render here, so that the boundary covers them too. */}
+                            <SnackbarProvider>
+                                <Portal.Host>
+                                    <Screens />
+                                </Portal.Host>
+                            </SnackbarProvider>
+                        </CrashBoundary>
+                    </PressGuard>
                 </Presentation>
             </StoresContext>
         </GestureHandlerRootView>

@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { PadShield } from './PadShield';
 import { Snackbar } from './Snackbar';
 import { StorageNotice } from './StorageNotice';
 import { useLayoutStyles } from './styles';
@@ -20,8 +21,6 @@ interface ScreenLayoutProps {
     children: ReactNode;
 }
 
-const LAST_TAPS_MS = 1000;
-
 /** A screen: the title, any trouble with storage, content that scrolls, and the main actions within reach of a thumb. */
 export const ScreenLayout = ({
     title,
@@ -32,12 +31,6 @@ export const ScreenLayout = ({
     children,
 }: ScreenLayoutProps): ReactElement => {
     const st = useLayoutStyles();
-    const [isDeaf, setIsDeaf] = useState(isAfterPad);
-    useEffect(() => {
-        const timer = setTimeout(() => setIsDeaf(false), LAST_TAPS_MS);
-        return () => clearTimeout(timer);
-    }, []);
-
     return (
         <SafeAreaView style={st.ground}>
             <KeyboardAvoidingView behavior="padding" role="main" style={st.column}>
@@ -58,7 +51,7 @@ export const ScreenLayout = ({
                 )}
                 <Snackbar />
                 {footer ? <View style={st.footer}>{footer}</View> : null}
-                {isDeaf && <View collapsable={false} style={st.lowerShield} />}
+                {isAfterPad && <PadShield />}
             </KeyboardAvoidingView>
         </SafeAreaView>
     );

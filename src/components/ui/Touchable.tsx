@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+    Platform,
+    View,
+    type AccessibilityProps,
+    type StyleProp,
+    type ViewStyle,
+} from 'react-native';
 import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
 
 import { usePalette } from '@/theme/paletteContext';
@@ -25,7 +31,14 @@ export const usePressProps = ({
     ...rest
 }: TouchableProps): Omit<TouchableRippleProps, 'children' | 'style'> => {
     const { ripple } = usePalette();
-    return { rippleColor: ripple, underlayColor: ripple, disabled: isDisabled, ...rest };
+    return {
+        rippleColor: ripple,
+        underlayColor: ripple,
+        disabled: isDisabled,
+        // On a phone the PressGuard knows a control by the view that was touched, so that is never its label.
+        pointerEvents: Platform.OS === 'web' ? undefined : 'box-only',
+        ...rest,
+    };
 };
 
 /** Anything that can be pressed, and shows it. */
@@ -38,6 +51,8 @@ export const Touchable = ({
     const st = useUiStyles();
     return (
         <TouchableRipple
+            // A button that takes another's place is another control, though React could reuse the view.
+            key={rest.testID}
             role="button"
             borderless
             style={[style, rest.isDisabled && st.disabled]}

@@ -51,6 +51,7 @@ export const StepCard = ({
                     <RoundButton
                         icon="trash-outline"
                         label={t('editor.remove', number)}
+                        testID="step-delete"
                         onPress={() => draft.remove(index)}
                     />
                 </View>
