@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useClosesOnBack } from './openOverlays';
+
 export interface OverlayProps {
     label: string;
     onClose: () => void;
@@ -9,14 +11,17 @@ export interface OverlayProps {
 }
 
 /** Covers the app. Paper's Portal alone would not hold the keyboard's focus, or close on Escape. */
-export const Overlay = ({ label, onClose, children }: OverlayProps): ReactElement => (
-    <Modal
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        aria-label={label}
-        onRequestClose={onClose}
-    >
-        <GestureHandlerRootView>{children}</GestureHandlerRootView>
-    </Modal>
-);
+export const Overlay = ({ label, onClose, children }: OverlayProps): ReactElement => {
+    useClosesOnBack(onClose);
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            aria-label={label}
+            onRequestClose={onClose}
+        >
+            <GestureHandlerRootView>{children}</GestureHandlerRootView>
+        </Modal>
+    );
+};

@@ -11,6 +11,7 @@ import { Overlay } from './Overlay';
 import { RoundButton } from './RoundButton';
 import { Scrim } from './Scrim';
 import { useUiStyles } from './styles';
+import { useHistoryEntry } from './useHistoryEntry';
 
 interface SheetProps {
     title: string;
@@ -28,6 +29,7 @@ export const Sheet = ({ title, onClose, testID, children }: SheetProps): ReactEl
     const { t } = useI18n();
     const { height } = useWindowDimensions();
     const { bottom } = useSafeAreaInsets();
+    useHistoryEntry();
     return (
         <Overlay label={title} onClose={onClose}>
             <Scrim onPress={onClose} />

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { isOverlayOpen } from '@/components/ui/openOverlays';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
 
@@ -11,7 +12,8 @@ export const DiscardGuard = ({ isOn }: { isOn: boolean }): ReactElement | null =
     const { t } = useI18n();
     const navigation = useAppNavigation();
     const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-    usePreventRemove(isOn, ({ data }) => setLeaving(data.action));
+    // Back with a sheet or a dialog open only closes that.
+    usePreventRemove(isOn, ({ data }) => isOverlayOpen() || setLeaving(data.action));
     useEffect(() => {
         if (!isOn || Platform.OS !== 'web') return;
         // Closing or reloading the tab leaves the screen too.
