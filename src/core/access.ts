@@ -12,6 +12,9 @@ export interface Entitlement {
     lastCheckedAt: string;
 }
 
+export const isLifetime = (entitlement: Entitlement | null): boolean =>
+    entitlement?.pro === true && entitlement.expiresAt === null;
+
 const OFFLINE_GRACE_MS = 3 * 24 * 60 * 60 * 1000;
 
 /** A store that answers ends Pro at expiry. Without an answer, its last one holds three days more. */

@@ -5,6 +5,9 @@ import type { Limits, RunSetup } from './setup';
 export const STEP_LIMITS: Limits = { min: 1, max: 30 };
 export const NAME_LIMITS: Limits = { min: 1, max: 40 };
 
+/** Between two steps. */
+export const BREAK_SECONDS = 3;
+
 export interface BuiltInRoutine {
     /** Also the key of its translated name. */
     id: 'warmUp' | 'groove' | 'innerClock' | 'oddMeter';

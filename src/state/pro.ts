@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { grantsPro, type Entitlement, type ProductId } from '@/core/access';
-import { BillingError, type Billing } from '@/services/billing/billing';
+import { grantsPro, isLifetime, type Entitlement, type ProductId } from '@/core/access';
+import { BillingError, inTime, type Billing } from '@/services/billing/billing';
 import { SINGLETON_ID } from '@/storage/collections';
 import type { Collection } from '@/storage/collection';
 
@@ -13,14 +13,19 @@ export interface ProState {
     entitlement: Entitlement | null;
     hasPro: boolean;
     isPaywallOpen: boolean;
+    /** What the open Paywall stands in the way of, and a purchase carries on with. */
+    onUnlock?: () => void;
+    /** A purchase outlasts the Paywall that began it. */
+    purchaseStatus: 'idle' | 'buying' | 'failed';
     /** Reads the cached entitlement, which is all there is while the store cannot be reached. */
     load: () => Promise<void>;
     refresh: () => Promise<void>;
     /** Asks the store again if the subscription's time has run out. */
     checkExpiry: () => void;
-    purchase: (productId: ProductId) => Promise<StoreOutcome>;
+    /** Does nothing while another purchase is under way. */
+    purchase: (productId: ProductId) => Promise<void>;
     restore: () => Promise<StoreOutcome>;
-    setPaywallOpen: (isPaywallOpen: boolean) => void;
+    setPaywallOpen: (isPaywallOpen: boolean, onUnlock?: () => void) => void;
 }
 
 export const createProStore = (
@@ -38,9 +43,16 @@ export const createProStore = (
             await succeeds(cache.update(SINGLETON_ID, () => entitlement));
         };
 
+        /** An answer that comes after the player has given up on it still counts, but never against a lifetime purchase. */
         const ask = async (answer: Promise<Entitlement>): Promise<StoreOutcome> => {
+            const before = get().entitlement;
+            const acceptUnlessOutdone = async (answered: Entitlement): Promise<void> => {
+                const held = get().entitlement;
+                const isOutdone = answered.pro ? isLifetime(held) : held !== before;
+                if (!isOutdone) await accept(answered);
+            };
             try {
-                await accept(await answer);
+                await inTime(answer.then(acceptUnlessOutdone));
                 return get().hasPro ? 'pro' : 'free';
             } catch (error) {
                 return error instanceof BillingError ? error.reason : 'failed';
@@ -51,6 +63,7 @@ export const createProStore = (
             entitlement: null,
             hasPro: false,
             isPaywallOpen: false,
+            purchaseStatus: 'idle',
             load: async () => {
                 const listing = await watchRead(health, cache.list());
                 hold(get().entitlement ?? listing?.items[0] ?? null);
@@ -66,8 +79,21 @@ export const createProStore = (
                 const expiresAt = get().entitlement?.expiresAt;
                 if (expiresAt && Date.parse(expiresAt) <= Date.now()) void get().refresh();
             },
-            purchase: (productId) => ask(billing.purchase(productId)),
+            purchase: async (productId) => {
+                if (get().purchaseStatus === 'buying') return;
+                set({ purchaseStatus: 'buying' });
+                const outcome = await ask(billing.purchase(productId));
+                set({
+                    purchaseStatus:
+                        outcome === 'pro' || outcome === 'cancelled' ? 'idle' : 'failed',
+                });
+            },
             restore: () => ask(billing.restore()),
-            setPaywallOpen: (isPaywallOpen) => set({ isPaywallOpen }),
+            setPaywallOpen: (isPaywallOpen, onUnlock) =>
+                set(({ purchaseStatus }) => ({
+                    isPaywallOpen,
+                    onUnlock,
+                    purchaseStatus: purchaseStatus === 'buying' ? 'buying' : 'idle',
+                })),
         };
     });

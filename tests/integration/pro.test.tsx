@@ -35,7 +35,88 @@ it('acceptance 6, purchase unlocks Pro: 7/8 plays, ads go, and full Stats show',
     ).toEqual([true, true, true, true]);
 });
 
+describe('a purchase', () => {
+    it('is confirmed, and chooses the pattern that asked for it', async () => {
+        await openApp();
+        await press('pattern-picker', 'pattern-7-8', 'buy-yearly');
+        expect(['pro-unlocked', 'pattern-picker'].map(text)).toEqual([
+            'Pro is unlocked. Thank you!',
+            expect.stringContaining('7/8'),
+        ]);
+        await wait(5000);
+        expect(isShown('pro-unlocked')).toBe(false);
+    });
+
+    it('opens the editor that asked for it', async () => {
+        await openApp();
+        await press('open-routines', 'routine-new', 'buy-yearly');
+        expect(['routine-name', 'pro-unlocked'].map(isShown)).toEqual([true, true]);
+    });
+
+    it('starts no run, and forgets a request that was given up', async () => {
+        await openApp();
+        await press('open-routines', 'routine-new', 'go-back');
+        await press(screen.getByLabelText('Odd Meter Workout, needs Pro'), 'buy-yearly');
+        expect(['pro-unlocked', 'tap-pad', 'routine-name'].map(isShown)).toEqual([
+            true,
+            false,
+            false,
+        ]);
+    });
+});
+
 describe('the store', () => {
+    /** Holds each purchase until its function is called. */
+    const slowDown = ({ billing }) => {
+        const { purchase } = billing;
+        const waiting = [];
+        billing.purchase = (productId) =>
+            new Promise((resolve) => waiting.push(() => resolve(purchase(productId))));
+        return waiting;
+    };
+
+    it('takes one purchase at a time, also from a Paywall that was opened again', async () => {
+        const waiting = slowDown(await openApp());
+        await press('open-paywall', 'buy-lifetime', 'go-back', 'open-paywall', 'buy-monthly');
+        expect([waiting.length, isShown('spinner')]).toEqual([1, true]);
+        waiting[0]();
+        await wait();
+        expect(['paywall', 'pro-unlocked'].map(isShown)).toEqual([false, true]);
+    });
+
+    it.each([[['buy-lifetime', 'buy-monthly']], [['buy-monthly', 'buy-lifetime']]])(
+        'ends a hang in the retry message, and late answers to %s leave Lifetime',
+        async (buttons) => {
+            const app = await openApp();
+            const waiting = slowDown(app);
+            await press('open-paywall');
+            for (const button of buttons) {
+                await press(button);
+                await wait(15_000);
+                expect(text('paywall-error')).toMatch(/Try again/);
+            }
+            for (const answer of waiting) {
+                answer();
+                await wait();
+            }
+            expect(isShown('paywall')).toBe(false);
+            jest.setSystemTime(new Date(2029, 0, 1));
+            await app.restart();
+            expect(isShown('open-paywall')).toBe(false);
+        },
+    );
+
+    it('ends a hang of the prices or of Restore in the retry message', async () => {
+        const { billing } = await openApp();
+        billing.getProducts = billing.restore = () => new Promise(() => {});
+        await press('open-paywall');
+        await wait(15_000);
+        expect(['paywall-error', 'paywall-retry'].map(isShown)).toEqual([true, true]);
+        await press('go-back', 'open-settings', 'restore-purchases');
+        await wait(15_000);
+        expect(text('restore-outcome')).toMatch(/Try again/);
+    });
+
     it.each([
         ['failed', true],
         ['cancelled', false],

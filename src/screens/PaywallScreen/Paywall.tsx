@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { Typography, Hint, ErrorText } from '@/components/ui/Typography';
 import { Icon } from '@/components/ui/Icon';
@@ -6,10 +6,10 @@ import { Column, Row } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
-import type { ProductId } from '@/core/access';
 import { usePro, useServices } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
-import type { Product } from '@/services/billing/billing';
+import { useSnackbar } from '@/hooks/useSnackbar';
+import { inTime, type Product } from '@/services/billing/billing';
 
 const BENEFITS = ['meters', 'routines', 'stats', 'noAds'] as const;
 
@@ -17,39 +17,27 @@ const BENEFITS = ['meters', 'routines', 'stats', 'noAds'] as const;
 export const Paywall = (): ReactElement => {
     const { t } = useI18n();
     const { billing } = useServices();
-    const purchase = usePro((state) => state.purchase);
-    const setPaywallOpen = usePro((state) => state.setPaywallOpen);
-    const [products, setProducts] = useState<Product[]>([]);
-    const [status, setStatus] = useState<'busy' | 'ready' | 'failed'>('busy');
-    // State alone would let a second press in before the next render.
-    const isBuying = useRef(false);
+    const showSnackbar = useSnackbar();
+    const { hasPro, purchase, purchaseStatus, onUnlock, setPaywallOpen } = usePro((state) => state);
+    const [products, setProducts] = useState<Product[] | 'loading' | 'failed'>('loading');
     const close = (): void => setPaywallOpen(false);
 
-    const loadProducts = useCallback(() => {
-        billing.getProducts().then(
-            (loaded) => {
-                setProducts(loaded);
-                setStatus('ready');
-            },
-            () => setStatus('failed'),
-        );
-    }, [billing]);
-    useEffect(loadProducts, [loadProducts]);
+    useEffect(() => {
+        if (products === 'loading')
+            inTime(billing.getProducts()).then(setProducts, () => setProducts('failed'));
+    }, [products, billing]);
 
-    const reloadProducts = (): void => {
-        setStatus('busy');
-        loadProducts();
-    };
-    const buy = async (productId: ProductId): Promise<void> => {
-        if (isBuying.current) return;
-        isBuying.current = true;
-        setStatus('busy');
-        const outcome = await purchase(productId);
-        isBuying.current = false;
-        if (outcome === 'pro') close();
-        else setStatus(outcome === 'cancelled' ? 'ready' : 'failed');
-    };
+    // By the entitlement, since a purchase can come from an earlier Paywall or after its time is up.
+    const carryOn = useEffectEvent(() => {
+        close();
+        onUnlock?.();
+        showSnackbar({ text: t('paywall.unlocked'), testID: 'pro-unlocked' });
+    });
+    useEffect(() => {
+        if (hasPro) carryOn();
+    }, [hasPro]);
 
+    const isBusy = products === 'loading' || purchaseStatus === 'buying';
     return (
         <Sheet title={t('paywall.title')} testID="paywall" onClose={close}>
             <Column>
@@ -59,27 +47,28 @@ export const Paywall = (): ReactElement => {
                         <Typography>{t(`paywall.${benefit}`)}</Typography>
                     </Row>
                 ))}
-                {status === 'busy' && <Spinner />}
-                {status === 'failed' && (
+                {isBusy && <Spinner />}
+                {(products === 'failed' || purchaseStatus === 'failed') && (
                     <ErrorText testID="paywall-error">{t('paywall.failed')}</ErrorText>
                 )}
-                {status === 'failed' && products.length === 0 && (
+                {products === 'failed' && (
                     <PillButton
                         label={t('common.retry')}
                         testID="paywall-retry"
-                        onPress={reloadProducts}
+                        onPress={() => setProducts('loading')}
                     />
                 )}
-                {products.map(({ id, price }) => (
-                    <PillButton
-                        key={id}
-                        look="primary"
-                        label={`${t(`paywall.${id}`)} · ${price}`}
-                        isDisabled={status === 'busy'}
-                        testID={`buy-${id}`}
-                        onPress={() => void buy(id)}
-                    />
-                ))}
+                {Array.isArray(products) &&
+                    products.map(({ id, price }) => (
+                        <PillButton
+                            key={id}
+                            look="primary"
+                            label={`${t(`paywall.${id}`)} · ${price}`}
+                            isDisabled={isBusy}
+                            testID={`buy-${id}`}
+                            onPress={() => void purchase(id)}
+                        />
+                    ))}
                 {!billing.takesMoney && <Hint isCentred>{t('paywall.noCharge')}</Hint>}
             </Column>
         </Sheet>

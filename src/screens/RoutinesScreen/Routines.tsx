@@ -36,7 +36,9 @@ export const Routines = ({ navigation }: ScreenProps<'Routines'>): ReactElement 
                     label={t('routines.new')}
                     testID="routine-new"
                     onPress={() =>
-                        unlessLocked('editor', () => navigation.navigate('RoutineEditor', {}))
+                        unlessLocked('editor', () => navigation.navigate('RoutineEditor', {}), {
+                            resumesAfterPurchase: true,
+                        })
                     }
                 />
             }

@@ -20,3 +20,12 @@ export interface Billing {
     restore: () => Promise<Entitlement>;
     getEntitlement: () => Promise<Entitlement>;
 }
+
+export const STORE_PATIENCE_MS = 15_000;
+
+/** The store's answer, or a failure once the player has waited long enough for it. */
+export const inTime = <Answer>(answer: Promise<Answer>): Promise<Answer> =>
+    new Promise((resolve, reject) => {
+        const timer = setTimeout(() => reject(new BillingError('failed')), STORE_PATIENCE_MS);
+        void answer.then(resolve, reject).finally(() => clearTimeout(timer));
+    });

@@ -35,6 +35,8 @@ export const library = {
         yearly: 'Yearly',
         lifetime: 'Lifetime',
         failed: 'The store did not answer or refused. Nothing has changed. Try again.',
+        // Shown after a purchase.
+        unlocked: 'Pro is unlocked. Thank you!',
         noCharge: 'This version is not connected to a store. No money is taken and nothing renews.',
     },
     routines: {
