@@ -12,6 +12,8 @@ export interface Contact {
 export interface PressLog {
     /** Returns whether the touch counts. */
     down: (contact: Contact) => boolean;
+    /** The touch that came down found no control, so a second try at once is no double tap. */
+    miss: () => void;
     up: (contact: Contact) => void;
     /** When the latest touches came down, oldest first. */
     recentTimesMs: () => readonly EventTime[];
@@ -41,6 +43,9 @@ export const createPressLog = (): PressLog => {
             // An ignored touch starts no wait of its own, so pressing again and again gets through.
             held = isAccident ? null : contact;
             return !isAccident;
+        },
+        miss: () => {
+            held = null;
         },
         up: (contact) => {
             if (held && isSameSpot(held, contact)) lastPress = { ...held, timeMs: contact.timeMs };

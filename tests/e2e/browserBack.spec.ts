@@ -1,9 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { expect, test } from './support/app';
 
 /** Back, and time for the history to settle, since an entry that was left may be returned to. */
 const back = async (page) => {
     await page.evaluate(() => history.back());
-    await new Promise((resolve) => setTimeout(resolve, 400));
+    await sleep(400);
 };
 
 test('Back closes each sheet on Home, and only then leaves the site', async ({

@@ -16,5 +16,10 @@ const contactOf = ({ nativeEvent }: GestureResponderEvent): Contact => ({
  */
 export const useTouchFilter = (log: PressLog): ViewProps => ({
     onStartShouldSetResponderCapture: (event) => !log.down(contactOf(event)),
+    // The root is asked last, and only if no view inside wants the touch.
+    onStartShouldSetResponder: () => {
+        log.miss();
+        return false;
+    },
     onTouchEnd: (event) => log.up(contactOf(event)),
 });

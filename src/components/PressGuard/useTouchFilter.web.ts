@@ -4,8 +4,9 @@ import type { ViewProps } from 'react-native';
 import type { Contact, PressLog } from '@/core/presses';
 import { eventNow, plausibleStamp } from '@/core/time';
 
-const CONTROL = 'button, input, textarea, [role="button"], [role="radio"], [role="slider"]';
-const PAD = '[data-testid="tap-pad"]';
+/** The pad is not among them, so it hears every tap. */
+const CONTROL =
+    'button, input, textarea, [role="button"], [role="radio"], [role="slider"], [data-testid="scrim"]';
 /** What a browser sends after `pointerdown`, for the same touch. */
 const FOLLOWING_EVENTS = ['touchstart', 'mousedown', 'click'] as const;
 
@@ -16,7 +17,7 @@ const contactOf = (event: PointerEvent): Contact => ({
     timeMs: plausibleStamp(event.timeStamp, eventNow()),
     x: event.clientX,
     y: event.clientY,
-    control: around(event, CONTROL) ?? event.target,
+    control: around(event, CONTROL),
 });
 
 /** A browser presses a button with a `click` of its own, past the responder, so the events are stopped at the window. */
@@ -27,7 +28,9 @@ export const useTouchFilter = (log: PressLog): ViewProps => {
         let isIgnoring = false;
 
         const down = (event: PointerEvent): void => {
-            isIgnoring = !log.down(contactOf(event)) && !around(event, PAD);
+            const contact = contactOf(event);
+            isIgnoring = !log.down(contact) && contact.control !== null;
+            if (contact.control === null) log.miss();
             if (isIgnoring) event.stopPropagation();
         };
         const follow = (event: UIEvent): void => {

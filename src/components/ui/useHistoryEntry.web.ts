@@ -14,10 +14,12 @@ const currentEntry = (): Entry => (history.state as Entry | null) ?? {};
 let idAboveSpare: string | undefined;
 
 /** Nobody stays on the spare entry: Back either closes the sheet, or goes on out of the site. */
-window.addEventListener('popstate', () => {
+window.addEventListener('popstate', (event) => {
     const { isSpare, id } = currentEntry();
     if (!isSpare) return;
     if (isOverlayOpen()) {
+        // React Navigation would write its own state over the entry's.
+        event.stopImmediatePropagation();
         closeFrontOverlay();
         history.forward();
     } else {
