@@ -10,6 +10,9 @@ const centreOf = async (target) => {
     return { x: x + width / 2, y: y + height / 2 };
 };
 
+// A sheet is then in its place before the second tap.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 const INPUTS = {
     finger: (page, { x, y }) => page.touchscreen.tap(x, y),
     mouse: (page, { x, y }) => page.mouse.click(x, y),
@@ -54,7 +57,7 @@ for (const [name, input] of Object.entries(INPUTS)) {
             expect(await doubleTap(page, id('pattern-7-8'))).toMatch(/^buy-/);
             await expect(id('paywall')).toBeVisible();
             await press('go-back');
-            await doubleTap(page, id('open-paywall'));
+            expect(await doubleTap(page, id('open-paywall'))).toBeDefined();
             await expect(id('buy-monthly')).toBeEnabled();
             await press('go-back');
             await expect(id('open-paywall')).toBeVisible();

@@ -15,7 +15,7 @@ export const openApp = async (page, url, stored = {}) => {
     await page.clock.install({ time: NOON });
     await page.addInitScript(installSoundCard);
     await page.addInitScript((values) => {
-        if (localStorage.length === 0)
+        if (location.href !== 'about:blank' && localStorage.length === 0)
             Object.entries(values).forEach(([key, value]) => localStorage.setItem(key, value));
     }, stored);
     await page.goto(url);
