@@ -20,5 +20,26 @@ export const scatter = (values: readonly number[]): number => {
     return sum(values.map((value) => (value - centre) ** 2));
 };
 
+export interface Line {
+    slope: number;
+    at: (x: number) => number;
+}
+
+/** The least-squares line. It is level where the points give it no slope. */
+export const fitLine = (xs: readonly number[], ys: readonly number[]): Line => {
+    const [meanX, meanY] = [mean(xs), mean(ys)];
+    const slope = sum(xs.map((x, index) => (x - meanX) * (ys[index] - meanY))) / (scatter(xs) || 1);
+    return { slope, at: (x) => meanY + slope * (x - meanX) };
+};
+
+/** The median distance from the median. A few wild values do not move it. */
+export const wobble = (values: readonly number[]): number => {
+    const centre = median(values);
+    return median(values.map((value) => Math.abs(value - centre)));
+};
+
+/** For normal scatter, the standard deviation is this many wobbles. */
+export const SPREAD_PER_WOBBLE = 1.48;
+
 /** Whole numbers from 0 up to, and without, `length`. */
 export const range = (length: number): number[] => Array.from({ length }, (_, index) => index);

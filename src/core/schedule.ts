@@ -17,22 +17,27 @@ export interface BeatSchedule {
     beatTimesMs: readonly number[];
 }
 
+/** From the beat's index, since adding intervals up would add their rounding up too. It may lie past the end. */
+export const beatTimeMs = ({ patternId, bpm }: RunSetup, beat: number): number => {
+    const pattern = PATTERNS[patternId];
+    const perBar = pattern.beatsPerBar.length;
+    const quarters =
+        Math.floor(beat / perBar) * quartersPerBar(pattern) + pattern.beatsPerBar[beat % perBar];
+    return (quarters * 60_000) / bpm;
+};
+
 export const scheduleBeats = (setup: RunSetup): BeatSchedule => {
     const pattern = PATTERNS[setup.patternId];
-    const perBar = pattern.beatsPerBar.length;
-    const quarters = quartersPerBar(pattern);
+
     const toMs = (quarterNotes: number): number => (quarterNotes * 60_000) / setup.bpm;
     return {
         setup: asSounded(setup),
         pattern,
         bars: setup.bars,
         quarterMs: toMs(1),
-        barMs: toMs(quarters),
+        barMs: toMs(quartersPerBar(pattern)),
         durationMs: setupDurationMs(setup),
-        // Each time comes from its index: adding intervals up would add their rounding up too.
-        beatTimesMs: range(beatCount(setup)).map((index) =>
-            toMs(Math.floor(index / perBar) * quarters + pattern.beatsPerBar[index % perBar]),
-        ),
+        beatTimesMs: range(beatCount(setup)).map((beat) => beatTimeMs(setup, beat)),
     };
 };
 

@@ -1,0 +1,182 @@
+import { clamp } from '../numbers';
+
+/**
+ * Lines taps up with notes, in order, allowing skipped notes, extra taps and a moving offset. It is a
+ * beam search. Each path follows the player's offset and tempo with a Kalman filter, and each cost is
+ * minus the logarithm of a chance, so that the cheapest path is the likeliest story.
+ */
+
+export interface Note {
+    timeMs: number;
+    /** Added when it is tapped. Negative for a note that should be tapped, positive for one that may be. */
+    tapCost: number;
+}
+
+export interface PlayerModel {
+    /** The cost of a first tap at this offset from this note. Infinity where that cannot be. */
+    startCost: (offsetMs: number, note: number) => number;
+    /** The mean time between notes, which a person's scatter grows with. */
+    spacingMs: number;
+    /** How far the player's tempo may be from the notes', as a share of it. */
+    tempoDoubt: number;
+
+    /** Whether a tap at this time, less the player's offset, belongs to no note here and so is no fault. */
+    isExcused?: (timeMs: number) => boolean;
+}
+
+export interface Alignment {
+    cost: number;
+    /** Indexes, in order. */
+    pairs: { note: number; tap: number }[];
+}
+
+/** A tap this soon after another is a bounce or a second finger. */
+export const DOUBLE_WITHIN_MS = 80;
+
+const MOST_PATHS = 10;
+/** A path that costs this much more than the best is dropped. */
+const HOPELESS_COST = 11;
+/** About one tap in 30 is an extra one, and one in 12 of those that closely follow another. */
+const EXTRA_COST = 3.5;
+const DOUBLE_COST = 2.5 + Math.log(DOUBLE_WITHIN_MS);
+/** The variance that the offset and the tempo gain in each ms, as the player wanders. */
+const OFFSET_WANDER = 0.12;
+const TEMPO_WANDER_PER_DOUBT = 2e-5;
+
+/** How often a tap that is far off is a lasting step, and not a slip. */
+const STEP_SHARE = 0.4;
+/** Among closer notes, a path that could step would find a note for any tap at all. */
+const STEPLESS_SPACING_MS = 180;
+
+interface Path {
+    cost: number;
+    /** The latest pair. */
+    note: number;
+    tap: number;
+    offsetMs: number;
+    /** The ms that the offset gains in each ms. */
+    rate: number;
+    offsetVariance: number;
+    covariance: number;
+    rateVariance: number;
+    previous: Path | null;
+}
+
+/** Student's t with 3 degrees of freedom. Its long tails let one wild tap stay with its note. */
+export const missCost = (missMs: number, variance: number): number =>
+    1 + Math.log(variance * (1 + (missMs * missMs) / (3 * variance)) ** 4) / 2;
+
+/** How much a person's taps scatter about their own pulse. */
+export const scatterMsAt = (spacingMs: number): number => Math.hypot(14, 0.03 * spacingMs);
+
+const byCost = (a: Path, b: Path): number => a.cost - b.cost;
+
+const alignmentOf = (last: Path): Alignment => {
+    const pairs = [];
+    for (let path: Path | null = last; path; path = path.previous)
+        pairs.push({ note: path.note, tap: path.tap });
+    return { cost: last.cost, pairs: pairs.reverse() };
+};
+
+/** The likeliest alignments, best first. Both lists are in time order. The work grows as the taps do. */
+export const alignTaps = (
+    notes: readonly Note[],
+    tapTimesMs: readonly number[],
+    { startCost, spacingMs, tempoDoubt, isExcused }: PlayerModel,
+): Alignment[] => {
+    const noise = scatterMsAt(spacingMs) ** 2;
+    const tempoWander = TEMPO_WANDER_PER_DOUBT * tempoDoubt ** 2;
+    const largestStep = Math.max(0, (spacingMs - STEPLESS_SPACING_MS) / 3) ** 2;
+    const extraCost = EXTRA_COST + Math.log(spacingMs);
+    const excusedCost = missCost(Math.sqrt(noise), noise);
+
+    let paths: Path[] = [];
+    let grown: Path[] = [];
+    /** The cost of having found no note for any tap so far. */
+    let unstartedCost = 0;
+    let bestCost = Infinity;
+
+    /** Of two paths that give this tap the same note, only the cheaper can win. */
+    const keep = (path: Path): void => {
+        bestCost = Math.min(bestCost, path.cost);
+        let rival = 0;
+        while (rival < grown.length && grown[rival].note !== path.note) rival++;
+        if (rival === grown.length || path.cost < grown[rival].cost) grown[rival] = path;
+    };
+
+    const start = (tap: number): void => {
+        const timeMs = tapTimesMs[tap];
+        const reachMs = Math.max(1000, spacingMs);
+        for (let note = 0; note < notes.length && notes[note].timeMs < timeMs + reachMs; note++) {
+            const offsetMs = timeMs - notes[note].timeMs;
+            if (offsetMs > reachMs) continue;
+            const cost = unstartedCost + startCost(offsetMs, note) + notes[note].tapCost;
+            if (cost === Infinity) continue;
+            keep({
+                cost,
+                note,
+                tap,
+                offsetMs,
+                rate: 0,
+                offsetVariance: noise,
+                covariance: 0,
+                rateVariance: tempoDoubt ** 2,
+                previous: null,
+            });
+        }
+    };
+
+    const extend = (path: Path, note: number, tap: number): void => {
+        const { timeMs, tapCost } = notes[note];
+        const stepMs = timeMs - notes[path.note].timeMs;
+        const expectedMs = path.offsetMs + path.rate * stepMs;
+        const covariance = path.covariance + path.rateVariance * stepMs;
+        const variance =
+            path.offsetVariance + (path.covariance + covariance + OFFSET_WANDER) * stepMs;
+        const missMs = tapTimesMs[tap] - timeMs - expectedMs;
+        const cost = path.cost + tapCost + missCost(missMs, variance + noise);
+        if (cost > bestCost + HOPELESS_COST) return;
+        // The further off a tap is, the less it is believed. It may be a real step, which the next tap will tell.
+        const step = clamp(STEP_SHARE * (missMs * missMs - 4 * (variance + noise)), 0, largestStep);
+        const doubt = variance + (noise * (3 + (missMs * missMs) / (variance + noise))) / 4;
+        keep({
+            cost,
+            note,
+            tap,
+            offsetMs: expectedMs + (missMs * variance) / doubt,
+            rate: path.rate + (missMs * covariance) / doubt,
+            offsetVariance: step + variance - (variance * variance) / doubt,
+            covariance: covariance - (covariance * variance) / doubt,
+            rateVariance:
+                path.rateVariance + tempoWander * stepMs - (covariance * covariance) / doubt,
+            previous: path,
+        });
+    };
+
+    for (let tap = 0; tap < tapTimesMs.length; tap++) {
+        const timeMs = tapTimesMs[tap];
+        const isDouble = tap > 0 && timeMs - tapTimesMs[tap - 1] <= DOUBLE_WITHIN_MS;
+        const unmatchedCost = isDouble ? DOUBLE_COST : extraCost;
+        const canStart = paths.length === 0 || unstartedCost <= bestCost + HOPELESS_COST;
+        grown = [];
+        bestCost = Infinity;
+        for (const path of paths) {
+            const lastMs = notes[path.note].timeMs;
+            const meantMs = lastMs + (timeMs - lastMs - path.offsetMs) / (1 + path.rate);
+            let after = path.note + 1;
+            while (after < notes.length && notes[after].timeMs < meantMs) after++;
+            if (after - 1 > path.note) extend(path, after - 1, tap);
+            if (after < notes.length) extend(path, after, tap);
+            // The path itself goes on as the story in which this tap is an extra one.
+            path.cost += isExcused?.(timeMs - path.offsetMs) ? excusedCost : unmatchedCost;
+            bestCost = Math.min(bestCost, path.cost);
+        }
+        if (canStart) start(tap);
+        unstartedCost += unmatchedCost;
+        for (const path of paths) if (path.cost <= bestCost + HOPELESS_COST) grown.push(path);
+        paths = grown.sort(byCost).slice(0, MOST_PATHS);
+        while (paths.length > 0 && paths[paths.length - 1].cost > bestCost + HOPELESS_COST)
+            paths.pop();
+    }
+    return paths.map(alignmentOf);
+};
