@@ -21,7 +21,7 @@ export const ROUTINE_FORMAT: StoredFormat<CustomRoutine> = {
         id: v.string(),
         builtIn: v.literal(false),
         pro: v.literal(true),
-        name: v.string(),
+        name: v.pipe(v.string(), v.nonEmpty()),
         steps: v.pipe(
             v.array(setupSchema),
             v.minLength(STEP_LIMITS.min),

@@ -184,7 +184,7 @@ it('gives a free player a way out of a full store, which keeps records and strea
 
     await press('remove-oldest');
     expect(text('remove-oldest-question')).toMatch(
-        /^Remove your oldest 10 runs\?They were played up to Dec 6, 2026/,
+        /^Remove your 10 oldest runs\?This clears your history up to Dec 6, 2026/,
     );
     await press('prompt-confirm');
     expect(isShown('unsaved')).toBe(false);

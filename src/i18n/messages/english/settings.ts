@@ -67,10 +67,10 @@ export const settings = {
         saveAgain: 'Save again',
         full: 'There may be no room left to save.',
         removeOldest: 'Remove oldest runs',
-        removeQuestion_one: 'Remove your oldest {{count}} run?',
-        removeQuestion_other: 'Remove your oldest {{count}} runs?',
+        removeQuestion_one: 'Remove {{count}} old run?',
+        removeQuestion_other: 'Remove your {{count}} oldest runs?',
         removeBody:
-            'They were played up to {{date}}. Your records, streak and totals stay. To keep the runs too, export a backup first.',
+            'This clears your history up to {{date}}. Your records, streak and totals stay. To keep the runs too, export a backup first.',
         // The button that answers "Remove your oldest 50 runs?".
         remove: 'Remove',
         nothingToRemove: 'There are no runs to remove. Runs that hold a record are kept.',

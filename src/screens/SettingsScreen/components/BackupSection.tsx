@@ -60,6 +60,8 @@ export const BackupSection = (): ReactElement => {
     return (
         <Column title={t('backup.title')}>
             <Hint>{t('backup.hint')}</Hint>
+            {/* Under the rows, it could appear below the screen's edge. */}
+            <BackupStatus stage={stage} />
             <ListRow
                 title={t('backup.export')}
                 icon="share-outline"
@@ -67,8 +69,6 @@ export const BackupSection = (): ReactElement => {
                 testID="backup-export"
                 onPress={() => start(backups.exportFile)}
             />
-            {/* Between the rows, it is next to whichever was pressed, and so in view. */}
-            <BackupStatus stage={stage} />
             <ListRow
                 title={t('backup.import')}
                 icon="download-outline"
