@@ -7,6 +7,7 @@ import { range } from '@/core/numbers';
 import { createCollections } from '@/storage/collections';
 import { createRunLog } from '@/storage/runLog';
 
+import backup1 from '../fixtures/backup-1.json';
 import format1 from '../fixtures/format-1.json';
 import { isShown, openApp, press, text, texts, wait } from '../helpers/app';
 import { createFaultyStore } from '../helpers/faultyStore';
@@ -60,17 +61,15 @@ const contentsOf = async ({ values }) => {
     ]);
 };
 
-let file;
-beforeEach(async () => {
-    if (file) return;
-    await openSettings(format1Store());
-    file = await exported();
-    screen.unmount();
-});
+// The web build exported this from the store of format 1. Every later release has to open it.
+const file = JSON.stringify(backup1);
 
 it('brings a store of format 1 back whole on a fresh install, without Pro, and only once', async () => {
+    await openSettings(format1Store());
+    const fresh = await exported();
+    screen.unmount();
     const { storage } = await openSettings();
-    await pick(file);
+    await pick(fresh);
     expect(texts('backup-addition')).toEqual([
         'Runs40',
         'Deleted runs, for your streak and totals1',
@@ -94,7 +93,7 @@ it('brings a store of format 1 back whole on a fresh install, without Pro, and o
     await press('go-back');
     expect([text('run-count-value'), isShown('open-paywall')]).toEqual(['41', true]);
     expect(text('current-output')).toMatch(/Bluetooth.*181 ms/);
-    expect(file).not.toMatch(/yearly|expiresAt/);
+    expect(fresh).not.toMatch(/yearly|expiresAt/);
 });
 
 it('names the cause of each refusal, and changes nothing until it is confirmed', async () => {
