@@ -1,32 +1,25 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
+import { isSilentBar } from '@/core/clickOptions';
 import { range } from '@/core/numbers';
-import { barAt, COUNT_IN_BEATS, type BeatSchedule } from '@/core/schedule';
+import { barAt, type BeatSchedule } from '@/core/schedule';
 import type { MatchedTaps } from '@/core/scoring/judge';
 import type { Offset } from '@/core/scoring/ratings';
-import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
-import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';
 import { useI18n } from '@/hooks/useI18n';
+import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';
 import type { Playback } from '@/services/playback';
-import { GUTTER } from '@/theme/metrics';
-import { usePalette } from '@/theme/paletteContext';
 
-import { dot } from '../charts/marks';
-import { Typography } from '../ui/Typography';
-import { BarSlice, type BarMarks } from './BarSlice';
-import {
-    BEAT_BASE,
-    OVERHANG,
-    OWN_HEIGHT,
-    PLAYHEAD_SHARE,
-    QUARTER_WIDTH,
-    SHADOW_HEIGHT,
-} from './geometry';
+import { Icon } from '../ui/Icon';
+import { BarNotes } from './BarNotes';
+import { BarTaps, straysIn, type BarMarks } from './BarTaps';
+import { LEAD_WIDTH, OVERHANG, PLAYHEAD_SHARE, type Geometry } from './geometry';
 import { useTimelineStyles } from './styles';
-import { useScroll } from './useScroll';
+import { TimelineWindow, type Silence } from './TimelineWindow';
+import { TimeSignature } from './TimeSignature';
+import { playheadAt, travelled } from './travel';
+import { useHeardTime } from './useHeardTime';
 
 interface TimelineProps {
     schedule: BeatSchedule;
@@ -35,44 +28,52 @@ interface TimelineProps {
     /** How many beats can no longer be hit. */
     closedBeats: number;
     shadow?: readonly Offset[];
+    /** Silent bars from this one on are left blank. By default they are all drawn. */
+    blankFromBar?: number;
+    silence?: Silence;
 }
 
-const SYNC_MS = 50;
-const COUNT_IN_WIDTH = COUNT_IN_BEATS * QUARTER_WIDTH;
-const COUNT_IN_PATH = range(COUNT_IN_BEATS)
-    .map((beat) => dot(OVERHANG + beat * QUARTER_WIDTH, BEAT_BASE - 8, 4))
-    .join('');
+const FOLLOW_MS = 100;
 
-/** Beats come from the right and cross the fixed line as they are heard. Only the bars in sight are drawn. */
-export const Timeline = ({
+const Bars = ({
     schedule,
     playback,
     matched,
     closedBeats,
     shadow,
-}: TimelineProps): ReactElement => {
+    blankFromBar = Infinity,
+    geometry,
+    width,
+}: TimelineProps & { geometry: Geometry; width: number }): ReactElement => {
     const st = useTimelineStyles();
-    const palette = usePalette();
-    const { t } = useI18n();
-    const [width, onLayout] = useMeasuredWidth(GUTTER);
-    const playheadX = width * PLAYHEAD_SHARE;
-    const pixelsPerMs = QUARTER_WIDTH / schedule.quarterMs;
-    const scroll = useScroll(playheadX, pixelsPerMs);
+    const { pattern, setup, quarterMs } = schedule;
+    const { quarterWidth, barWidth, barLineGap } = geometry;
+    const restX = width * PLAYHEAD_SHARE;
 
-    const [currentBar, setCurrentBar] = useState(0);
-    usePlaybackTicks(playback, SYNC_MS, (nowMs) => {
-        scroll.sync(nowMs);
-        const bar = Math.floor(nowMs / schedule.barMs);
-        if (bar > currentBar) setCurrentBar(bar);
+    // One transform on the UI thread moves the bars, and another the line until it is at rest.
+    const nowMs = useHeardTime(playback);
+    const playheadX = useDerivedValue(() =>
+        playheadAt(travelled(nowMs.get(), quarterMs, quarterWidth), restX),
+    );
+    const playheadStyle = useAnimatedStyle(() => ({
+        transform: [{ translateX: playheadX.get() }],
+    }));
+    const stripStyle = useAnimatedStyle(() => {
+        const travelledPx = travelled(nowMs.get(), quarterMs, quarterWidth);
+        return { transform: [{ translateX: playheadAt(travelledPx, restX) - travelledPx }] };
     });
 
-    const barsIn = (pixels: number): number =>
-        Math.ceil((pixels + OVERHANG) / (schedule.barMs * pixelsPerMs));
-    const firstBar = Math.max(0, currentBar - barsIn(playheadX));
-    const endBar = Math.min(schedule.bars, currentBar + barsIn(width - playheadX) + 1);
+    const [currentBar, setCurrentBar] = useState(() => barAt(schedule, playback?.now() ?? 0));
+    usePlaybackTicks(playback, FOLLOW_MS, (timeMs) => {
+        if (barAt(schedule, timeMs) !== currentBar) setCurrentBar(barAt(schedule, timeMs));
+    });
+    const barsIn = (pixels: number): number => Math.ceil((pixels + OVERHANG) / barWidth);
+    const firstBar = Math.max(0, currentBar - barsIn(restX));
+    const aheadPx = width - (firstBar === 0 ? LEAD_WIDTH : restX);
+    const endBar = Math.min(schedule.bars, currentBar + barsIn(aheadPx) + 1);
 
     const marksOf = (bar: number): BarMarks => {
-        const perBar = schedule.pattern.beatsPerBar.length;
+        const perBar = pattern.beatsPerBar.length;
         const first = bar * perBar;
         const offsets = matched.offsets.slice(first, first + perBar);
         return {
@@ -80,52 +81,72 @@ export const Timeline = ({
             misses: offsets.map(
                 (offset, position) => offset === null && first + position < closedBeats,
             ),
-            straysMs: matched.strayTimesMs
-                .filter((timeMs) => barAt(schedule, timeMs) === bar)
-                .map((timeMs) => timeMs - bar * schedule.barMs),
+            straysMs: straysIn(schedule, matched, bar),
             shadow: shadow?.slice(first, first + perBar) ?? [],
         };
     };
 
+    const drawBar = (bar: number): ReactElement => {
+        const isSilent = isSilentBar(setup, bar);
+        if (isSilent && bar >= blankFromBar) {
+            // A pixel of overlap leaves no seam between two blank bars to count by.
+            const place = { left: bar * barWidth - barLineGap, width: barWidth + 1 };
+            return (
+                <View key={bar} testID="blank-bar" style={[st.blankBar, place]}>
+                    {!isSilentBar(setup, bar - 1) && (
+                        <Icon name="volume-mute-outline" tone="secondary" size={28} />
+                    )}
+                </View>
+            );
+        }
+        return (
+            <View
+                key={bar}
+                testID="timeline-bar"
+                style={[st.layer, { left: bar * barWidth - OVERHANG }]}
+            >
+                <BarNotes
+                    pattern={pattern}
+                    geometry={geometry}
+                    clickOn={setup.clickOn}
+                    isSilent={isSilent}
+                    barNumber={bar + 1}
+                />
+                <BarTaps schedule={schedule} geometry={geometry} marks={marksOf(bar)} />
+            </View>
+        );
+    };
+
     return (
-        <View
-            accessible
-            role="img"
-            aria-label={t('play.timeline')}
-            testID="timeline"
-            onLayout={onLayout}
-            style={[st.window, { height: OWN_HEIGHT + (shadow ? SHADOW_HEIGHT : 0) }]}
-        >
-            <View testID="timeline-playhead" style={[st.playhead, { left: playheadX }]} />
-            <Animated.View testID="timeline-strip" style={[st.strip, scroll.style]}>
+        <>
+            <Animated.View testID="timeline-playhead" style={[st.playhead, playheadStyle]} />
+            <Animated.View testID="timeline-strip" style={[st.strip, stripStyle]}>
                 {firstBar === 0 && (
-                    <View style={[st.slice, { left: -COUNT_IN_WIDTH - OVERHANG }]}>
-                        <Svg width={COUNT_IN_WIDTH} height={OWN_HEIGHT}>
-                            <Path d={COUNT_IN_PATH} fill={palette.outline} />
-                        </Svg>
+                    <View style={[st.layer, { left: -LEAD_WIDTH }]}>
+                        <TimeSignature pattern={pattern} geometry={geometry} />
                     </View>
                 )}
-                {range(endBar - firstBar).map((index) => (
-                    <BarSlice
-                        key={firstBar + index}
-                        schedule={schedule}
-                        bar={firstBar + index}
-                        marks={marksOf(firstBar + index)}
-                    />
-                ))}
+                {range(endBar - firstBar).map((index) => drawBar(firstBar + index))}
             </Animated.View>
             {shadow && (
-                <View testID="shadow-track" style={[st.shadowLane, { height: SHADOW_HEIGHT }]}>
-                    <Typography
-                        size="caption"
-                        tone="secondary"
-                        allowFontScaling={false}
-                        style={st.laneName}
-                    >
-                        {t('challenge.shadow')}
-                    </Typography>
-                </View>
+                <View testID="shadow-track" style={[st.shadowLane, { top: geometry.shadowY }]} />
             )}
-        </View>
+        </>
+    );
+};
+
+/** Beats come from the right and cross the line as they are heard. Only the bars in sight are drawn. */
+export const Timeline = (props: TimelineProps): ReactElement => {
+    const { t } = useI18n();
+    const { schedule, shadow, silence } = props;
+    return (
+        <TimelineWindow
+            pattern={schedule.pattern}
+            silence={silence}
+            hasShadow={shadow !== undefined}
+            caption={shadow && `◇ ${t('challenge.shadow')}`}
+        >
+            {(geometry, width) => <Bars {...props} geometry={geometry} width={width} />}
+        </TimelineWindow>
     );
 };

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+
+import type { BeatSchedule } from '@/core/schedule';
+import { useI18n } from '@/hooks/useI18n';
+import type { Playback } from '@/services/playback';
+
+import { BarNotes } from './BarNotes';
+import { BarTaps, type BarMarks } from './BarTaps';
+import { LEAD_WIDTH, OVERHANG, type Geometry } from './geometry';
+import { useTimelineStyles } from './styles';
+import { TimelineWindow, type Silence } from './TimelineWindow';
+import { TimeSignature } from './TimeSignature';
+import { travelled } from './travel';
+import { useHeardTime } from './useHeardTime';
+
+interface StillBarProps {
+    schedule: BeatSchedule;
+    /** With one, a line crosses the bar and lights each note as it is heard. */
+    playback?: Playback | null;
+    marks?: BarMarks;
+    silence?: Silence;
+}
+
+interface FollowerProps {
+    schedule: BeatSchedule;
+    playback: Playback;
+    geometry: Geometry;
+}
+
+const Follower = ({ schedule, playback, geometry }: FollowerProps): ReactElement => {
+    const st = useTimelineStyles();
+    const { quarterMs, barMs } = schedule;
+    const { quarterWidth, noteWidth, accentTop, countY, fontSize } = geometry;
+    const notesPx = schedule.pattern.beatsPerBar.map((quarters) => quarters * quarterWidth);
+
+    const nowMs = useHeardTime(playback);
+    const intoBarPx = useDerivedValue(() => {
+        const timeMs = nowMs.get();
+        return travelled(timeMs < 0 ? timeMs : timeMs % barMs, quarterMs, quarterWidth);
+    });
+    const litPx = useDerivedValue(() =>
+        notesPx.reduce((lit, at) => (at <= intoBarPx.get() ? at : lit), -1),
+    );
+    const playheadStyle = useAnimatedStyle(() => ({
+        transform: [{ translateX: LEAD_WIDTH + intoBarPx.get() }],
+    }));
+    const lightStyle = useAnimatedStyle(() => ({
+        opacity: litPx.get() < 0 ? 0 : 1,
+        transform: [{ translateX: LEAD_WIDTH + litPx.get() }],
+    }));
+
+    const width = 2.6 * noteWidth;
+    const top = accentTop - 6;
+    const place = { left: -width / 2, width, top, height: countY + fontSize - top - 2 };
+    return (
+        <>
+            <Animated.View testID="lit-note" style={[st.light, place, lightStyle]} />
+            <Animated.View testID="timeline-playhead" style={[st.playhead, playheadStyle]} />
+        </>
+    );
+};
+
+/** One bar that stays where it is, with what the pattern is in words. */
+export const StillBar = ({ schedule, playback, marks, silence }: StillBarProps): ReactElement => {
+    const st = useTimelineStyles();
+    const { t } = useI18n();
+    const { pattern, setup } = schedule;
+    return (
+        <TimelineWindow
+            isStill
+            pattern={pattern}
+            silence={silence}
+            caption={t(`patternFeel.${setup.patternId}`)}
+        >
+            {(geometry) => (
+                <>
+                    {playback && (
+                        <Follower schedule={schedule} playback={playback} geometry={geometry} />
+                    )}
+                    <TimeSignature pattern={pattern} geometry={geometry} />
+                    <View testID="timeline-bar" style={[st.layer, { left: LEAD_WIDTH - OVERHANG }]}>
+                        <BarNotes pattern={pattern} geometry={geometry} clickOn={setup.clickOn} />
+                        {marks && <BarTaps schedule={schedule} geometry={geometry} marks={marks} />}
+                    </View>
+                </>
+            )}
+        </TimelineWindow>
+    );
+};
