@@ -1,75 +1,123 @@
-import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Fragment, useState, type ReactElement } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
-import { PATTERN_IDS, PATTERNS, type PatternId } from '@/core/patterns';
-import { useLocks } from '@/hooks/useLocks';
+import { PATTERN_IDS, type PatternId } from '@/core/patterns';
+import { DEFAULT_SETUP } from '@/core/setup';
 import { useI18n } from '@/hooks/useI18n';
+import { useIsSideBySide } from '@/hooks/useIsShort';
+import { useLocks } from '@/hooks/useLocks';
 
+import { Row } from '../ui/containers';
 import { ListRow } from '../ui/ListRow';
-import type { TouchableProps } from '../ui/Touchable';
+import { RoundButton } from '../ui/RoundButton';
 import { Sheet } from '../ui/Sheet';
+import type { TouchableProps } from '../ui/Touchable';
+import { ErrorText } from '../ui/Typography';
 import { PatternSketch } from './PatternSketch';
+import { usePatternStyles } from './styles';
+import { usePreview } from './usePreview';
 
 interface PatternRowProps extends TouchableProps {
     patternId: PatternId;
     icon: 'chevron-down' | 'checkmark' | null;
+    /** Whether the sketch goes under the words, for want of room beside them. */
+    isStacked: boolean;
 }
 
-const PatternRow = ({ patternId, ...rest }: PatternRowProps): ReactElement => {
+const PatternRow = ({ patternId, isStacked, ...rest }: PatternRowProps): ReactElement => {
     const { t } = useI18n();
-    const { grouping } = PATTERNS[patternId];
     return (
         <ListRow
             title={t(`pattern.${patternId}`)}
-            detail={grouping.length > 1 ? grouping.join('+') : undefined}
-            leading={<PatternSketch patternId={patternId} />}
+            detail={t(`patternFeel.${patternId}`)}
+            leading={!isStacked && <PatternSketch patternId={patternId} width={68} />}
             isLocked={useLocks().isLocked({ patternId })}
             {...rest}
-        />
+        >
+            {isStacked && <PatternSketch patternId={patternId} width={120} />}
+        </ListRow>
     );
 };
 
 interface PatternPickerProps {
     chosen: PatternId;
     onChoose: (patternId: PatternId) => void;
+    /** The tempo at which patterns are heard. */
+    bpm?: number;
     testID: string;
 }
 
-/** The chosen pattern, which opens a sheet of them all. */
-export const PatternPicker = ({ chosen, onChoose, testID }: PatternPickerProps): ReactElement => {
+/** The chosen pattern, which opens a sheet of them all. Each can be heard there, a locked one too. */
+export const PatternPicker = ({
+    chosen,
+    onChoose,
+    bpm = DEFAULT_SETUP.bpm,
+    testID,
+}: PatternPickerProps): ReactElement => {
+    const st = usePatternStyles();
     const { t } = useI18n();
     const { unlessLocked } = useLocks();
+    const { width, fontScale } = useWindowDimensions();
+    const isSideBySide = useIsSideBySide();
+    const preview = usePreview(bpm);
     const [isOpen, setIsOpen] = useState(false);
     const open = (): void => {
         Keyboard.dismiss();
         setIsOpen(true);
     };
-    const choose = (patternId: PatternId): void => {
+    const close = (): void => {
+        preview.stop();
         setIsOpen(false);
-        unlessLocked({ patternId }, () => onChoose(patternId));
     };
-    return (
-        <>
-            <PatternRow
-                patternId={chosen}
-                icon="chevron-down"
-                accessibilityHint={t('common.pattern')}
-                testID={testID}
-                onPress={open}
-            />
-            {isOpen && (
-                <Sheet title={t('common.pattern')} onClose={() => setIsOpen(false)}>
-                    {PATTERN_IDS.map((patternId) => (
+    const choose = (patternId: PatternId): void => {
+        close();
+        unlessLocked({ patternId }, () => onChoose(patternId), { resumesAfterPurchase: true });
+    };
+
+    const choice = (patternId: PatternId): ReactElement => {
+        const isPlaying = patternId === preview.playing;
+        return (
+            <Fragment key={patternId}>
+                <Row style={st.choice}>
+                    <View style={st.fill}>
                         <PatternRow
-                            key={patternId}
                             patternId={patternId}
+                            isStacked={width / fontScale < 360}
                             icon={patternId === chosen ? 'checkmark' : null}
                             role="radio"
                             aria-checked={patternId === chosen}
                             testID={`pattern-${patternId}`}
                             onPress={() => choose(patternId)}
                         />
-                    ))}
+                    </View>
+                    <RoundButton
+                        isFilled={isPlaying}
+                        icon={isPlaying ? 'stop' : 'volume-medium-outline'}
+                        label={t(isPlaying ? 'preview.stop' : 'preview.play', {
+                            name: t(`pattern.${patternId}`),
+                        })}
+                        testID={`preview-${patternId}`}
+                        onPress={() => preview.toggle(patternId)}
+                    />
+                </Row>
+                {patternId === preview.failed && <ErrorText>{t('stopped.noAudio')}</ErrorText>}
+            </Fragment>
+        );
+    };
+
+    return (
+        <>
+            <PatternRow
+                patternId={chosen}
+                isStacked={isSideBySide || width / fontScale < 300}
+                icon="chevron-down"
+                accessibilityHint={t('common.pattern')}
+                testID={testID}
+                onPress={open}
+            />
+            {isOpen && (
+                <Sheet title={t('common.pattern')} onClose={close}>
+                    {PATTERN_IDS.map(choice)}
                 </Sheet>
             )}
         </>

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+import type { PatternId } from '@/core/patterns';
+import { clicksOf, scheduleBeats } from '@/core/schedule';
+import { usePlayback } from '@/hooks/usePlayback';
+
+export interface Preview {
+    playing: PatternId | null;
+    /** The pattern whose sound did not start. */
+    failed: PatternId | null;
+    toggle: (patternId: PatternId) => void;
+    stop: () => void;
+}
+
+const PREVIEW_BARS = 2;
+
+/** Plays two bars of a pattern, with no count-in. */
+export const usePreview = (bpm: number): Preview => {
+    const { playback, start, stop } = usePlayback();
+    const [latest, setLatest] = useState<PatternId | null>(null);
+    const [failed, setFailed] = useState<PatternId | null>(null);
+    const playing = playback && latest;
+
+    const toggle = (patternId: PatternId): void => {
+        if (patternId === playing) return stop();
+        const schedule = scheduleBeats({ patternId, bpm, bars: PREVIEW_BARS });
+        setLatest(patternId);
+        setFailed(null);
+        start({
+            clicks: clicksOf(schedule).filter(({ accent }) => accent !== 'countIn'),
+            endMs: schedule.durationMs,
+            onAbandon: (cause) => setFailed(cause === 'noAudio' ? patternId : null),
+        });
+    };
+    return { playing, failed, toggle, stop };
+};
