@@ -52,6 +52,7 @@ export const TapSurface = ({ onTap, children }: TapSurfaceProps): ReactElement =
 
     const words = useSharedValue(1);
     const wordsStyle = useAnimatedStyle(() => ({ opacity: words.get() }));
+    const ringStyle = useAnimatedStyle(() => ({ opacity: 1 - words.get() }));
     const hasTapped = useRef(false);
     const input = useTapInput({
         onTap: (stampMs) => {
@@ -76,6 +77,9 @@ export const TapSurface = ({ onTap, children }: TapSurfaceProps): ReactElement =
                     {...input.pad}
                 >
                     <Animated.View style={[st.light, lightStyle]} />
+                    <Animated.View style={[st.ring, ringStyle]}>
+                        <View style={st.ringCentre} />
+                    </Animated.View>
                     <Animated.View testID="pad-words" style={[st.words, wordsStyle]}>
                         <Typography size="title" tone="ink" isCentred>
                             {t('play.pad')}

@@ -1,4 +1,4 @@
-import { COLUMN_WIDTH, GUTTER, OWN_LAYER, TILE_RADIUS } from '@/theme/metrics';
+import { COLUMN_WIDTH, GUTTER, OWN_LAYER, ROUND, TILE_RADIUS } from '@/theme/metrics';
 import { themedSheet } from '@/theme/paletteContext';
 
 /** Room for a timeline beside its figures. */
@@ -17,6 +17,15 @@ export const usePadStyles = themedSheet((palette) => ({
     wide: { maxWidth: LANDSCAPE_WIDTH },
     untouchable: { pointerEvents: 'none' },
     words: { ...OWN_LAYER, gap: 4, pointerEvents: 'none' },
+    ring: {
+        position: 'absolute',
+        padding: 18,
+        borderRadius: ROUND,
+        borderWidth: 2,
+        borderColor: palette.sandStrong,
+        pointerEvents: 'none',
+    },
+    ringCentre: { width: 36, height: 36, borderRadius: ROUND, backgroundColor: palette.sandStrong },
     pad: {
         flex: 1,
         minHeight: '22%',
