@@ -13,16 +13,18 @@ import type { FinishedRun } from '@/state/progress';
 export type StackParams = {
     Home: undefined;
     Play: { setup: RunSetup; shadowCode?: string | null } | { routineId: string };
+    Learn: undefined;
     Results: FinishedRun;
     RunDetail: { run: Run; canDelete: boolean };
-    /** With `spoiled`, the run whose delay led here. */
-    Calibration: { spoiled: FinishedRun } | undefined;
+    /** Whether steadily late taps led here. */
+    Calibration: { hasFoundDelay: boolean } | undefined;
     Settings: undefined;
     Stats: undefined;
     Challenge: undefined;
     Routines: undefined;
     RoutineEditor: { routineId?: string };
-    RoutineSummary: { routineId: string; runs: Run[] };
+    /** The name and steps are those that were played, whatever has become of the routine. */
+    RoutineSummary: { routineId: string; name: string; runs: Run[]; unplayed: RunSetup[] };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

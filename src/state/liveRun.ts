@@ -1,92 +1,159 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { gapsOf, type Gap } from '@/core/clickOptions';
 import { barAt, beatsUpTo, COUNT_IN_BEATS, type BeatSchedule } from '@/core/schedule';
 import { createJudge, type MatchedTaps, type Verdict } from '@/core/scoring/judge';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
-import { standingOf, type Standing } from '@/core/scoring/score';
 import type { HeardTime } from '@/core/time';
 
-/** What Play shows. It changes on a tap or a beat, never with a frame. */
-export interface LiveState extends Standing {
-    phase: 'waiting' | 'countIn' | 'playing';
+/** What Play and Learn show. It changes on a tap or a beat, never with a frame, and not at all in a gap. */
+export interface LiveState {
+    phase: 'waiting' | 'countIn' | 'playing' | 'gap';
     /** 4, 3, 2, 1. */
     countIn: number;
     /** From 0. */
     bar: number;
-    /** How many beats can no longer be hit. */
-    closedBeats: number;
+    /** How many whole bars can no longer be hit. */
+    closedBars: number;
+    /** An untapped beat is a miss from this one on. */
+    firstOwedBeat: number;
+    /** How many beats there are up to the last miss, and with it. */
+    beatsToLastMiss: number;
     matched: MatchedTaps;
+    tapCount: number;
     /** The latest taps, newest first. */
     verdicts: readonly Verdict[];
-    /** Whether a beat has been missed since the latest tap. */
-    didMiss: boolean;
+    /** What happened last. */
+    latest: Verdict | 'miss' | null;
+    /** Outlasts `latest`, which in a dense pattern the next tap replaces before it can be read. */
+    hasFreshMiss: boolean;
+    /** The bar on which the click last returned, or 0. */
+    returnBar: number;
+    /** A gap that has just ended, and the taps up to the first one after it. */
+    comeback: { gap: Gap; matched: MatchedTaps; hasTapAfter: boolean } | null;
 }
 
-/** Follows one run.  */
+/** Follows one run. */
 export interface LiveRun extends StoreApi<LiveState> {
     advance: (nowMs: HeardTime) => void;
     tap: (timeMs: HeardTime) => void;
 }
 
 export const KEPT_VERDICTS = 6;
+const FRESH_MISS_MS = 700;
+const COMEBACK_MS = 3000;
 
-export const createLiveRun = (schedule: BeatSchedule): LiveRun => {
+/** With `waitsForPlayer`, no beat is missed before the first tap. */
+export const createLiveRun = (schedule: BeatSchedule, { waitsForPlayer = false } = {}): LiveRun => {
+    const { beatTimesMs, barMs, quarterMs } = schedule;
+    const perBar = schedule.pattern.beatsPerBar.length;
     const judge = createJudge(schedule);
-    const store = createStore<LiveState>(() => ({
+    const gapsToCome = gapsOf(schedule.setup);
+    let closedBeats = 0;
+    let missedAtMs = -Infinity;
+    let reachedMs = -Infinity;
+    // Runs ahead of the store through a gap.
+    let state: LiveState = {
         phase: 'waiting',
         countIn: COUNT_IN_BEATS,
         bar: 0,
-        closedBeats: 0,
+        closedBars: 0,
+        firstOwedBeat: waitsForPlayer ? Infinity : 0,
+        beatsToLastMiss: 0,
         matched: judge.matched(),
+        tapCount: 0,
         verdicts: [],
-        didMiss: false,
-        accuracyPct: null,
-        combo: 0,
-        maxCombo: 0,
-    }));
-    let lastTapMs = -Infinity;
+        latest: null,
+        hasFreshMiss: false,
+        returnBar: 0,
+        comeback: null,
+    };
+    const store = createStore<LiveState>(() => state);
 
-    const advance = (nowMs: HeardTime): void => {
-        const state = store.getState();
-        const quartersToGo = Math.ceil(-nowMs / schedule.quarterMs);
-        if (state.phase !== 'playing' && quartersToGo <= COUNT_IN_BEATS) {
-            if (quartersToGo <= 0) store.setState({ phase: 'playing' });
-            else if (state.phase === 'waiting' || quartersToGo < state.countIn) {
-                store.setState({ phase: 'countIn', countIn: quartersToGo });
-            }
+    const change = (patch: Partial<LiveState>): void => {
+        const keys = Object.keys(patch) as (keyof LiveState)[];
+        if (keys.some((key) => patch[key] !== state[key])) state = { ...state, ...patch };
+    };
+    const publish = (): void => {
+        if (state.phase !== 'gap' || store.getState().phase !== 'gap') store.setState(state, true);
+    };
+
+    /** Half-way from the last note that sounds, so that the change itself marks no beat. */
+    const hiddenFromMs = ({ firstBar }: Gap): number =>
+        (beatTimesMs[firstBar * perBar - 1] + firstBar * barMs) / 2;
+
+    const followCountIn = (): void => {
+        if (state.phase !== 'waiting' && state.phase !== 'countIn') return;
+        const quartersToGo = Math.ceil(-reachedMs / quarterMs);
+        if (quartersToGo <= 0) change({ phase: 'playing' });
+        else if (quartersToGo <= COUNT_IN_BEATS)
+            change({ phase: 'countIn', countIn: quartersToGo });
+    };
+
+    const closeBeats = (): void => {
+        const closing = beatsUpTo(schedule, reachedMs - MATCH_WINDOW_MS - 1);
+        for (; closedBeats < closing; closedBeats++) {
+            const { matched, firstOwedBeat, latest } = state;
+            if (matched.offsets[closedBeats] !== null || closedBeats < firstOwedBeat) continue;
+            missedAtMs = reachedMs;
+            // A stray meant for this beat says more than "miss" would, so it stays on screen.
+            const wasTried = latest !== 'miss' && latest?.beat === closedBeats;
+            change({ beatsToLastMiss: closedBeats + 1, latest: wasTried ? latest : 'miss' });
         }
+    };
 
-        const bar = barAt(schedule, nowMs);
-        if (bar > state.bar) store.setState({ bar });
+    const followGaps = (): void => {
+        if (reachedMs > state.returnBar * barMs + COMEBACK_MS) change({ comeback: null });
+        const gap = gapsToCome.at(0);
+        if (!gap || reachedMs < hiddenFromMs(gap)) return;
+        if (reachedMs < gap.endBar * barMs) return change({ phase: 'gap', comeback: null });
+        gapsToCome.shift();
+        missedAtMs = -Infinity;
+        // A tap just ahead of the returning click is owed its rating.
+        const early = state.verdicts.at(0);
+        const latest = early && early.beat >= gap.endBar * perBar ? early : null;
+        const comeback = { gap, matched: state.matched, hasTapAfter: false };
+        change({ phase: 'playing', returnBar: gap.endBar, comeback, latest });
+    };
 
-        const closedBeats = beatsUpTo(schedule, nowMs - MATCH_WINDOW_MS - 1);
-        if (closedBeats <= state.closedBeats) return;
-        const beat = closedBeats - 1;
-        // A stray near the beat says more than "miss" would, so it stays on screen.
-        const isUntapped =
-            state.matched.offsets[beat] === null &&
-            lastTapMs < schedule.beatTimesMs[beat] - schedule.quarterMs / 2;
-        store.setState({
-            closedBeats,
-            didMiss: state.didMiss || isUntapped,
-            ...standingOf(schedule, state.matched, closedBeats),
+    const reach = (timeMs: HeardTime): void => {
+        reachedMs = Math.max(reachedMs, timeMs);
+        followCountIn();
+        closeBeats();
+        followGaps();
+        change({
+            bar: barAt(schedule, reachedMs),
+            closedBars: Math.floor(closedBeats / perBar),
+            hasFreshMiss: reachedMs < missedAtMs + FRESH_MISS_MS,
         });
     };
 
-    const tap = (timeMs: HeardTime): void => {
-        const verdict = judge.tap(timeMs);
-        if (!verdict) return;
-        lastTapMs = timeMs;
-        const { verdicts, closedBeats } = store.getState();
-        const matched = judge.matched();
-        store.setState({
-            phase: 'playing',
-            matched,
-            verdicts: [verdict, ...verdicts].slice(0, KEPT_VERDICTS),
-            didMiss: false,
-            ...standingOf(schedule, matched, closedBeats),
-        });
+    return {
+        ...store,
+        advance: (nowMs) => {
+            reach(nowMs);
+            publish();
+        },
+        tap: (timeMs) => {
+            const verdict = judge.tap(timeMs);
+            if (!verdict) return;
+            reach(timeMs);
+            // A tap made in time can arrive after its beat has been called a miss.
+            if (verdict.rating !== 'stray' && verdict.beat === state.beatsToLastMiss - 1)
+                missedAtMs = -Infinity;
+            const matched = judge.matched();
+            if (state.comeback?.hasTapAfter === false)
+                change({ comeback: { ...state.comeback, matched, hasTapAfter: true } });
+            change({
+                phase: state.phase === 'gap' ? 'gap' : 'playing',
+                firstOwedBeat: Math.min(state.firstOwedBeat, verdict.beat),
+                matched,
+                tapCount: state.tapCount + 1,
+                verdicts: [verdict, ...state.verdicts].slice(0, KEPT_VERDICTS),
+                latest: verdict,
+                hasFreshMiss: reachedMs < missedAtMs + FRESH_MISS_MS,
+            });
+            publish();
+        },
     };
-
-    return { ...store, advance, tap };
 };

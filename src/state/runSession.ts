@@ -14,10 +14,15 @@ export interface SessionRequest extends Pick<Run, 'routineId' | 'challengeOfRunC
 }
 
 export type Stage =
-    | { name: 'ready' | 'break' }
+    | { name: 'ready' }
+    | { name: 'break' }
+    /** Paused in a break. */
+    | { name: 'resting' }
     | { name: 'playing'; attempt: Attempt }
     | { name: 'stopped'; cause: StopCause }
     | { name: 'finished'; last: FinishedRun };
+
+type AfterSave = 'break' | 'resting' | 'finished';
 
 export interface RunSessionState {
     stage: Stage;
@@ -27,6 +32,8 @@ export interface RunSessionState {
     start: () => void;
     /** Silences it, and abandons the step in progress. */
     pause: () => void;
+    /** The same, and finishes with the steps played so far. There has to be one. */
+    end: () => void;
 }
 
 /** A single run, a challenge or a routine: plays each step, saves it, and counts it towards an ad. */
@@ -35,19 +42,25 @@ export const createRunSession = (
     { steps, ...origin }: SessionRequest,
 ): StoreApi<RunSessionState> =>
     createStore<RunSessionState>((set, get) => {
-        let isSaving = false;
+        let last: FinishedRun | undefined;
+        /** While a step is being saved, what the player has asked to follow it. */
+        let afterSave: AfterSave | null = null;
 
         const save = async (run: Run): Promise<void> => {
-            isSaving = true;
-            const last = await stores.progress.getState().saveRun(run);
-            isSaving = false;
+            afterSave = 'break';
+            last = await stores.progress.getState().saveRun(run);
+            const name = afterSave as AfterSave;
+            afterSave = null;
             const { runsSinceInterstitial, change } = stores.preferences.getState();
             if (!stores.pro.getState().hasPro)
                 change({ runsSinceInterstitial: runsSinceInterstitial + 1 });
             const runs = [...get().runs, run];
             set({
                 runs,
-                stage: runs.length < steps.length ? { name: 'break' } : { name: 'finished', last },
+                stage:
+                    runs.length < steps.length && name !== 'finished'
+                        ? { name }
+                        : { name: 'finished', last },
             });
         };
 
@@ -69,9 +82,17 @@ export const createRunSession = (
             },
             pause: () => {
                 const { stage } = get();
-                if (isSaving || stage.name === 'stopped' || stage.name === 'finished') return;
-                if (stage.name === 'playing') stage.attempt.playback.stop();
-                stop('paused');
+                if (afterSave) afterSave = 'resting';
+                else if (stage.name === 'break') set({ stage: { name: 'resting' } });
+                else if (stage.name === 'playing' || stage.name === 'ready') {
+                    if (stage.name === 'playing') stage.attempt.playback.stop();
+                    stop('paused');
+                }
+            },
+            end: () => {
+                get().pause();
+                if (afterSave) afterSave = 'finished';
+                else if (last) set({ stage: { name: 'finished', last } });
             },
         };
     });

@@ -20,7 +20,7 @@ export const RoutineSummary = ({
 }: ScreenProps<'RoutineSummary'>): ReactElement => {
     const { t, format } = useI18n();
     const { unlessLocked } = useLocks();
-    const { routineId, runs } = route.params;
+    const { routineId, name, runs, unplayed } = route.params;
     const routine = useRoutine(routineId);
     useAnnouncement(
         `${t('routines.summary')}: ${runs.map((run) => gradeOf(runAccuracy(run))).join(', ')}`,
@@ -51,7 +51,7 @@ export const RoutineSummary = ({
                 </Wrap>
             }
         >
-            {routine && <Heading>{format.routine(routine)}</Heading>}
+            <Heading>{name}</Heading>
             {runs.map((run, index) => (
                 <RunRow
                     key={run.id}
@@ -61,7 +61,7 @@ export const RoutineSummary = ({
                     onPress={() => navigation.navigate('RunDetail', { run, canDelete: false })}
                 />
             ))}
-            {routine?.steps.slice(runs.length).map((step, index) => (
+            {unplayed.map((step, index) => (
                 <Card key={index}>
                     <Row>
                         <Captioned title={t('routines.notPlayed')} detail={format.setup(step)} />

@@ -1,74 +1,89 @@
-import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
-import { useStore } from 'zustand';
+import type { ReactElement } from 'react';
 
-import { TitleBar } from '@/components/layout/TitleBar';
+import { OffsetMeter } from '@/components/Stage/OffsetMeter';
+import { StageLayout } from '@/components/Stage/StageLayout';
 import { TapSurface } from '@/components/TapSurface/TapSurface';
-import { Timeline } from '@/components/Timeline/Timeline';
-
+import { StillBar } from '@/components/Timeline/StillBar';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Typography } from '@/components/ui/Typography';
+import { scheduleBeats } from '@/core/schedule';
 import type { Offset } from '@/core/scoring/ratings';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { RunSetup } from '@/core/setup';
 import { useI18n } from '@/hooks/useI18n';
-import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';
 import type { Attempt } from '@/state/attempt';
-import type { LiveRun, LiveState } from '@/state/liveRun';
 
-import { usePlayStyles } from '../styles';
-
-import { BluetoothSuggestion } from './BluetoothSuggestion';
-import { Feedback } from './Feedback';
-import { LiveStanding } from './LiveStanding';
-import { OffsetMeter } from './OffsetMeter';
-import { PauseButton } from './PauseButton';
-
-type LiveTimelineProps = Omit<ComponentProps<typeof Timeline>, 'matched' | 'closedBeats'> & {
-    live: LiveRun;
-};
-
-/** A beat that closes with a tap looks no different, so only a miss redraws the timeline. */
-const beatsToLastMiss = ({ matched, closedBeats }: LiveState): number =>
-    matched.offsets.slice(0, closedBeats).lastIndexOf(null) + 1;
-
-const LiveTimeline = ({ live, ...rest }: LiveTimelineProps): ReactElement => (
-    <Timeline
-        matched={useStore(live, (state) => state.matched)}
-        closedBeats={useStore(live, beatsToLastMiss)}
-        {...rest}
-    />
-);
-
-const ADVANCE_MS = 15;
+import { BreakCountdown } from './BreakCountdown';
+import { Progress, type StepPlace } from './Progress';
+import { RunFigures } from './RunFigures';
+import { RunStatus } from './RunStatus';
+import { RunTimeline } from './RunTimeline';
 
 interface RunStageProps {
-    attempt: Attempt;
-    onPause: () => void;
+    title: string;
+    step?: StepPlace;
+    /** What is playing or, in a break, what comes next. */
+    setup: RunSetup;
+    /** Null in a break. */
+    attempt: Attempt | null;
     shadow?: readonly Offset[];
+    onPause: () => void;
+    onCalibrate: (hasFoundDelay: boolean) => void;
+    onBreakOver: () => void;
 }
 
-/** One attempt. Each part follows the run by itself, so a tap does not render this again. */
-export const RunStage = ({ attempt, shadow, onPause }: RunStageProps): ReactElement => {
-    const st = usePlayStyles();
-    const { t } = useI18n();
-    const navigation = useAppNavigation();
-    const { setup, schedule, live, playback, tap } = attempt;
-    usePlaybackTicks(playback, ADVANCE_MS, live.advance);
-    const calibrate = (): void => {
-        onPause();
-        navigation.navigate('Calibration');
-    };
+/**
+ * One tap surface for every step and break, so that a thumb may rest on it throughout. Each part
+ * follows the run by itself, so a tap does not render this again.
+ */
+export const RunStage = ({
+    title,
+    step,
+    setup,
+    attempt,
+    shadow,
+    onPause,
+    onCalibrate,
+    onBreakOver,
+}: RunStageProps): ReactElement => {
+    const { t, format } = useI18n();
+    const parts = attempt
+        ? {
+              status: <RunStatus attempt={attempt} step={step} onCalibrate={onCalibrate} />,
+              figures: <RunFigures attempt={attempt} />,
+              timeline: <RunTimeline attempt={attempt} shadow={shadow} />,
+              footnote: <OffsetMeter live={attempt.live} />,
+          }
+        : {
+              status: (
+                  <Progress setup={setup} step={step} label={t('routines.next')} barsBegun={0} />
+              ),
+              figures: <BreakCountdown onOver={onBreakOver} />,
+              timeline: <StillBar schedule={scheduleBeats(setup)} />,
+              footnote: (
+                  <Typography
+                      size="small"
+                      allowFontScaling={false}
+                      testID="routine-break"
+                      isCentred
+                  >
+                      {format.setup(setup)}
+                  </Typography>
+              ),
+          };
     return (
-        <TapSurface onTap={tap}>
-            <TitleBar
-                title={t(`pattern.${setup.patternId}`)}
-                action={<PauseButton onPress={onPause} />}
+        <TapSurface onTap={(stampMs) => attempt?.tap(stampMs)}>
+            <StageLayout
+                title={title}
+                action={
+                    <RoundButton
+                        icon="pause"
+                        label={t('play.pause')}
+                        testID="pause-run"
+                        onPress={onPause}
+                    />
+                }
+                {...parts}
             />
-            <View style={st.body}>
-                <BluetoothSuggestion onCalibrate={calibrate} />
-                <LiveStanding live={live} setup={setup} />
-                <Feedback live={live} />
-                <LiveTimeline live={live} schedule={schedule} playback={playback} shadow={shadow} />
-                <OffsetMeter live={live} />
-            </View>
         </TapSurface>
     );
 };

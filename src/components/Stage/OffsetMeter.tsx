@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { RATING_BANDS } from '@/components/charts/bands';
-import { Hint } from '@/components/ui/Typography';
 import { clamp } from '@/core/numbers';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
+import { useDeferredStore } from '@/hooks/useDeferredStore';
 import { useI18n } from '@/hooks/useI18n';
 import { KEPT_VERDICTS, type LiveRun } from '@/state/liveRun';
 import { usePalette } from '@/theme/paletteContext';
 
-import { usePlayStyles } from '../styles';
+import { RATING_BANDS } from '../charts/bands';
+import { Hint } from '../ui/Typography';
+import { useStageStyles } from './styles';
 
 const percentAcross = (offsetMs: number): number =>
     50 + 50 * clamp(offsetMs / MATCH_WINDOW_MS, -1, 1);
 
 const Needles = ({ live }: { live: LiveRun }): ReactElement[] => {
-    const st = usePlayStyles();
+    const st = useStageStyles();
     const palette = usePalette();
-    return useStore(live, (state) => state.verdicts)
+    return useDeferredStore(live, (state) => state.verdicts)
         .map(({ rating, offsetMs }, age) => (
             <View
                 key={age}
@@ -36,11 +36,32 @@ const Needles = ({ live }: { live: LiveRun }): ReactElement[] => {
         .reverse();
 };
 
+/** Keeps a miss in view after the next tap's rating has taken its place. */
+const FreshMiss = ({ live }: { live: LiveRun }): ReactElement | null => {
+    const st = useStageStyles();
+    const { t } = useI18n();
+    if (!useDeferredStore(live, (state) => state.hasFreshMiss && state.latest !== 'miss'))
+        return null;
+    return (
+        <Hint
+            size="caption"
+            tone="miss"
+            allowFontScaling={false}
+            isCentred
+            testID="fresh-miss"
+            style={st.freshMiss}
+        >
+            {t('rating.miss')}
+        </Hint>
+    );
+};
+
 /** The latest taps, magnified: 15 ms is only a few pixels on the timeline. Older taps fade. */
-export const OffsetMeter = ({ live }: { live: LiveRun }): ReactElement => {
-    const st = usePlayStyles();
+export const OffsetMeter = ({ live }: { live: LiveRun }): ReactElement | null => {
+    const st = useStageStyles();
     const palette = usePalette();
     const { t } = useI18n();
+    if (useDeferredStore(live, (state) => state.phase === 'gap')) return null;
     return (
         <View aria-hidden testID="offset-meter">
             <View style={st.meter}>
@@ -63,8 +84,9 @@ export const OffsetMeter = ({ live }: { live: LiveRun }): ReactElement => {
                 <Needles live={live} />
             </View>
             <View style={st.meterLabels}>
-                <Hint size="caption">{`− ${t('common.early')}`}</Hint>
-                <Hint size="caption">{`${t('common.late')} +`}</Hint>
+                <Hint size="caption" allowFontScaling={false}>{`− ${t('common.early')}`}</Hint>
+                <Hint size="caption" allowFontScaling={false}>{`${t('common.late')} +`}</Hint>
+                <FreshMiss live={live} />
             </View>
         </View>
     );

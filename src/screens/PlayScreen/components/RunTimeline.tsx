@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { silenceOf } from '@/components/Stage/silence';
+import { useAdvance } from '@/components/Stage/useAdvance';
+import { Timeline } from '@/components/Timeline/Timeline';
+import type { Offset } from '@/core/scoring/ratings';
+import { useDeferredStore } from '@/hooks/useDeferredStore';
+import type { Attempt } from '@/state/attempt';
+
+interface RunTimelineProps {
+    attempt: Attempt;
+    shadow?: readonly Offset[];
+}
+
+export const RunTimeline = ({ attempt, shadow }: RunTimelineProps): ReactElement => {
+    const { live, schedule, playback } = attempt;
+    useAdvance(playback, live);
+    const shown = useDeferredStore(live, (state) => ({
+        matched: state.matched,
+        closedBeats: state.beatsToLastMiss,
+        blankFromBar: state.returnBar,
+        silence: silenceOf(schedule.setup, state),
+    }));
+    return <Timeline schedule={schedule} playback={playback} shadow={shadow} {...shown} />;
+};
