@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { OutputRow } from '@/components/output/OutputRow';
@@ -6,6 +7,7 @@ import { ClickOptionsPicker } from '@/components/patterns/ClickOptionsPicker';
 import { PatternPicker } from '@/components/patterns/PatternPicker';
 import { PracticeFigures } from '@/components/PracticeFigures';
 import { Wrap } from '@/components/ui/containers';
+import { useIsSideBySide } from '@/hooks/useIsShort';
 import { useLocks } from '@/hooks/useLocks';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { usePreferences } from '@/hooks/useStores';
@@ -25,23 +27,35 @@ export const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
     const { hasPro, openPaywall } = useLocks();
     const setup = usePreferences((state) => state.setup);
     const changeSetup = usePreferences((state) => state.changeSetup);
+    const isSideBySide = useIsSideBySide();
     return (
         <ScreenLayout
             footer={
-                <>
+                <View style={isSideBySide ? st.sideBySide : st.footer}>
                     <StartTile />
                     {!hasPro && <AdBanner />}
-                </>
+                </View>
             }
         >
             <HomeHeader />
-            <TempoDial />
-            <PatternPicker
-                chosen={setup.patternId}
-                onChoose={(chosen) => changeSetup({ patternId: chosen })}
-                testID="pattern-picker"
-            />
-            <ClickOptionsPicker setup={setup} onChange={changeSetup} testID="click-options" />
+            <View style={isSideBySide ? st.sideBySide : st.choices}>
+                <View style={isSideBySide && st.half}>
+                    <TempoDial />
+                </View>
+                <View style={[st.choices, isSideBySide && st.half]}>
+                    <PatternPicker
+                        chosen={setup.patternId}
+                        onChoose={(chosen) => changeSetup({ patternId: chosen })}
+                        bpm={setup.bpm}
+                        testID="pattern-picker"
+                    />
+                    <ClickOptionsPicker
+                        setup={setup}
+                        onChange={changeSetup}
+                        testID="click-options"
+                    />
+                </View>
+            </View>
             <OutputRow testID="current-output" />
             <PracticeFigures />
             <Wrap style={st.tiles}>

@@ -2,6 +2,8 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { EIGHTH_NOTE, eighthsPerMinute, QUARTER_NOTE } from '@/components/tempo/noteRates';
+import { TempoStepper } from '@/components/tempo/TempoStepper';
 import { adjustable } from '@/components/ui/adjustable';
 import { Typography, Hint } from '@/components/ui/Typography';
 import { Card, Row } from '@/components/ui/containers';
@@ -12,39 +14,33 @@ import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
 import { useHomeStyles } from '../styles';
-import { RepeatButton } from './RepeatButton';
+import { SliderTouch } from './SliderTouch';
 
 export const TempoDial = (): ReactElement => {
     const st = useHomeStyles();
     const palette = usePalette();
     const { t, format } = useI18n();
-    const bpm = usePreferences((state) => state.setup.bpm);
+    const setup = usePreferences((state) => state.setup);
+    const { bpm } = setup;
+    const eighths = eighthsPerMinute(setup);
     const changeSetup = usePreferences((state) => state.changeSetup);
-    const nudge = usePreferences((state) => state.nudgeTempo);
     const choose = (value: number): void =>
         changeSetup({ bpm: clamp(Math.round(value), BPM_LIMITS.min, BPM_LIMITS.max) });
     return (
         <Card style={st.tempo}>
             <Row>
-                <RepeatButton
-                    icon="remove"
-                    label={t('home.slower')}
-                    testID="tempo-down"
-                    onPress={() => nudge(-1)}
-                />
-                <View accessible style={st.tempoFigure}>
-                    <Typography size="large" testID="tempo-value">
-                        {bpm}
-                    </Typography>
-                    <Hint>{t('unit.bpm')}</Hint>
-                </View>
-                <RepeatButton
-                    icon="add"
-                    label={t('home.faster')}
-                    testID="tempo-up"
-                    onPress={() => nudge(1)}
-                />
+                <TempoStepper>
+                    <View accessible style={st.tempoFigure}>
+                        <Typography size="large" testID="tempo-value">
+                            {bpm}
+                        </Typography>
+                    </View>
+                </TempoStepper>
             </Row>
+            <Hint testID="tempo-unit" isCentred>
+                {`${QUARTER_NOTE} ${t('home.quarters')}`}
+                {eighths !== null && `\n${EIGHTH_NOTE} ${t('home.eighths', { rate: eighths })}`}
+            </Hint>
             <View
                 testID="tempo-slider"
                 {...adjustable({
@@ -55,7 +51,11 @@ export const TempoDial = (): ReactElement => {
                     onChange: choose,
                 })}
             >
-                <View aria-hidden>
+                <SliderTouch
+                    onSlide={(share) =>
+                        choose(BPM_LIMITS.min + share * (BPM_LIMITS.max - BPM_LIMITS.min))
+                    }
+                >
                     <Slider
                         style={st.slider}
                         value={bpm}
@@ -68,7 +68,7 @@ export const TempoDial = (): ReactElement => {
                         maximumTrackTintColor={palette.outline}
                         thumbTintColor={palette.accent}
                     />
-                </View>
+                </SliderTouch>
             </View>
         </Card>
     );
