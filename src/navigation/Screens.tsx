@@ -4,11 +4,13 @@ import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { OVERLAY_LISTENERS } from '@/components/ui/openOverlays';
 import type { StackParams } from '@/hooks/useAppNavigation';
 import { usePro } from '@/hooks/useStores';
 import { Calibration } from '@/screens/CalibrationScreen/Calibration';
 import { Challenge } from '@/screens/ChallengeScreen/Challenge';
 import { Home } from '@/screens/HomeScreen/Home';
+import { Learn } from '@/screens/LearnScreen/Learn';
 import { Paywall } from '@/screens/PaywallScreen/Paywall';
 import { Play } from '@/screens/PlayScreen/Play';
 import { Results } from '@/screens/ResultsScreen/Results';
@@ -48,9 +50,13 @@ export const Screens = (): ReactElement => {
             documentTitle={{ enabled: false }}
             onStateChange={checkExpiry}
         >
-            <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+            <Stack.Navigator
+                screenListeners={OVERLAY_LISTENERS}
+                screenOptions={{ headerShown: false, animation }}
+            >
                 <Stack.Screen name="Home" component={Home} />
                 <Stack.Screen name="Play" component={Play} options={WITH_PAD} />
+                <Stack.Screen name="Learn" component={Learn} options={WITH_PAD} />
                 <Stack.Screen name="Results" component={Results} />
                 <Stack.Screen name="RunDetail" component={RunDetail} />
                 <Stack.Screen name="Calibration" component={Calibration} options={WITH_PAD} />

@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Typography } from '@/components/ui/Typography';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { useLocks } from '@/hooks/useLocks';
+import { Typography } from '@/components/ui/Typography';
+import { asSounded } from '@/core/clickOptions';
+import { hasOptions } from '@/core/setup';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { usePreference } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
+import { useLocks } from '@/hooks/useLocks';
+import { usePreference } from '@/hooks/useStores';
 
 import { useHomeStyles } from '../styles';
 
+/** Start, with Learn beside it. */
 export const StartTile = (): ReactElement => {
     const st = useHomeStyles();
     const { t, format } = useI18n();
@@ -18,21 +21,35 @@ export const StartTile = (): ReactElement => {
     const { isLocked, unlessLocked } = useLocks();
     const [setup] = usePreference('setup');
     return (
-        <Touchable
-            testID="start-run"
-            style={st.startTile}
-            contentStyle={st.startContent}
-            onPress={() => unlessLocked(setup, () => navigation.navigate('Play', { setup }))}
-        >
-            <View style={st.wordmark}>
-                <Typography size="title" tone="ink">
-                    {t('common.start')}
-                </Typography>
-                <Typography size="small" tone="ink">
-                    {format.length(setup)}
-                </Typography>
-            </View>
-            <Icon name={isLocked(setup) ? 'lock-closed' : 'play-circle'} tone="ink" size={40} />
-        </Touchable>
+        <View style={st.actions}>
+            <Touchable
+                testID="open-learn"
+                style={st.learnTile}
+                contentStyle={st.learnContent}
+                onPress={() => unlessLocked(setup, () => navigation.navigate('Learn'))}
+            >
+                <Icon name="ear-outline" tone="accent" />
+                <Typography size="strong">{t('learn.title')}</Typography>
+            </Touchable>
+            <Touchable
+                testID="start-run"
+                style={st.startTile}
+                contentStyle={st.startContent}
+                onPress={() => unlessLocked(setup, () => navigation.navigate('Play', { setup }))}
+            >
+                <View style={st.wordmark}>
+                    <Typography size="title" tone="ink">
+                        {t('common.start')}
+                    </Typography>
+                    <Typography
+                        size={hasOptions(asSounded(setup)) ? 'caption' : 'small'}
+                        tone="ink"
+                    >
+                        {format.length(setup)}
+                    </Typography>
+                </View>
+                <Icon name={isLocked(setup) ? 'lock-closed' : 'play-circle'} tone="ink" size={40} />
+            </Touchable>
+        </View>
     );
 };

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Message } from '@/components/layout/Message';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { OffsetMeter } from '@/components/Stage/OffsetMeter';
+import { StageLayout } from '@/components/Stage/StageLayout';
+import { TapSurface } from '@/components/TapSurface/TapSurface';
+import { Untouchable } from '@/components/TapSurface/Untouchable';
+import { noteRates } from '@/components/tempo/noteRates';
+import { TempoStepper } from '@/components/tempo/TempoStepper';
+import { Wrap } from '@/components/ui/containers';
+import { PillButton } from '@/components/ui/PillButton';
+import { Hint, Typography } from '@/components/ui/Typography';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useI18n } from '@/hooks/useI18n';
+import { useLocks } from '@/hooks/useLocks';
+import { usePreferences } from '@/hooks/useStores';
+
+import { LoopBar } from './components/LoopBar';
+import { LoopFigures } from './components/LoopFigures';
+import { useLearnStyles } from './styles';
+import { useLearnSession } from './useLearnSession';
+
+/** Home's setup on a loop, to hear and to tap along with. Nothing here is scored or saved. */
+export const Learn = ({ navigation }: ScreenProps<'Learn'>): ReactElement | null => {
+    const st = useLearnStyles();
+    const { t } = useI18n();
+    const { isLocked, unlessLocked } = useLocks();
+    const setup = usePreferences((state) => state.setup);
+    // A browser's Forward button can reopen this screen after Pro has lapsed.
+    const { loop, cause, start, pause } = useLearnSession(setup, !isLocked(setup));
+
+    const title = t(`pattern.${setup.patternId}`);
+    const startButton = (
+        <PillButton
+            look="primary"
+            icon="play"
+            label={t('common.start')}
+            testID="learn-start"
+            onPress={() =>
+                unlessLocked(setup, () => {
+                    pause();
+                    navigation.replace('Play', { setup });
+                })
+            }
+        />
+    );
+
+    if (cause) {
+        return (
+            <ScreenLayout
+                isAfterPad
+                title={title}
+                footer={
+                    <Wrap>
+                        <PillButton
+                            label={t('play.continue')}
+                            testID="learn-continue"
+                            onPress={() => unlessLocked(setup, () => start(setup))}
+                        />
+                        {startButton}
+                    </Wrap>
+                }
+            >
+                <Message icon="pause-circle-outline">
+                    <Typography size="heading" role="alert" testID="learn-stopped" isCentred>
+                        {cause === 'timeUp' ? t('learn.timeUp') : t(`stopped.${cause}`)}
+                    </Typography>
+                </Message>
+            </ScreenLayout>
+        );
+    }
+    if (!loop) return null;
+
+    const [quarters, ...eighths] = noteRates(setup);
+    return (
+        <TapSurface onTap={loop.tap}>
+            <StageLayout
+                title={title}
+                status={
+                    <View style={st.controls}>
+                        <TempoStepper>
+                            <Untouchable accessible style={st.tempo}>
+                                <Typography size="strong" testID="learn-tempo">
+                                    {quarters}
+                                </Typography>
+                                <Hint size="caption">{eighths.at(0) ?? t('unit.bpm')}</Hint>
+                            </Untouchable>
+                        </TempoStepper>
+                        <View style={st.start}>{startButton}</View>
+                    </View>
+                }
+                figures={<LoopFigures key={loop.id} loop={loop} />}
+                timeline={<LoopBar key={loop.id} loop={loop} />}
+                footnote={<OffsetMeter key={loop.id} live={loop.live} />}
+            />
+        </TapSurface>
+    );
+};

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { silenceOf } from '@/components/Stage/silence';
+import { useAdvance } from '@/components/Stage/useAdvance';
+import { straysIn } from '@/components/Timeline/BarTaps';
+import { StillBar } from '@/components/Timeline/StillBar';
+import { range } from '@/core/numbers';
+import { useDeferredStore } from '@/hooks/useDeferredStore';
+import type { Loop } from '@/state/learnSession';
+
+/** The bar, with the latest outcome of each of its notes. */
+export const LoopBar = ({ loop: { live, schedule, playback } }: { loop: Loop }): ReactElement => {
+    useAdvance(playback, live);
+    const { matched, bar, firstOwedBeat, beatsToLastMiss, silence } = useDeferredStore(
+        live,
+        (state) => ({
+            matched: state.matched,
+            bar: state.bar,
+            firstOwedBeat: state.firstOwedBeat,
+            beatsToLastMiss: state.beatsToLastMiss,
+            silence: silenceOf(schedule.setup, state),
+        }),
+    );
+
+    const perBar = schedule.pattern.beatsPerBar.length;
+    const offsetOf = (beat?: number): number | null => matched.offsets[beat ?? -1] ?? null;
+    const isJudged = (beat: number): boolean =>
+        offsetOf(beat) !== null || (beat >= firstOwedBeat && beat < beatsToLastMiss);
+    // An early tap belongs to a bar that has not begun.
+    const beats = range(perBar).map((position) =>
+        [bar + 1, bar, bar - 1].map((one) => one * perBar + position).find(isJudged),
+    );
+    const marks = {
+        offsets: beats.map(offsetOf),
+        misses: beats.map((beat) => beat !== undefined && offsetOf(beat) === null),
+        straysMs: straysIn(schedule, matched, bar),
+        shadow: [],
+    };
+    return <StillBar schedule={schedule} playback={playback} marks={marks} silence={silence} />;
+};

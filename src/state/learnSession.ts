@@ -1,0 +1,63 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { PHRASE_BARS } from '@/core/clickOptions';
+import { scheduleBeats } from '@/core/schedule';
+import { setupDurationMs, type RunSetup } from '@/core/setup';
+import type { StopCause } from '@/services/playback';
+
+import type { AppStores } from './appStores';
+import { programmeOf, type Attempt } from './attempt';
+import { createLiveRun } from './liveRun';
+
+/** One play-through, from its count-in. */
+export interface Loop extends Attempt {
+    id: number;
+}
+
+export interface LearnSessionState {
+    /** Null while nothing plays. */
+    loop: Loop | null;
+    cause: StopCause | 'timeUp' | null;
+    /** Counts in, in place of whatever was playing. */
+    start: (setup: RunSetup) => void;
+    pause: () => void;
+}
+
+/** Ten minutes, less the longest lead-in, count-in and tail. */
+const LONGEST_MS = 590_000;
+
+/** Whole phrases of the setup, for as long as Learn may play. */
+const looped = (setup: RunSetup): RunSetup => ({
+    ...setup,
+    bars: PHRASE_BARS * Math.floor(LONGEST_MS / setupDurationMs({ ...setup, bars: PHRASE_BARS })),
+});
+
+/** Plays a setup round and round and rates the taps, but saves nothing and counts no ad. */
+export const createLearnSession = (stores: AppStores): StoreApi<LearnSessionState> =>
+    createStore<LearnSessionState>((set, get) => {
+        let loops = 0;
+        const halt = (cause: LearnSessionState['cause']): void => set({ loop: null, cause });
+        return {
+            loop: null,
+            cause: null,
+            start: (setup) => {
+                get().loop?.playback.stop();
+                const schedule = scheduleBeats(looped(setup));
+                const playback = stores.play({
+                    ...programmeOf(schedule),
+                    onEnd: () => halt('timeUp'),
+                    onAbandon: halt,
+                });
+                const live = createLiveRun(schedule, { waitsForPlayer: true });
+                const tap: Loop['tap'] = (stampMs) => {
+                    const timeMs = playback.timeOfTap(stampMs);
+                    if (timeMs !== null) live.tap(timeMs);
+                };
+                set({ loop: { id: ++loops, setup, schedule, live, playback, tap }, cause: null });
+            },
+            pause: () => {
+                get().loop?.playback.stop();
+                halt(get().cause ?? 'paused');
+            },
+        };
+    });
