@@ -17,7 +17,13 @@ export const paperThemeOf = (palette: Palette): ProviderProps['theme'] => ({
         inverseSurface: palette.text,
         inverseOnSurface: palette.ground,
         inversePrimary: palette.isDark ? LIGHT.accent : DARK.accent,
-        elevation: { level0: 'transparent', level1: palette.ground },
+        // Surfaces are flat, but a button reads every level.
+        elevation: {
+            level0: 'transparent',
+            ...Object.fromEntries(
+                [1, 2, 3, 4, 5].map((level) => [`level${level}`, palette.ground]),
+            ),
+        },
         surfaceDisabled: palette.hairline,
         onSurface: palette.text,
         onSurfaceVariant: palette.secondary,

@@ -2,6 +2,9 @@ import { Platform, type TextStyle, type ViewStyle } from 'react-native';
 
 export const GUTTER = 16;
 export const GAP = 12;
+export const CARD_PADDING = 14;
+/** From the screen's edge to what is in a card. */
+export const CARD_INSET = GUTTER + CARD_PADDING;
 export const CARD_RADIUS = 14;
 export const TILE_RADIUS = 20;
 export const ROUND = 999;
@@ -11,7 +14,9 @@ export const COLUMN_WIDTH = 560;
 
 export const DISPLAY_FONT = 'DaysOne';
 /** Text in an SVG would otherwise be a serif on the web. */
-export const CHART_FONT = Platform.select({ web: 'system-ui, Roboto, sans-serif' });
+export const CHART_FONT = Platform.select({
+    web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+});
 
 /** On the web, gives a view that moves or fades a layer of its own, so that frames repaint nothing. */
 export const OWN_LAYER = Platform.select({ web: { willChange: 'transform, opacity' } }) as
