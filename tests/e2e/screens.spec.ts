@@ -29,6 +29,7 @@ const LOOKS = [
     { name: 'russian', use: { locale: 'ru-RU', viewport: SMALL } },
     { name: 'japanese', use: { locale: 'ja-JP', viewport: SMALL, colorScheme: 'dark' } },
     { name: 'large-text', use: {}, hasLargeText: true },
+    { name: 'large-german', use: { locale: 'de-DE' }, hasLargeText: true },
 ];
 
 for (const { name, use, hasAxe, hasLargeText } of LOOKS) {

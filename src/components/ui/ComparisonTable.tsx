@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
+import { CARD_INSET, GAP } from '@/theme/metrics';
+
 import { Typography, Hint } from './Typography';
 import { useUiStyles } from './styles';
 
@@ -10,38 +13,47 @@ interface ComparisonTableProps<Side> {
     rows: readonly { label: string; valueOf: (side: Side) => string | number; testID?: string }[];
 }
 
-/** The same figures for two things, as a table. Paper's DataTable cuts each cell at one line. */
+/**
+ * The same figures for two things. A label with no room beside its figures takes a line of its own,
+ * so that no word is broken. Paper's DataTable cuts each cell at one line.
+ */
 export const ComparisonTable = <Side,>({
     sides,
     rows,
 }: ComparisonTableProps<Side>): ReactElement => {
     const st = useUiStyles();
+    const [width, onLayout] = useMeasuredWidth(CARD_INSET);
+    const cell = [st.tableCell, { minWidth: width / (sides.length + 1) - GAP }];
     return (
-        <View role="table">
+        <View role="table" onLayout={onLayout}>
             <View role="row" style={st.tableRow}>
                 <View role="cell" style={st.tableLabel} />
-                {sides.map(({ name }) => (
-                    <Hint key={name} role="columnheader" style={st.tableCell}>
-                        {name}
-                    </Hint>
-                ))}
+                <View style={st.tableCells}>
+                    {sides.map(({ name }) => (
+                        <Hint key={name} role="columnheader" style={cell}>
+                            {name}
+                        </Hint>
+                    ))}
+                </View>
             </View>
             {rows.map((row) => (
                 <View key={row.label} role="row" style={st.tableRow}>
                     <Hint role="rowheader" style={st.tableLabel}>
                         {row.label}
                     </Hint>
-                    {sides.map((side) => (
-                        <Typography
-                            key={side.name}
-                            role="cell"
-                            size="strong"
-                            style={st.tableCell}
-                            testID={side.testID && row.testID && `${side.testID}-${row.testID}`}
-                        >
-                            {row.valueOf(side.of)}
-                        </Typography>
-                    ))}
+                    <View style={st.tableCells}>
+                        {sides.map((side) => (
+                            <Typography
+                                key={side.name}
+                                role="cell"
+                                size="strong"
+                                style={cell}
+                                testID={side.testID && row.testID && `${side.testID}-${row.testID}`}
+                            >
+                                {row.valueOf(side.of)}
+                            </Typography>
+                        ))}
+                    </View>
                 </View>
             ))}
         </View>

@@ -1,4 +1,5 @@
 import {
+    CARD_PADDING,
     CARD_RADIUS,
     COLUMN_WIDTH,
     GAP,
@@ -43,6 +44,7 @@ export const useUiStyles = themedSheet((palette) => ({
         minHeight: TOUCH_TARGET,
         flexDirection: 'row',
         alignItems: 'center',
+        justifyContent: 'center',
         gap: 4,
         paddingHorizontal: 14,
         paddingVertical: 6,
@@ -50,8 +52,8 @@ export const useUiStyles = themedSheet((palette) => ({
 
     cardContent: {
         borderRadius: CARD_RADIUS,
-        paddingHorizontal: 14,
-        paddingVertical: 14,
+        paddingHorizontal: CARD_PADDING,
+        paddingVertical: CARD_PADDING,
         gap: GAP,
     },
     listRow: { backgroundColor: palette.card, borderRadius: CARD_RADIUS },
@@ -64,9 +66,17 @@ export const useUiStyles = themedSheet((palette) => ({
         paddingVertical: 8,
     },
     figure: { flexGrow: 1, maxWidth: '100%', minWidth: 76, gap: 2 },
-    tableRow: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 4 },
-    tableCell: { flex: 1, textAlign: 'right' },
-    tableLabel: { flex: 1 },
+    tableRow: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        columnGap: GAP,
+        paddingVertical: 4,
+    },
+    tableLabel: { flexGrow: 1, maxWidth: '100%' },
+    tableCells: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: GAP },
+    tableCell: { textAlign: 'right' },
 
     field: { flexGrow: 1, flexBasis: 100, gap: 4 },
     loneField: { gap: 4 },

@@ -82,6 +82,18 @@ export const layoutFaults = () => {
                 faults.push(`overlap: ${a.text} / ${b.text}`);
         }
     });
+    // A table's words are short enough to stay whole.
+    for (const cell of root.querySelectorAll('[role="table"] [dir="auto"]')) {
+        const node = cell.firstChild;
+        for (const { 0: word, index } of node?.data?.matchAll(
+            /[\p{sc=Latin}\p{sc=Cyrillic}\d]+/gu,
+        ) ?? []) {
+            const range = document.createRange();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            if (range.getClientRects().length > 1) faults.push(`broken: ${word}`);
+        }
+    }
     for (const control of root.querySelectorAll(
         'button, input, [role="button"], [role="radio"], [role="slider"]',
     )) {
