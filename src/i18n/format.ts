@@ -21,7 +21,8 @@ export interface Format {
     ms: (valueMs: number | null) => string;
     accuracy: (accuracyPct: number | null) => string;
     tempo: (bpm: number) => string;
-    minutes: (durationMs: number) => string;
+    /** "45 s", "1 min 21 s" or "14 h 42 min". */
+    duration: (durationMs: number) => string;
     /** "Click on the pulse · 2 silent bars in 4". Empty for the default click. */
     clickOptions: (setup: RunSetup) => string;
     /** "100 BPM · 8 bars", and any click options. */
@@ -35,20 +36,36 @@ export interface Format {
     dateTime: (time: Date) => string;
 }
 
-export const createFormat = ({ t, language }: i18n): Format => {
+export const createFormat = ({ t, language: locale }: i18n): Format => {
+    // Dates take the region's form. Figures stand among words, so they keep the language's.
+    const [language] = locale.split('-');
     const decimal = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
     const percent = new Intl.NumberFormat(language, { style: 'percent', maximumFractionDigits: 1 });
     // Made on each use, since a formatter keeps the time zone that it was made in.
     const dates =
         (options: Intl.DateTimeFormatOptions) =>
         (time: Date): string =>
-            time.toLocaleString(language, options);
+            time.toLocaleString(locale, options);
 
     const signed = (valueMs: number): string => {
         const whole = roundMs(valueMs);
         return `${['−', '', '+'][Math.sign(whole) + 1]}${Math.abs(whole)}`;
     };
     const tempo = (bpm: number): string => `${bpm} ${t('unit.bpm')}`;
+    const duration = (durationMs: number): string => {
+        const seconds = Math.round(durationMs / 1000);
+        const [count, large, small] =
+            seconds < 3600
+                ? ([seconds, 'unit.minutes', 'duration.seconds'] as const)
+                : ([Math.round(seconds / 60), 'duration.hours', 'unit.minutes'] as const);
+        const [whole, rest] = [Math.floor(count / 60), count % 60];
+        return [
+            whole > 0 && t(large, { value: decimal.format(whole) }),
+            (rest > 0 || whole === 0) && t(small, { value: rest }),
+        ]
+            .filter(Boolean)
+            .join(' ');
+    };
     const clickOptions = (setup: RunSetup): string => {
         const { clickOn, silentBars } = asSounded(setup);
         return [
@@ -72,7 +89,7 @@ export const createFormat = ({ t, language }: i18n): Format => {
         accuracy: (accuracyPct) =>
             accuracyPct === null ? NO_VALUE : percent.format(shownAccuracy(accuracyPct) / 100),
         tempo,
-        minutes: (durationMs) => t('unit.minutes', { value: decimal.format(durationMs / 60_000) }),
+        duration,
         clickOptions,
         length,
         setup: (setup) => `${t(`pattern.${setup.patternId}`)} · ${length(setup)}`,

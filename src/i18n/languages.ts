@@ -29,3 +29,10 @@ const languageOfTag = (tag: string): Language | undefined => {
 /** The first supported language in the system's list, whatever its region. */
 export const chooseLanguage = (systemTags: readonly string[]): Language =>
     systemTags.map(languageOfTag).find((language) => language !== undefined) ?? 'en';
+
+/** The language with the player's region, such as "en-GB": the region that the system gives that language, or else its first. */
+export const localeOf = (language: Language, systemTags: readonly string[]): string => {
+    const tag = systemTags.find((one) => languageOfTag(one) === language) ?? systemTags.at(0);
+    const region = /^[a-z]+(?:[-_][a-z]{4})?[-_]([a-z]{2}|\d{3})\b/i.exec(tag ?? '')?.[1];
+    return region ? `${language}-${region.toUpperCase()}` : language;
+};

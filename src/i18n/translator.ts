@@ -13,10 +13,10 @@ declare module 'i18next' {
     }
 }
 
-export const createTranslator = (language: Language): i18n => {
+export const createTranslator = (language: Language, locale: string = language): i18n => {
     const translator = createInstance();
     void translator.init({
-        lng: language,
+        lng: locale,
         fallbackLng: 'en',
         resources: {
             en: { translation: MESSAGES.en },

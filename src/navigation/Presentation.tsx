@@ -7,7 +7,7 @@ import { Platform, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { usePreference } from '@/hooks/useStores';
-import { chooseLanguage } from '@/i18n/languages';
+import { chooseLanguage, localeOf } from '@/i18n/languages';
 import { createTranslator } from '@/i18n/translator';
 import { paperThemeOf } from '@/theme/libraryThemes';
 import { PaletteContext } from '@/theme/paletteContext';
@@ -18,7 +18,8 @@ export const Presentation = ({ children }: { children: ReactNode }): ReactElemen
     const [chosenLanguage] = usePreference('language');
     const systemTags = useLocales().map(({ languageTag }) => languageTag);
     const language = chosenLanguage ?? chooseLanguage(systemTags);
-    const translator = useMemo(() => createTranslator(language), [language]);
+    const locale = localeOf(language, systemTags);
+    const translator = useMemo(() => createTranslator(language, locale), [language, locale]);
 
     const [appearance] = usePreference('appearance');
     const systemScheme = useColorScheme();

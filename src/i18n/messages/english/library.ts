@@ -78,6 +78,19 @@ export const library = {
             'Too many steps: {{steps}}. Room left: {{room}}. Use a larger step or a smaller range.',
         fixFields: 'Not saved yet. Correct the marked fields.',
         readOnly: 'Editing and playing this routine need Pro. It stays here until you delete it.',
+        lockedUnsaved:
+            'Your changes are not saved, and saving needs Pro. They are lost if you leave this screen.',
+        ladderSaved: 'Save also adds these steps.',
+        removed: 'Step {{step}} deleted',
+        undo: 'Undo',
+        gone: 'This routine has been deleted.',
+        // A window is a second tab or window of the browser.
+        goneWithChanges: 'This routine was deleted in another window. Save brings it back.',
+        conflictTitle: 'Changed in another window',
+        conflictBody:
+            'A newer version of this routine was saved while you were editing. Keep both, or replace it with yours.',
+        keepBoth: 'Keep both',
+        replace: 'Replace',
         deleteTitle: 'Delete this routine?',
         deleteBody: 'Runs that you played with it stay in your history.',
         discardTitle: 'Discard your changes?',
@@ -102,6 +115,17 @@ export const library = {
         cleanTempo: 'Best clean tempo',
         noCleanTempo: 'Reach grade A to set a clean tempo.',
         history: 'History',
+        allDeleted:
+            'The history is empty. Deleted runs still count for your streak, runs and practice time.',
+        // On a small button under the records. Keep both short.
+        allRecords: 'Show all ({{patterns}})',
+        fewerRecords: 'Show fewer',
+        touchChart: 'Touch the chart to read a value',
+    },
+    // Joined with unit.minutes, as in "1 min 21 s" and "14 h 42 min".
+    duration: {
+        seconds: '{{value}} s',
+        hours: '{{value}} h',
     },
     crash: {
         title: 'Something went wrong',

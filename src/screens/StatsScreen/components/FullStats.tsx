@@ -43,7 +43,7 @@ export const FullStats = ({
                     />
                     <Figure
                         label={t('stats.totalTime')}
-                        value={format.minutes(practiceOn(practice).durationMs)}
+                        value={format.duration(practiceOn(practice).durationMs)}
                         testID="stats-total-time"
                     />
                 </Wrap>
@@ -60,7 +60,7 @@ export const FullStats = ({
                         { label: t('home.runs'), valueOf: (week) => week.runs, testID: 'runs' },
                         {
                             label: t('stats.time'),
-                            valueOf: (week) => format.minutes(week.durationMs),
+                            valueOf: (week) => format.duration(week.durationMs),
                             testID: 'time',
                         },
                         {
@@ -83,7 +83,7 @@ export const FullStats = ({
                 ))}
             </Card>
             <Heading>{t('stats.history')}</Heading>
-            {runs.length === 0 && <Hint>{t('stats.empty')}</Hint>}
+            {runs.length === 0 && <Hint testID="history-empty">{t('stats.allDeleted')}</Hint>}
         </>
     );
 };
