@@ -115,3 +115,30 @@ it('plays Inner Clock for a free user, from the full click to three silent bars'
     expect(clickCounts).toEqual([16, 8, 4, 25, 17, 9]);
     expect(text('summary-step')).toContain('3 silent bars in 4');
 });
+
+it('lists a routine’s real length, count-ins and breaks included', async () => {
+    const app = await openApp();
+    await press('open-routines');
+    expect(texts('routine-item')[0]).toMatch(/4 steps · 1 min 21 s/);
+    await press(screen.getAllByTestId('routine-item')[0]);
+    const startMs = Date.now();
+    for (const step of [1, 2, 3, 4]) {
+        await app.tapAlong(null);
+        if (step < 4) await wait(3000);
+    }
+    expect([isShown('summary-step'), Math.ceil((Date.now() - startMs) / 1000)]).toEqual([true, 81]);
+});
+
+it('shows a routine’s steps before it is played, a locked one’s too', async () => {
+    const app = await openApp();
+    await press('open-routines');
+    await press(screen.getByLabelText('View Odd Meter Workout'));
+    expect(texts('routine-step')).toHaveLength(6);
+    await press('routine-start');
+    expect(['paywall', 'tap-pad'].map(isShown)).toEqual([true, false]);
+    await press('go-back');
+    await press(screen.getByLabelText('View Inner Clock'));
+    expect(texts('routine-step')[1]).toBe('Classic 4/4 · 100 BPM · 4 bars · Click on 2 and 4');
+    await press('routine-start');
+    expect(app.clock().isPlaying).toBe(true);
+});
