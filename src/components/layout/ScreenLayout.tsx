@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { PadShield } from './PadShield';
+import { ScrollingContent } from './ScrollingContent';
 import { Snackbar } from './Snackbar';
 import { StorageNotice } from './StorageNotice';
 import { useLayoutStyles } from './styles';
@@ -38,17 +39,7 @@ export const ScreenLayout = ({
                 <ScrollView style={st.notices} contentContainerStyle={st.noticesContent}>
                     <StorageNotice />
                 </ScrollView>
-                {isList ? (
-                    children
-                ) : (
-                    <ScrollView
-                        tabIndex={0}
-                        contentContainerStyle={st.content}
-                        keyboardShouldPersistTaps="handled"
-                    >
-                        {children}
-                    </ScrollView>
-                )}
+                {isList ? children : <ScrollingContent>{children}</ScrollingContent>}
                 <Snackbar />
                 {footer ? <View style={st.footer}>{footer}</View> : null}
                 {isAfterPad && <PadShield />}

@@ -25,6 +25,7 @@ export const useLayoutStyles = themedSheet((palette) => ({
         borderRadius: ROUND,
         backgroundColor: palette.sand,
     },
+    grow: { flexGrow: 1 },
     content: {
         flexGrow: 1,
         paddingHorizontal: GUTTER,
