@@ -1,5 +1,13 @@
-import { BAR_LIMITS, BPM_LIMITS, setupOf, type Limits, type RunSetup } from './setup';
-import { ladderTempos, NAME_LIMITS, STEP_LIMITS } from './routines';
+import { asSounded } from './clickOptions';
+import {
+    BAR_LIMITS,
+    BPM_LIMITS,
+    DEFAULT_SETUP,
+    setupOf,
+    type Limits,
+    type RunSetup,
+} from './setup';
+import { ladderTempos, NAME_LIMITS, STEP_LIMITS, type CustomRoutine } from './routines';
 
 /** A step as typed. Its text is never rewritten, so a mistake loses nothing. */
 export interface StepDraft extends Omit<RunSetup, 'bpm' | 'bars'> {
@@ -45,13 +53,24 @@ export const draftOfStep = (step: RunSetup): StepDraft => ({
     bars: String(step.bars),
 });
 
+/** The step as it is saved, or null when a field is bad. */
+export const readStep = (draft: StepDraft): RunSetup | null => {
+    const bpm = readWhole(draft.bpm, BPM_LIMITS);
+    const bars = readWhole(draft.bars, BAR_LIMITS);
+    return bpm === null || bars === null ? null : asSounded({ ...draft, bpm, bars });
+};
+
+/** The step with its options as they were chosen, and a default for a number that cannot be read yet. */
+export const previewOfStep = (draft: StepDraft): RunSetup =>
+    setupOf({
+        ...draft,
+        bpm: readWhole(draft.bpm, BPM_LIMITS) ?? DEFAULT_SETUP.bpm,
+        bars: readWhole(draft.bars, BAR_LIMITS) ?? DEFAULT_SETUP.bars,
+    });
+
 /** The steps as they are saved, or null when there are too few, too many or a bad one. */
 export const readSteps = (drafts: readonly StepDraft[]): RunSetup[] | null => {
-    const steps = drafts.flatMap((draft) => {
-        const bpm = readWhole(draft.bpm, BPM_LIMITS);
-        const bars = readWhole(draft.bars, BAR_LIMITS);
-        return bpm === null || bars === null ? [] : [setupOf({ ...draft, bpm, bars })];
-    });
+    const steps = drafts.flatMap((draft) => readStep(draft) ?? []);
     return steps.length === drafts.length && isWithin(steps.length, STEP_LIMITS) ? steps : null;
 };
 
@@ -63,3 +82,14 @@ export const readLadder = (draft: LadderDraft): RunSetup[] | null => {
     if (start === null || end === null || step === null || bars === null) return null;
     return ladderTempos(start, end, step).map((bpm) => setupOf({ ...draft, bpm, bars }));
 };
+
+/** What the player makes of a routine. */
+export type RoutineContent = Pick<CustomRoutine, 'name' | 'steps'>;
+
+const contentText = (routine: RoutineContent | null | undefined): string =>
+    JSON.stringify([routine?.name, routine?.steps.map(asSounded)]);
+
+export const isSameContent = (
+    a: RoutineContent | null | undefined,
+    b: RoutineContent | null | undefined,
+): boolean => contentText(a) === contentText(b);

@@ -1,69 +1,66 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
+import { Message } from '@/components/layout/Message';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { Typography, Heading, Hint, ErrorText } from '@/components/ui/Typography';
+import { Typography, ErrorText } from '@/components/ui/Typography';
 import { DeleteButton } from '@/components/ui/DeleteButton';
-import { Card, Wrap } from '@/components/ui/containers';
+import { Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { useLocks } from '@/hooks/useLocks';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useRoutines, useServices } from '@/hooks/useStores';
+import { useRoutines } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
+import { ConflictDialog } from './components/ConflictDialog';
 import { DiscardGuard } from './components/DiscardGuard';
 import { DraftForm } from './components/DraftForm';
+import { LockedDraft } from './components/LockedDraft';
 import { useRoutineDraft } from './useRoutineDraft';
+import { useRoutineSaving } from './useRoutineSaving';
 
 export const RoutineEditor = ({
     navigation,
-    route,
+    route: {
+        params: { routineId },
+    },
 }: ScreenProps<'RoutineEditor'>): ReactElement => {
-    const { t, format } = useI18n();
-    const { newId } = useServices();
-    const updateRoutine = useRoutines((state) => state.update);
-    const removeRoutine = useRoutines((state) => state.remove);
+    const { t } = useI18n();
     const { isLocked, openPaywall } = useLocks();
-    const saved = useRoutines((state) =>
-        state.items.find((one) => one.id === route.params.routineId),
-    );
-    // Fixed here, so that a double press on Save makes one routine.
-    const [id] = useState(() => saved?.id ?? newId());
+    const saved = useRoutines((state) => state.items.find(({ id }) => id === routineId));
     const draft = useRoutineDraft(saved);
-    const [status, setStatus] = useState<'editing' | 'failed' | 'done'>('editing');
+    const saving = useRoutineSaving(routineId, draft);
+    const { status } = saving;
 
     // Leaving waits a render, for the guard to stand down.
     useEffect(() => {
         if (status === 'done') navigation.goBack();
     }, [status, navigation]);
 
-    const save = async (): Promise<void> => {
-        const { content } = draft;
-        if (!content) return draft.showMistakes();
-        const now = new Date().toISOString();
-        const isSaved = await updateRoutine(id, (stored) => ({
-            ...content,
-            id,
-            builtIn: false,
-            pro: true,
-            createdAt: stored?.createdAt ?? now,
-            updatedAt: now,
-        }));
-        setStatus(isSaved ? 'done' : 'failed');
-    };
-    const remove = async (): Promise<boolean> => {
-        const isRemoved = await removeRoutine(id);
-        if (isRemoved) setStatus('done');
-        return isRemoved;
-    };
+    const wasDeletedElsewhere =
+        routineId !== undefined && !saved && status !== 'writing' && status !== 'done';
+    if (wasDeletedElsewhere && !draft.hasChanges) {
+        return (
+            <ScreenLayout title={t('editor.title')}>
+                <Message icon="trash-outline">
+                    <Typography size="heading" role="alert" testID="routine-gone" isCentred>
+                        {t('editor.gone')}
+                    </Typography>
+                </Message>
+            </ScreenLayout>
+        );
+    }
 
     const canEdit = !isLocked('editor');
     return (
         <ScreenLayout
-            title={t(saved ? 'editor.title' : 'routines.new')}
+            title={t(routineId ? 'editor.title' : 'routines.new')}
             footer={
                 <>
+                    {wasDeletedElsewhere && canEdit && (
+                        <ErrorText testID="routine-gone">{t('editor.goneWithChanges')}</ErrorText>
+                    )}
                     {status === 'failed' && <ErrorText>{t('storage.saveFailed')}</ErrorText>}
-                    {draft.isChecked && !draft.content && (
+                    {canEdit && draft.isChecked && !draft.content && (
                         <ErrorText>{t('editor.fixFields')}</ErrorText>
                     )}
                     <Wrap>
@@ -72,7 +69,7 @@ export const RoutineEditor = ({
                                 question={t('editor.deleteTitle')}
                                 consequence={t('editor.deleteBody')}
                                 testID="routine-delete"
-                                onDelete={remove}
+                                onDelete={saving.remove}
                             />
                         )}
                         {canEdit ? (
@@ -80,7 +77,7 @@ export const RoutineEditor = ({
                                 look="primary"
                                 label={t('common.save')}
                                 testID="routine-save"
-                                onPress={() => void save()}
+                                onPress={saving.save}
                             />
                         ) : (
                             <PillButton
@@ -97,16 +94,9 @@ export const RoutineEditor = ({
             {canEdit ? (
                 <DraftForm draft={draft} />
             ) : (
-                <>
-                    {saved && <Heading>{saved.name}</Heading>}
-                    <Hint>{t('editor.readOnly')}</Hint>
-                    {saved?.steps.map((step, index) => (
-                        <Card key={index} testID="routine-step">
-                            <Typography>{format.setup(step)}</Typography>
-                        </Card>
-                    ))}
-                </>
+                <LockedDraft draft={draft} isSaved={saved !== undefined && !draft.hasChanges} />
             )}
+            {status === 'conflict' && <ConflictDialog saving={saving} />}
             <DiscardGuard isOn={draft.hasChanges && status !== 'done'} />
         </ScreenLayout>
     );

@@ -1,61 +1,111 @@
 import { useState } from 'react';
 
-import { draftOfStep, readName, readSteps, type StepDraft } from '@/core/routineDraft';
-import { STEP_LIMITS, type CustomRoutine } from '@/core/routines';
+import {
+    draftOfStep,
+    isSameContent,
+    readLadder,
+    readName,
+    readStep,
+    readSteps,
+    type LadderDraft,
+    type RoutineContent,
+    type StepDraft,
+} from '@/core/routineDraft';
+import { STEP_LIMITS } from '@/core/routines';
 
 /** The key keeps a step's fields, and the focus in them, with the step as it moves. */
 type KeyedStep = StepDraft & { key: number };
 
-export interface RoutineDraft {
+/** A part of the form. A number is a step's key. */
+type Part = 'name' | number | 'ladder';
+
+interface Form {
+    /** The saved routine that this began as. */
+    origin: RoutineContent | undefined;
     name: string;
     steps: KeyedStep[];
+    /** Null while the ladder's form is closed. */
+    ladder: LadderDraft | null;
+    /** Whether mistakes are shown. */
+    isChecked: boolean;
+    nextKey: number;
+}
+
+export interface RoutineDraft extends Omit<Form, 'nextKey'> {
     /** How many more steps there is room for. */
     room: number;
     hasChanges: boolean;
-    /** Whether mistakes are shown. */
-    isChecked: boolean;
-    /** What would be saved, or null while there is a mistake. */
-    content: Pick<CustomRoutine, 'name' | 'steps'> | null;
+    /** What would be saved, an open ladder included, or null while there is a mistake. */
+    content: RoutineContent | null;
+    /** For the part's ScrollTarget. */
+    scrollRequestOf: (part: Part) => number;
     showMistakes: () => void;
     setName: (name: string) => void;
+    setLadder: (ladder: LadderDraft | null) => void;
     insert: (index: number, steps: StepDraft[]) => void;
     change: (index: number, patch: Partial<StepDraft>) => void;
     swapWithNext: (index: number) => void;
     remove: (index: number) => void;
 }
 
-/** The routine being edited, apart from the saved one. */
-export const useRoutineDraft = (saved: CustomRoutine | undefined): RoutineDraft => {
-    const [name, setName] = useState(saved?.name ?? '');
-    const [steps, setSteps] = useState(() =>
-        (saved?.steps ?? []).map((step, key) => ({ ...draftOfStep(step), key })),
-    );
-    const [isChecked, setIsChecked] = useState(false);
+const formOf = (origin: RoutineContent | undefined): Form => ({
+    origin,
+    name: origin?.name ?? '',
+    steps: (origin?.steps ?? []).map((step, key) => ({ ...draftOfStep(step), key })),
+    ladder: null,
+    isChecked: false,
+    nextKey: origin?.steps.length ?? 0,
+});
 
-    const splice = (index: number, count: number, added: KeyedStep[]): void =>
-        setSteps([...steps.slice(0, index), ...added, ...steps.slice(index + count)]);
-    const freeKey = Math.max(-1, ...steps.map(({ key }) => key)) + 1;
+const contentOf = ({ name, steps, ladder }: Form): RoutineContent | null => {
     const validName = readName(name);
-    const validSteps = readSteps(steps);
-    const areStepsAsSaved = saved
-        ? JSON.stringify(validSteps) === JSON.stringify(saved.steps)
-        : steps.length === 0;
+    const rungs = ladder ? readLadder(ladder) : [];
+    const validSteps = rungs && readSteps([...steps, ...rungs.map(draftOfStep)]);
+    return validName !== null && validSteps ? { name: validName, steps: validSteps } : null;
+};
+
+const firstMistakeIn = ({ name, steps, ladder }: Form): Part => {
+    if (readName(name) === null) return 'name';
+    return steps.find((step) => !readStep(step))?.key ?? (ladder ? 'ladder' : 'name');
+};
+
+/** The routine being edited, apart from the saved one. Until it is changed, it follows the saved one. */
+export const useRoutineDraft = (saved: RoutineContent | undefined): RoutineDraft => {
+    const [form, setForm] = useState(() => formOf(saved));
+    const [scroll, setScroll] = useState<{ part?: Part; request: number }>({ request: 0 });
+
+    const { origin, name, steps, ladder } = form;
+    const content = contentOf(form);
+    const hasChanges = origin
+        ? !isSameContent(content, origin)
+        : name.trim() !== '' || steps.length > 0 || ladder !== null;
+    if (!hasChanges && saved && !isSameContent(saved, origin)) setForm(formOf(saved));
+
+    const update = (patch: Partial<Form>): void => setForm((current) => ({ ...current, ...patch }));
+    const splice = (index: number, count: number, added: KeyedStep[]): void =>
+        update({ steps: [...steps.slice(0, index), ...added, ...steps.slice(index + count)] });
+    const scrollTo = (part: Part): void => setScroll({ part, request: scroll.request + 1 });
 
     return {
-        name,
-        steps,
-        room: STEP_LIMITS.max - steps.length,
-        hasChanges: name.trim() !== (saved?.name ?? '') || !areStepsAsSaved,
-        isChecked,
-        content: validName !== null && validSteps ? { name: validName, steps: validSteps } : null,
-        showMistakes: () => setIsChecked(true),
-        setName,
-        insert: (index, added) =>
-            splice(
-                index,
-                0,
-                added.map((step, place) => ({ ...step, key: freeKey + place })),
-            ),
+        ...form,
+        room: Math.max(0, STEP_LIMITS.max - steps.length),
+        hasChanges,
+        content,
+        scrollRequestOf: (part) => (part === scroll.part ? scroll.request : 0),
+        showMistakes: () => {
+            update({ isChecked: true });
+            scrollTo(firstMistakeIn(form));
+        },
+        setName: (typed) => update({ name: typed }),
+        setLadder: (changed) => {
+            update({ ladder: changed });
+            if (!ladder) scrollTo('ladder');
+        },
+        insert: (index, added) => {
+            const keyed = added.map((step, place) => ({ ...step, key: form.nextKey + place }));
+            update({ nextKey: form.nextKey + added.length });
+            splice(index, 0, keyed);
+        },
         change: (index, patch) => splice(index, 1, [{ ...steps[index], ...patch }]),
         swapWithNext: (index) => splice(index, 2, [steps[index + 1], steps[index]]),
         remove: (index) => splice(index, 1, []),

@@ -1,27 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { PatternPicker } from '@/components/patterns/PatternPicker';
-import { ErrorText } from '@/components/ui/Typography';
+import { ErrorText, Hint } from '@/components/ui/Typography';
 import { Card, Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
-import {
-    draftOfStep,
-    LADDER_LIMITS,
-    readLadder,
-    type LadderDraft,
-    type StepDraft,
-} from '@/core/routineDraft';
+import { draftOfStep, LADDER_LIMITS, readLadder, type LadderDraft } from '@/core/routineDraft';
 import { useI18n } from '@/hooks/useI18n';
 
-import { useEditorStyles } from '../styles';
+import type { RoutineDraft } from '../useRoutineDraft';
 import { NumberField } from './NumberField';
+import { SetupPickers } from './SetupPickers';
 
 interface LadderFormProps {
-    /** How many more steps the routine can take. */
-    room: number;
-    onApply: (steps: StepDraft[]) => void;
-    onClose: () => void;
+    draft: RoutineDraft;
+    ladder: LadderDraft;
 }
 
 const LABELS = {
@@ -34,31 +25,25 @@ const FIELD_ROWS = [
     ['start', 'end'],
     ['step', 'bars'],
 ] as const;
-const FIRST_LADDER: LadderDraft = {
-    patternId: 'classic',
-    start: '80',
-    end: '120',
-    step: '10',
-    bars: '4',
-};
 
-export const LadderForm = ({ room, onApply, onClose }: LadderFormProps): ReactElement => {
-    const st = useEditorStyles();
+export const LadderForm = ({ draft, ladder }: LadderFormProps): ReactElement => {
     const { t } = useI18n();
-    const [ladder, setLadder] = useState(FIRST_LADDER);
-    const [isChecked, setIsChecked] = useState(false);
+    const { room, setLadder } = draft;
+    const [wasApplied, setWasApplied] = useState(false);
+    const isChecked = wasApplied || draft.isChecked;
     const steps = readLadder(ladder);
-    const apply = (): void =>
-        steps && steps.length <= room ? onApply(steps.map(draftOfStep)) : setIsChecked(true);
+    const apply = (): void => {
+        if (!steps || steps.length > room) return setWasApplied(true);
+        draft.insert(draft.steps.length, steps.map(draftOfStep));
+        setLadder(null);
+    };
     return (
         <Card title={t('editor.ladder')}>
-            <View style={st.picker}>
-                <PatternPicker
-                    chosen={ladder.patternId}
-                    onChoose={(patternId) => setLadder({ ...ladder, patternId })}
-                    testID="ladder-pattern"
-                />
-            </View>
+            <SetupPickers
+                step={{ ...ladder, bpm: ladder.start }}
+                onChange={(patch) => setLadder({ ...ladder, ...patch })}
+                idPrefix="ladder"
+            />
             {FIELD_ROWS.map((fields) => (
                 <Wrap key={fields[0]}>
                     {fields.map((field) => (
@@ -79,8 +64,13 @@ export const LadderForm = ({ room, onApply, onClose }: LadderFormProps): ReactEl
                     {t('editor.longLadder', { steps: steps.length, room })}
                 </ErrorText>
             )}
+            <Hint>{t('editor.ladderSaved')}</Hint>
             <Wrap>
-                <PillButton label={t('common.cancel')} onPress={onClose} />
+                <PillButton
+                    label={t('common.cancel')}
+                    testID="ladder-cancel"
+                    onPress={() => setLadder(null)}
+                />
                 <PillButton
                     look="primary"
                     label={t('editor.ladderApply')}

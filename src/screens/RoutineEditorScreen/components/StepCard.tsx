@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PatternPicker } from '@/components/patterns/PatternPicker';
 import { Typography } from '@/components/ui/Typography';
 import { Card, Wrap } from '@/components/ui/containers';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -11,14 +10,15 @@ import { useI18n } from '@/hooks/useI18n';
 import { useEditorStyles } from '../styles';
 import type { RoutineDraft } from '../useRoutineDraft';
 import { NumberField } from './NumberField';
+import { SetupPickers } from './SetupPickers';
 
-export const StepCard = ({
-    draft,
-    index,
-}: {
+interface StepCardProps {
     draft: RoutineDraft;
     index: number;
-}): ReactElement => {
+    onRemove: () => void;
+}
+
+export const StepCard = ({ draft, index, onRemove }: StepCardProps): ReactElement => {
     const st = useEditorStyles();
     const { t } = useI18n();
     const step = draft.steps[index];
@@ -52,17 +52,15 @@ export const StepCard = ({
                         icon="trash-outline"
                         label={t('editor.remove', number)}
                         testID="step-delete"
-                        onPress={() => draft.remove(index)}
+                        onPress={onRemove}
                     />
                 </View>
             </Wrap>
-            <View style={st.picker}>
-                <PatternPicker
-                    chosen={step.patternId}
-                    onChoose={(patternId) => draft.change(index, { patternId })}
-                    testID="step-pattern"
-                />
-            </View>
+            <SetupPickers
+                step={step}
+                onChange={(patch) => draft.change(index, patch)}
+                idPrefix="step"
+            />
             <Wrap>
                 <NumberField
                     label={t('unit.bpm')}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ClickOptionsPicker } from '@/components/patterns/ClickOptionsPicker';
+import { PatternPicker } from '@/components/patterns/PatternPicker';
+import { previewOfStep, type StepDraft } from '@/core/routineDraft';
+import type { RunSetup } from '@/core/setup';
+
+import { useEditorStyles } from '../styles';
+
+interface SetupPickersProps {
+    step: StepDraft;
+    onChange: (patch: Partial<Omit<RunSetup, 'bpm' | 'bars'>>) => void;
+    idPrefix: string;
+}
+
+/** The parts of a step that are chosen and not typed. */
+export const SetupPickers = ({ step, onChange, idPrefix }: SetupPickersProps): ReactElement => (
+    <View style={useEditorStyles().picker}>
+        <PatternPicker
+            chosen={step.patternId}
+            onChoose={(patternId) => onChange({ patternId })}
+            testID={`${idPrefix}-pattern`}
+        />
+        <ClickOptionsPicker
+            setup={previewOfStep(step)}
+            onChange={onChange}
+            testID={`${idPrefix}-click-options`}
+        />
+    </View>
+);

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+
+import { isSameContent, type RoutineContent } from '@/core/routineDraft';
+import { useRoutines, useServices } from '@/hooks/useStores';
+
+import type { RoutineDraft } from './useRoutineDraft';
+
+export interface RoutineSaving {
+    /** `conflict`: another window has saved the routine since this draft began. */
+    status: 'editing' | 'writing' | 'conflict' | 'failed' | 'done';
+    save: () => void;
+    /** The three ways out of a conflict. */
+    saveAsCopy: () => void;
+    replace: () => void;
+    keepEditing: () => void;
+    remove: () => Promise<boolean>;
+}
+
+export const useRoutineSaving = (
+    routineId: string | undefined,
+    draft: RoutineDraft,
+): RoutineSaving => {
+    const { newId } = useServices();
+    const updateRoutine = useRoutines((state) => state.update);
+    const removeRoutine = useRoutines((state) => state.remove);
+    // Fixed here, so that a double press makes one routine.
+    const [freshId] = useState(newId);
+    const id = routineId ?? freshId;
+    const [status, setStatus] = useState<RoutineSaving['status']>('editing');
+
+    /** Asks `canReplace` of what is in storage at that moment, which the screen may not have heard of yet. */
+    const write = async (
+        toId: string,
+        canReplace: (stored: RoutineContent) => boolean,
+    ): Promise<void> => {
+        const { content } = draft;
+        if (!content) return draft.showMistakes();
+        setStatus('writing');
+        const now = new Date().toISOString();
+        let outcome: RoutineSaving['status'] = 'done';
+        const isWritten = await updateRoutine(toId, (stored) => {
+            if (stored && !canReplace(stored)) {
+                outcome = 'conflict';
+                return stored;
+            }
+            return {
+                ...content,
+                id: toId,
+                builtIn: false,
+                pro: true,
+                createdAt: stored?.createdAt ?? now,
+                updatedAt: now,
+            };
+        });
+        setStatus(isWritten ? outcome : 'failed');
+    };
+    const isNoNewer = (stored: RoutineContent): boolean =>
+        !routineId || isSameContent(stored, draft.origin) || isSameContent(stored, draft.content);
+
+    return {
+        status,
+        save: () => void write(id, isNoNewer),
+        saveAsCopy: () => void write(freshId, () => true),
+        replace: () => void write(id, () => true),
+        keepEditing: () => setStatus('editing'),
+        remove: async () => {
+            setStatus('writing');
+            const isRemoved = await removeRoutine(id);
+            setStatus(isRemoved ? 'done' : 'editing');
+            return isRemoved;
+        },
+    };
+};
