@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { useLocales } from 'expo-localization';
+
+import { PATTERN_IDS } from '@/core/patterns';
+import { createRunLog } from '@/storage/runLog';
 
 import { isShown, openApp, press, text, texts, view, wait } from '../helpers/app';
+import { createFaultyStore } from '../helpers/faultyStore';
+import { storedRun } from '../helpers/runs';
 
 const playOn = async (app, day, offsets = null) => {
     jest.setSystemTime(new Date(2027, 0, day, 12));
@@ -76,10 +82,10 @@ it('shows Pro the full stats, and a deleted run leaves the records but not the p
             'week-latest-accuracy',
             'week-before-accuracy',
         ].map(text),
-    ).toEqual(['2', '0.2 min', '200 BPM', '90%', '50%']);
+    ).toEqual(['2', '14 s', '200 BPM', '90%', '50%']);
     expect(view('trend-chart').props['aria-label']).toMatch(/50%; 80%; 100%$/);
     expect(view('minutes-chart').props['aria-label']).toBe(
-        'Minutes per day; Jan 6: 0.1 min; Jan 13: 0.1 min; Jan 14: 0.1 min',
+        'Minutes per day; Jan 6: 5 s; Jan 13: 5 s; Jan 14: 5 s',
     );
 
     await press(screen.getAllByTestId('history-item')[0]);
@@ -90,4 +96,65 @@ it('shows Pro the full stats, and a deleted run leaves the records but not the p
         ['80%', '3', '2'],
     );
     expect(isShown('clean-tempo-classic')).toBe(false);
+});
+
+const openStats = async (runs) => {
+    const storage = createFaultyStore();
+    const log = createRunLog(storage);
+    for (const run of runs) await log.add(run);
+    const app = await openApp({ storage, purchase: 'lifetime' });
+    await press('open-stats');
+    return app;
+};
+
+it('explains the run count beside a history whose runs were all deleted', async () => {
+    await openStats([storedRun(0)]);
+    await press('history-item', 'result-delete', 'prompt-confirm');
+    expect(['stats-run-count-value', 'history-empty'].map(text)).toEqual([
+        '1',
+        expect.stringMatching(/Deleted runs still count/),
+    ]);
+    expect(screen.queryByText('Finish a run to see stats')).toBeNull();
+});
+
+it('folds the records of many patterns', async () => {
+    await openStats(PATTERN_IDS.map((patternId, index) => storedRun(index, { patternId })));
+    expect([texts(/^record-/).length, text('records-fold')]).toEqual([
+        2,
+        expect.stringContaining('Show all (11)'),
+    ]);
+    await press('records-fold');
+    expect(texts(/^record-/)).toHaveLength(11);
+});
+
+it('keeps records with click options apart, and labels them and their runs', async () => {
+    await openStats([
+        storedRun(0, { bars: 4, offsetMs: 20 }),
+        storedRun(1, { bars: 4, clickOn: 'bar', silentBars: 2 }),
+    ]);
+    const label = 'Click once a bar · 2 silent bars in 4';
+    expect(texts(/^record-/).sort()).toEqual(['100%', '80%']);
+    expect(screen.getByText(label)).toBeOnTheScreen();
+    expect(texts('history-item').map((row) => row.includes(label))).toEqual([true, false]);
+});
+
+it('gives a long practice time in hours and minutes', async () => {
+    const hours = Array.from({ length: 11 }, (_, index) => storedRun(index, { bpm: 40, bars: 64 }));
+    await openStats(hours);
+    expect(text('stats-total-time')).toBe('1 h 10 min');
+});
+
+describe('dates', () => {
+    afterEach(() => useLocales.mockReturnValue([{ languageTag: 'en-US' }]));
+
+    it.each([
+        [['en-GB'], '6 Jan 2027, 12:00'],
+        [['en-US'], 'Jan 6, 2027, 12:00 PM'],
+        [['sw-KE', 'en-Latn-AU'], '6 Jan 2027, 12:00 pm'],
+        [['de-AT'], '6. Jän. 2027, 12:00'],
+    ])('on a %s system read %s', async (tags, date) => {
+        useLocales.mockReturnValue(tags.map((languageTag) => ({ languageTag })));
+        await openStats([storedRun(0)]);
+        expect(text('history-item').replace(/\s/g, ' ')).toContain(date);
+    });
 });

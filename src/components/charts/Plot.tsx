@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
-import { CHART_FONT, GUTTER } from '@/theme/metrics';
+import { CARD_INSET, CHART_FONT } from '@/theme/metrics';
 import { usePalette } from '@/theme/paletteContext';
 
 import { Typography } from '../ui/Typography';
@@ -23,19 +23,21 @@ export interface Scales {
     y: (value: number) => number;
 }
 
-interface PlotProps {
+export interface PlotProps {
     /** The chart in words, for screen readers. Left out where a control around it speaks for it. */
     description?: string;
     height: number;
     x: Axis;
     y: Axis;
     testID?: string;
+    /** Gets the x value under a finger that touches or drags. */
+    onTouch?: (xValue: number) => void;
     children: (scales: Scales) => ReactNode;
 }
 
 export const PLOT_MARGIN = { left: 36, right: 16, top: 8, bottom: 20 };
 /** A plot usually sits in a card on a screen. */
-export const PLOT_INSET = GUTTER + 14;
+export const PLOT_INSET = CARD_INSET;
 const LABEL = { fontFamily: CHART_FONT, fontSize: 11 };
 
 const scale =
@@ -57,12 +59,24 @@ export const countAxis = (largest: number, title?: string): Axis => {
 };
 
 /** Labelled axes around a drawing. */
-export const Plot = ({ description, height, x, y, testID, children }: PlotProps): ReactElement => {
+export const Plot = ({
+    description,
+    height,
+    x,
+    y,
+    testID,
+    onTouch,
+    children,
+}: PlotProps): ReactElement => {
     const st = useChartStyles();
     const palette = usePalette();
     const [width, onLayout] = useMeasuredWidth(PLOT_INSET);
     const { left, right, top, bottom } = PLOT_MARGIN;
     const scales = { x: scale(x, left, width - right), y: scale(y, height - bottom, top) };
+    const valueAt = (at: number): number =>
+        x.from + ((at - left) / (width - right - left)) * (x.to - x.from);
+    const touch = ({ nativeEvent }: GestureResponderEvent): void =>
+        onTouch?.(valueAt(nativeEvent.locationX));
     const access =
         description === undefined
             ? {}
@@ -112,6 +126,15 @@ export const Plot = ({ description, height, x, y, testID, children }: PlotProps)
                 <Typography size="caption" tone="secondary" isCentred>
                     {x.title}
                 </Typography>
+            )}
+            {onTouch && (
+                <View
+                    testID={testID && `${testID}-touch`}
+                    style={StyleSheet.absoluteFill}
+                    onStartShouldSetResponder={() => true}
+                    onResponderGrant={touch}
+                    onResponderMove={touch}
+                />
             )}
         </View>
     );

@@ -1,9 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { Message } from '@/components/layout/Message';
-import { useLayoutStyles } from '@/components/layout/styles';
 import { PracticeFigures } from '@/components/PracticeFigures';
 import { RunRow } from '@/components/RunReport/RunRow';
 import { Typography } from '@/components/ui/Typography';
@@ -18,10 +17,11 @@ import { useI18n } from '@/hooks/useI18n';
 import { FullStats } from './components/FullStats';
 import { RecordsPanel } from './components/RecordsPanel';
 import { VeiledStats } from './components/VeiledStats';
+import { useStatsStyles } from './styles';
 import { useHistory } from './useHistory';
 
 export const Stats = ({ navigation }: ScreenProps<'Stats'>): ReactElement => {
-    const layout = useLayoutStyles();
+    const st = useStatsStyles();
     const { t, format } = useI18n();
 
     const { practice, bests } = useProgress((state) => state.summary);
@@ -52,9 +52,9 @@ export const Stats = ({ navigation }: ScreenProps<'Stats'>): ReactElement => {
                 initialNumToRender={6}
                 windowSize={7}
                 onEndReached={loadMore}
-                contentContainerStyle={layout.content}
+                contentContainerStyle={st.list}
                 ListHeaderComponent={
-                    <Column>
+                    <Column style={st.listPart}>
                         <PracticeFigures idPrefix="stats-" />
                         <RecordsPanel records={records} />
                         {isVeiled && <VeiledStats />}
@@ -63,12 +63,16 @@ export const Stats = ({ navigation }: ScreenProps<'Stats'>): ReactElement => {
                     </Column>
                 }
                 renderItem={({ item: run }) => (
-                    <RunRow
-                        run={run}
-                        note={format.dateTime(new Date(run.startedAt))}
-                        testID="history-item"
-                        onPress={() => navigation.navigate('RunDetail', { run, canDelete: true })}
-                    />
+                    <View style={st.listPart}>
+                        <RunRow
+                            run={run}
+                            note={format.dateTime(new Date(run.startedAt))}
+                            testID="history-item"
+                            onPress={() =>
+                                navigation.navigate('RunDetail', { run, canDelete: true })
+                            }
+                        />
+                    </View>
                 )}
             />
         </ScreenLayout>

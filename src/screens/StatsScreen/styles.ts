@@ -1,4 +1,4 @@
-import { CARD_RADIUS, GAP, GUTTER } from '@/theme/metrics';
+import { CARD_RADIUS, GAP, GUTTER, ROUND } from '@/theme/metrics';
 import { themedSheet } from '@/theme/paletteContext';
 
 export const useStatsStyles = themedSheet((palette) => ({
@@ -10,6 +10,11 @@ export const useStatsStyles = themedSheet((palette) => ({
         borderRadius: CARD_RADIUS,
         backgroundColor: palette.ground,
     },
+    fold: { alignSelf: 'flex-start', maxWidth: '100%', borderRadius: ROUND },
+    foldText: { marginVertical: GAP, color: palette.text },
+    // Gaps are inside the rows, since the list does not count a container's when it skips rows.
+    list: { paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: GUTTER - GAP },
+    listPart: { paddingBottom: GAP },
     spread: { justifyContent: 'space-between' },
     veiled: { maxHeight: 330, overflow: 'hidden' },
     sketch: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, height: 40 },

@@ -1,22 +1,31 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
+import { Chip } from 'react-native-paper';
 
 import { Typography, Hint } from '@/components/ui/Typography';
 import { Figure } from '@/components/ui/Figure';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Card } from '@/components/ui/containers';
 import { recordKey, type PatternRecords } from '@/core/progress/records';
 import { gradeOf } from '@/core/scoring/ratings';
 import { useI18n } from '@/hooks/useI18n';
+import { usePalette } from '@/theme/paletteContext';
 
 import { useStatsStyles } from '../styles';
+
+/** More would push the charts far down the screen. */
+const FOLDED_PATTERNS = 2;
 
 export const RecordsPanel = ({ records }: { records: PatternRecords[] }): ReactElement => {
     const st = useStatsStyles();
     const { t, format } = useI18n();
+    const { ripple } = usePalette();
+    const [isUnfolded, setIsUnfolded] = useState(false);
+    const shown = isUnfolded ? records : records.slice(0, FOLDED_PATTERNS);
     return (
         <Card title={t('stats.records')}>
             {records.length === 0 && <Hint>{t('stats.noRecords')}</Hint>}
-            {records.map(({ patternId, records: bests }) => (
+            {shown.map(({ patternId, records: bests }) => (
                 <Column key={patternId} style={st.records}>
                     <Typography size="strong">{t(`pattern.${patternId}`)}</Typography>
                     <FlatList
@@ -39,6 +48,23 @@ export const RecordsPanel = ({ records }: { records: PatternRecords[] }): ReactE
                     />
                 </Column>
             ))}
+            {records.length > FOLDED_PATTERNS && (
+                <Chip
+                    mode="outlined"
+                    icon={({ size }) => (
+                        <Icon name={isUnfolded ? 'chevron-up' : 'chevron-down'} size={size} />
+                    )}
+                    rippleColor={ripple}
+                    style={st.fold}
+                    textStyle={st.foldText}
+                    testID="records-fold"
+                    onPress={() => setIsUnfolded(!isUnfolded)}
+                >
+                    {isUnfolded
+                        ? t('stats.fewerRecords')
+                        : t('stats.allRecords', { patterns: records.length })}
+                </Chip>
+            )}
         </Card>
     );
 };

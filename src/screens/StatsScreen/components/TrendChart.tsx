@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { dot, polyline } from '@/components/charts/marks';
-import { Plot, ticksAt } from '@/components/charts/Plot';
-import { Card } from '@/components/ui/containers';
+import { ticksAt } from '@/components/charts/Plot';
 import { dateOfDay } from '@/core/progress/practice';
 import { runAccuracy, type Run } from '@/core/run';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
+
+import { ReadableChart } from './ReadableChart';
 
 /** `runs` are oldest first. */
 export const TrendChart = ({ runs }: { runs: Run[] }): ReactElement => {
@@ -16,45 +17,45 @@ export const TrendChart = ({ runs }: { runs: Run[] }): ReactElement => {
     const accuracies = runs.map(runAccuracy);
     const last = runs.length - 1;
     const margin = Math.max(1, last) * 0.07;
+    const readingOf = (index: number): string =>
+        `${format.dateTime(new Date(runs[index].startedAt))}: ${format.accuracy(accuracies[index])}\n${format.setup(runs[index])}`;
     return (
-        <Card title={t('stats.trend')}>
-            <Plot
-                testID="trend-chart"
-                description={`${t('stats.trendAxis')}: ${accuracies.map(format.accuracy).join('; ')}`}
-                height={140}
-                x={{
-                    from: -margin,
-                    to: last + margin,
-                    ticks: ticksAt([...new Set([0, last])], (index) =>
-                        format.shortDate(dateOfDay(runs[index].day)),
-                    ),
-                    title: t('stats.trendAxis'),
-                }}
-                y={{
-                    from: 0,
-                    to: 100,
-                    ticks: ticksAt([0, 50, 100]),
-                    title: `${t('common.accuracy')} (%)`,
-                }}
-            >
-                {({ x, y }) => (
-                    <>
-                        <Path
-                            d={polyline(accuracies.map((value, index) => [x(index), y(value)]))}
-                            stroke={palette.accent}
-                            strokeWidth={2}
-                            strokeLinejoin="round"
-                            fill="none"
-                        />
-                        <Path
-                            d={accuracies
-                                .map((value, index) => dot(x(index), y(value), 2.5))
-                                .join('')}
-                            fill={palette.accent}
-                        />
-                    </>
-                )}
-            </Plot>
-        </Card>
+        <ReadableChart
+            title={t('stats.trend')}
+            values={accuracies}
+            readingOf={readingOf}
+            testID="trend-chart"
+            description={`${t('stats.trendAxis')}: ${accuracies.map(format.accuracy).join('; ')}`}
+            x={{
+                from: -margin,
+                to: last + margin,
+                ticks: ticksAt([...new Set([0, last])], (index) =>
+                    format.shortDate(dateOfDay(runs[index].day)),
+                ),
+                title: t('stats.trendAxis'),
+            }}
+            y={{
+                from: 0,
+                to: 100,
+                ticks: ticksAt([0, 50, 100]),
+                title: `${t('common.accuracy')} (%)`,
+            }}
+        >
+            {({ x, y }) => (
+                <>
+                    <Path
+                        d={polyline(accuracies.map((value, index) => [x(index), y(value)]))}
+                        stroke={palette.accent}
+                        strokeWidth={2}
+                        strokeLinejoin="round"
+                        fill="none"
+                    />
+                    <Path
+                        d={accuracies.map((value, index) => dot(x(index), y(value), 2.5)).join('')}
+                        fill={palette.accent}
+                    />
+                </>
+            )}
+        </ReadableChart>
     );
 };
