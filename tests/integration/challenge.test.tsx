@@ -108,3 +108,33 @@ it('loads and plays the largest code', async () => {
         '25%',
     ]);
 });
+
+it('refuses a huge paste at once', async () => {
+    await openApp();
+    getStringAsync.mockResolvedValue(writeShareCode(WALTZ).padEnd(1_000_000, ' x'));
+    await press('open-challenge', 'challenge-paste');
+    expect([text('challenge-error'), view('challenge-input').props.value.length]).toEqual([
+        "This code can't be read",
+        20_001,
+    ]);
+    expect(screen.getByText(/longer than 20,000 characters/)).toBeOnTheScreen();
+});
+
+it('loads a code with click options on a second device, and plays with them', async () => {
+    const sender = await openApp();
+    await press('click-options', 'click-on-backbeat', 'silent-bars-1', 'go-back');
+    await sender.playRun(10);
+    const { clicks } = sender.clock();
+    setStringAsync.mockResolvedValue(true);
+    await press('result-share');
+    const code = text('share-code');
+    screen.unmount();
+
+    const friend = await openApp();
+    await load(code);
+    expect(text('challenge-preview')).toContain('Click on 2 and 4 · 1 silent bar in 4');
+    await press('challenge-play');
+    expect([friend.clock().clicks, clicks.length]).toEqual([clicks, 4 + 3 * 2 + 1]);
+    await friend.tapAlong(20);
+    expect(['shadow-accuracy', 'result-accuracy'].map(text)).toEqual(['100%', '80%']);
+});

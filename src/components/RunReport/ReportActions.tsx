@@ -1,10 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, ScrollView, Share } from 'react-native';
 
 import type { Run } from '@/core/run';
 import { writeShareCode } from '@/core/shareCode';
 import { useI18n } from '@/hooks/useI18n';
+import { copyText } from '@/services/clipboard';
 
 import { Typography } from '../ui/Typography';
 import { Row, Wrap } from '../ui/containers';
@@ -26,7 +26,7 @@ export const ReportActions = ({ run, before, after }: ReportActionsProps): React
 
     const share = async (): Promise<void> => {
         const code = writeShareCode({ ...run, strayCount: run.strayTimesMs.length });
-        setShared({ code, isCopied: await setStringAsync(code).catch(() => false) });
+        setShared({ code, isCopied: await copyText(code) });
     };
 
     return (

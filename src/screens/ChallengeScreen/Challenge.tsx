@@ -15,6 +15,9 @@ import { useLocks } from '@/hooks/useLocks';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
 
+/** Just enough to tell that a text is too long. Laying out a huge one would freeze the screen. */
+const FIELD_LENGTH = MAX_PASTE_LENGTH + 1;
+
 const Preview = ({ shadow }: { shadow: Shadow }): ReactElement => {
     const { t, format } = useI18n();
     const { accuracyPct, grade } = scoreOffsets(shadow.offsets, shadow.strayCount);
@@ -43,8 +46,8 @@ export const Challenge = ({ navigation }: ScreenProps<'Challenge'>): ReactElemen
     const shadow = typeof loaded === 'object' ? loaded : null;
 
     const edit = (typed: string): void => {
-        setText(typed);
-        setLoaded(null);
+        setText(typed.slice(0, FIELD_LENGTH));
+        setLoaded(typed.length > MAX_PASTE_LENGTH ? 'unreadable' : null);
     };
     const load = (): void => {
         Keyboard.dismiss();
@@ -97,6 +100,7 @@ export const Challenge = ({ navigation }: ScreenProps<'Challenge'>): ReactElemen
                 label={t('challenge.field')}
                 value={text}
                 onChangeText={edit}
+                maxLength={FIELD_LENGTH}
                 multiline
                 autoCorrect={false}
                 autoCapitalize="none"
