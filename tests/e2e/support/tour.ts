@@ -52,6 +52,8 @@ export const tour = async (page, app, look) => {
     await lookAt('home', 'ad-banner');
     await press('pattern-picker');
     await lookAt('patterns', 'pattern-9-8');
+    await press('go-back', 'click-options');
+    await lookAt('click-options', 'silent-bars-3');
     await press('go-back', 'open-stats');
     await lookAt('stats-empty', 'stats-empty');
     await press('go-back', 'open-settings');
@@ -92,15 +94,22 @@ export const tour = async (page, app, look) => {
 
     await press('result-home', 'open-paywall');
     await lookAt('paywall', 'buy-lifetime');
-    await press('buy-lifetime', 'open-stats');
+    await press('buy-lifetime');
+    await lookAt('bought', 'pro-unlocked');
+    await press('open-stats');
     await lookAt('stats-pro', 'stats-longest-streak');
+    await press('trend-chart');
     await lookDown('history', 'trend-chart');
     await press('history-item', 'result-delete');
     await lookAt('delete', 'prompt-confirm');
-    await press('prompt-close', 'go-back', 'go-back', 'open-routines', 'routine-new', 'step-add');
+    await press('prompt-close', 'go-back', 'go-back', 'open-routines', 'routine-view');
+    await lookAt('steps', 'routine-start');
+    await press('go-back', 'routine-new', 'step-add');
     await id('step-bars').fill('1');
-    await press('step-add', 'ladder-open', 'routine-save');
-    await lookAt('editor', 'ladder-apply');
+    await press('step-add', 'step-add', 'step-delete', 'ladder-open');
+    await lookAt('ladder', 'step-undo');
+    await press('ladder-cancel', 'routine-save');
+    await lookAt('editor', 'routine-name');
     await id('routine-name').fill('Paradiddles before the Friday rehearsal');
     await press('routine-save');
     await lookAt('routines', 'routine-edit');
