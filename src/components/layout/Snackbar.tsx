@@ -47,6 +47,7 @@ const Bar = ({ text, action, hide, testID }: Shown): ReactElement => {
             visible
             duration={Infinity}
             elevation={0}
+            maxFontSizeMultiplier={2}
             action={action && { ...action, contentStyle: st.snackbarAction }}
             aria-live="off"
             wrapperStyle={st.snackbarFrame}

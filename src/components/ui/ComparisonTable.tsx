@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { View, type TextProps } from 'react-native';
 
+import { clamp } from '@/core/numbers';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { CARD_INSET, GAP } from '@/theme/metrics';
 
@@ -23,14 +24,24 @@ export const ComparisonTable = <Side,>({
 }: ComparisonTableProps<Side>): ReactElement => {
     const st = useUiStyles();
     const [width, onLayout] = useMeasuredWidth(CARD_INSET);
-    const cell = [st.tableCell, { minWidth: width / (sides.length + 1) - GAP }];
+    // Every column is as wide as the widest cell, up to an equal share of a whole line.
+    const [widest, setWidest] = useState(0);
+    const maxWidth = (width + GAP) / sides.length - GAP;
+    const cell: TextProps = {
+        style: [
+            st.tableCell,
+            { minWidth: clamp(widest, width / (sides.length + 1) - GAP, maxWidth), maxWidth },
+        ],
+        onLayout: ({ nativeEvent: { layout } }) =>
+            setWidest((known) => Math.max(known, Math.floor(layout.width))),
+    };
     return (
         <View role="table" onLayout={onLayout}>
             <View role="row" style={st.tableRow}>
                 <View role="cell" style={st.tableLabel} />
                 <View style={st.tableCells}>
                     {sides.map(({ name }) => (
-                        <Hint key={name} role="columnheader" style={cell}>
+                        <Hint key={name} role="columnheader" {...cell}>
                             {name}
                         </Hint>
                     ))}
@@ -47,7 +58,7 @@ export const ComparisonTable = <Side,>({
                                 key={side.name}
                                 role="cell"
                                 size="strong"
-                                style={cell}
+                                {...cell}
                                 testID={side.testID && row.testID && `${side.testID}-${row.testID}`}
                             >
                                 {row.valueOf(side.of)}

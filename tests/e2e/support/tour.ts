@@ -41,6 +41,12 @@ export const tour = async (page, app, look) => {
         await id(testId).waitFor();
         await look(name);
     };
+    const lookAtSnackbar = async (name, testId) => {
+        await id(testId).waitFor();
+        // It fades in.
+        await page.clock.runFor(300);
+        await look(name);
+    };
     const lookMidRun = async (name, start, beat) => {
         await app.pressAndHold(start);
         const beatsMs = await app.queueTouches(HUMAN_MS);
@@ -90,16 +96,18 @@ export const tour = async (page, app, look) => {
     await lookAt('challenge', 'challenge-preview');
     await lookMidRun('shadow', 'challenge-play', 8);
     await page.clock.resume();
-    await lookAt('comparison', 'shadow-accuracy');
+    await id('shadow-accuracy').waitFor();
+    await lookDown('comparison', 'comparison');
 
     await press('result-home', 'open-paywall');
     await lookAt('paywall', 'buy-lifetime');
     await press('buy-lifetime');
-    await lookAt('bought', 'pro-unlocked');
+    await lookAtSnackbar('bought', 'pro-unlocked');
     await press('open-stats');
     await lookAt('stats-pro', 'stats-longest-streak');
     await press('trend-chart');
     await lookDown('history', 'trend-chart');
+    await lookDown('weeks', 'week-latest-runs');
     await press('history-item', 'result-delete');
     await lookAt('delete', 'prompt-confirm');
     await press('prompt-close', 'go-back', 'go-back', 'open-routines', 'routine-view');
@@ -107,7 +115,7 @@ export const tour = async (page, app, look) => {
     await press('go-back', 'routine-new', 'step-add');
     await id('step-bars').fill('1');
     await press('step-add', 'step-add', 'step-delete', 'ladder-open');
-    await lookAt('ladder', 'step-undo');
+    await lookAtSnackbar('ladder', 'step-undo');
     await press('ladder-cancel', 'routine-save');
     await lookAt('editor', 'routine-name');
     await id('routine-name').fill('Paradiddles before the Friday rehearsal');
