@@ -6,10 +6,11 @@ const listen = (type: keyof WindowEventMap, listener: (event: Event) => void): (
 let hasAsked = false;
 
 export const askToKeepData = (): void => {
-    // Firefox puts the question to the player, so it is asked once. A page on plain HTTP cannot ask.
-    if (hasAsked || !isSecureContext) return;
+    // Firefox puts the question to the player, so it is asked once.
+    if (hasAsked) return;
     hasAsked = true;
-    navigator.storage.persist().catch(() => undefined);
+    // Plain HTTP, WebKitGTK and older Safari lack it.
+    (navigator.storage as Partial<StorageManager> | undefined)?.persist?.().catch(() => undefined);
 };
 
 export const askBeforeLeaving = (hasUnsaved: () => boolean): (() => void) =>
