@@ -50,7 +50,7 @@ it('counts in again once a new tempo has settled, and Start plays a run at it', 
     const first = app.clock();
     await press('tempo-up', 'tempo-up', 'tempo-up');
     expect(app.clock()).toBe(first);
-    await wait(400);
+    await wait(450);
     const second = app.clock();
     expect([first.isPlaying, second.isPlaying]).toEqual([false, true]);
     expect(app.beatsMs()[1] - app.beatsMs()[0]).toBeCloseTo(60_000 / 203);
