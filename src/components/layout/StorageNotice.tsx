@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useHealth, usePreferences, useProgress, useStores } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
@@ -21,16 +22,21 @@ interface NoticeProps {
     children?: ReactNode;
 }
 
-const Notice = ({ message, testID, status, children, ...action }: NoticeProps): ReactElement => (
-    <Card style={useLayoutStyles().notice}>
-        <ErrorText testID={testID}>{message}</ErrorText>
-        {status}
-        <Wrap>
-            <PillButton testID={`${testID}-action`} {...action} />
-            {children}
-        </Wrap>
-    </Card>
-);
+const Notice = ({ message, testID, status, children, ...action }: NoticeProps): ReactElement => {
+    const st = useLayoutStyles();
+    return (
+        <View style={st.noticeFrame}>
+            <Card style={st.notice}>
+                <ErrorText testID={testID}>{message}</ErrorText>
+                {status}
+                <Wrap>
+                    <PillButton testID={`${testID}-action`} {...action} />
+                    {children}
+                </Wrap>
+            </Card>
+        </View>
+    );
+};
 
 /** A notice with the ways out of a full store. */
 const FullStoreNotice = (notice: NoticeProps): ReactElement => {
