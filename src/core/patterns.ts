@@ -82,17 +82,3 @@ export const placeOf = (
         subdivision: SUBDIVISIONS[(twelfths % 12) as keyof typeof SUBDIVISIONS],
     };
 };
-
-const FRACTIONS: Record<Subdivision, string> = {
-    beat: '',
-    e: '¼',
-    trip: '⅓',
-    and: '½',
-    let: '⅔',
-    a: '¾',
-};
-
-export const positionLabel = (pattern: Pattern, position: number): string => {
-    const { count, subdivision } = placeOf(pattern, position);
-    return `${count}${FRACTIONS[subdivision]}`;
-};

@@ -3,6 +3,7 @@ import { asSounded, barClicks, isSilentBar } from './clickOptions';
 import { clamp, range } from './numbers';
 import { PATTERNS, quartersPerBar, type Pattern } from './patterns';
 import { beatCount, setupDurationMs, type RunSetup } from './setup';
+import { countUpTo } from './sorted';
 
 export const COUNT_IN_BEATS = 4;
 
@@ -75,16 +76,8 @@ export const barAt = ({ barMs, bars }: BeatSchedule, timeMs: number): number =>
     clamp(Math.floor(timeMs / barMs), 0, bars - 1);
 
 /** How many beats fall at or before `timeMs`. */
-export const beatsUpTo = ({ beatTimesMs }: BeatSchedule, timeMs: number): number => {
-    let low = 0;
-    let high = beatTimesMs.length;
-    while (low < high) {
-        const middle = (low + high) >> 1;
-        if (beatTimesMs[middle] <= timeMs) low = middle + 1;
-        else high = middle;
-    }
-    return low;
-};
+export const beatsUpTo = ({ beatTimesMs }: BeatSchedule, timeMs: number): number =>
+    countUpTo(beatTimesMs, timeMs);
 
 /** The index of the beat nearest to `timeMs`; the earlier of two that are equally near. */
 export const nearestBeat = (schedule: BeatSchedule, timeMs: number): number => {

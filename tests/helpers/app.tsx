@@ -52,6 +52,7 @@ export const openApp = async ({
     storage = createFaultyStore(),
     route = SPEAKER,
     outputLatencyMs = 0,
+    clockErrorMs = 0,
     preferences = { bars: 4, bpm: 200 },
     purchase,
     ...overrides
@@ -68,7 +69,7 @@ export const openApp = async ({
     const clocks = [];
     const services = {
         storage,
-        createClock: () => clocks[clocks.push(createFakeClock(outputLatencyMs)) - 1],
+        createClock: () => clocks[clocks.push(createFakeClock(outputLatencyMs, clockErrorMs)) - 1],
         routes: createFakeRoutes(route),
         billing: createLocalBilling(createPurchaseLedger(storage)),
         ads: createLocalAds(),

@@ -1,5 +1,5 @@
 /** The spec's stand-in Clock. It runs on Jest's fake time, so the test decides every millisecond. */
-export const createFakeClock = (outputLatencyMs = 0) => {
+export const createFakeClock = (outputLatencyMs = 0, errorMs = 0) => {
     let startedAt = null;
     let endTimer;
     const clock = {
@@ -20,7 +20,7 @@ export const createFakeClock = (outputLatencyMs = 0) => {
         timeOfEvent: (stampMs) => (startedAt === null ? null : stampMs - startedAt),
         now: () => clock.timeOfEvent(performance.now()),
         outputLatencyMs: () => outputLatencyMs,
-        errorMs: () => 0,
+        errorMs: () => errorMs,
         /** The time stamp of a moment on this clock. */
         stampOf: (timeMs) => startedAt + timeMs,
     };

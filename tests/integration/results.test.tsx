@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { isShown, openApp, press, text, view } from '../helpers/app';
+import { isShown, openApp, press, text, texts, view } from '../helpers/app';
 
 it('explains a rushed run, and compares the next with it', async () => {
     const app = await openApp();
@@ -41,11 +41,19 @@ it('shows dashes and no record for a run without taps', async () => {
     expect(isShown('result-new-best')).toBe(false);
 });
 
-it('offers a faster tempo after a clean run', async () => {
-    const app = await openApp();
+it('retries 5 BPM faster or slower, within the limits, and Home follows', async () => {
+    const app = await openApp({ preferences: { bars: 4, bpm: 238 } });
     await app.playRun(0);
     await press('result-faster');
-    expect(text('run-tempo')).toBe('205 BPM');
+    await app.tapAlong(0);
+    expect([isShown('result-faster'), text('advice-clean')]).toEqual([
+        false,
+        expect.stringMatching(/top tempo/),
+    ]);
+    await press('result-slower');
+    expect(text('run-tempo')).toContain('235 BPM');
+    await app.restart();
+    expect(text('tempo-value')).toBe('235');
 });
 
 it('takes steady, far-late taps for headphone delay, and leaves the calibration alone', async () => {
@@ -62,13 +70,86 @@ it('reads any beat, and replays the run with its click', async () => {
     fireEvent(view('replay-chart'), 'accessibilityAction', {
         nativeEvent: { actionName: 'increment' },
     });
-    expect(text('replay-reading')).toBe('Bar 1, beat 2: MISS');
+    expect(text('replay-reading')).toBe('Bar 1 · Beat 2: MISS');
     await press('replay-toggle');
-    await app.reach(app.beatsMs()[9] + 70);
+    await app.reach(
+        app.clock().clicks.filter(({ accent }) => accent === 'plain' || accent === 'strong')[9]
+            .timeMs + 70,
+    );
     expect([isShown('timeline'), text('replay-reading')]).toEqual([
         true,
-        'Bar 3, beat 2: GREAT +18 ms',
+        'Bar 3 · Beat 2: GREAT +18 ms',
     ]);
     await press('result-home');
     expect(app.clock().isPlaying).toBe(false);
+});
+
+it.each([
+    ['classic', 120, () => -130, ['You are rushing by 130 ms']],
+    ['gallop', 240, () => 35, ['You are dragging by 35 ms']],
+    [
+        'gallop',
+        100,
+        (beat) => (beat % 3 === 2 ? -47 : -25),
+        ['You are rushing by 25 ms', 'The “a” of each beat comes 22 ms earlier than the rest'],
+    ],
+    [
+        'classic',
+        100,
+        (beat) => (beat % 4 === 2 ? -115 : 0),
+        ['Beat 3 comes 115 ms earlier than the rest'],
+    ],
+    ['classic', 100, (beat) => (beat % 4 === 2 ? null : 0), ['Beat 3 is missing (4 of 4)']],
+    [
+        'shuffle',
+        100,
+        (beat) => ([1, 3, 4, 6].includes(beat % 7) ? -100 : 0),
+        ['The swung notes come 100 ms early, so it is straight, not swung'],
+    ],
+    [
+        'classic',
+        100,
+        (beat) => beat * (600 / 1.01 - 600),
+        ['You played at 101 BPM, and ended 89 ms earlier than you began'],
+    ],
+])('tells a player of %s at %i BPM of their habit (%#)', async (patternId, bpm, offsets, told) => {
+    const app = await openApp({ preferences: { patternId, bpm, bars: 4 } });
+    await app.playRun(offsets);
+    expect(texts(/^advice-/).map((finding) => finding.split(':')[0])).toEqual(told);
+});
+
+it('shows the reading beside the score’s drift where they differ, and charts the reading', async () => {
+    const app = await openApp({ preferences: { bars: 4 } });
+    await app.playRun((beat) => (beat % 4 === 2 ? -115 : 0));
+    expect(['result-drift', 'reading-drift'].map(text)).toEqual(['0 ms', '−29 ms early']);
+    expect(text('result-tendency')).toMatch(/Rushing.*The score sees only/);
+    expect(text('result-tendency')).not.toMatch(/Centred/);
+    expect(view('histogram').props['aria-label']).toBe(
+        'Mean −29 ms; −120 ms: 4 taps; 0 ms: 12 taps',
+    );
+});
+
+it.each([
+    [3, false],
+    [8.2, true],
+])('with a clock sure to %p ms, has a line about it: %p', async (errorMs, hasLine) => {
+    const app = await openApp({ clockErrorMs: errorMs });
+    await app.playRun(0);
+    expect(texts('result-clock')).toEqual(
+        hasLine ? ['The sound’s clock was sure only to ±9 ms in this run.'] : [],
+    );
+});
+
+it('replays the player’s own taps against the click, from the chosen bar', async () => {
+    const app = await openApp();
+    await app.playRun((beat) => (beat === 13 ? null : -20));
+    for (let beat = 0; beat < 14; beat++)
+        fireEvent(view('replay-chart'), 'accessibilityAction', {
+            nativeEvent: { actionName: 'increment' },
+        });
+    await press('replay-toggle');
+    const { clicks } = app.clock();
+    expect(
+        clicks.map(({ accent, timeMs }) => `${accent} ${timeMs - clicks[1].timeMs}`).join(),
+    ).toBe('tap -20,strong 0,plain 300,tap 580,plain 600,tap 880,plain 900');
 });

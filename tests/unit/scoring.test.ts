@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { clamp, sum } from '@/core/numbers';
-import { PATTERN_IDS, PATTERNS, positionLabel } from '@/core/patterns';
+import { PATTERN_IDS, PATTERNS, placeOf } from '@/core/patterns';
 import { scheduleBeats } from '@/core/schedule';
 import { nextGrade, rate, RATINGS, shownAccuracy } from '@/core/scoring/ratings';
 import { scoreOffsets, standingOf } from '@/core/scoring/score';
@@ -162,9 +162,11 @@ it.each([
 });
 
 it('the patterns have the positions and accents that share codes rely on', () => {
+    const FRACTIONS = { beat: '', trip: '⅓', and: '½', let: '⅔', a: '¾' };
+    const label = ({ count, subdivision }) => count + FRACTIONS[subdivision];
     const counted = (id) =>
         PATTERNS[id].accents
-            .map((isAccent, at) => (isAccent ? '>' : '') + positionLabel(PATTERNS[id], at))
+            .map((isAccent, at) => (isAccent ? '>' : '') + label(placeOf(PATTERNS[id], at)))
             .join(' ');
     expect(
         Object.fromEntries(

@@ -1,72 +1,60 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { adviseOn } from '@/core/analysis/advice';
-import { PATTERNS, positionLabel } from '@/core/patterns';
+import { TOLD_FINDINGS, type Advice } from '@/core/analysis/advice';
+import { isOutputFault, isUnreadable, type Finding } from '@/core/analysis/findings';
 import type { Run } from '@/core/run';
-import { setupOf } from '@/core/setup';
-import { useLocks } from '@/hooks/useLocks';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { usePreferences } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
-import { Typography } from '../ui/Typography';
-import { Icon } from '../ui/Icon';
-import { Card, Row } from '../ui/containers';
-import { PillButton } from '../ui/PillButton';
+import { Card, Column, Row } from '../ui/containers';
+import { Icon, type IconName } from '../ui/Icon';
+import { Hint, Typography } from '../ui/Typography';
+import { findingText } from './findingText';
 import { useReportStyles } from './styles';
 
-export const AdvicePanel = ({ run }: { run: Run }): ReactElement => {
+interface AdvicePanelProps {
+    run: Run;
+    advice: Advice;
+    /** What to do next. */
+    children: ReactNode;
+}
+
+const iconOf = (finding: Finding): IconName => {
+    if (isOutputFault(finding)) return 'headset-outline';
+    return finding.kind === 'clean' ? 'checkmark-circle-outline' : 'bulb-outline';
+};
+
+export const AdvicePanel = ({ run, advice, children }: AdvicePanelProps): ReactElement => {
     const st = useReportStyles();
-    const { t, format } = useI18n();
-    const navigation = useAppNavigation();
-    const home = usePreferences((state) => state.setup);
-    const changeSetup = usePreferences((state) => state.changeSetup);
-    const { unlessLocked } = useLocks();
-    const advice = useMemo(() => adviseOn(run), [run]);
-
-    const playAt = (bpm: number): void =>
-        unlessLocked(run, () => {
-            // Home moves up with the player only if this run was Home's own choice.
-            const isHomeChoice =
-                !run.challengeOfRunCode &&
-                !run.routineId &&
-                home.bpm === run.bpm &&
-                home.patternId === run.patternId;
-            if (isHomeChoice) changeSetup({ bpm });
-            navigation.replace('Play', { setup: { ...setupOf(run), bpm } });
-        });
-
+    const i18n = useI18n();
+    const { t, format } = i18n;
+    const { findings, praise, reading, tendency } = advice;
+    const hasRival = reading.rivalOffsetMs !== null && !findings.some(isUnreadable);
     return (
         <Card style={st.advice}>
-            <Row>
-                <Icon
-                    name={advice.kind === 'delay' ? 'headset-outline' : 'bulb-outline'}
-                    tone="accent"
-                />
-                <Typography testID="result-advice">
-                    {t(`advice.${advice.kind}`, {
-                        size: 'ms' in advice ? format.ms(advice.ms) : '',
-                        position:
-                            'position' in advice
-                                ? positionLabel(PATTERNS[run.patternId], advice.position)
-                                : '',
-                    })}
-                </Typography>
+            <Row style={st.adviceRow}>
+                <Icon name={iconOf(findings[0])} tone="accent" />
+                <Column testID="result-advice" style={st.findings}>
+                    {findings.slice(0, TOLD_FINDINGS).map((finding, index) => (
+                        <Typography key={index} testID={`advice-${finding.kind}`}>
+                            {findingText(i18n, run, finding)}
+                        </Typography>
+                    ))}
+                    {hasRival && (
+                        <Hint testID="result-either">
+                            {t('advice.either', {
+                                first: format.offset(tendency.driftMs),
+                                second: format.offset(reading.rivalOffsetMs),
+                            })}
+                        </Hint>
+                    )}
+                    {praise && !(praise.kind === 'centred' && run.isDriftRelative) && (
+                        <Typography size="small" tone="perfect" testID="result-praise">
+                            {t(`praise.${praise.kind}`, { size: format.ms(praise.ms) })}
+                        </Typography>
+                    )}
+                </Column>
             </Row>
-            {advice.kind === 'delay' && (
-                <PillButton
-                    label={t('common.calibrate')}
-                    testID="result-calibrate"
-                    onPress={() => navigation.navigate('Calibration')}
-                />
-            )}
-            {advice.kind === 'clean' && (
-                <PillButton
-                    label={t('results.tryTempo', { tempo: format.tempo(advice.nextBpm) })}
-                    testID="result-faster"
-                    onPress={() => playAt(advice.nextBpm)}
-                />
-            )}
+            {children}
         </Card>
     );
 };

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { Path, Rect } from 'react-native-svg';
 
-import { BIN_MS, histogramOf } from '@/core/analysis/breakdown';
-import { MATCH_WINDOW_MS, rate, type Offset } from '@/core/scoring/ratings';
+import { binWidthOf, histogramOf, reachOf } from '@/core/analysis/breakdown';
+import { rate, type Offset } from '@/core/scoring/ratings';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
 import { upright } from '../charts/marks';
-import { countAxis, Plot, ticksAt } from '../charts/Plot';
+import { countAxis, Plot } from '../charts/Plot';
 import { Hint } from '../ui/Typography';
 import { Card } from '../ui/containers';
-
-const REACH_MS = MATCH_WINDOW_MS + BIN_MS / 2;
+import { offsetTicks } from './offsetAxis';
 
 export const Histogram = ({
     offsets,
@@ -22,6 +21,8 @@ export const Histogram = ({
 }): ReactElement => {
     const palette = usePalette();
     const { t, format } = useI18n();
+    const reachMs = reachOf(offsets);
+    const binMs = binWidthOf(offsets);
     const bins = histogramOf(offsets).filter(({ count }) => count > 0);
     const counts = countAxis(Math.max(...bins.map(({ count }) => count)));
     const meanText = t('chart.mean', { offset: format.offset(driftMs) });
@@ -35,9 +36,9 @@ export const Histogram = ({
                 description={[meanText, ...binTexts].join('; ')}
                 height={130}
                 x={{
-                    from: -REACH_MS,
-                    to: REACH_MS,
-                    ticks: ticksAt([-100, -50, 0, 50, 100], format.signed),
+                    from: -reachMs - binMs / 2,
+                    to: reachMs + binMs / 2,
+                    ticks: offsetTicks(reachMs, format),
                     title: `← ${t('common.early')}  ·  ${t('unit.ms')}  ·  ${t('common.late')} →`,
                 }}
                 y={counts}
@@ -47,8 +48,8 @@ export const Histogram = ({
                         {bins.map(({ centreMs, count }) => (
                             <Rect
                                 key={centreMs}
-                                x={x(centreMs - BIN_MS / 2) + 1}
-                                width={x(BIN_MS) - x(0) - 2}
+                                x={x(centreMs - binMs / 2) + 1}
+                                width={x(binMs) - x(0) - 2}
                                 y={y(count)}
                                 height={y(0) - y(count)}
                                 rx={2}

@@ -1,39 +1,43 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path, Rect } from 'react-native-svg';
 
+import { reachOf } from '@/core/analysis/breakdown';
+import type { Reading } from '@/core/analysis/reading';
 import { range } from '@/core/numbers';
-import type { BeatSchedule } from '@/core/schedule';
-import { MATCH_WINDOW_MS, type Offset } from '@/core/scoring/ratings';
+import { nearestBeat, type BeatSchedule } from '@/core/schedule';
+import { rate, type Offset } from '@/core/scoring/ratings';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
 import { RATING_BANDS } from '../charts/bands';
-import { cross, diamond, dot, upright } from '../charts/marks';
-import { Plot, ticksAt } from '../charts/Plot';
+import { cross, diamond, dot, polyline } from '../charts/marks';
+import { Plot } from '../charts/Plot';
 import { RatedDots } from '../charts/RatedDots';
+import { offsetTicks } from './offsetAxis';
 
 interface OffsetChartProps {
     schedule: BeatSchedule;
-    offsets: readonly Offset[];
+    reading: Reading;
     shadow?: readonly Offset[];
-    chosenBeat: number | null;
 }
 
-/** Misses sit in a row of their own above the bands, since they have no offset. */
-const MISS_ROW_MS = MATCH_WINDOW_MS + 14;
 const MOST_BAR_TICKS = 8;
 const CROWDED_BEATS = 100;
 
-/** The whole run: each beat's offset against time, over the rating bands. */
-export const OffsetChart = ({
-    schedule,
-    offsets,
-    shadow,
-    chosenBeat,
-}: OffsetChartProps): ReactElement => {
+const Drawing = ({ schedule, reading, shadow }: OffsetChartProps): ReactElement => {
     const palette = usePalette();
     const { t, format } = useI18n();
     const { beatTimesMs: times, bars, barMs, durationMs } = schedule;
+    const { offsets, gaps } = reading;
+    const extras = (reading.isMashed ? [] : reading.extraTimesMs).map((timeMs) => ({
+        timeMs,
+        offsetMs: timeMs - times[nearestBeat(schedule, timeMs)],
+    }));
+    const reachMs = reachOf([
+        ...offsets,
+        ...extras.map(({ offsetMs }) => offsetMs),
+        ...gaps.map(({ line, endBar }) => line?.at(endBar * barMs) ?? null),
+    ]);
     const barsPerTick = Math.ceil(bars / MOST_BAR_TICKS);
     const size = offsets.length > CROWDED_BEATS ? 1.8 : 3.2;
     return (
@@ -49,9 +53,9 @@ export const OffsetChart = ({
                 title: t('chart.barAxis'),
             }}
             y={{
-                from: -MATCH_WINDOW_MS,
-                to: MISS_ROW_MS,
-                ticks: ticksAt([-100, -50, 0, 50, 100], format.signed),
+                from: -reachMs,
+                to: reachMs,
+                ticks: offsetTicks(reachMs, format),
                 title: `${t('unit.ms')}  (+ ${t('common.late')}, − ${t('common.early')})`,
             }}
         >
@@ -68,12 +72,53 @@ export const OffsetChart = ({
                             opacity={0.13}
                         />
                     ))}
-                    {chosenBeat !== null && (
-                        <Path
-                            d={upright(x(times[chosenBeat]), y(MISS_ROW_MS), y(-MATCH_WINDOW_MS))}
-                            stroke={palette.text}
+                    {gaps.map(({ firstBar, endBar }) => (
+                        <Rect
+                            key={firstBar}
+                            testID="chart-gap"
+                            x={x(firstBar * barMs)}
+                            width={x(endBar * barMs) - x(firstBar * barMs)}
+                            y={y(reachMs)}
+                            height={y(-reachMs) - y(reachMs)}
+                            fill={palette.outline}
+                            opacity={0.22}
                         />
-                    )}
+                    ))}
+                    <Path
+                        d={gaps
+                            .map(({ line, firstBar, endBar }) =>
+                                line
+                                    ? polyline(
+                                          [firstBar, endBar].map((bar) => [
+                                              x(bar * barMs),
+                                              y(line.at(bar * barMs)),
+                                          ]),
+                                      )
+                                    : '',
+                            )
+                            .join('')}
+                        stroke={palette.text}
+                        strokeWidth={1.5}
+                    />
+                    <Path
+                        d={extras
+                            .map(({ timeMs, offsetMs }) =>
+                                dot(x(timeMs - offsetMs), y(offsetMs), size),
+                            )
+                            .join('')}
+                        stroke={palette.stray}
+                        fill="none"
+                    />
+                    <Path
+                        d={offsets
+                            .map((offset, beat) =>
+                                offset !== null && rate(offset) === 'miss'
+                                    ? dot(x(times[beat]), y(offset), size)
+                                    : '',
+                            )
+                            .join('')}
+                        fill={palette.miss}
+                    />
                     {shadow && (
                         <Path
                             d={shadow
@@ -90,7 +135,7 @@ export const OffsetChart = ({
                     <Path
                         d={offsets
                             .map((offset, beat) =>
-                                offset === null ? cross(x(times[beat]), y(MISS_ROW_MS), size) : '',
+                                offset === null ? cross(x(times[beat]), y(0), size) : '',
                             )
                             .join('')}
                         stroke={palette.miss}
@@ -105,3 +150,6 @@ export const OffsetChart = ({
         </Plot>
     );
 };
+
+/** The whole run: each beat's offset against time, over the rating bands. A beat with no tap is a cross on the middle line. */
+export const OffsetChart = memo(Drawing);

@@ -2,23 +2,23 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
-import { offsetsByPosition } from '@/core/analysis/breakdown';
+import { offsetsByPosition, reachOf } from '@/core/analysis/breakdown';
 import { clamp, roundMs } from '@/core/numbers';
-import { positionLabel, type Pattern } from '@/core/patterns';
-import { MATCH_WINDOW_MS, rate, type Offset } from '@/core/scoring/ratings';
+import { placeOf } from '@/core/patterns';
+import type { BeatSchedule } from '@/core/schedule';
+import { rate, type Offset } from '@/core/scoring/ratings';
 import { tendencyOf, type Tendency } from '@/core/scoring/score';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
 import { Typography, Hint } from '../ui/Typography';
 import { Card } from '../ui/containers';
+import { noteText } from './findingText';
 import { useReportStyles } from './styles';
 
-const across = (offsetMs: number): string =>
-    `${50 + 46 * clamp(offsetMs / MATCH_WINDOW_MS, -1, 1)}%`;
-
 /** A dot at the mean and a bar one spread to each side of it, early on the left. */
-const Whisker = ({ driftMs, spreadMs }: Tendency): ReactElement => {
+const Whisker = ({ driftMs, spreadMs, reachMs }: Tendency & { reachMs: number }): ReactElement => {
+    const across = (offsetMs: number): string => `${50 + 46 * clamp(offsetMs / reachMs, -1, 1)}%`;
     const palette = usePalette();
     const colour = palette[rate(driftMs === null ? null : roundMs(driftMs))];
     return (
@@ -45,50 +45,51 @@ const Whisker = ({ driftMs, spreadMs }: Tendency): ReactElement => {
 };
 
 export const PositionsPanel = ({
-    pattern,
+    schedule: { setup, pattern },
     offsets,
 }: {
-    pattern: Pattern;
+    schedule: BeatSchedule;
     offsets: readonly Offset[];
 }): ReactElement => {
     const st = useReportStyles();
-    const { t, format } = useI18n();
+    const i18n = useI18n();
+    const { t, format } = i18n;
+    const tendencies = offsetsByPosition(offsets, pattern.beatsPerBar.length).map(tendencyOf);
+    const reachMs = reachOf(tendencies.map(({ driftMs }) => driftMs));
     return (
         <Card title={t('chart.positions')}>
             <Hint>{t('chart.positionsHint')}</Hint>
-            {offsetsByPosition(offsets, pattern.beatsPerBar.length)
-                .map(tendencyOf)
-                .map(({ driftMs, spreadMs }, index) => {
-                    const position = positionLabel(pattern, index);
-                    return (
-                        <View
-                            key={position}
-                            accessible
-                            role="img"
-                            aria-label={t('chart.positionReading', {
-                                position,
-                                mean: format.offset(driftMs),
-                                spread: format.ms(spreadMs),
-                            })}
-                            testID="position-row"
-                            style={st.position}
+            {tendencies.map(({ driftMs, spreadMs }, index) => {
+                const { count, subdivision } = placeOf(pattern, index);
+                return (
+                    <View
+                        key={index}
+                        accessible
+                        role="img"
+                        aria-label={t('chart.positionReading', {
+                            note: noteText(i18n, setup, { position: index }),
+                            mean: format.offset(driftMs),
+                            spread: format.ms(spreadMs),
+                        })}
+                        testID="position-row"
+                        style={st.position}
+                    >
+                        <Typography
+                            size={pattern.accents[index] ? 'strong' : 'small'}
+                            style={st.positionName}
                         >
-                            <Typography
-                                size={pattern.accents[index] ? 'strong' : 'small'}
-                                style={st.positionName}
-                            >
-                                {position}
-                            </Typography>
-                            <View style={st.lane}>
-                                <Whisker driftMs={driftMs} spreadMs={spreadMs} />
-                            </View>
-                            <Typography size="small" style={st.positionFigures}>
-                                {format.offset(driftMs) +
-                                    (spreadMs === null ? '' : ` ±${roundMs(spreadMs)}`)}
-                            </Typography>
+                            {subdivision === 'beat' ? count : subdivision}
+                        </Typography>
+                        <View style={st.lane}>
+                            <Whisker driftMs={driftMs} spreadMs={spreadMs} reachMs={reachMs} />
                         </View>
-                    );
-                })}
+                        <Typography size="small" style={st.positionFigures}>
+                            {format.offset(driftMs) +
+                                (spreadMs === null ? '' : ` ±${roundMs(spreadMs)}`)}
+                        </Typography>
+                    </View>
+                );
+            })}
         </Card>
     );
 };

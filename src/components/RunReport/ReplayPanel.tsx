@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { positionLabel } from '@/core/patterns';
+import type { Reading } from '@/core/analysis/reading';
+import { replayOf } from '@/core/replay';
 import { nearestBeat, type BeatSchedule } from '@/core/schedule';
 import type { MatchedTaps } from '@/core/scoring/judge';
 import { rate, type Offset } from '@/core/scoring/ratings';
@@ -11,7 +12,6 @@ import { usePlayback } from '@/hooks/usePlayback';
 import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';
 import { useI18n } from '@/hooks/useI18n';
 import type { StopCause } from '@/services/playback';
-import { programmeOf } from '@/state/attempt';
 
 import { PLOT_INSET, PLOT_MARGIN } from '../charts/Plot';
 import { Timeline } from '../Timeline/Timeline';
@@ -19,20 +19,29 @@ import { adjustable } from '../ui/adjustable';
 import { Typography, Heading, Hint, ErrorText } from '../ui/Typography';
 import { Card, Row } from '../ui/containers';
 import { RoundButton } from '../ui/RoundButton';
+import { noteText } from './findingText';
 import { OffsetChart } from './OffsetChart';
 import { useReportStyles } from './styles';
 
 interface ReplayPanelProps {
     schedule: BeatSchedule;
     matched: MatchedTaps;
+    reading: Reading;
     shadow?: readonly Offset[];
 }
 
 const FOLLOW_MS = 60;
 
-export const ReplayPanel = ({ schedule, matched, shadow }: ReplayPanelProps): ReactElement => {
+export const ReplayPanel = ({
+    schedule,
+    matched,
+    reading,
+    shadow,
+}: ReplayPanelProps): ReactElement => {
     const st = useReportStyles();
-    const { t, format } = useI18n();
+    const i18n = useI18n();
+    const { t, format } = i18n;
+    const perBar = schedule.pattern.beatsPerBar.length;
     const [beat, setBeat] = useState<number | null>(null);
     const [cause, setCause] = useState<StopCause | null>(null);
     const { playback, start, stop } = usePlayback();
@@ -40,12 +49,15 @@ export const ReplayPanel = ({ schedule, matched, shadow }: ReplayPanelProps): Re
 
     const play = (): void => {
         setCause(null);
-        start({ ...programmeOf(schedule), measuredFromMs: undefined, onAbandon: setCause });
+        const replay = replayOf(schedule, matched, Math.floor((beat ?? 0) / perBar));
+        if (replay.clicks.length > 0)
+            start({ ...replay, onEnd: () => setBeat(null), onAbandon: setCause });
     };
 
     const [width, onLayout] = useMeasuredWidth(PLOT_INSET);
+    const plotWidth = width - PLOT_MARGIN.left - PLOT_MARGIN.right;
     const chooseAt = ({ x }: { x: number }): void => {
-        const share = (x - PLOT_MARGIN.left) / (width - PLOT_MARGIN.left - PLOT_MARGIN.right);
+        const share = (x - PLOT_MARGIN.left) / plotWidth;
         setBeat(nearestBeat(schedule, share * schedule.durationMs));
     };
     const scrub = Gesture.Pan()
@@ -57,13 +69,18 @@ export const ReplayPanel = ({ schedule, matched, shadow }: ReplayPanelProps): Re
 
     const resultOf = (offset: Offset): string =>
         `${t(`rating.${rate(offset)}`)}${offset === null ? '' : ` ${format.offset(offset)}`}`;
-    const perBar = schedule.pattern.beatsPerBar.length;
-    const readingOf = (index: number): string =>
-        t('chart.beatReading', {
+    const readingOf = (index: number): string => {
+        const [scoredMs, meantMs] = [matched.offsets[index], reading.offsets[index]];
+        const meant =
+            meantMs === null || meantMs === scoredMs
+                ? ''
+                : ` (${t('chart.meant', { offset: format.offset(meantMs) })})`;
+        return t('chart.beatReading', {
             bar: Math.floor(index / perBar) + 1,
-            position: positionLabel(schedule.pattern, index % perBar),
-            result: resultOf(matched.offsets[index]),
+            note: noteText(i18n, schedule.setup, { position: index % perBar }),
+            result: resultOf(scoredMs) + meant,
         });
+    };
 
     return (
         <Card>
@@ -102,12 +119,24 @@ export const ReplayPanel = ({ schedule, matched, shadow }: ReplayPanelProps): Re
                         onChange: setBeat,
                     })}
                 >
-                    <OffsetChart
-                        schedule={schedule}
-                        offsets={matched.offsets}
-                        shadow={shadow}
-                        chosenBeat={beat}
-                    />
+                    <OffsetChart schedule={schedule} reading={reading} shadow={shadow} />
+                    {beat !== null && (
+                        <View
+                            style={[
+                                st.cursor,
+                                {
+                                    transform: [
+                                        {
+                                            translateX:
+                                                PLOT_MARGIN.left +
+                                                (plotWidth * schedule.beatTimesMs[beat]) /
+                                                    schedule.durationMs,
+                                        },
+                                    ],
+                                },
+                            ]}
+                        />
+                    )}
                 </View>
             </GestureDetector>
             <Typography
@@ -117,6 +146,9 @@ export const ReplayPanel = ({ schedule, matched, shadow }: ReplayPanelProps): Re
             >
                 {beat === null ? t('chart.replayHint') : readingOf(beat)}
             </Typography>
+            {(reading.offsets.includes(null) || reading.extraTimesMs.length > 0) && (
+                <Hint size="caption">{t('chart.legend')}</Hint>
+            )}
             {shadow && (
                 <Hint>{`◇ ${t('challenge.shadow')}${beat === null ? '' : `: ${resultOf(shadow[beat])}`}`}</Hint>
             )}

@@ -1,6 +1,6 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 
-import { scheduleBeats } from '@/core/schedule';
+import type { Advice } from '@/core/analysis/advice';
 import { scoreOffsets, standingOf } from '@/core/scoring/score';
 import { readShareCode } from '@/core/shareCode';
 import { useI18n } from '@/hooks/useI18n';
@@ -16,26 +16,48 @@ import { PositionsPanel } from './PositionsPanel';
 import { ReplayPanel } from './ReplayPanel';
 import { TendencyPanel } from './TendencyPanel';
 
+interface RunReportProps extends FinishedRun {
+    advice: Advice;
+    /** Under the advice. */
+    nextSteps?: ReactNode;
+    /** Under the drift and the spread. */
+    progress?: ReactNode;
+}
+
 /** A run in full, from what a saved run holds: the headline first, then the detail. */
-export const RunReport = ({ run, previousBestPct }: FinishedRun): ReactElement => {
+export const RunReport = ({
+    run,
+    previousBestPct,
+    advice,
+    nextSteps,
+    progress,
+}: RunReportProps): ReactElement => {
     const { t, format } = useI18n();
-    const schedule = useMemo(() => scheduleBeats(run), [run]);
+    const { schedule, reading, tendency } = advice;
     const score = scoreOffsets(run.offsets, run.strayTimesMs.length);
-    const shadow = readShareCode(run.challengeOfRunCode ?? '');
+    const shadow = useMemo(() => readShareCode(run.challengeOfRunCode ?? ''), [run]);
     return (
         <>
             <Headline run={run} previousBestPct={previousBestPct} score={score} />
-            <AdvicePanel run={run} />
+            <AdvicePanel run={run} advice={advice}>
+                {nextSteps}
+            </AdvicePanel>
             {shadow && <Comparison score={score} shadow={shadow} />}
-            <TendencyPanel driftMs={score.driftMs} spreadMs={score.spreadMs} />
+            <TendencyPanel run={run} scored={score} advice={advice} />
+            {progress}
             <CountsPanel counts={score.counts} maxCombo={standingOf(schedule, run).maxCombo} />
-            <ReplayPanel schedule={schedule} matched={run} shadow={shadow?.offsets} />
-            {score.driftMs === null ? (
+            <ReplayPanel
+                schedule={schedule}
+                matched={run}
+                reading={reading}
+                shadow={shadow?.offsets}
+            />
+            {tendency.driftMs === null ? (
                 <Hint isCentred>{t('chart.noTaps')}</Hint>
             ) : (
                 <>
-                    <Histogram offsets={run.offsets} driftMs={score.driftMs} />
-                    <PositionsPanel pattern={schedule.pattern} offsets={run.offsets} />
+                    <Histogram offsets={reading.offsets} driftMs={tendency.driftMs} />
+                    <PositionsPanel schedule={schedule} offsets={reading.offsets} />
                 </>
             )}
             <Hint isCentred testID="result-latency">

@@ -1,48 +1,102 @@
 import type { ReactElement } from 'react';
 
-import { driftWord, spreadWord } from '@/core/analysis/breakdown';
+import type { Advice } from '@/core/analysis/advice';
+import { spreadWord } from '@/core/analysis/breakdown';
 import { roundMs } from '@/core/numbers';
+import type { Run } from '@/core/run';
 import type { Tendency } from '@/core/scoring/score';
 import { useI18n } from '@/hooks/useI18n';
 
-import { Typography } from '../ui/Typography';
-import { Figure } from '../ui/Figure';
 import { Card, Wrap } from '../ui/containers';
+import { Figure } from '../ui/Figure';
+import { Hint } from '../ui/Typography';
 import { useReportStyles } from './styles';
 
-const DRIFT_NOTES = {
+interface TendencyPanelProps {
+    run: Run;
+    /** Of the taps that the score matched. */
+    scored: Tendency;
+    advice: Advice;
+}
+
+const LEAN_KEYS = {
     early: 'results.rushing',
     centred: 'results.centred',
     late: 'results.dragging',
+    unclear: 'results.unclear',
+    delay: 'results.delay',
 } as const;
 
-export const TendencyPanel = ({ driftMs, spreadMs }: Tendency): ReactElement => {
+const NOTABLE_DIFFERENCE_MS = 10;
+const NOTABLE_CLOCK_ERROR_MS = 3;
+
+const differs = (scoredMs: number | null, readMs: number | null): boolean =>
+    readMs !== null && (scoredMs === null || Math.abs(scoredMs - readMs) > NOTABLE_DIFFERENCE_MS);
+
+/** The words come from the reading, so they stand under its figures where those are shown too. */
+export const TendencyPanel = ({
+    run,
+    scored,
+    advice: { tendency, lean },
+}: TendencyPanelProps): ReactElement => {
     const st = useReportStyles();
     const { t, format } = useI18n();
-    const side = Math.sign(roundMs(driftMs ?? 0));
-    const sideWord = t(side < 0 ? 'results.driftEarly' : 'results.driftLate');
-    return (
-        <Card>
+    const hasBoth =
+        lean !== null &&
+        (differs(scored.driftMs, tendency.driftMs) || differs(scored.spreadMs, tendency.spreadMs));
+    const isAsCalibrated = lean === 'centred' && run.isDriftRelative;
+    const driftNote = lean
+        ? t(isAsCalibrated ? 'results.asCalibrated' : LEAN_KEYS[lean])
+        : undefined;
+    const spreadNote =
+        lean && tendency.spreadMs !== null
+            ? t(`results.${spreadWord(tendency.spreadMs)}`)
+            : undefined;
+
+    const figures = ({ driftMs, spreadMs }: Tendency, isReading: boolean): ReactElement => {
+        const side = Math.sign(roundMs(driftMs ?? 0));
+        const hasNotes = isReading || !hasBoth;
+        const prefix = isReading ? 'reading' : 'result';
+        return (
             <Wrap>
                 <Figure
-                    label={t('results.drift')}
+                    label={t(isReading ? 'results.allTapsDrift' : 'results.drift')}
                     value={format.offset(driftMs)}
-                    suffix={side === 0 ? undefined : sideWord}
-                    note={driftMs === null ? undefined : t(DRIFT_NOTES[driftWord(driftMs)])}
+                    suffix={
+                        side === 0
+                            ? undefined
+                            : t(side < 0 ? 'results.driftEarly' : 'results.driftLate')
+                    }
+                    note={hasNotes ? driftNote : undefined}
                     style={st.half}
-                    testID="result-drift"
+                    testID={`${prefix}-drift`}
                 />
                 <Figure
-                    label={t('results.spread')}
+                    label={t(isReading ? 'results.allTapsSpread' : 'results.spread')}
                     value={format.ms(spreadMs)}
-                    note={spreadMs === null ? undefined : t(`results.${spreadWord(spreadMs)}`)}
+                    note={hasNotes ? spreadNote : undefined}
                     style={st.half}
-                    testID="result-spread"
+                    testID={`${prefix}-spread`}
                 />
             </Wrap>
-            <Typography size="caption" tone="secondary">
-                {t('results.explain')}
-            </Typography>
+        );
+    };
+
+    return (
+        <Card testID="result-tendency">
+            {figures(scored, false)}
+            {hasBoth && figures(tendency, true)}
+            <Hint size="caption">{t(hasBoth ? 'results.whyTwo' : 'results.explain')}</Hint>
+            {run.isDriftRelative && (
+                <Hint size="caption" testID="result-relative">
+                    {t('results.relativeDrift')}
+                </Hint>
+            )}
+            {run.clockErrorMs !== null && run.clockErrorMs > NOTABLE_CLOCK_ERROR_MS && (
+                <Hint size="caption" testID="result-clock">
+                    {t('results.clockError', { size: format.ms(Math.ceil(run.clockErrorMs)) })}
+                </Hint>
+            )}
         </Card>
     );
 };

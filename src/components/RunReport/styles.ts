@@ -1,4 +1,4 @@
-import { CARD_RADIUS, GAP, ROUND, TILE_RADIUS } from '@/theme/metrics';
+import { CARD_RADIUS, GAP, OWN_LAYER, ROUND, TILE_RADIUS } from '@/theme/metrics';
 import { themedSheet } from '@/theme/paletteContext';
 
 export const useReportStyles = themedSheet((palette) => ({
@@ -23,11 +23,23 @@ export const useReportStyles = themedSheet((palette) => ({
         backgroundColor: palette.sand,
     },
     advice: { borderWidth: 1, borderColor: palette.sandStrong },
+    adviceRow: { alignItems: 'flex-start' },
+    findings: { flex: 1, gap: 8 },
     third: { flexBasis: '30%' },
     half: { flexBasis: '45%', paddingRight: 4 },
     shares: { flexDirection: 'row', height: 8, gap: 2, borderRadius: ROUND, overflow: 'hidden' },
     rowGrade: { minWidth: 34, flexShrink: 0 },
     grow: { flex: 1 },
+    cursor: {
+        ...OWN_LAYER,
+        position: 'absolute',
+        left: 0,
+        top: 22,
+        bottom: 36,
+        width: 1,
+        backgroundColor: palette.text,
+        pointerEvents: 'none',
+    },
     code: { maxHeight: 76, flexGrow: 0, borderRadius: CARD_RADIUS, backgroundColor: palette.card },
     codeText: { padding: GAP },
     position: { flexDirection: 'row', alignItems: 'center', gap: 8 },

@@ -1,84 +1,109 @@
-import { BPM_LIMITS, type RunSetup } from '../setup';
-import { scheduleBeats } from '../schedule';
+import type { Run } from '../run';
+import { scheduleBeats, type BeatSchedule } from '../schedule';
 import type { MatchedTaps } from '../scoring/judge';
 import { isClean } from '../scoring/ratings';
-import { matchedOffsets, scoreOffsets } from '../scoring/score';
+import { accuracyOf, matchedOffsets, tendencyOf, type Tendency } from '../scoring/score';
+import type { RunSetup } from '../setup';
 import { driftWord, spreadWord } from './breakdown';
-import { creepEffect, driftEffect, positionEffects } from './evidence';
-import { hiddenDelayOf } from './hiddenDelay';
+import { countHabits } from './countHabits';
+import { evidenceIn } from './evidence';
+import { isHabit, isOutputFault, isUnreadable, type Finding } from './findings';
+import { innerClockOf, type InnerClock } from './innerClock';
+import { spacingOf } from './pacedTaps';
+import { readTaps, type Reading } from './reading';
+import { aloneHabits, timingHabits } from './timingHabits';
 
-/** `ms` is a size, never negative: the kind carries the direction. */
-export type Advice =
-    | { kind: 'tooFew' | 'offBeat' | 'cleanAtTop' | 'noHabit' }
-    | {
-          kind: 'delay' | 'rushing' | 'dragging' | 'creepingEarly' | 'creepingLate' | 'uneven';
-          ms: number;
-      }
-    | { kind: 'weakEarly' | 'weakLate'; ms: number; position: number }
-    | { kind: 'clean'; nextBpm: number };
+export type PlayedRun = RunSetup & MatchedTaps & Pick<Run, 'latencyMsUsed' | 'clockErrorMs'>;
 
-const MIN_TAPS = 8;
-/** With more misses and strays than this share of the beats, the matched taps say little. */
-const OFF_BEAT_SHARE = 0.35;
-/** About 1% by chance. */
-const SURE_Z = 2.6;
-/** Stricter, since up to twelve positions each get a try. */
-const SURE_POSITION_Z = 3.1;
-const WORTHWHILE_CREEP_MS = 20;
-const WORTHWHILE_POSITION_MS = 12;
-/** Uneven means surely wider than this: the lower end of a one-sided 95% interval is above it. */
-const ORDINARY_SPREAD_MS = 20;
-const ONE_SIDED_Z = 1.65;
-const TEMPO_STEP_BPM = 5;
+/** What a run teaches. All of it comes from the reading, and none of it changes the score. */
+export interface Advice {
+    schedule: BeatSchedule;
+    reading: Reading;
+    /** Over every tap that the reading gave a beat. */
+    tendency: Tendency;
+    innerClock: InnerClock | null;
+    /** The larger first. Results tells of the first two. */
+    findings: Finding[];
+    /** What to call the drift. A lean that could be chance is `unclear`, and a run with no pulse has none. */
+    lean: 'early' | 'late' | 'centred' | 'unclear' | 'delay' | null;
+    /** What went well in a run that has something to work on. */
+    praise: { kind: 'tight' | 'steady' | 'centred'; ms: number } | null;
+}
 
-/** The one thing to work on, named only when the taps show it beyond chance. */
-export const adviseOn = (run: RunSetup & MatchedTaps): Advice => {
-    const { offsets, strayTimesMs } = run;
-    const matched = matchedOffsets(offsets);
-    if (matched.length + strayTimesMs.length < MIN_TAPS) return { kind: 'tooFew' };
+const FEWEST_TAPS = 8;
+export const TOLD_FINDINGS = 2;
+/** Taps that scatter by more than this share of the time between notes follow no pulse. */
+const LOST_SHARE = 0.16;
+const LOST_FROM_MS = 30;
 
+/** A missing or doubled note has no size in ms, and costs more than any lean. */
+const sizeOf = (finding: Finding): number => ('ms' in finding ? finding.ms : Number.MAX_VALUE);
+
+const leanOf = (findings: readonly Finding[], { driftMs }: Tendency): Advice['lean'] => {
+    if (driftMs === null || findings.some(isUnreadable)) return null;
+    if (findings.some(isOutputFault)) return 'delay';
+    const word = driftWord(driftMs);
+    return word === 'centred' ||
+        findings.some((finding) => 'ms' in finding && finding.kind !== 'uneven')
+        ? word
+        : 'unclear';
+};
+
+const praiseFor = (
+    findings: readonly Finding[],
+    noiseMs: number,
+    { driftMs, spreadMs }: Tendency,
+): Advice['praise'] => {
+    if (driftMs === null || spreadMs === null || !findings.some(isHabit)) return null;
+    const evenness = spreadWord(spreadMs);
+    if (evenness !== 'uneven') return { kind: evenness, ms: spreadMs };
+    return spreadWord(noiseMs) === 'uneven' && driftWord(driftMs) === 'centred'
+        ? { kind: 'centred', ms: Math.abs(driftMs) }
+        : null;
+};
+
+/** Names a habit only when the taps show it beyond chance, and beyond the clock's own error. */
+export const adviseOn = (run: PlayedRun): Advice => {
     const schedule = scheduleBeats(run);
-    const delayMs = hiddenDelayOf(schedule, run);
-    if (delayMs !== null) return { kind: 'delay', ms: delayMs };
+    const reading = readTaps(schedule, run);
+    const tendency = tendencyOf(reading.offsets);
+    const innerClock = innerClockOf(schedule, reading);
+    const advice = (findings: Finding[], praise: Advice['praise'] = null): Advice => ({
+        schedule,
+        reading,
+        tendency,
+        innerClock,
+        findings,
+        lean: leanOf(findings, tendency),
+        praise,
+    });
 
-    const { counts, grade, accuracyPct, spreadMs } = scoreOffsets(offsets, strayTimesMs.length);
-    if (spreadMs === null || counts.miss + counts.stray > OFF_BEAT_SHARE * offsets.length) {
-        return { kind: 'offBeat' };
-    }
+    if (reading.isMashed) return advice([{ kind: 'too-many' }]);
+    if (matchedOffsets(reading.offsets).length + reading.extraTimesMs.length < FEWEST_TAPS)
+        return advice([{ kind: 'too-few' }]);
 
-    const drift = driftEffect(matched);
-    const driftSizeMs = Math.abs(drift.sizeMs);
-
-    const creep = creepEffect(schedule, offsets);
-    const creepMs = Math.abs(creep.sizeMs);
-    if (creep.z >= SURE_Z && creepMs >= Math.max(WORTHWHILE_CREEP_MS, driftSizeMs)) {
-        return { kind: creep.sizeMs < 0 ? 'creepingEarly' : 'creepingLate', ms: creepMs };
-    }
-
-    // The one position that is on time, among others that are not, is not the weak one.
-    const weak = positionEffects(schedule, offsets).find(
-        ({ sizeMs, othersMs, z }) =>
-            z >= SURE_POSITION_Z &&
-            Math.abs(sizeMs) >= Math.max(WORTHWHILE_POSITION_MS, Math.abs(othersMs)) &&
-            Math.abs(othersMs + sizeMs) > Math.abs(othersMs),
+    const counted = countHabits(schedule, reading);
+    const evidence =
+        reading.paced.length >= FEWEST_TAPS
+            ? evidenceIn(reading.paced, schedule.pattern.beatsPerBar.length)
+            : null;
+    const isScattered =
+        (evidence?.noiseMs ?? 0) > Math.max(LOST_FROM_MS, LOST_SHARE * spacingOf(schedule));
+    const isJumbled = ['skipping', 'extra-taps'].every((kind) =>
+        counted.some((finding) => finding.kind === kind),
     );
-    if (weak) {
-        return {
-            kind: weak.sizeMs < 0 ? 'weakEarly' : 'weakLate',
-            ms: Math.abs(weak.sizeMs),
-            position: weak.position,
-        };
-    }
+    if (isScattered || isJumbled) return advice([{ kind: 'off-beat' }]);
 
-    const leastSpreadMs = spreadMs * (1 - ONE_SIDED_Z / Math.sqrt(2 * (matched.length - 1)));
-    const isUneven = spreadWord(spreadMs) === 'uneven' && leastSpreadMs > ORDINARY_SPREAD_MS;
-    const isDrifting = drift.z >= SURE_Z && driftWord(drift.sizeMs) !== 'centred' && grade !== 'A+';
-    if (isDrifting && !(isUneven && spreadMs > driftSizeMs)) {
-        return { kind: drift.sizeMs < 0 ? 'rushing' : 'dragging', ms: driftSizeMs };
-    }
-    if (isUneven) return { kind: 'uneven', ms: spreadMs };
-
-    if (!isClean(accuracyPct)) return { kind: 'noHabit' };
-    if (run.bpm === BPM_LIMITS.max) return { kind: 'cleanAtTop' };
-    return { kind: 'clean', nextBpm: Math.min(BPM_LIMITS.max, run.bpm + TEMPO_STEP_BPM) };
+    const findings = [
+        ...counted,
+        ...(evidence ? timingHabits(schedule, reading.paced, evidence, run) : []),
+        ...aloneHabits(schedule, innerClock),
+    ]
+        .filter((finding) => sizeOf(finding) >= (run.clockErrorMs ?? 0))
+        .sort((a, b) => sizeOf(b) - sizeOf(a));
+    if (findings.length > 0)
+        return advice(findings, praiseFor(findings, evidence?.noiseMs ?? 0, tendency));
+    return advice([
+        { kind: isClean(accuracyOf(run.offsets, run.strayTimesMs.length)) ? 'clean' : 'no-habit' },
+    ]);
 };

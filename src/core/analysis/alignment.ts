@@ -19,6 +19,8 @@ export interface PlayerModel {
     spacingMs: number;
     /** How far the player's tempo may be from the notes', as a share of it. */
     tempoDoubt: number;
+    /** How far the player's offset may jump at once. */
+    largestStepMs: number;
 
     /** Whether a tap at this time, less the player's offset, belongs to no note here and so is no fault. */
     isExcused?: (timeMs: number) => boolean;
@@ -45,8 +47,6 @@ const TEMPO_WANDER_PER_DOUBT = 2e-5;
 
 /** How often a tap that is far off is a lasting step, and not a slip. */
 const STEP_SHARE = 0.4;
-/** Among closer notes, a path that could step would find a note for any tap at all. */
-const STEPLESS_SPACING_MS = 180;
 
 interface Path {
     cost: number;
@@ -69,6 +69,12 @@ export const missCost = (missMs: number, variance: number): number =>
 /** How much a person's taps scatter about their own pulse. */
 export const scatterMsAt = (spacingMs: number): number => Math.hypot(14, 0.03 * spacingMs);
 
+/** Among closer notes, a path that could jump would find a note for any tap at all. */
+const STEPLESS_SPACING_MS = 180;
+
+export const largestStepMsAt = (spacingMs: number): number =>
+    Math.max(0, (spacingMs - STEPLESS_SPACING_MS) / 3);
+
 const byCost = (a: Path, b: Path): number => a.cost - b.cost;
 
 const alignmentOf = (last: Path): Alignment => {
@@ -82,11 +88,11 @@ const alignmentOf = (last: Path): Alignment => {
 export const alignTaps = (
     notes: readonly Note[],
     tapTimesMs: readonly number[],
-    { startCost, spacingMs, tempoDoubt, isExcused }: PlayerModel,
+    { startCost, spacingMs, tempoDoubt, largestStepMs, isExcused }: PlayerModel,
 ): Alignment[] => {
     const noise = scatterMsAt(spacingMs) ** 2;
     const tempoWander = TEMPO_WANDER_PER_DOUBT * tempoDoubt ** 2;
-    const largestStep = Math.max(0, (spacingMs - STEPLESS_SPACING_MS) / 3) ** 2;
+
     const extraCost = EXTRA_COST + Math.log(spacingMs);
     const excusedCost = missCost(Math.sqrt(noise), noise);
 
@@ -137,7 +143,11 @@ export const alignTaps = (
         const cost = path.cost + tapCost + missCost(missMs, variance + noise);
         if (cost > bestCost + HOPELESS_COST) return;
         // The further off a tap is, the less it is believed. It may be a real step, which the next tap will tell.
-        const step = clamp(STEP_SHARE * (missMs * missMs - 4 * (variance + noise)), 0, largestStep);
+        const step = clamp(
+            STEP_SHARE * (missMs * missMs - 4 * (variance + noise)),
+            0,
+            largestStepMs ** 2,
+        );
         const doubt = variance + (noise * (3 + (missMs * missMs) / (variance + noise))) / 4;
         keep({
             cost,

@@ -2,7 +2,7 @@ import { range, roundMs } from '../numbers';
 import { MATCH_WINDOW_MS, type Offset } from '../scoring/ratings';
 import { matchedOffsets } from '../scoring/score';
 
-export const BIN_MS = 10;
+const BINS_TO_A_SIDE = 10;
 /** A drift under this is called centred. */
 export const CENTRED_WITHIN_MS = 10;
 const TIGHT_WITHIN_MS = 12;
@@ -13,14 +13,24 @@ export interface OffsetBin {
     count: number;
 }
 
-/** Bins centred on multiples of 10 ms, early first. An offset on an edge goes to the outer bin. */
+/** How far an axis has to reach, to each side, to hold the offsets: the scoring window, or a round number beyond it. */
+export const reachOf = (offsets: readonly Offset[]): number => {
+    const furthestMs = Math.max(MATCH_WINDOW_MS, ...matchedOffsets(offsets).map(Math.abs));
+    const stepMs = furthestMs > 6 * MATCH_WINDOW_MS ? 5 * MATCH_WINDOW_MS : MATCH_WINDOW_MS;
+    return Math.ceil(furthestMs / stepMs) * stepMs;
+};
+
+export const binWidthOf = (offsets: readonly Offset[]): number => reachOf(offsets) / BINS_TO_A_SIDE;
+
+/** Bins centred on multiples of their width, early first. An offset on an edge goes to the outer bin. */
 export const histogramOf = (offsets: readonly Offset[]): OffsetBin[] => {
-    const middle = MATCH_WINDOW_MS / BIN_MS;
-    const bins = range(2 * middle + 1).map((bin) => ({
-        centreMs: (bin - middle) * BIN_MS,
+    const binMs = binWidthOf(offsets);
+    const bins = range(2 * BINS_TO_A_SIDE + 1).map((bin) => ({
+        centreMs: (bin - BINS_TO_A_SIDE) * binMs,
         count: 0,
     }));
-    for (const offset of matchedOffsets(offsets)) bins[middle + roundMs(offset / BIN_MS)].count++;
+    for (const offset of matchedOffsets(offsets))
+        bins[BINS_TO_A_SIDE + roundMs(offset / binMs)].count++;
     return bins;
 };
 

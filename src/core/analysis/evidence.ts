@@ -1,8 +1,5 @@
-import { mean, scatter, sum } from '../numbers';
-import type { BeatSchedule } from '../schedule';
-import type { Offset } from '../scoring/ratings';
-import { matchedOffsets } from '../scoring/score';
-import { offsetsByPosition } from './breakdown';
+import { clamp, fitLine, mean, median, range, SPREAD_PER_WOBBLE, wobble } from '../numbers';
+import type { MeantTap } from './pacedTaps';
 
 /** A size, and how many standard normal deviations it stands from chance. */
 export interface Effect {
@@ -10,61 +7,113 @@ export interface Effect {
     z: number;
 }
 
-/** Offsets are whole milliseconds, so no run is surer than their rounding allows. */
-const ROUNDING_VARIANCE = 1 / 12;
+/** A value for each tap: 1 for the taps that an effect belongs to, say, and 0 for the rest. */
+export type Column = readonly number[];
 
-/** `weight` is the noise's variance over the estimate's. Student's t becomes z by Wallace's bound. */
-const zScore = (estimate: number, weight: number, noise: number, freedom: number): number => {
-    if (freedom < 1) return 0;
-    const tSquared = (estimate ** 2 * weight) / Math.max(noise / freedom, ROUNDING_VARIANCE);
-    return Math.sqrt((freedom - 0.5) * Math.log(1 + tSquared / freedom));
-};
-
-export const driftEffect = (matched: readonly number[]): Effect => ({
-    sizeMs: mean(matched),
-    z: zScore(mean(matched), matched.length, scatter(matched), matched.length - 1),
-});
-
-/** How far the least-squares line through the offsets moves from the first tap to the last. */
-export const creepEffect = ({ beatTimesMs }: BeatSchedule, offsets: readonly Offset[]): Effect => {
-    const times = beatTimesMs.filter((_, beat) => offsets[beat] !== null);
-    const matched = matchedOffsets(offsets);
-    const middleMs = mean(times);
-    const weight = scatter(times);
-    const slope = sum(times.map((timeMs, index) => (timeMs - middleMs) * matched[index])) / weight;
-    return {
-        sizeMs: slope * (times[times.length - 1] - times[0]),
-        z: zScore(slope, weight, scatter(matched) - slope ** 2 * weight, matched.length - 2),
-    };
-};
-
-export interface PositionEffect extends Effect {
-    position: number;
-    /** The mean offset of all the other positions. */
-    othersMs: number;
+/** Tests for habits in a run's offsets, allowing for the way that each offset follows the last. */
+export interface Evidence {
+    /** The scatter that is left without the trend and the differences between the bar's positions. */
+    noiseMs: number;
+    freedom: number;
+    /** Gives the test of a column's effect, with the `known` columns' effects taken out. */
+    given: (known: readonly Column[]) => (column: Column) => Effect;
 }
 
-const MIN_POSITION_TAPS = 3;
+/** Offsets are whole milliseconds, so no run is surer than their rounding allows. */
+const ROUNDING_VARIANCE = 1 / 12;
+/** The lag-1 correlation of real people's offsets. One run says little of its own, so it starts from this. */
+const USUAL_CORRELATION = 0.45;
+const USUAL_CORRELATION_TAPS = 25;
+/** A slip counts as at most this many spreads off, so that it neither makes a habit nor hides one. */
+const SLIP_SPREADS = 4;
+const FEWEST_PER_POSITION = 3;
 
-/** How each position in the bar differs from the others together, the clearest difference first. */
-export const positionEffects = (
-    { pattern }: BeatSchedule,
-    offsets: readonly Offset[],
-): PositionEffect[] => {
-    const groups = offsetsByPosition(offsets, pattern.beatsPerBar.length);
-    return groups
-        .flatMap((own, position) => {
-            const others = groups.filter((group) => group !== own).flat();
-            if (Math.min(own.length, others.length) < MIN_POSITION_TAPS) return [];
-            const taps = own.length + others.length;
-            const sizeMs = mean(own) - mean(others);
-            const z = zScore(
-                sizeMs,
-                (own.length * others.length) / taps,
-                scatter(own) + scatter(others),
-                taps - 2,
-            );
-            return [{ position, sizeMs, z, othersMs: mean(others) }];
-        })
-        .sort((a, b) => b.z - a.z);
+const dot = (a: Column, b: Column): number => {
+    let total = 0;
+    for (let at = 0; at < a.length; at++) total += a[at] * b[at];
+    return total;
+};
+
+/** The normal deviation that is as rare as Student's `t`, by Wallace's approximation. */
+const zOfT = (t: number, freedom: number): number =>
+    Math.sqrt((freedom - 0.5) * Math.log(1 + t ** 2 / freedom));
+
+/** The column less its part along each of `bases`, which are at right angles to one another. */
+const without = (bases: readonly Column[], column: Column): Column => {
+    const rest = [...column];
+    for (const base of bases) {
+        const share = dot(rest, base) / (dot(base, base) || 1);
+        for (let at = 0; at < rest.length; at++) rest[at] -= share * base[at];
+    }
+    return rest;
+};
+
+/** Each offset less the run's trend and its own position's usual offset. */
+const residualsOf = (
+    taps: readonly MeantTap[],
+    offsetsMs: Column,
+    perBar: number,
+    centreOf: (values: number[]) => number,
+): number[] => {
+    const lessPositions = (values: Column): number[] => {
+        const groups = range(perBar).map((): number[] => []);
+        taps.forEach(({ beat }, at) => groups[beat % perBar].push(values[at]));
+        const centres = groups.map(centreOf);
+        return taps.map(({ beat }, at) => values[at] - centres[beat % perBar]);
+    };
+    const timesMs = taps.map(({ timeMs, offsetMs }) => timeMs - offsetMs);
+    const { slope } = fitLine(lessPositions(timesMs), lessPositions(offsetsMs));
+    return lessPositions(offsetsMs.map((offsetMs, at) => offsetMs - slope * timesMs[at]));
+};
+
+export const evidenceIn = (taps: readonly MeantTap[], notesPerBar: number): Evidence => {
+    const perBar = taps.length >= FEWEST_PER_POSITION * notesPerBar ? notesPerBar : 1;
+    const rawMs = taps.map(({ offsetMs }) => offsetMs);
+    const missesMs = residualsOf(taps, rawMs, perBar, median);
+    const limitMs = Math.max(30, SLIP_SPREADS * SPREAD_PER_WOBBLE * wobble(missesMs));
+    const offsetsMs = rawMs.map(
+        (offsetMs, at) => offsetMs - missesMs[at] + clamp(missesMs[at], -limitMs, limitMs),
+    );
+
+    const residuals = residualsOf(taps, offsetsMs, perBar, mean);
+    const freedom = taps.length - perBar - 1;
+    const squares = dot(residuals, residuals);
+    // Fitting a mean and a trend takes some correlation out of the residuals, so that is put back.
+    const seen = dot(residuals.slice(1), residuals) / (squares || 1) + 3 / taps.length;
+    const correlation = clamp(
+        (seen * taps.length + USUAL_CORRELATION * USUAL_CORRELATION_TAPS) /
+            (taps.length + USUAL_CORRELATION_TAPS),
+        0,
+        0.9,
+    );
+
+    /** Takes out of each value the part that follows from the last, which leaves independent ones. */
+    const whiten = (column: Column): Column =>
+        column.map((value, at) =>
+            at === 0
+                ? value * Math.sqrt(1 - correlation ** 2)
+                : value - correlation * column[at - 1],
+        );
+    const whiteResiduals = whiten(residuals);
+    const variance = Math.max(ROUNDING_VARIANCE, dot(whiteResiduals, whiteResiduals) / freedom);
+    const whiteOffsets = whiten(offsetsMs);
+
+    return {
+        noiseMs: Math.sqrt(squares / freedom),
+        freedom,
+        given: (known) => {
+            const bases: Column[] = [];
+            for (const column of known) bases.push(without(bases, whiten(column)));
+            return (column) => {
+                const own = without(bases, whiten(column));
+                const weight = dot(own, own);
+                if (weight < 1e-6) return { sizeMs: 0, z: 0 };
+                const sizeMs = dot(own, whiteOffsets) / weight;
+                return {
+                    sizeMs,
+                    z: zOfT((sizeMs * Math.sqrt(weight)) / Math.sqrt(variance), freedom),
+                };
+            };
+        },
+    };
 };

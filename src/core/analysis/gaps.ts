@@ -2,7 +2,7 @@ import { PHRASE_BARS, type Gap } from '../clickOptions';
 import { fitLine, range, type Line } from '../numbers';
 import { beatTimeMs, type BeatSchedule } from '../schedule';
 import { tapTimesOf, type MatchedTaps } from '../scoring/judge';
-import { alignTaps, missCost, scatterMsAt } from './alignment';
+import { alignTaps, largestStepMsAt, missCost, scatterMsAt } from './alignment';
 import { alignPacedTaps, medianOffset, SKIP_COST, spacingOf, type MeantTap } from './pacedTaps';
 
 /** What the player did in one stretch of silent bars. */
@@ -63,6 +63,7 @@ export const readGap = (
     const best = alignTaps(notes, unaidedMs, {
         spacingMs,
         tempoDoubt: TEMPO_DOUBT,
+        largestStepMs: largestStepMsAt(spacingMs),
 
         startCost: (offsetMs, note) => {
             const aloneMs = notes[note].timeMs - notes[0].timeMs + spacingMs;

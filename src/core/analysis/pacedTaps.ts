@@ -1,7 +1,7 @@
 import { isSilentBar } from '../clickOptions';
 import { median, range } from '../numbers';
 import { beatTimeMs, COUNT_IN_BEATS, type BeatSchedule } from '../schedule';
-import { alignTaps, missCost, type Note } from './alignment';
+import { alignTaps, largestStepMsAt, missCost, type Note } from './alignment';
 
 /** A tap, and the beat that it was meant for. */
 export interface MeantTap {
@@ -94,9 +94,12 @@ export const alignPacedTaps = (
 
     const earliestMs = -latencyMsUsed - Math.max(300, spacingMs / 2);
     const latestMs = Math.max(LONGEST_DELAY_MS + 100, spacingMs);
+    const hasManyExtras = tapTimesMs.length > 1.3 * (endBeat - fromBeat) + countIn.length;
     const alignments = alignTaps(notes, tapTimesMs, {
         spacingMs,
         tempoDoubt: 0.01,
+        // A path that could jump would race through the notes on the extra taps.
+        largestStepMs: hasManyExtras ? 0 : largestStepMsAt(spacingMs),
 
         startCost: (offsetMs) =>
             offsetMs < earliestMs || offsetMs > latestMs

@@ -1,23 +1,27 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ReportActions } from '@/components/RunReport/ReportActions';
 import { RunReport } from '@/components/RunReport/RunReport';
 import { PillButton } from '@/components/ui/PillButton';
+import { adviseOn } from '@/core/analysis/advice';
+import { isOutputFault } from '@/core/analysis/findings';
 import { runAccuracy } from '@/core/run';
-import { setupOf } from '@/core/setup';
+
 import { gradeOf } from '@/core/scoring/ratings';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useLocks } from '@/hooks/useLocks';
+
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
+
+import { RetryButtons } from './components/RetryButtons';
 
 export const Results = ({
     navigation,
     route: { params },
 }: ScreenProps<'Results'>): ReactElement => {
     const { t, format } = useI18n();
-    const { unlessLocked } = useLocks();
+
     const { run } = params;
     const accuracyPct = runAccuracy(run);
     useAnnouncement(
@@ -26,8 +30,8 @@ export const Results = ({
             accuracy: format.accuracy(accuracyPct),
         }),
     );
-    const retry = (): void =>
-        navigation.replace('Play', { setup: setupOf(run), shadowCode: run.challengeOfRunCode });
+    const advice = useMemo(() => adviseOn(run), [run]);
+    const fault = advice.findings.find(isOutputFault);
     return (
         <ScreenLayout
             isAfterPad
@@ -42,18 +46,24 @@ export const Results = ({
                             onPress={() => navigation.popToTop()}
                         />
                     }
-                    after={
-                        <PillButton
-                            look="primary"
-                            label={t('common.retry')}
-                            testID="result-retry"
-                            onPress={() => unlessLocked(run, retry)}
-                        />
-                    }
+                    after={<RetryButtons run={run} isMain={!fault} />}
                 />
             }
         >
-            <RunReport {...params} />
+            <RunReport
+                {...params}
+                advice={advice}
+                nextSteps={
+                    fault && (
+                        <PillButton
+                            look="primary"
+                            label={t('common.calibrate')}
+                            testID="result-calibrate"
+                            onPress={() => navigation.navigate('Calibration')}
+                        />
+                    )
+                }
+            />
         </ScreenLayout>
     );
 };

@@ -1,0 +1,42 @@
+import type { Finding } from '@/core/analysis/findings';
+import type { NoteName } from '@/core/analysis/noteGroups';
+import { PATTERNS, placeOf } from '@/core/patterns';
+import { BPM_LIMITS, type RunSetup } from '@/core/setup';
+import type { I18n } from '@/hooks/useI18n';
+
+const GROUP_KEYS = {
+    e: 'note.everyE',
+    and: 'note.everyAnd',
+    a: 'note.everyA',
+    trip: 'note.everyTrip',
+    let: 'note.everyLet',
+    between: 'note.between',
+} as const;
+
+export const noteText = ({ t }: I18n, { patternId }: RunSetup, note: NoteName): string => {
+    if ('subdivision' in note) return t(GROUP_KEYS[note.subdivision]);
+    const pattern = PATTERNS[patternId];
+    const { count, subdivision } = placeOf(pattern, note.position);
+    return t(pattern.meterDen === 8 ? 'note.eighth' : `note.${subdivision}`, { number: count });
+};
+
+/** To 0.1 BPM. */
+export const fineTempo = ({ t, format }: I18n, bpm: number): string =>
+    `${format.number(bpm)} ${t('unit.bpm')}`;
+
+const keyOf = (finding: Finding, { bpm }: RunSetup) => {
+    if (finding.kind === 'clean' && bpm === BPM_LIMITS.max) return 'cleanAtTop';
+    if ('isStraight' in finding && finding.isStraight) return 'straight';
+    return 'isAlone' in finding && finding.isAlone
+        ? (`${finding.kind}Alone` as const)
+        : finding.kind;
+};
+
+export const findingText = (i18n: I18n, setup: RunSetup, finding: Finding): string =>
+    i18n.t(`advice.${keyOf(finding, setup)}`, {
+        size: 'ms' in finding ? i18n.format.ms(finding.ms) : '',
+        note: 'note' in finding ? noteText(i18n, setup, finding.note) : '',
+        tempo: 'bpm' in finding ? fineTempo(i18n, finding.bpm) : '',
+        part: 'count' in finding ? finding.count : '',
+        whole: 'of' in finding ? finding.of : '',
+    });
