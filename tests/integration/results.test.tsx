@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { isShown, openApp, press, text, texts, view } from '../helpers/app';
+import { writeShareCode } from '@/core/shareCode';
+import { LIGHT } from '@/theme/palettes';
+
+import { isShown, openApp, press, text, texts, type, view } from '../helpers/app';
 
 it('explains a rushed run, and compares the next with it', async () => {
     const app = await openApp();
@@ -152,4 +155,39 @@ it('replays the player’s own taps against the click, from the chosen bar', asy
     expect(
         clicks.map(({ accent, timeMs }) => `${accent} ${timeMs - clicks[1].timeMs}`).join(),
     ).toBe('tap -20,strong 0,plain 300,tap 580,plain 600,tap 880,plain 900');
+});
+
+it('colours the grade, and gives a first F a record but no trophy', async () => {
+    const app = await openApp();
+    await app.playRun(50);
+    expect([text('result-grade'), isShown('result-new-best')]).toEqual(['F', false]);
+    expect(view('grade-tile')).toHaveStyle({ backgroundColor: LIGHT.hairline });
+    await press('result-retry');
+    await app.tapAlong(20);
+    expect(screen.getByText('Previous best: 50%')).toBeOnTheScreen();
+    expect(isShown('result-new-best')).toBe(true);
+    expect(view('grade-tile')).toHaveStyle({ backgroundColor: LIGHT.great });
+});
+
+it('names a challenge’s winner in the headline, and leaves the shadow behind at another tempo', async () => {
+    const app = await openApp();
+    await press('open-challenge');
+    type(
+        'challenge-input',
+        writeShareCode({
+            patternId: 'waltz',
+            bpm: 180,
+            bars: 1,
+            offsets: [20, 20, 20],
+            strayCount: 0,
+        }),
+    );
+    await press('challenge-load', 'challenge-play');
+    await app.tapAlong(0);
+    expect(text('challenge-outcome')).toBe('You won: 100% to 80%');
+    await press('result-faster');
+    expect([text('run-tempo'), isShown('shadow-track')]).toEqual([
+        expect.stringContaining('185 BPM'),
+        false,
+    ]);
 });

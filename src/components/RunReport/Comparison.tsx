@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { scoreOffsets, type Score } from '@/core/scoring/score';
-import type { Shadow } from '@/core/shareCode';
+import type { Score } from '@/core/scoring/score';
+
 import { useI18n } from '@/hooks/useI18n';
 
 import { Card } from '../ui/containers';
@@ -10,14 +10,14 @@ import { COUNTED } from './CountsPanel';
 
 const OUTCOMES = ['challenge.lost', 'challenge.tied', 'challenge.won'] as const;
 
-export const Comparison = ({ score, shadow }: { score: Score; shadow: Shadow }): ReactElement => {
+export const outcomeKey = (score: Score, theirs: Score): (typeof OUTCOMES)[number] =>
+    OUTCOMES[Math.sign(score.accuracyPct - theirs.accuracyPct) + 1];
+
+export const Comparison = ({ score, theirs }: { score: Score; theirs: Score }): ReactElement => {
     const { t, format } = useI18n();
-    const theirs = scoreOffsets(shadow.offsets, shadow.strayCount);
+
     return (
-        <Card
-            title={t(OUTCOMES[Math.sign(score.accuracyPct - theirs.accuracyPct) + 1])}
-            testID="comparison"
-        >
+        <Card title={t(outcomeKey(score, theirs))} testID="comparison">
             <ComparisonTable<Score>
                 sides={[
                     { name: t('challenge.you'), of: score },

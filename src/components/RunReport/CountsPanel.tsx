@@ -12,13 +12,7 @@ import { useReportStyles } from './styles';
 
 export const COUNTED = [...RATINGS, 'stray'] as const;
 
-export const CountsPanel = ({
-    counts,
-    maxCombo,
-}: {
-    counts: Score['counts'];
-    maxCombo: number;
-}): ReactElement => {
+export const CountsPanel = ({ counts }: { counts: Score['counts'] }): ReactElement => {
     const st = useReportStyles();
     const palette = usePalette();
     const { t } = useI18n();
@@ -43,7 +37,6 @@ export const CountsPanel = ({
                         testID={`result-count-${rating}`}
                     />
                 ))}
-                <Figure label={t('results.maxCombo')} value={maxCombo} testID="result-max-combo" />
             </Wrap>
         </Card>
     );

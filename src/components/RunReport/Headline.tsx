@@ -2,43 +2,81 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { isNewBest } from '@/core/progress/records';
-import { nextGrade } from '@/core/scoring/ratings';
+import { nextGrade, type Grade } from '@/core/scoring/ratings';
 import type { Score } from '@/core/scoring/score';
 import { useI18n } from '@/hooks/useI18n';
 import type { FinishedRun } from '@/state/progress';
+import { usePalette } from '@/theme/paletteContext';
+import type { Tone } from '@/theme/palettes';
 
-import { Typography, Hint } from '../ui/Typography';
+import { Card, Wrap } from '../ui/containers';
+import { Figure } from '../ui/Figure';
 import { Icon } from '../ui/Icon';
-import { Card } from '../ui/containers';
+import { Hint, Typography } from '../ui/Typography';
+import { outcomeKey } from './Comparison';
 import { useReportStyles } from './styles';
+
+interface HeadlineProps extends FinishedRun {
+    score: Score;
+    maxCombo: number;
+    /** In a challenge. */
+    shadowScore: Score | null;
+}
+
+/** A grade takes the colour of the rating that earns it. An F is grey: most first runs get one. */
+const GRADE_TONES: Record<Grade, Tone> = {
+    'A+': 'perfect',
+    A: 'perfect',
+    B: 'great',
+    C: 'good',
+    D: 'okay',
+    F: 'hairline',
+};
 
 export const Headline = ({
     run,
     previousBestPct,
     score,
-}: FinishedRun & { score: Score }): ReactElement => {
+    maxCombo,
+    shadowScore,
+}: HeadlineProps): ReactElement => {
     const st = useReportStyles();
+    const palette = usePalette();
     const { t, format } = useI18n();
     const { accuracyPct, grade, counts } = score;
     const next = nextGrade(accuracyPct);
-    const hits = counts.perfect + counts.great + counts.good;
     const isRecordKnown = previousBestPct !== undefined;
+    const isFirstFail = previousBestPct === null && grade === 'F';
     return (
         <Card>
             <Hint>{format.setup(run)}</Hint>
+            {shadowScore && (
+                <Typography size="heading" testID="challenge-outcome">
+                    {t('results.outcome', {
+                        outcome: t(outcomeKey(score, shadowScore)),
+                        winner: format.accuracy(Math.max(accuracyPct, shadowScore.accuracyPct)),
+                        loser: format.accuracy(Math.min(accuracyPct, shadowScore.accuracyPct)),
+                    })}
+                </Typography>
+            )}
             <View style={st.headline}>
                 <View
                     accessible
                     role="group"
                     aria-label={`${t('common.grade')} ${grade}`}
-                    style={st.gradeTile}
+                    testID="grade-tile"
+                    style={[st.gradeTile, { backgroundColor: palette[GRADE_TONES[grade]] }]}
                 >
-                    <Typography size="grade" tone="ink" testID="result-grade">
+                    <Typography
+                        size="grade"
+                        tone={grade === 'F' ? 'text' : 'ground'}
+                        testID="result-grade"
+                    >
                         {grade}
                     </Typography>
                 </View>
                 <View style={st.headlineText}>
-                    {isRecordKnown && isNewBest(accuracyPct, previousBestPct) && (
+                    {isRecordKnown && !isFirstFail && isNewBest(accuracyPct, previousBestPct) && (
                         <View style={st.badge}>
                             <Icon name="trophy" tone="ink" size={13} />
                             <Typography size="caption" tone="ink" testID="result-new-best">
@@ -68,11 +106,22 @@ export const Headline = ({
                     )}
                 </View>
             </View>
-            {hits > 0 && (
-                <Typography size="small">
-                    {t('results.wentWell', { hits, beats: run.offsets.length })}
-                </Typography>
-            )}
+            <Wrap>
+                <Figure
+                    label={t('results.maxCombo')}
+                    value={maxCombo}
+                    style={st.half}
+                    testID="result-max-combo"
+                />
+                <Figure
+                    label={t('results.wentWell')}
+                    value={t('results.outOf', {
+                        part: counts.perfect + counts.great + counts.good,
+                        whole: run.offsets.length,
+                    })}
+                    style={st.half}
+                />
+            </Wrap>
         </Card>
     );
 };

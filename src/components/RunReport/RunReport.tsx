@@ -36,16 +36,23 @@ export const RunReport = ({
     const { schedule, reading, tendency } = advice;
     const score = scoreOffsets(run.offsets, run.strayTimesMs.length);
     const shadow = useMemo(() => readShareCode(run.challengeOfRunCode ?? ''), [run]);
+    const shadowScore = shadow && scoreOffsets(shadow.offsets, shadow.strayCount);
     return (
         <>
-            <Headline run={run} previousBestPct={previousBestPct} score={score} />
+            <Headline
+                run={run}
+                previousBestPct={previousBestPct}
+                score={score}
+                maxCombo={standingOf(schedule, run).maxCombo}
+                shadowScore={shadowScore}
+            />
             <AdvicePanel run={run} advice={advice}>
                 {nextSteps}
             </AdvicePanel>
-            {shadow && <Comparison score={score} shadow={shadow} />}
+            {shadowScore && <Comparison score={score} theirs={shadowScore} />}
             <TendencyPanel run={run} scored={score} advice={advice} />
             {progress}
-            <CountsPanel counts={score.counts} maxCombo={standingOf(schedule, run).maxCombo} />
+            <CountsPanel counts={score.counts} />
             <ReplayPanel
                 schedule={schedule}
                 matched={run}

@@ -10,7 +10,6 @@ export const useReportStyles = themedSheet((palette) => ({
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: TILE_RADIUS,
-        backgroundColor: palette.sand,
     },
     headlineText: { flexGrow: 1, flexBasis: 130, gap: 2, alignItems: 'flex-start' },
     badge: {
