@@ -1,3 +1,4 @@
+import { easierOptions, harderOptions } from '@/core/clickLadder';
 import { asSounded, gapsOf } from '@/core/clickOptions';
 import { recordKey, recordsByPattern } from '@/core/progress/records';
 import { EMPTY_SUMMARY, extendSummary } from '@/core/progress/summary';
@@ -86,4 +87,28 @@ it('keeps records apart for each sound, and takes the clean tempo from default r
     const { bests } = extendSummary(EMPTY_SUMMARY, runs);
     expect(runs.map((run) => bests[recordKey(run)].runId)).toEqual(['run-0', 'run-1', 'run-2']);
     expect(recordsByPattern(bests)[0].cleanBpm).toBe(100);
+});
+
+const climb = (next, from) => {
+    const options = next(from);
+    return options
+        ? [
+              `${options.clickOn ?? 'note'} ${options.silentBars ?? 0}`,
+              ...climb(next, { ...from, ...options }),
+          ]
+        : [];
+};
+
+it.each([
+    [{}, 'backbeat 0,bar 0,note 1,note 2,note 3,backbeat 3,bar 3'],
+    [{ patternId: 'shuffle', bars: 1 }, 'pulse 0,backbeat 0,bar 0'],
+    [{ patternId: '7-8', bars: 3 }, 'pulse 0,bar 0,note 2,note 3,pulse 3,bar 3'],
+])('leads %j through ever harder options, each of which sounds different', (setup, rungs) => {
+    expect(climb(harderOptions, { ...CLASSIC, ...setup }).join()).toBe(rungs);
+});
+
+it('leads back from the hardest options to the full click', () => {
+    expect(climb(easierOptions, { ...CLASSIC, clickOn: 'bar', silentBars: 3 }).join()).toBe(
+        'bar 2,bar 1,bar 0,backbeat 0,note 0',
+    );
 });

@@ -149,6 +149,7 @@ export const ReplayPanel = ({
             {(reading.offsets.includes(null) || reading.extraTimesMs.length > 0) && (
                 <Hint size="caption">{t('chart.legend')}</Hint>
             )}
+            {reading.gaps.length > 0 && <Hint size="caption">{t('chart.gapLegend')}</Hint>}
             {shadow && (
                 <Hint>{`◇ ${t('challenge.shadow')}${beat === null ? '' : `: ${resultOf(shadow[beat])}`}`}</Hint>
             )}

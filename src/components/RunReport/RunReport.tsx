@@ -12,6 +12,7 @@ import { Comparison } from './Comparison';
 import { CountsPanel } from './CountsPanel';
 import { Headline } from './Headline';
 import { Histogram } from './Histogram';
+import { InnerClockPanel } from './InnerClockPanel';
 import { PositionsPanel } from './PositionsPanel';
 import { ReplayPanel } from './ReplayPanel';
 import { TendencyPanel } from './TendencyPanel';
@@ -39,6 +40,7 @@ export const RunReport = ({
     const shadowScore = shadow && scoreOffsets(shadow.offsets, shadow.strayCount);
     return (
         <>
+            {reading.gaps.length > 0 && <InnerClockPanel advice={advice} />}
             <Headline
                 run={run}
                 previousBestPct={previousBestPct}

@@ -20,9 +20,12 @@ export const noteText = ({ t }: I18n, { patternId }: RunSetup, note: NoteName): 
     return t(pattern.meterDen === 8 ? 'note.eighth' : `note.${subdivision}`, { number: count });
 };
 
-/** To 0.1 BPM. */
-export const fineTempo = ({ t, format }: I18n, bpm: number): string =>
-    `${format.number(bpm)} ${t('unit.bpm')}`;
+/** Always to 0.1 BPM, so that "100.0" is seen to be that exact. */
+export const fineTempo = ({ t }: I18n, bpm: number): string =>
+    t('results.fineTempo', {
+        bpm,
+        formatParams: { bpm: { minimumFractionDigits: 1, maximumFractionDigits: 1 } },
+    });
 
 const keyOf = (finding: Finding, { bpm }: RunSetup) => {
     if (finding.kind === 'clean' && bpm === BPM_LIMITS.max) return 'cleanAtTop';
@@ -36,7 +39,7 @@ export const findingText = (i18n: I18n, setup: RunSetup, finding: Finding): stri
     i18n.t(`advice.${keyOf(finding, setup)}`, {
         size: 'ms' in finding ? i18n.format.ms(finding.ms) : '',
         note: 'note' in finding ? noteText(i18n, setup, finding.note) : '',
-        tempo: 'bpm' in finding ? fineTempo(i18n, finding.bpm) : '',
+        tempo: 'bpm' in finding ? `${i18n.format.number(finding.bpm)} ${i18n.t('unit.bpm')}` : '',
         part: 'count' in finding ? finding.count : '',
         whole: 'of' in finding ? finding.of : '',
     });

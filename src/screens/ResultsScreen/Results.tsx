@@ -14,6 +14,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
 
+import { NextOption } from './components/NextOption';
 import { RetryButtons } from './components/RetryButtons';
 
 export const Results = ({
@@ -54,13 +55,15 @@ export const Results = ({
                 {...params}
                 advice={advice}
                 nextSteps={
-                    fault && (
+                    fault ? (
                         <PillButton
                             look="primary"
                             label={t('common.calibrate')}
                             testID="result-calibrate"
                             onPress={() => navigation.navigate('Calibration')}
                         />
+                    ) : (
+                        <NextOption run={run} />
                     )
                 }
             />

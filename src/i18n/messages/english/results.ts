@@ -40,6 +40,8 @@ export const results = {
             'Drift here is against this output’s calibration, which includes your own habit. Calibrate the speaker too, to see it.',
         clockError: 'The sound’s clock was sure only to ±{{size}} in this run.',
         latency: 'Output delay taken off: {{offset}}',
+        // Keep the placeholder as it is: it writes the number in the language's way.
+        fineTempo: '{{bpm, number}} BPM',
         retryAt: 'Retry at {{tempo}}',
         // {{options}} is a click option, such as "Click on 2 and 4".
         harder: 'Try harder: {{options}}',
@@ -89,6 +91,16 @@ export const results = {
         // {{first}} and {{second}} are signed offsets, such as "−130 ms" and "+370 ms".
         either: 'The taps fit {{first}} and {{second}} about equally. Start on the first note and stop on the last to tell which.',
     },
+    // How the player kept time through the silent bars.
+    innerClock: {
+        title: 'Tempo held in the silent bars',
+        set: 'The click was {{tempo}}',
+        untapped: 'Keep tapping through the silent bars to see the tempo that you hold alone.',
+        // How early or late the player was when the click returned, after the first, second… gap.
+        cameBack: 'Came back, gap {{number}}',
+        aloneSpread: 'Spread alone',
+        pacedSpread: 'Spread with the click',
+    },
     praise: {
         tight: 'Well done: your taps are tight, with a spread of only {{size}}.',
         steady: 'Well done: your taps are steady, with a spread of {{size}}.',
@@ -124,6 +136,7 @@ export const results = {
         // A tap that was too far off to score, or that the score gave to another beat.
         meant: 'tapped at {{offset}}',
         legend: '× no tap   ○ extra tap',
+        gapLegend: 'Shaded bars were silent. The line is your drift through them.',
         barAxis: 'Bar',
         histogram: 'Where your taps landed',
         mean: 'Mean {{offset}}',
