@@ -14,8 +14,10 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
 
+import { MemoryPanel } from './components/MemoryPanel';
 import { NextOption } from './components/NextOption';
 import { RetryButtons } from './components/RetryButtons';
+import { useEarlierRuns } from './useEarlierRuns';
 
 export const Results = ({
     navigation,
@@ -32,6 +34,7 @@ export const Results = ({
         }),
     );
     const advice = useMemo(() => adviseOn(run), [run]);
+    const earlierRuns = useEarlierRuns(run);
     const fault = advice.findings.find(isOutputFault);
     return (
         <ScreenLayout
@@ -54,6 +57,7 @@ export const Results = ({
             <RunReport
                 {...params}
                 advice={advice}
+                progress={<MemoryPanel advice={advice} earlierRuns={earlierRuns} />}
                 nextSteps={
                     fault ? (
                         <PillButton

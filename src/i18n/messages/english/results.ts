@@ -101,6 +101,28 @@ export const results = {
         aloneSpread: 'Spread alone',
         pacedSpread: 'Spread with the click',
     },
+    // The last runs of this pattern.
+    memory: {
+        title: 'Your last runs of this pattern',
+        hint: 'The dot is drift and the bar is spread. This run is on the right.',
+        // {{habit}} is a phrase from `habit`.
+        back: 'Back again: {{habit}}',
+        gone: 'Not seen this time: {{habit}}',
+    },
+    // The name of a habit, in a few words.
+    habit: {
+        rushing: 'Rushing',
+        dragging: 'Dragging',
+        uneven: 'Uneven taps',
+        speeding: 'Speeding up',
+        slowing: 'Slowing down',
+        doubled: 'Doubled taps',
+        skipping: 'Skipped notes',
+        'extra-taps': 'Extra taps',
+        'note-early': '{{note}}, early',
+        'note-late': '{{note}}, late',
+        'note-missed': '{{note}}, missing',
+    },
     praise: {
         tight: 'Well done: your taps are tight, with a spread of only {{size}}.',
         steady: 'Well done: your taps are steady, with a spread of {{size}}.',
