@@ -15,17 +15,21 @@ interface SetupPickersProps {
 }
 
 /** The parts of a step that are chosen and not typed. */
-export const SetupPickers = ({ step, onChange, idPrefix }: SetupPickersProps): ReactElement => (
-    <View style={useEditorStyles().picker}>
-        <PatternPicker
-            chosen={step.patternId}
-            onChoose={(patternId) => onChange({ patternId })}
-            testID={`${idPrefix}-pattern`}
-        />
-        <ClickOptionsPicker
-            setup={previewOfStep(step)}
-            onChange={onChange}
-            testID={`${idPrefix}-click-options`}
-        />
-    </View>
-);
+export const SetupPickers = ({ step, onChange, idPrefix }: SetupPickersProps): ReactElement => {
+    const setup = previewOfStep(step);
+    return (
+        <View style={useEditorStyles().picker}>
+            <PatternPicker
+                chosen={setup.patternId}
+                bpm={setup.bpm}
+                onChoose={(patternId) => onChange({ patternId })}
+                testID={`${idPrefix}-pattern`}
+            />
+            <ClickOptionsPicker
+                setup={setup}
+                onChange={onChange}
+                testID={`${idPrefix}-click-options`}
+            />
+        </View>
+    );
+};
