@@ -60,6 +60,11 @@ export const tour = async (page, app, look) => {
     await lookAt('patterns', 'pattern-9-8');
     await press('go-back', 'click-options');
     await lookAt('click-options', 'silent-bars-3');
+    await press('go-back');
+    await app.pressAndHold('open-learn');
+    await page.clock.runFor((await app.queueTouches(HUMAN_MS))[6] + 120);
+    await lookAt('learn', 'learn-start');
+    await page.clock.resume();
     await press('go-back', 'open-stats');
     await lookAt('stats-empty', 'stats-empty');
     await press('go-back', 'open-settings');
@@ -125,6 +130,24 @@ export const tour = async (page, app, look) => {
     await app.tapToEnd([5]);
     await lookAt('break', 'routine-break');
     await page.clock.resume();
-    await press('pause-run', 'routine-end');
+    await press('pause-run');
+    await lookAt('break-paused', 'routine-end');
+    await press('routine-end');
     await lookAt('summary', 'summary-step');
+
+    await press('go-back', 'go-back', 'open-settings', 'backup-export');
+    await lookAt('exported', 'backup-result');
+    const chooser = page.waitForEvent('filechooser');
+    await press('backup-import');
+    await (await chooser).setFiles('tests/fixtures/backup-1.json');
+    await lookAt('import', 'backup-preview');
+    await page.evaluate(() => {
+        Storage.prototype.setItem = () => {
+            throw new Error('The store is full');
+        };
+    });
+    await press('prompt-close', 'run-bars-16');
+    await lookAt('unsaved', 'unsaved');
+    await press('remove-oldest');
+    await lookAt('remove-oldest', 'remove-oldest-question');
 };
