@@ -1,5 +1,5 @@
 import type { Click } from './audio/clickSounds';
-import { clamp, median, range, roundMs, sum } from './numbers';
+import { clamp, median, range, roundMs, SPREAD_PER_WOBBLE, sum } from './numbers';
 import type { Limits } from './setup';
 
 const INTERVAL_MS = 600;
@@ -7,6 +7,11 @@ const WARM_UP_CLICKS = 3;
 /** The earliest that a tap is read as belonging to a click. The latest is an interval on. */
 const EARLIEST_MS = -150;
 const STEADY_WITHIN_MS = 50;
+/** A delay between these is also, on the circle, a believable lead of 120 to 200 ms. */
+const TWO_WAY_MS = { min: 400, max: 480 };
+/** The standard error of a median is this many times that of a mean. */
+const MEDIAN_ERROR_FACTOR = 1.25;
+const SURE_WITHIN_MS = 25;
 
 export const MIN_CALIBRATION_TAPS = 8;
 export const CALIBRATION_LIMITS: Limits = { min: 0, max: 400 };
@@ -28,15 +33,33 @@ export interface Measurement {
     savedMs: number;
     /** The median distance of the taps from their median. */
     wobbleMs: number;
+    /** Two standard errors of the median. */
+    uncertaintyMs: number;
     /** Each counted tap's distance from the median, positive when later. */
     deviationsMs: number[];
 }
 
-export type CalibrationResult = Measurement | { outcome: 'tooFew' | 'tooUneven' };
+export type Refusal =
+    { outcome: 'tooFew' | 'tooUneven' } | { outcome: 'twoWays'; earlyMs: number; lateMs: number };
+
+export type CalibrationResult = Measurement | Refusal;
+
+export const isUnsure = ({ uncertaintyMs }: Measurement): boolean => uncertaintyMs > SURE_WITHIN_MS;
 
 /** `valueMs` moved by whole intervals into the interval that starts at `fromMs`. */
 const wrap = (valueMs: number, fromMs: number): number =>
     valueMs - Math.floor((valueMs - fromMs) / INTERVAL_MS) * INTERVAL_MS;
+
+/** Whether taps that fall `lateMs` after the clicks are early for the next ones, and not late. Null if their ends cannot tell. */
+const isEarly = (tapTimesMs: readonly number[], lateMs: number): boolean | null => {
+    const clickOf = (timeMs: number): number => Math.round((timeMs - lateMs) / INTERVAL_MS);
+    const [first, last] = [Math.min(...tapTimesMs), Math.max(...tapTimesMs)].map(clickOf);
+    const lastClick = CALIBRATION_CLICKS.length - 1;
+    if (first < 0 || last === lastClick - 1) return true;
+    // An early player who joins on the second click and taps once too often looks the same, so only the
+    // delays that the circle would read as late anyway are believed.
+    return first === 0 && last === lastClick && lateMs < EARLIEST_MS + INTERVAL_MS ? false : null;
+};
 
 /**
  * The delay between the clicks and the taps, which are in ms from the first click. The median is
@@ -57,7 +80,15 @@ export const measureDelay = (tapTimesMs: readonly number[]): CalibrationResult =
     const wobbleMs = median(deviationsMs.map(Math.abs));
     if (wobbleMs > STEADY_WITHIN_MS) return { outcome: 'tooUneven' };
 
-    const medianMs = roundMs(centreMs);
+    const lateMs = roundMs(wrap(centreMs, 0));
+    const earlyMs = lateMs - INTERVAL_MS;
+    const isTwoWay = lateMs > TWO_WAY_MS.min && lateMs < TWO_WAY_MS.max;
+    const isTrulyEarly = isTwoWay && isEarly(tapTimesMs, lateMs);
+    if (isTrulyEarly === null) return { outcome: 'twoWays', earlyMs, lateMs };
+
+    const medianMs = isTrulyEarly ? earlyMs : roundMs(centreMs);
+    const uncertaintyMs =
+        (2 * MEDIAN_ERROR_FACTOR * SPREAD_PER_WOBBLE * wobbleMs) / Math.sqrt(taps.length);
     const savedMs = clamp(medianMs, CALIBRATION_LIMITS.min, CALIBRATION_LIMITS.max);
-    return { outcome: 'measured', medianMs, savedMs, wobbleMs, deviationsMs };
+    return { outcome: 'measured', medianMs, savedMs, wobbleMs, uncertaintyMs, deviationsMs };
 };

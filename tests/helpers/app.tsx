@@ -38,6 +38,16 @@ export const press = async (...targets) => {
         await wait();
     }
 };
+/** The testID of the top screen's one main button. */
+export const mainButton = () => {
+    const testIDs = screen
+        .UNSAFE_queryAllByProps({ look: 'primary' })
+        .map(({ props }) => props.testID)
+        .filter(isShown);
+    expect(testIDs).toHaveLength(1);
+    return testIDs[0];
+};
+
 export const type = (testID, value) => fireEvent.changeText(view(testID), value);
 
 /** A touch event as a phone delivers it, to the view that fills the screen. */

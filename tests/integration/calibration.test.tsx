@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { isShown, openApp, press, text, texts, wait } from '../helpers/app';
+import { isShown, mainButton, openApp, press, text, texts, wait } from '../helpers/app';
 import { EARBUDS, SPEAKER } from '../helpers/fakeRoutes';
 
 const calibrate = async (app, lateMs) => {
@@ -111,6 +111,7 @@ it.each([
 
 it.each([
     [/^Too few/, (beat) => (beat > 10 ? 100 : null)],
+    [/170 ms early or 430 ms late/, (beat) => (beat < 3 ? null : 430)],
     [/too uneven/, (beat) => (beat * 137) % 450],
 ])('refuses with %p and offers only Retry', async (message, offsets) => {
     const app = await openApp();
@@ -118,6 +119,19 @@ it.each([
     await app.tapAlong(offsets);
     expect(text('calibration-refused')).toMatch(message);
     expect(['calibration-save', 'calibration-retry'].map(isShown)).toEqual([false, true]);
+});
+
+it('says when a measurement is unsure, and by how much, and makes Retry the main button', async () => {
+    const app = await openApp();
+    await press('current-output', 'calibration-start');
+    await app.tapAlong((beat) => 100 + [-45, 0, 45][beat % 3]);
+    expect([text('calibration-unsure'), mainButton()]).toEqual([
+        expect.stringContaining('±46 ms'),
+        'calibration-retry',
+    ]);
+    await press('calibration-retry');
+    await app.tapAlong((beat) => 100 + [-15, 0, 15][beat % 3]);
+    expect([isShown('calibration-unsure'), mainButton()]).toEqual([false, 'calibration-save']);
 });
 
 it('suggests calibrating once on a new Bluetooth output, and plays on', async () => {

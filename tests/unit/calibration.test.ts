@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { measureDelay } from '@/core/calibration';
 import { range } from '@/core/numbers';
 
+import { gaussian, seededRandom } from '../../bench/support/random';
 import { cases } from '../fixtures/calibration.json';
 
 const REFUSALS = { 'too few taps': 'tooFew', 'too uneven': 'tooUneven' };
@@ -24,4 +25,47 @@ it('recovers any delay from 0 to 400 ms to within the wobble of the taps', () =>
             expect(medianMs - delayMs).toBeLessThanOrEqual(Math.max(...wobble));
         }),
     );
+});
+
+describe('near the ends of the range', () => {
+    const tapped = (offsetMs, from, until) =>
+        measureDelay(range(until - from).map((tap) => (from + tap) * 600 + offsetMs));
+
+    it.each([
+        ['on every click', -170, 0, 16],
+        ['joining late', -170, 3, 16],
+        ['once too often', -170, 0, 17],
+        ['on every click', -130, 0, 16],
+        ['on every click', 430, 0, 16],
+        ['joining late', 400, 3, 16],
+        ['joining late, and once too often', -110, 3, 17],
+    ])('reads taps made %s, %i ms off, as that', (_, offsetMs, from, until) => {
+        expect(tapped(offsetMs, from, until).medianMs).toBe(offsetMs);
+    });
+
+    it.each([
+        [430, 3, 16],
+        [430, 1, 13],
+        [470, 0, 16],
+    ])(
+        'refuses %i ms from click %i until %i, which could as well be early',
+        (lateMs, from, until) => {
+            expect(tapped(lateMs, from, until)).toEqual({
+                outcome: 'twoWays',
+                earlyMs: lateMs - 600,
+                lateMs,
+            });
+        },
+    );
+});
+
+it('gives an uncertainty that holds the truth in most measurements', () => {
+    const random = seededRandom(3);
+    const held = range(400).filter(() => {
+        const { medianMs, uncertaintyMs } = measureDelay(
+            range(16).map((click) => click * 600 + 200 + 25 * gaussian(random)),
+        );
+        return Math.abs(medianMs - 200) <= uncertaintyMs;
+    });
+    expect(held.length / 400).toBeGreaterThan(0.85);
 });

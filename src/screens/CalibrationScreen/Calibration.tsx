@@ -8,7 +8,7 @@ import { Stopped } from '@/components/output/Stopped';
 import { Typography, Hint, ErrorText } from '@/components/ui/Typography';
 import { Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
-import type { CalibrationResult } from '@/core/calibration';
+import { isUnsure, type CalibrationResult } from '@/core/calibration';
 import type { OutputRoute } from '@/core/latency';
 import { useOutput } from '@/hooks/useOutput';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
@@ -20,9 +20,11 @@ import { profileFor } from '@/state/output';
 import { Listening } from './components/Listening';
 import { MeasuredDelay } from './components/MeasuredDelay';
 import { ProfileList } from './components/ProfileList';
+import { Refused } from './components/Refused';
 
 type Stage =
-    | { outcome: 'intro' | 'listening' }
+    | { outcome: 'intro' }
+    | { outcome: 'listening' }
     | { outcome: 'stopped'; cause: StopCause }
     // The result keeps its route, in case the output changes before Save.
     | (CalibrationResult & { route: OutputRoute; didSaveFail?: boolean });
@@ -83,20 +85,7 @@ export const Calibration = ({ navigation }: ScreenProps<'Calibration'>): ReactEl
                 {stage.outcome === 'stopped' ? (
                     <Stopped cause={stage.cause} />
                 ) : (
-                    <Message icon="alert-circle-outline">
-                        <Typography
-                            size="heading"
-                            role="alert"
-                            testID="calibration-refused"
-                            isCentred
-                        >
-                            {t(
-                                stage.outcome === 'tooFew'
-                                    ? 'calibration.tooFew'
-                                    : 'calibration.tooUneven',
-                            )}
-                        </Typography>
-                    </Message>
+                    <Refused refusal={stage} />
                 )}
             </ScreenLayout>
         );
@@ -117,9 +106,9 @@ export const Calibration = ({ navigation }: ScreenProps<'Calibration'>): ReactEl
                 <>
                     {stage.didSaveFail && <ErrorText>{t('storage.saveFailed')}</ErrorText>}
                     <Wrap>
-                        <PillButton {...retry} />
+                        <PillButton look={isUnsure(stage) ? 'primary' : 'plain'} {...retry} />
                         <PillButton
-                            look="primary"
+                            look={isUnsure(stage) ? 'plain' : 'primary'}
                             label={t('common.save')}
                             testID="calibration-save"
                             onPress={() => void save()}

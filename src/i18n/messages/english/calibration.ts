@@ -25,6 +25,9 @@ export const calibration = {
         tooFew: 'Too few taps. Join in by the fourth click and keep tapping to the end.',
         tooUneven:
             'The taps were too uneven to measure. Tap once on each click, as evenly as you can.',
+        twoWays:
+            'Your taps could be {{early}} early or {{late}} late, which sound alike at this tempo. Start on the first click, and stop on the sixteenth.',
+        unsure: 'This is only sure to about ±{{size}}, since your taps varied. Retry for a truer figure.',
         profiles: 'Saved outputs',
         remove: 'Remove {{name}}',
         removeTitle: 'Remove this calibration?',

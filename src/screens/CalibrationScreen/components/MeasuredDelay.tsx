@@ -7,8 +7,8 @@ import { Plot, ticksAt } from '@/components/charts/Plot';
 import { Typography, Hint } from '@/components/ui/Typography';
 import { Card } from '@/components/ui/containers';
 import { spreadWord } from '@/core/analysis/breakdown';
-import type { Measurement } from '@/core/calibration';
-import { clamp } from '@/core/numbers';
+import { isUnsure, type Measurement } from '@/core/calibration';
+import { clamp, SPREAD_PER_WOBBLE } from '@/core/numbers';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
@@ -16,8 +16,6 @@ import { usePalette } from '@/theme/paletteContext';
 import { useCalibrationStyles } from '../styles';
 
 const REACH_MS = 100;
-/** For normal scatter, the standard deviation is this many median distances. */
-const SPREAD_PER_WOBBLE = 1.48;
 
 export const MeasuredDelay = ({
     outputName,
@@ -41,6 +39,11 @@ export const MeasuredDelay = ({
                     {figure}
                 </Typography>
             </View>
+            {isUnsure(measurement) && (
+                <Typography size="strong" isCentred testID="calibration-unsure">
+                    {t('calibration.unsure', { size: format.ms(measurement.uncertaintyMs) })}
+                </Typography>
+            )}
             <Typography isCentred testID="calibration-meaning">
                 {t(medianMs === savedMs ? 'calibration.willSave' : limitNote, {
                     offset: format.ms(savedMs),
