@@ -1,32 +1,34 @@
-import { calibrationOf, pickedRoute, type OutputRoute } from '@/core/latency';
+import { calibratedProfile, delayOf, pickedRoute, type OutputRoute } from '@/core/latency';
 
-import { usePreference, useProfiles, useSystemOutput } from './useStores';
+import { useCalibrationAge } from './useCalibrationAge';
 import { useI18n } from './useI18n';
+import { usePreference, useProfiles, useSystemOutput } from './useStores';
 
 export interface Output {
     route: OutputRoute;
     isPickedByHand: boolean;
     isCalibrated: boolean;
     name: string;
-    /** Whether it is calibrated, in words. */
+    /** Whether it is calibrated, and when, in words. */
     status: string;
 }
 
-export const useOutput = (): Output => {
+/** The current output, or `other` in its place. */
+export const useOutput = (other?: OutputRoute): Output => {
     const { t, format } = useI18n();
-
+    const ageOf = useCalibrationAge();
     const [pickedOutput] = usePreference('pickedOutput');
     const systemRoute = useSystemOutput((state) => state.systemRoute);
-    const route = systemRoute ?? pickedRoute(pickedOutput);
-    const offsetMs = useProfiles((state) => calibrationOf(state.items, route.id));
+    const profiles = useProfiles((state) => state.items);
+    const route = other ?? systemRoute ?? pickedRoute(pickedOutput);
+    const profile = calibratedProfile(profiles, route.id);
     return {
         route,
         isPickedByHand: systemRoute === null,
-        isCalibrated: offsetMs !== null,
+        isCalibrated: profile !== undefined,
         name: format.route(route),
-        status:
-            offsetMs === null
-                ? t('route.uncalibrated')
-                : t('route.calibrated', { offset: format.ms(offsetMs) }),
+        status: profile
+            ? `${t('route.calibrated', { offset: format.ms(delayOf(profiles, profile)) })} · ${ageOf(profile)}`
+            : t('route.uncalibrated'),
     };
 };

@@ -1,8 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { CALIBRATION_LIMITS } from '@/core/calibration';
-import type { LatencyProfile, OutputRoute } from '@/core/latency';
-import { clamp } from '@/core/numbers';
+import { profileFor, type LatencyProfile, type OutputRoute } from '@/core/latency';
+
 import type { RouteSource } from '@/services/route/routeSource';
 
 import type { CollectionState } from './collectionStore';
@@ -12,19 +11,6 @@ export interface OutputState {
     systemRoute: OutputRoute | null;
     refresh: () => void;
 }
-
-export const profileFor = (
-    { id, kind, label }: OutputRoute,
-    offsetMs: number,
-    source: LatencyProfile['source'],
-): LatencyProfile => ({
-    routeId: id,
-    kind,
-    label,
-    offsetMs: clamp(Math.round(offsetMs), CALIBRATION_LIMITS.min, CALIBRATION_LIMITS.max),
-    measuredAt: new Date().toISOString(),
-    source,
-});
 
 export const createOutputStore = (
     routes: RouteSource,

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { CALIBRATION_LIMITS } from '@/core/calibration';
 import { ROUTE_KINDS, type LatencyProfile } from '@/core/latency';
-import { isoTimeSchema } from '@/core/parsing';
+import { isoTimeSchema, wholeSchema } from '@/core/parsing';
 import { wholeWithin } from '@/core/setup';
 
 import type { StoredFormat } from './envelope';
@@ -13,6 +13,7 @@ export const PROFILE_FORMAT: StoredFormat<LatencyProfile> = {
         kind: v.picklist(ROUTE_KINDS),
         label: v.string(),
         offsetMs: wholeWithin(CALIBRATION_LIMITS),
+        medianMs: v.optional(wholeSchema),
         measuredAt: isoTimeSchema,
         source: v.picklist(['auto', 'calibration']),
     }),

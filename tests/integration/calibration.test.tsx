@@ -8,6 +8,7 @@ const calibrate = async (app, lateMs) => {
     await app.tapAlong(lateMs);
     const shown = text('calibration-offset');
     await press('calibration-save');
+    if (isShown('calibration-done')) await press('calibration-done');
     return shown;
 };
 
@@ -82,7 +83,7 @@ it('saves to the route that was measured, even if the output changes before Save
     await press('current-output', 'calibration-start');
     await app.tapAlong(200);
     await app.switchRoute(SPEAKER);
-    await press('calibration-save');
+    await press('calibration-save', 'calibration-done');
     expect(text('current-output')).toMatch(/Speaker.*Not calibrated/);
 });
 

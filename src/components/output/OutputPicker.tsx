@@ -1,28 +1,44 @@
 import type { ReactElement } from 'react';
 
-import { PICKED_KINDS } from '@/core/latency';
+import { PICKED_KINDS, type PickedKind } from '@/core/latency';
+import { useI18n } from '@/hooks/useI18n';
 import { useOutput } from '@/hooks/useOutput';
 import { usePreference } from '@/hooks/useStores';
-import { useI18n } from '@/hooks/useI18n';
 
 import { ChoiceChips } from '../ui/ChoiceChips';
-import { Hint } from '../ui/Typography';
 import { Column } from '../ui/containers';
+import { Hint } from '../ui/Typography';
+
+interface OutputPickerProps {
+    /** Whether it is put as a question. */
+    isAsked?: boolean;
+    /** Shown as chosen in place of the picked output, until the player picks one. */
+    suggested?: PickedKind;
+    onPick?: (kind: PickedKind) => void;
+}
 
 /** Shown only where the system cannot name its output. */
-export const OutputPicker = (): ReactElement | null => {
+export const OutputPicker = ({
+    isAsked,
+    suggested,
+    onPick,
+}: OutputPickerProps): ReactElement | null => {
     const { t } = useI18n();
     const [picked, pick] = usePreference('pickedOutput');
     if (!useOutput().isPickedByHand) return null;
+    const choose = (kind: PickedKind): void => {
+        pick(kind);
+        onPick?.(kind);
+    };
     return (
-        <Column>
+        <Column title={isAsked ? t('calibration.whichOutput') : undefined}>
             <Hint>{t('route.pick')}</Hint>
             <ChoiceChips
                 label={t('route.title')}
                 options={PICKED_KINDS}
-                chosen={picked}
+                chosen={suggested ?? picked}
                 nameOf={(kind) => t(`route.${kind}`)}
-                onChoose={pick}
+                onChoose={choose}
                 testID="output"
             />
         </Column>

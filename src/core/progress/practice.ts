@@ -26,6 +26,8 @@ export const daysEnding = (last: string, count: number): string[] =>
 /** A date as a count of days. A bare date parses as UTC, where every day has 24 hours. */
 const dayNumber = (day: string): number => Date.parse(day) / 86_400_000;
 
+export const daysBetween = (from: string, to: string): number => dayNumber(to) - dayNumber(from);
+
 const practisedDays = (log: PracticeLog): Set<number> => new Set(Object.keys(log).map(dayNumber));
 
 const streakEnding = (days: Set<number>, last: number): number => {

@@ -8,6 +8,10 @@ export const calibration = {
         calibrated: 'Calibrated: {{offset}}',
         uncalibrated: 'Not calibrated',
         reported: 'Not calibrated. The system reports {{offset}}.',
+        // How long ago an output was calibrated.
+        today: 'today',
+        daysAgo_one: '{{count}} day ago',
+        daysAgo_other: '{{count}} days ago',
         pick: 'Pick what you are listening on. Each output keeps its own calibration.',
     },
     calibration: {
@@ -28,6 +32,22 @@ export const calibration = {
         twoWays:
             'Your taps could be {{early}} early or {{late}} late, which sound alike at this tempo. Start on the first click, and stop on the sixteenth.',
         unsure: 'This is only sure to about ±{{size}}, since your taps varied. Retry for a truer figure.',
+        whichOutput: 'What are you listening on?',
+        isItBluetooth:
+            'That is a long delay for a speaker. Is it Bluetooth? If so, pick that before you save.',
+        // The three parts of a calibration: measured + habit = delay.
+        partMeasured: 'Measured',
+        // How far ahead of the click the player taps.
+        partHabit: 'Your habit',
+        partDelay: 'Delay taken off',
+        habitUnknown: 'Not measured yet',
+        speakerTitle: 'Now once on the speaker',
+        speakerWhy:
+            'Most people tap a little ahead of the click. The speaker shows by how much, so that your playing gets the same score on every output.',
+        speakerHow: 'Switch the sound to the built-in speaker, then tap with 16 more clicks.',
+        skip: 'Skip',
+        switchBack: 'Switch the sound back to {{output}}.',
+        done: 'Done',
         profiles: 'Saved outputs',
         remove: 'Remove {{name}}',
         removeTitle: 'Remove this calibration?',

@@ -14,7 +14,7 @@ import {
 } from '@/core/calibration';
 import { clamp } from '@/core/numbers';
 import type { EventTime } from '@/core/time';
-import { useOutput } from '@/hooks/useOutput';
+
 import { usePlayback } from '@/hooks/usePlayback';
 import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';
 import { useI18n } from '@/hooks/useI18n';
@@ -23,6 +23,7 @@ import type { Playback, StopCause } from '@/services/playback';
 import { useCalibrationStyles } from '../styles';
 
 interface ListeningProps {
+    outputName: string;
     onResult: (result: CalibrationResult) => void;
     onAbandon: (cause: StopCause) => void;
 }
@@ -38,10 +39,10 @@ const Progress = ({ playback }: { playback: Playback | null }): ReactElement => 
     return <ProgressBar label={useI18n().t('calibration.progress')} share={share} />;
 };
 
-export const Listening = ({ onResult, onAbandon }: ListeningProps): ReactElement => {
+export const Listening = ({ outputName, onResult, onAbandon }: ListeningProps): ReactElement => {
     const st = useCalibrationStyles();
     const { t } = useI18n();
-    const { name } = useOutput();
+
     const { playback, start } = usePlayback();
     const stampsMs = useRef<EventTime[]>([]);
     const end = useEffectEvent(({ timeOfTap }: Playback) =>
@@ -69,7 +70,7 @@ export const Listening = ({ onResult, onAbandon }: ListeningProps): ReactElement
                 <Typography size="title" isCentred>
                     {t('calibration.listening')}
                 </Typography>
-                <Hint isCentred>{name}</Hint>
+                <Hint isCentred>{outputName}</Hint>
                 <Progress playback={playback} />
             </View>
         </TapSurface>

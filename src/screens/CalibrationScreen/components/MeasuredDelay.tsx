@@ -1,90 +1,69 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Path } from 'react-native-svg';
 
-import { dot, upright } from '@/components/charts/marks';
-import { Plot, ticksAt } from '@/components/charts/Plot';
-import { Typography, Hint } from '@/components/ui/Typography';
-import { Card } from '@/components/ui/containers';
-import { spreadWord } from '@/core/analysis/breakdown';
-import { isUnsure, type Measurement } from '@/core/calibration';
-import { clamp, SPREAD_PER_WOBBLE } from '@/core/numbers';
+import { Hint, Typography } from '@/components/ui/Typography';
+import { CALIBRATION_LIMITS, isUnsure, type Measurement } from '@/core/calibration';
+import { delayOf, habitOf, profileFor, type OutputRoute } from '@/core/latency';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useI18n } from '@/hooks/useI18n';
-import { usePalette } from '@/theme/paletteContext';
+import { useProfiles } from '@/hooks/useStores';
 
 import { useCalibrationStyles } from '../styles';
+import { DelayParts } from './DelayParts';
+import { TapScatter } from './TapScatter';
 
-const REACH_MS = 100;
-
-export const MeasuredDelay = ({
-    outputName,
-    measurement,
-}: {
-    outputName: string;
+interface MeasuredDelayProps {
+    route: OutputRoute;
     measurement: Measurement;
-}): ReactElement => {
+    /** The way to change the output, where it was picked by hand. */
+    picker: ReactNode;
+}
+
+/** No built-in speaker is this slow. */
+const SLOWEST_SPEAKER_MS = 120;
+
+const meaningKey = (wantedMs: number) => {
+    if (wantedMs < CALIBRATION_LIMITS.min) return 'calibration.negative';
+    return wantedMs > CALIBRATION_LIMITS.max ? 'calibration.overRange' : 'calibration.willSave';
+};
+
+export const MeasuredDelay = ({ route, measurement, picker }: MeasuredDelayProps): ReactElement => {
     const st = useCalibrationStyles();
-    const palette = usePalette();
     const { t, format } = useI18n();
-    const { medianMs, savedMs, wobbleMs, deviationsMs } = measurement;
-    const limitNote = medianMs < savedMs ? 'calibration.negative' : 'calibration.overRange';
+    const profiles = useProfiles((state) => state.items);
+    const { medianMs, uncertaintyMs } = measurement;
+    const profile = profileFor(route, medianMs, 'calibration');
+    const isSpeaker = route.kind === 'speaker';
+    const habitMs = isSpeaker ? 0 : (habitOf(profiles) ?? 0);
     const figure = medianMs < 0 ? format.offset(medianMs) : format.ms(medianMs);
     useAnnouncement(`${t('calibration.measured')}: ${figure}`);
+
     return (
         <>
             <View style={st.figure}>
-                <Hint isCentred>{`${outputName} · ${t('calibration.measured')}`}</Hint>
+                <Hint isCentred>{`${format.route(route)} · ${t('calibration.measured')}`}</Hint>
                 <Typography size="large" testID="calibration-offset">
                     {figure}
                 </Typography>
             </View>
             {isUnsure(measurement) && (
                 <Typography size="strong" isCentred testID="calibration-unsure">
-                    {t('calibration.unsure', { size: format.ms(measurement.uncertaintyMs) })}
+                    {t('calibration.unsure', { size: format.ms(uncertaintyMs) })}
                 </Typography>
             )}
             <Typography isCentred testID="calibration-meaning">
-                {t(medianMs === savedMs ? 'calibration.willSave' : limitNote, {
-                    offset: format.ms(savedMs),
+                {t(meaningKey(medianMs + habitMs), {
+                    offset: format.ms(delayOf(profiles, profile)),
                 })}
             </Typography>
-            <Card title={t(`results.${spreadWord(wobbleMs * SPREAD_PER_WOBBLE)}`)}>
-                <Plot
-                    description={deviationsMs
-                        .map((deviationMs) => format.offset(medianMs + deviationMs))
-                        .join('; ')}
-                    height={110}
-                    x={{
-                        from: -REACH_MS,
-                        to: REACH_MS,
-                        ticks: ticksAt([-100, -50, 0, 50, 100], (value) =>
-                            format.signed(medianMs + value),
-                        ),
-                        title: t('unit.ms'),
-                    }}
-                    y={{ from: deviationsMs.length, to: -1, ticks: [] }}
-                >
-                    {({ x, y }) => (
-                        <>
-                            <Path
-                                d={upright(x(0), y(-1), y(deviationsMs.length))}
-                                stroke={palette.text}
-                                strokeDasharray="4 3"
-                            />
-                            <Path
-                                d={deviationsMs
-                                    .map((deviationMs, tap) =>
-                                        dot(x(clamp(deviationMs, -REACH_MS, REACH_MS)), y(tap), 4),
-                                    )
-                                    .join('')}
-                                fill={palette.accent}
-                            />
-                        </>
-                    )}
-                </Plot>
-                <Hint>{t('calibration.steadiness', { wobble: format.ms(wobbleMs) })}</Hint>
-            </Card>
+            {picker && isSpeaker && medianMs > SLOWEST_SPEAKER_MS && (
+                <Typography size="strong" isCentred testID="calibration-is-bluetooth">
+                    {t('calibration.isItBluetooth')}
+                </Typography>
+            )}
+            {!isSpeaker && <DelayParts profile={profile} />}
+            {picker}
+            <TapScatter measurement={measurement} />
         </>
     );
 };

@@ -5,10 +5,13 @@ import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Card, Row } from '@/components/ui/containers';
 import { Captioned } from '@/components/ui/ListRow';
 import { useProfiles } from '@/hooks/useStores';
+import { delayOf } from '@/core/latency';
+import { useCalibrationAge } from '@/hooks/useCalibrationAge';
 import { useI18n } from '@/hooks/useI18n';
 
 export const ProfileList = (): ReactElement | null => {
     const { t, format } = useI18n();
+    const ageOf = useCalibrationAge();
     const items = useProfiles((state) => state.items);
     const remove = useProfiles((state) => state.remove);
     if (items.length === 0) return null;
@@ -22,10 +25,10 @@ export const ProfileList = (): ReactElement | null => {
                             title={name}
                             detail={t(
                                 profile.source === 'auto' ? 'route.reported' : 'route.calibrated',
-                                { offset: format.ms(profile.offsetMs) },
+                                { offset: format.ms(delayOf(items, profile)) },
                             )}
                         >
-                            <Hint>{format.date(new Date(profile.measuredAt))}</Hint>
+                            <Hint>{`${format.date(new Date(profile.measuredAt))} · ${ageOf(profile)}`}</Hint>
                         </Captioned>
                         <DeleteButton
                             iconLabel={t('calibration.remove', { name })}

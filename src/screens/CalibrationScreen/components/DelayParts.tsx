@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { Card, Wrap } from '@/components/ui/containers';
+import { Figure } from '@/components/ui/Figure';
+import { delayOf, habitOf, type LatencyProfile } from '@/core/latency';
+import { useI18n } from '@/hooks/useI18n';
+import { useProfiles } from '@/hooks/useStores';
+
+/** How the delay of an output other than the speaker is made up. */
+export const DelayParts = ({ profile }: { profile: LatencyProfile }): ReactElement => {
+    const { t, format } = useI18n();
+    const profiles = useProfiles((state) => state.items);
+    const habitMs = habitOf(profiles);
+    return (
+        <Card>
+            <Wrap>
+                <Figure
+                    label={t('calibration.partMeasured')}
+                    value={format.offset(profile.medianMs ?? null)}
+                    testID="calibration-part-measured"
+                />
+                <Figure
+                    label={t('calibration.partHabit')}
+                    value={format.ms(habitMs)}
+                    note={
+                        habitMs === null
+                            ? t('calibration.habitUnknown')
+                            : habitMs > 0
+                              ? t('results.driftEarly')
+                              : undefined
+                    }
+                    testID="calibration-part-habit"
+                />
+                <Figure
+                    label={t('calibration.partDelay')}
+                    value={format.ms(delayOf(profiles, profile))}
+                    testID="calibration-part-delay"
+                />
+            </Wrap>
+        </Card>
+    );
+};

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+
+import type { CalibrationResult, Measurement, Refusal } from '@/core/calibration';
+import {
+    habitOf,
+    pickedRoute,
+    profileFor,
+    type OutputRoute,
+    type PickedKind,
+} from '@/core/latency';
+import { useOutput } from '@/hooks/useOutput';
+import { usePreference, useProfiles, useStores } from '@/hooks/useStores';
+import type { StopCause } from '@/services/playback';
+
+export type Stage =
+    | { name: 'intro' }
+    | { name: 'listening' }
+    | { name: 'stopped'; cause: StopCause }
+    | { name: 'refused'; refusal: Refusal }
+    // A result keeps the output that the system named, in case that changes before Save.
+    | {
+          name: 'measured';
+          measurement: Measurement;
+          namedRoute: OutputRoute | null;
+          didSaveFail: boolean;
+      }
+    | { name: 'summary'; route: OutputRoute };
+
+export interface CalibrationFlow {
+    stage: Stage;
+    /** The output that is measured, and that Save saves to. */
+    route: OutputRoute;
+    /** During the speaker step, the output that was saved before it. */
+    firstRoute: OutputRoute | null;
+    /** The output to show as chosen, where it is a guess that the player has not confirmed yet. */
+    suggested: PickedKind | undefined;
+    dropSuggestion: () => void;
+    listen: () => void;
+    abandon: (cause: StopCause) => void;
+    finish: (result: CalibrationResult) => void;
+    save: () => Promise<void>;
+}
+
+/** Measures an output and saves it. If that is not the speaker, and the habit is unknown, the speaker follows. */
+export const useCalibration = (hasFoundDelay: boolean, onDone: () => void): CalibrationFlow => {
+    const { currentRoute } = useStores();
+    const profiles = useProfiles((state) => state.items);
+    const updateProfile = useProfiles((state) => state.update);
+    const [, pickOutput] = usePreference('pickedOutput');
+    const output = useOutput();
+    const [stage, setStage] = useState<Stage>({ name: 'intro' });
+    const [firstRoute, setFirstRoute] = useState<OutputRoute | null>(null);
+    // Nothing else that is picked by hand delays the sound this much.
+    const [suggested, setSuggested] = useState<PickedKind | undefined>(
+        hasFoundDelay && output.isPickedByHand ? 'bluetooth' : undefined,
+    );
+
+    // The speaker step leaves the picked output alone, so that the player comes back to it.
+    const assumed = firstRoute ? 'speaker' : suggested;
+    const liveRoute = output.isPickedByHand && assumed ? pickedRoute(assumed) : output.route;
+    const route = (stage.name === 'measured' && stage.namedRoute) || liveRoute;
+
+    const save = async (): Promise<void> => {
+        if (stage.name !== 'measured') return;
+        const isSaved = await updateProfile(route.id, () =>
+            profileFor(route, stage.measurement.medianMs, 'calibration'),
+        );
+        if (!isSaved) return setStage({ ...stage, didSaveFail: true });
+        if (firstRoute) return setStage({ name: 'summary', route: firstRoute });
+        if (suggested) pickOutput(suggested);
+        if (route.kind === 'speaker' || habitOf(profiles) !== null) return onDone();
+        setFirstRoute(route);
+        setStage({ name: 'intro' });
+    };
+
+    return {
+        stage,
+        route,
+        firstRoute,
+        suggested,
+        dropSuggestion: () => setSuggested(undefined),
+        listen: () => setStage({ name: 'listening' }),
+        abandon: (cause) => setStage({ name: 'stopped', cause }),
+        finish: (result) =>
+            setStage(
+                result.outcome === 'measured'
+                    ? {
+                          name: 'measured',
+                          measurement: result,
+                          namedRoute: output.isPickedByHand ? null : currentRoute(),
+                          didSaveFail: false,
+                      }
+                    : { name: 'refused', refusal: result },
+            ),
+        save,
+    };
+};
