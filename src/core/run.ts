@@ -1,6 +1,8 @@
 import type { RunSetup } from './setup';
-import type { MatchedTaps } from './scoring/judge';
+import { scheduleBeats } from './schedule';
+import { matchTaps, tapTimesOf, type MatchedTaps } from './scoring/judge';
 import { accuracyOf } from './scoring/score';
+import { heardTime } from './time';
 
 /** A finished run. Ratings, counts, combo, drift, accuracy and grade are derived from it. */
 export interface Run extends RunSetup, MatchedTaps {
@@ -23,3 +25,10 @@ export interface Run extends RunSetup, MatchedTaps {
 
 export const runAccuracy = (run: MatchedTaps): number =>
     accuracyOf(run.offsets, run.strayTimesMs.length);
+
+/** The same taps, scored as if `extraMs` more had been taken off. */
+export const rescored = (run: Run, extraMs: number): Run => {
+    const schedule = scheduleBeats(run);
+    const timesMs = tapTimesOf(schedule, run).map((timeMs) => heardTime(timeMs - extraMs));
+    return { ...run, ...matchTaps(schedule, timesMs), latencyMsUsed: run.latencyMsUsed + extraMs };
+};

@@ -100,3 +100,96 @@ it('asks whether a slow speaker is Bluetooth, and saves to the output that is th
     await press('current-output', 'output-speaker', 'go-back');
     expect(text('current-output')).toMatch(/Speaker.*Not calibrated/);
 });
+
+it('goes from a fresh install on Bluetooth to a true score for the first run, by the main buttons alone', async () => {
+    const app = await openApp({ route: null, preferences: null });
+    const wobbleMs = (beat) => [-6, 4, 0, 6, -4][beat % 5];
+    const playing = (delayMs) => (beat) => delayMs - 25 + wobbleMs(beat);
+    await app.playRun(playing(220));
+    expect(text('result-grade')).toBe('F');
+    const pressed = [];
+    // The ear follows the screen: Bluetooth first, and then the speaker.
+    const delaysMs = [220, 0];
+    while (mainButton() !== 'result-retry') {
+        pressed.push(mainButton());
+        await press(mainButton());
+        if (isShown('tap-pad')) await app.tapAlong(playing(delaysMs.shift()));
+    }
+    expect(pressed.join(' ').replaceAll('calibration-', '')).toBe(
+        'result-calibrate start save start save done result-rescore',
+    );
+    expect(
+        [
+            'result-grade',
+            'result-count-great',
+            'result-drift',
+            'result-latency',
+            'advice-rushing',
+        ].map(text),
+    ).toEqual([
+        'B',
+        '32',
+        '−25 ms early',
+        'Output delay taken off: 220 ms',
+        expect.stringContaining('25 ms'),
+    ]);
+    await app.restart();
+    expect([text('run-count-value'), text('current-output')]).toEqual([
+        '1',
+        expect.stringMatching(/Bluetooth.*220 ms/),
+    ]);
+    await press('open-stats');
+    expect(text('record-classic@100')).toBe('80%');
+});
+
+it('scores a run again at 400 ms, its last tap included, and says so if that cannot be saved', async () => {
+    const app = await openApp({
+        outputLatencyMs: 20,
+        preferences: { patternId: 'gallop', bars: 4 },
+    });
+    await app.playRun(420);
+    await press('result-calibrate');
+    await measure(app, 420);
+    await press('calibration-save');
+    app.storage.writesLeft = 0;
+    await press('result-rescore');
+    expect(screen.getByText(/Your change is not saved/)).toBeOnTheScreen();
+    app.storage.writesLeft = Infinity;
+    await press('result-rescore');
+    expect(['result-accuracy', 'result-count-perfect', 'result-latency'].map(text)).toEqual([
+        '100%',
+        '48',
+        'Output delay taken off: 420 ms',
+    ]);
+    expect(isShown('result-rescore')).toBe(false);
+});
+
+it('says that the calibration no longer fits when the headphones come off', async () => {
+    const app = await openApp({ route: null });
+    await press('current-output', 'output-bluetooth');
+    await measure(app, 150);
+    await press('calibration-save', 'calibration-done');
+    await app.playRun(0);
+    expect([text('advice-over-calibrated'), mainButton()]).toEqual([
+        expect.stringMatching(/150 ms early.*no longer fits/),
+        'result-calibrate',
+    ]);
+});
+
+it('offers to calibrate again once three runs in a row have moved by 40 ms', async () => {
+    const app = await openApp({ route: EARBUDS, preferences: { bars: 4, bpm: 240 } });
+    await press('current-output');
+    await measure(app, 200);
+    await press('calibration-save', 'calibration-done');
+    await app.playRun(195);
+    const offers = [];
+    for (const offsetMs of [205, 250, 245, 255]) {
+        await press('result-retry');
+        await app.tapAlong(offsetMs);
+        offers.push(isShown('result-calibrate'));
+    }
+    expect([offers, text('result-stale')]).toEqual([
+        [false, false, false, true],
+        expect.stringContaining('+50 ms'),
+    ]);
+});

@@ -4,6 +4,7 @@ import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ReportActions } from '@/components/RunReport/ReportActions';
 import { RunReport } from '@/components/RunReport/RunReport';
 import { PillButton } from '@/components/ui/PillButton';
+import { Typography } from '@/components/ui/Typography';
 import { adviseOn } from '@/core/analysis/advice';
 import { isOutputFault } from '@/core/analysis/findings';
 import { runAccuracy } from '@/core/run';
@@ -16,8 +17,11 @@ import { useI18n } from '@/hooks/useI18n';
 
 import { MemoryPanel } from './components/MemoryPanel';
 import { NextOption } from './components/NextOption';
+import { RescoreButton } from './components/RescoreButton';
 import { RetryButtons } from './components/RetryButtons';
 import { useEarlierRuns } from './useEarlierRuns';
+import { useRescore } from './useRescore';
+import { useStaleShift } from './useStaleShift';
 
 export const Results = ({
     navigation,
@@ -36,6 +40,36 @@ export const Results = ({
     const advice = useMemo(() => adviseOn(run), [run]);
     const earlierRuns = useEarlierRuns(run);
     const fault = advice.findings.find(isOutputFault);
+    const staleShiftMs = useStaleShift(run, earlierRuns);
+    const rescore = useRescore(run, (again) => navigation.setParams({ run: again }));
+    const calibrate = (): void =>
+        navigation.navigate('Calibration', { hasFoundDelay: fault?.kind === 'delay' });
+
+    const nextSteps = (): ReactElement => {
+        if (rescore) return <RescoreButton offer={rescore} />;
+        if (fault)
+            return (
+                <PillButton
+                    look="primary"
+                    label={t('common.calibrate')}
+                    testID="result-calibrate"
+                    onPress={calibrate}
+                />
+            );
+        if (staleShiftMs === null) return <NextOption run={run} />;
+        return (
+            <>
+                <Typography size="small" testID="result-stale">
+                    {t('results.stale', { shift: format.offset(staleShiftMs) })}
+                </Typography>
+                <PillButton
+                    label={t('results.calibrateAgain')}
+                    testID="result-calibrate"
+                    onPress={calibrate}
+                />
+            </>
+        );
+    };
     return (
         <ScreenLayout
             isAfterPad
@@ -50,7 +84,7 @@ export const Results = ({
                             onPress={() => navigation.popToTop()}
                         />
                     }
-                    after={<RetryButtons run={run} isMain={!fault} />}
+                    after={<RetryButtons run={run} isMain={!fault && !rescore} />}
                 />
             }
         >
@@ -58,18 +92,7 @@ export const Results = ({
                 {...params}
                 advice={advice}
                 progress={<MemoryPanel advice={advice} earlierRuns={earlierRuns} />}
-                nextSteps={
-                    fault ? (
-                        <PillButton
-                            look="primary"
-                            label={t('common.calibrate')}
-                            testID="result-calibrate"
-                            onPress={() => navigation.navigate('Calibration')}
-                        />
-                    ) : (
-                        <NextOption run={run} />
-                    )
-                }
+                nextSteps={nextSteps()}
             />
         </ScreenLayout>
     );

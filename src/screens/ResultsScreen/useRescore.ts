@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { calibratedProfile, calibrationOf, delayOf, hidesHabit } from '@/core/latency';
+import { rescored, type Run } from '@/core/run';
+import { useOutput } from '@/hooks/useOutput';
+import { useProfiles, useProgress } from '@/hooks/useStores';
+
+export interface RescoreOffer {
+    delayMs: number;
+    /** Resolves to whether the run was replaced. */
+    accept: () => Promise<boolean>;
+}
+
+/** Offers to score the run again, once its output has been calibrated to another delay since it was played. */
+export const useRescore = (run: Run, onReplaced: (run: Run) => void): RescoreOffer | null => {
+    const profiles = useProfiles((state) => state.items);
+    const replace = useProgress((state) => state.replace);
+    const { route, isPickedByHand } = useOutput();
+    // The part of the latency that is the clock's own stays as it was.
+    const [clockLatencyMs] = useState(
+        () => run.latencyMsUsed - (calibrationOf(profiles, run.routeId ?? route.id) ?? 0),
+    );
+
+    // An output that is picked by hand may have been picked wrongly for the run.
+    const routeId = isPickedByHand ? route.id : (run.routeId ?? route.id);
+    const profile = calibratedProfile(profiles, routeId);
+    if (!profile || Date.parse(profile.measuredAt) < run.startedAt) return null;
+    const delayMs = delayOf(profiles, profile);
+    const extraMs = clockLatencyMs + delayMs - run.latencyMsUsed;
+    if (extraMs === 0) return null;
+
+    const accept = async (): Promise<boolean> => {
+        const again = {
+            ...rescored(run, extraMs),
+            routeId,
+            isDriftRelative: hidesHabit(profiles, routeId),
+        };
+        const isReplaced = await replace(again);
+        if (isReplaced) onReplaced(again);
+        return isReplaced;
+    };
+    return { delayMs, accept };
+};

@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+
+import { sharedShiftOf } from '@/core/analysis/staleness';
+import { calibratedProfile } from '@/core/latency';
+import type { Run } from '@/core/run';
+import { useProfiles } from '@/hooks/useStores';
+
+/** How far the runs on this run's output have moved together since it was calibrated, if they have. */
+export const useStaleShift = (run: Run, earlierRuns: readonly Run[]): number | null => {
+    const measuredAt = useProfiles(
+        (state) => calibratedProfile(state.items, run.routeId ?? '')?.measuredAt,
+    );
+    return useMemo(() => {
+        const since = [run, ...earlierRuns].filter(
+            ({ startedAt }) => measuredAt && startedAt >= Date.parse(measuredAt),
+        );
+        return since.length > 0 ? sharedShiftOf(since) : null;
+    }, [run, earlierRuns, measuredAt]);
+};
