@@ -44,6 +44,12 @@ export type Refusal =
 
 export type CalibrationResult = Measurement | Refusal;
 
+/** No built-in speaker is this slow. */
+const SLOWEST_SPEAKER_MS = 120;
+
+export const isSlowForSpeaker = ({ medianMs }: Measurement): boolean =>
+    medianMs > SLOWEST_SPEAKER_MS;
+
 export const isUnsure = ({ uncertaintyMs }: Measurement): boolean => uncertaintyMs > SURE_WITHIN_MS;
 
 /** `valueMs` moved by whole intervals into the interval that starts at `fromMs`. */

@@ -174,6 +174,8 @@ it('says that the calibration no longer fits when the headphones come off', asyn
         expect.stringMatching(/150 ms early.*no longer fits/),
         'result-calibrate',
     ]);
+    await press('result-calibrate', 'output-speaker', 'go-back', 'result-rescore');
+    expect(text('result-accuracy')).toBe('100%');
 });
 
 it('offers to calibrate again once three runs in a row have moved by 40 ms', async () => {
@@ -191,5 +193,17 @@ it('offers to calibrate again once three runs in a row have moved by 40 ms', asy
     expect([offers, text('result-stale')]).toEqual([
         [false, false, false, true],
         expect.stringContaining('+50 ms'),
+    ]);
+});
+
+it('asks for a Retry when the speaker step was still heard on Bluetooth', async () => {
+    const app = await openApp({ route: null });
+    await press('current-output', 'output-bluetooth');
+    await measure(app, 200);
+    await press('calibration-save');
+    await measure(app, 200);
+    expect([text('calibration-is-bluetooth'), mainButton()]).toEqual([
+        expect.stringMatching(/Switch the sound/),
+        'calibration-retry',
     ]);
 });

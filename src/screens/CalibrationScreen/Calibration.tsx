@@ -6,7 +6,7 @@ import { Stopped } from '@/components/output/Stopped';
 import { Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { ErrorText } from '@/components/ui/Typography';
-import { isUnsure } from '@/core/calibration';
+import { isSlowForSpeaker, isUnsure } from '@/core/calibration';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
 
@@ -96,7 +96,12 @@ export const Calibration = ({
                 </ScreenLayout>
             );
         case 'measured': {
-            const shouldRetry = isUnsure(stage.measurement);
+            const isDoubtful =
+                !stage.namedRoute &&
+                route.kind === 'speaker' &&
+                isSlowForSpeaker(stage.measurement);
+            const doubt = firstRoute ? 'stillOther' : 'isItBluetooth';
+            const shouldRetry = isUnsure(stage.measurement) || (isDoubtful && firstRoute !== null);
             return (
                 <ScreenLayout
                     key="measured"
@@ -121,6 +126,7 @@ export const Calibration = ({
                         route={route}
                         measurement={stage.measurement}
                         picker={!stage.namedRoute && picker}
+                        doubt={isDoubtful ? doubt : null}
                     />
                 </ScreenLayout>
             );

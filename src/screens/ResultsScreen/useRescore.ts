@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { calibratedProfile, calibrationOf, delayOf, hidesHabit } from '@/core/latency';
+import { calibrationOf, hidesHabit } from '@/core/latency';
 import { rescored, type Run } from '@/core/run';
 import { useOutput } from '@/hooks/useOutput';
 import { useProfiles, useProgress } from '@/hooks/useStores';
@@ -11,7 +11,7 @@ export interface RescoreOffer {
     accept: () => Promise<boolean>;
 }
 
-/** Offers to score the run again, once its output has been calibrated to another delay since it was played. */
+/** Offers to score the run again, once its output's delay is no longer the one that it was played with. */
 export const useRescore = (run: Run, onReplaced: (run: Run) => void): RescoreOffer | null => {
     const profiles = useProfiles((state) => state.items);
     const replace = useProgress((state) => state.replace);
@@ -23,9 +23,7 @@ export const useRescore = (run: Run, onReplaced: (run: Run) => void): RescoreOff
 
     // An output that is picked by hand may have been picked wrongly for the run.
     const routeId = isPickedByHand ? route.id : (run.routeId ?? route.id);
-    const profile = calibratedProfile(profiles, routeId);
-    if (!profile || Date.parse(profile.measuredAt) < run.startedAt) return null;
-    const delayMs = delayOf(profiles, profile);
+    const delayMs = calibrationOf(profiles, routeId) ?? 0;
     const extraMs = clockLatencyMs + delayMs - run.latencyMsUsed;
     if (extraMs === 0) return null;
 

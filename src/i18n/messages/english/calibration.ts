@@ -35,6 +35,8 @@ export const calibration = {
         whichOutput: 'What are you listening on?',
         isItBluetooth:
             'That is a long delay for a speaker. Is it Bluetooth? If so, pick that before you save.',
+        stillOther:
+            'That is a long delay for a speaker. Switch the sound to the built-in speaker, then press Retry.',
         // The three parts of a calibration: measured + habit = delay.
         partMeasured: 'Measured',
         // How far ahead of the click the player taps.

@@ -17,17 +17,21 @@ interface MeasuredDelayProps {
     measurement: Measurement;
     /** The way to change the output, where it was picked by hand. */
     picker: ReactNode;
+    /** Why the output may not be the one that it is taken for. */
+    doubt: 'isItBluetooth' | 'stillOther' | null;
 }
-
-/** No built-in speaker is this slow. */
-const SLOWEST_SPEAKER_MS = 120;
 
 const meaningKey = (wantedMs: number) => {
     if (wantedMs < CALIBRATION_LIMITS.min) return 'calibration.negative';
     return wantedMs > CALIBRATION_LIMITS.max ? 'calibration.overRange' : 'calibration.willSave';
 };
 
-export const MeasuredDelay = ({ route, measurement, picker }: MeasuredDelayProps): ReactElement => {
+export const MeasuredDelay = ({
+    route,
+    measurement,
+    picker,
+    doubt,
+}: MeasuredDelayProps): ReactElement => {
     const st = useCalibrationStyles();
     const { t, format } = useI18n();
     const profiles = useProfiles((state) => state.items);
@@ -56,9 +60,9 @@ export const MeasuredDelay = ({ route, measurement, picker }: MeasuredDelayProps
                     offset: format.ms(delayOf(profiles, profile)),
                 })}
             </Typography>
-            {picker && isSpeaker && medianMs > SLOWEST_SPEAKER_MS && (
+            {doubt && (
                 <Typography size="strong" isCentred testID="calibration-is-bluetooth">
-                    {t('calibration.isItBluetooth')}
+                    {t(`calibration.${doubt}`)}
                 </Typography>
             )}
             {!isSpeaker && <DelayParts profile={profile} />}
