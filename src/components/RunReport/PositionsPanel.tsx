@@ -78,7 +78,7 @@ export const PositionsPanel = ({
                             size={pattern.accents[index] ? 'strong' : 'small'}
                             style={st.positionName}
                         >
-                            {subdivision === 'beat' ? count : subdivision}
+                            {subdivision === 'beat' ? count : t(`count.${subdivision}`)}
                         </Typography>
                         <View style={st.lane}>
                             <Whisker driftMs={driftMs} spreadMs={spreadMs} reachMs={reachMs} />
