@@ -58,7 +58,7 @@ export const useCalibration = (hasFoundDelay: boolean, onDone: () => void): Cali
     // The speaker step leaves the picked output alone, so that the player comes back to it.
     const assumed = firstRoute ? 'speaker' : suggested;
     const liveRoute = output.isPickedByHand && assumed ? pickedRoute(assumed) : output.route;
-    const route = (stage.name === 'measured' && stage.namedRoute) || liveRoute;
+    const route = (stage.name === 'measured' ? stage.namedRoute : null) ?? liveRoute;
 
     const save = async (): Promise<void> => {
         if (stage.name !== 'measured') return;
