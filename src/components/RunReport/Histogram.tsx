@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { Path, Rect } from 'react-native-svg';
 
 import { binWidthOf, histogramOf, reachOf } from '@/core/analysis/breakdown';
-import { rate, type Offset } from '@/core/scoring/ratings';
+import { MATCH_WINDOW_MS, rate, type Offset } from '@/core/scoring/ratings';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
+import type { Tone } from '@/theme/palettes';
 
 import { upright } from '../charts/marks';
 import { countAxis, Plot } from '../charts/Plot';
@@ -23,6 +24,9 @@ export const Histogram = ({
     const { t, format } = useI18n();
     const reachMs = reachOf(offsets);
     const binMs = binWidthOf(offsets);
+    // A wider bin would span several ratings.
+    const toneOf = (centreMs: number): Tone =>
+        reachMs > MATCH_WINDOW_MS ? 'accent' : rate(centreMs);
     const bins = histogramOf(offsets).filter(({ count }) => count > 0);
     const counts = countAxis(Math.max(...bins.map(({ count }) => count)));
     const meanText = t('chart.mean', { offset: format.offset(driftMs) });
@@ -53,7 +57,7 @@ export const Histogram = ({
                                 y={y(count)}
                                 height={y(0) - y(count)}
                                 rx={2}
-                                fill={palette[rate(centreMs)]}
+                                fill={palette[toneOf(centreMs)]}
                             />
                         ))}
                         <Path
