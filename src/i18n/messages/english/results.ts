@@ -43,7 +43,7 @@ export const results = {
         // Keep the placeholder as it is: it writes the number in the language's way.
         fineTempo: '{{bpm, number}} BPM',
         // Scores the same taps again, with the newly calibrated delay taken off.
-        rescore: 'Score this run again with {{delay}}',
+        rescore: 'Score again with {{delay}}',
         stale: 'Your last runs on this output have all moved by about {{shift}}. Its delay may have changed.',
         calibrateAgain: 'Calibrate again',
         retryAt: 'Retry at {{tempo}}',
