@@ -5,6 +5,7 @@ import { createAppStores } from '@/state/appStores';
 import { readBackup, writeBackup } from '@/storage/backup/backupFile';
 import { choicesOf, DEFAULT_PREFERENCES } from '@/storage/preferencesFormat';
 
+import format2 from '../fixtures/format-2.json';
 import { createFakeRoutes } from '../helpers/fakeRoutes';
 import { createFaultyStore } from '../helpers/faultyStore';
 import { CLASSIC, storedRun } from '../helpers/runs';
@@ -128,6 +129,20 @@ it('loses nothing when the app dies between any two writes of an import, and fin
         });
     }
     expect(outcomes).toEqual([...Array(6).fill('failed'), 'imported']);
+});
+
+it('brings a store of format 2 back whole', async () => {
+    const old = await openDevice(createFaultyStore(new Map(Object.entries(format2))));
+    const fresh = await openDevice();
+    await fresh.take(await old.contents());
+    const stateOf = ({ profiles, routines, progress, preferences }) => [
+        profiles.getState().items,
+        routines.getState().items,
+        progress.getState().summary,
+        choicesOf(preferences.getState()),
+    ];
+    expect(stateOf(fresh)).toEqual(stateOf(old));
+    expect(fresh.profiles.getState().items.map(({ medianMs }) => medianMs)).toEqual([160, -20]);
 });
 
 it('neither brings back nor deletes a run that only one side has deleted', async () => {
