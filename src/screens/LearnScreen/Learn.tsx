@@ -35,7 +35,6 @@ export const Learn = ({ navigation }: ScreenProps<'Learn'>): ReactElement | null
     const startButton = (
         <PillButton
             look="primary"
-            icon="play"
             label={t('common.start')}
             testID="learn-start"
             onPress={() =>

@@ -1,7 +1,13 @@
 import { themedSheet } from '@/theme/paletteContext';
 
 export const useLearnStyles = themedSheet(() => ({
-    controls: { flexDirection: 'row', alignItems: 'center', gap: 6, pointerEvents: 'box-none' },
-    tempo: { minWidth: 72, flexShrink: 1, alignItems: 'center' },
-    start: { flexGrow: 1, flexShrink: 1, paddingLeft: 6, pointerEvents: 'box-none' },
+    controls: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        gap: 4,
+        pointerEvents: 'box-none',
+    },
+    tempo: { minWidth: 72, alignItems: 'center' },
+    start: { flexGrow: 1, paddingLeft: 6, pointerEvents: 'box-none' },
 }));
