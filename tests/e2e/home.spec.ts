@@ -70,3 +70,31 @@ test('acceptance 12, language: a Finnish system gets Finnish, and a Swahili one 
         await page.close();
     }
 });
+
+test('a finger drags the tempo sideways, and scrolls from the slider without changing it', async ({
+    page,
+    app: { id },
+}) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    const cdp = await page.context().newCDPSession(page);
+    const { x, y, width, height } = await id('tempo-slider').boundingBox();
+    const drag = async (fromX, byX, byY) => {
+        const at = (share) => [{ x: fromX + byX * share, y: y + height / 2 + byY * share }];
+        await cdp.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
+        for (let step = 1; step <= 20; step++)
+            await cdp.send('Input.dispatchTouchEvent', {
+                type: 'touchMove',
+                touchPoints: at(step / 20),
+            });
+        await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    };
+
+    await drag(x + 40, width, 6);
+    await expect(id('tempo-value')).toHaveText('240');
+    await page.touchscreen.tap(x + width / 2, y + height / 2);
+    await expect(id('tempo-value')).toHaveText('140');
+
+    await drag(x + 30, 8, -120);
+    await expect.poll(async () => (await id('tempo-slider').boundingBox()).y).toBeLessThan(y - 50);
+    await expect(id('tempo-value')).toHaveText('140');
+});
