@@ -1,4 +1,5 @@
-import { mean, range } from '@/core/numbers';
+import { rootMeanSquare } from '@/core/audio/clockError';
+import { range } from '@/core/numbers';
 
 import { simulate } from '../../bench/support/simulation';
 import { android, chromium, firefox } from '../../bench/support/standIns';
@@ -12,7 +13,6 @@ const trials = (trial, count = 4) =>
 const outcomesOf = (results) => [...new Set(results.map(({ outcome }) => outcome))];
 const tapsOf = (results) => results.flatMap(({ taps }) => taps);
 const worst = (taps, field = 'errorMs') => Math.max(...taps.map((tap) => Math.abs(tap[field])));
-const rootMeanSquare = (values) => Math.sqrt(mean(values.map((value) => value ** 2)));
 
 describe('a healthy run', () => {
     it.each([
@@ -91,6 +91,21 @@ describe.each(BROWSERS)('in %s', (_, player) => {
         expect(outcomesOf(results)).toEqual(['end']);
         expect(worst(tapsOf(results))).toBeLessThanOrEqual(1.5);
     });
+});
+
+it('a position that wanders after a slip, as PulseAudio’s does, is reported as error', async () => {
+    const slip = { atMs: 6000, forMs: 20 };
+    const wanderAt = (sinceMs) =>
+        sinceMs > 0 && sinceMs < 12_000 ? Math.sin((Math.PI * sinceMs) / 12_000) : 0;
+    const player = (random) => ({
+        ...chromium(random),
+        positionAt: (timeMs, heardAt) => heardAt(timeMs) - 10 * wanderAt(timeMs - slip.atMs),
+    });
+    const [{ taps, claimedErrorMs }] = await trials({ player, slip }, 1);
+    const trueErrorMs = rootMeanSquare(taps.map(({ errorMs }) => errorMs));
+    expect(trueErrorMs).toBeGreaterThan(3);
+    expect(claimedErrorMs / trueErrorMs).toBeGreaterThan(0.7);
+    expect(claimedErrorMs / trueErrorMs).toBeLessThan(1.3);
 });
 
 describe('on Android, a slip of 60 ms', () => {

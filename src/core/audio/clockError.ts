@@ -6,19 +6,55 @@ import { bestLead, FEW_READINGS, WINDOW_READINGS, type Readings } from './readin
 const ROUNDING_MS = 0.5;
 /** Takes the median distance between two estimates to the typical error of one. */
 const MEDIAN_TO_ERROR = 1.5;
+/** After an underrun, a sound server's position can wander for this long before it is true again. */
+const WANDER_MS = 15_000;
+/** How much faster than the system's clock an output's may run. */
+const DRIFT_RATE = 1e-4;
 
-/** How far each estimate is from the one that `partnerOf` starts, where there is one. */
-const disagreements = (
-    readings: Readings,
-    length: number,
-    partnerOf: (index: number) => number,
-): number[] => {
-    const count = readings.leadsMs.length;
-    const estimateAt = (index: number): number => bestLead(readings, index, index + length);
-    return range(Math.floor(count / FEW_READINGS))
-        .map((block) => block * FEW_READINGS)
-        .filter((index) => partnerOf(index) + length <= count)
-        .map((index) => Math.abs(estimateAt(partnerOf(index)) - estimateAt(index)));
+export const rootMeanSquare = (values: readonly number[]): number =>
+    Math.sqrt(mean(values.map((value) => value ** 2)));
+
+/** Estimates of the lead all along the track, each from this many readings. */
+const estimatesOf = (readings: Readings, length: number): Readings => {
+    const count = Math.floor((readings.timesMs.length - length) / FEW_READINGS) + 1;
+    const starts = range(Math.max(0, count)).map((estimate) => estimate * FEW_READINGS);
+    return {
+        timesMs: starts.map((start) => readings.timesMs[start]),
+        leadsMs: starts.map((start) => bestLead(readings, start, start + length)),
+    };
+};
+
+/** How far each estimate is from its later partner, where it has one. */
+const gapsOf = ({ leadsMs }: Readings, partnerOf: (index: number) => number): number[] =>
+    leadsMs.flatMap((leadMs, index) => {
+        const partner = partnerOf(index);
+        return partner < leadsMs.length ? Math.abs(leadsMs[partner] - leadMs) : [];
+    });
+
+/** Sound can slip back but never runs ahead, so a later rise shows how far behind an estimate was. */
+const shortfallsOf = ({ timesMs, leadsMs }: Readings): number[] => {
+    const levelsMs = leadsMs.map((leadMs, index) => leadMs - DRIFT_RATE * timesMs[index]);
+    return levelsMs.map((levelMs, index) => {
+        const later = levelsMs.slice(index, countUpTo(timesMs, timesMs[index] + WANDER_MS));
+        return Math.max(...later) - levelMs;
+    });
+};
+
+/** A step down is a real slip, which is followed and costs nothing. The median leaves it out. */
+const followedError = (readings: Readings): number | null => {
+    const estimates = estimatesOf(readings, WINDOW_READINGS);
+    const apart = Math.ceil(WINDOW_READINGS / FEW_READINGS);
+    const gapsMs = gapsOf(estimates, (index) => index + apart);
+    if (gapsMs.length === 0) return null;
+    return Math.max(MEDIAN_TO_ERROR * median(gapsMs), rootMeanSquare(shortfallsOf(estimates)));
+};
+
+/** A step is the difference of two stamps' errors, so each one counts. */
+const stampedError = (readings: Readings, stampEveryMs: number): number | null => {
+    const estimates = estimatesOf(readings, FEW_READINGS);
+    const { timesMs } = estimates;
+    const stepsMs = gapsOf(estimates, (index) => countUpTo(timesMs, timesMs[index] + stampEveryMs));
+    return stepsMs.length > 0 ? rootMeanSquare(stepsMs) / Math.SQRT2 : null;
 };
 
 /**
@@ -26,16 +62,7 @@ const disagreements = (
  * Null where there are no two to compare. An error that lasts the whole track cannot show.
  */
 export const clockError = (readings: Readings, stampEveryMs: number | null): number | null => {
-    const { timesMs } = readings;
-    if (stampEveryMs === null) {
-        // A step here is a real slip, which is followed. The median leaves it out.
-        const gapsMs = disagreements(readings, WINDOW_READINGS, (index) => index + WINDOW_READINGS);
-        return gapsMs.length > 0 ? Math.hypot(MEDIAN_TO_ERROR * median(gapsMs), ROUNDING_MS) : null;
-    }
-    // A step here is the difference of two stamps' errors, so each one counts.
-    const stepsMs = disagreements(readings, FEW_READINGS, (index) =>
-        countUpTo(timesMs, timesMs[index] + stampEveryMs),
-    );
-    if (stepsMs.length === 0) return null;
-    return Math.hypot(Math.sqrt(mean(stepsMs.map((stepMs) => stepMs ** 2)) / 2), ROUNDING_MS);
+    const errorMs =
+        stampEveryMs === null ? followedError(readings) : stampedError(readings, stampEveryMs);
+    return errorMs === null ? null : Math.hypot(errorMs, ROUNDING_MS);
 };
