@@ -62,7 +62,8 @@ export const tour = async (page, app, look) => {
     await lookAt('click-options', 'silent-bars-3');
     await press('go-back');
     await app.pressAndHold('open-learn');
-    await page.clock.runFor((await app.queueTouches(HUMAN_MS))[6] + 120);
+    const loopMs = await app.queueTouches(HUMAN_MS, { patternId: 'classic', bpm: 100, bars: 2 });
+    await page.clock.runFor(loopMs.at(-1) + 120);
     await lookAt('learn', 'learn-start');
     await page.clock.resume();
     await press('go-back', 'open-stats');
