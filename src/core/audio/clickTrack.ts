@@ -97,7 +97,10 @@ export const renderTrack = ({ clicks, lengthMs, sound, sampleRate }: TrackSpec):
 
     for (const cluster of clusters) {
         fillUntil(cluster.firstSample);
-        write(JSON.stringify(cluster.parts), () => mix(cluster, soundOf));
+        const { parts } = cluster;
+        write(parts.length === 1 ? parts[0].accent : JSON.stringify(parts), () =>
+            mix(cluster, soundOf),
+        );
     }
     fillUntil(toSample(lengthMs));
     return pieces;
