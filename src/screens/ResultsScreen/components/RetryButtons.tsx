@@ -21,11 +21,13 @@ export const RetryButtons = ({ run, isMain }: { run: Run; isMain: boolean }): Re
     const stepButton = (byBpm: number, testID: string): ReactElement | null => {
         const bpm = clamp(run.bpm + byBpm, BPM_LIMITS.min, BPM_LIMITS.max);
         if (bpm === run.bpm) return null;
+        const step = format.signed(bpm - run.bpm);
         return (
             <View>
+                {' '}
                 <PillButton
-                    label={format.signed(bpm - run.bpm)}
-                    aria-label={t('results.retryAt', { tempo: format.tempo(bpm) })}
+                    label={step}
+                    aria-label={`${step}: ${t('results.retryAt', { tempo: format.tempo(bpm) })}`}
                     testID={testID}
                     onPress={() => playAgain({ bpm })}
                 />
