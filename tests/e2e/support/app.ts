@@ -78,6 +78,13 @@ export const openApp = async (page, url, stored = {}) => {
     };
     const tapToEnd = async (offsetsMs, beats) => {
         await page.clock.runFor((await queueTouches(offsetsMs, beats)).at(-1) + 1100);
+        // A run that ends in silence has a closing click still to come.
+        for (
+            let waits = 0;
+            waits < 20 && (await page.evaluate(() => Boolean(window.soundCard.playing)));
+            waits++
+        )
+            await page.clock.runFor(100);
         await page.waitForFunction(() => !window.soundCard.playing);
     };
     const play = async (testId, offsetsMs, beats) => {

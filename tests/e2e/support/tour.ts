@@ -26,6 +26,7 @@ export const HUMAN_MS = [
     9,
     -49,
 ];
+const IN_SILENCE = { patternId: 'classic', bpm: 100, bars: 8, silentBars: 2 };
 const FRIEND = {
     patternId: 'shuffle',
     bpm: 120,
@@ -68,9 +69,23 @@ export const tour = async (page, app, look) => {
     await page.clock.resume();
     await press('go-back', 'open-stats');
     await lookAt('stats-empty', 'stats-empty');
-    await press('go-back', 'open-settings');
+    await press('go-back');
+
+    await app.play('start-run', [188, 214, 201, 176, 222]);
+    await lookAt('delayed', 'result-calibrate');
+    await press('result-calibrate', 'output-bluetooth');
+    await app.play('calibration-start', [188, 214, 201, 176, 222], 0);
+    await press('calibration-save');
+    await lookAt('speaker-step', 'calibration-speaker-step');
+    await app.play('calibration-start', [-30, -12, -41, -22, 3], 0);
+    await press('calibration-save');
+    await lookAt('both-calibrated', 'calibration-done');
+    await press('calibration-done');
+    await lookAt('rescore', 'result-rescore');
+
+    await press('result-home', 'open-settings');
     await lookAt('settings', 'run-bars-4');
-    await press('open-calibration');
+    await press('open-calibration', 'output-speaker');
     await lookAt('calibration', 'calibration-start');
     await app.pressAndHold('calibration-start');
     await lookAt('calibrating', 'tap-pad');
@@ -104,6 +119,18 @@ export const tour = async (page, app, look) => {
     await page.clock.resume();
     await id('shadow-accuracy').waitFor();
     await lookDown('comparison', 'comparison');
+
+    await press('result-home');
+    // The third run brings an ad.
+    await lookAt('ad', 'ad-interstitial');
+    await page.clock.runFor(4000);
+    await press('open-challenge');
+    await id('challenge-input').fill(
+        writeShareCode({ ...IN_SILENCE, offsets: Array(32).fill(0), strayCount: 0 }),
+    );
+    await press('challenge-load');
+    await app.play('challenge-play', HUMAN_MS, IN_SILENCE);
+    await lookAt('silent-bars', 'result-held-tempo');
 
     await press('result-home', 'open-paywall');
     await lookAt('paywall', 'buy-lifetime');
