@@ -20,7 +20,7 @@ const FIRST_BEAT_MS = 3500;
 const LAST_BEAT_MS = 12_000;
 const END_MS = LAST_BEAT_MS + 350;
 
-const expoPlayer = ({ canPlay = true, doesThrow = false }) => {
+const expoPlayer = (behaviour) => {
     let soundAt = Infinity;
     const player = {
         playing: false,
@@ -30,6 +30,7 @@ const expoPlayer = ({ canPlay = true, doesThrow = false }) => {
             return Math.min(END_MS + 2000, Math.max(0, player.heardMs())) / 1000;
         },
         play: () => {
+            const { canPlay = true, doesThrow = false } = behaviour;
             if (doesThrow) throw new Error('Session activation failed');
             player.playing = canPlay;
             if (canPlay) soundAt = performance.now() + 83.4;
@@ -39,7 +40,10 @@ const expoPlayer = ({ canPlay = true, doesThrow = false }) => {
             return { remove: () => {} };
         },
         ...Object.fromEntries(
-            ['pause', 'remove', 'release'].map((name) => [name, () => player.calls.push(name)]),
+            ['pause', 'remove', 'release', 'replace'].map((name) => [
+                name,
+                () => player.calls.push(name),
+            ]),
         ),
     };
     return player;
@@ -101,6 +105,20 @@ it('gives up, rather than hang, when the sound never starts', async () => {
     await jest.advanceTimersByTimeAsync(4100);
     expect(clock.now()).toBeNull();
     expect(outcomes).toEqual(['noAudio']);
+});
+
+it('loads a track again that failed to open, but never one that has begun', async () => {
+    const behaviour = { canPlay: false };
+    const { player, outcomes } = startClock(behaviour);
+    await jest.advanceTimersByTimeAsync(300);
+    behaviour.canPlay = true;
+    player.emit({ playing: false, error: 'Playback error (code 4)' });
+    await jest.advanceTimersByTimeAsync(5000);
+    expect([player.calls, outcomes]).toEqual([['replace'], []]);
+
+    player.playing = false;
+    player.emit({ playing: false, error: 'Playback error (code 3)' });
+    expect(outcomes).toEqual(['interrupted']);
 });
 
 it('frees the player when play() throws', async () => {
