@@ -1,28 +1,23 @@
-import { mean, median, range } from '../numbers';
+import { mean, median } from '../numbers';
 import { countUpTo } from '../sorted';
-import { bestLead, FEW_READINGS, WINDOW_READINGS, type Readings } from './readings';
+import {
+    ESTIMATES_APART,
+    estimatesOf,
+    FEW_READINGS,
+    WINDOW_READINGS,
+    type Readings,
+} from './readings';
+import { WANDER_MS } from './wander';
 
 /** Timers and positions are rounded to as much as 1 ms, and no comparison of readings shows that. */
 const ROUNDING_MS = 0.5;
 /** Takes the median distance between two estimates to the typical error of one. */
 const MEDIAN_TO_ERROR = 1.5;
-/** After an underrun, a sound server's position can wander for this long before it is true again. */
-const WANDER_MS = 15_000;
 /** How much faster than the system's clock an output's may run. */
 const DRIFT_RATE = 1e-4;
 
 export const rootMeanSquare = (values: readonly number[]): number =>
     Math.sqrt(mean(values.map((value) => value ** 2)));
-
-/** Estimates of the lead all along the track, each from this many readings. */
-const estimatesOf = (readings: Readings, length: number): Readings => {
-    const count = Math.floor((readings.timesMs.length - length) / FEW_READINGS) + 1;
-    const starts = range(Math.max(0, count)).map((estimate) => estimate * FEW_READINGS);
-    return {
-        timesMs: starts.map((start) => readings.timesMs[start]),
-        leadsMs: starts.map((start) => bestLead(readings, start, start + length)),
-    };
-};
 
 /** How far each estimate is from its later partner, where it has one. */
 const gapsOf = ({ leadsMs }: Readings, partnerOf: (index: number) => number): number[] =>
@@ -43,8 +38,7 @@ const shortfallsOf = ({ timesMs, leadsMs }: Readings): number[] => {
 /** A step down is a real slip, which is followed and costs nothing. The median leaves it out. */
 const followedError = (readings: Readings): number | null => {
     const estimates = estimatesOf(readings, WINDOW_READINGS);
-    const apart = Math.ceil(WINDOW_READINGS / FEW_READINGS);
-    const gapsMs = gapsOf(estimates, (index) => index + apart);
+    const gapsMs = gapsOf(estimates, (index) => index + ESTIMATES_APART);
     if (gapsMs.length === 0) return null;
     return Math.max(MEDIAN_TO_ERROR * median(gapsMs), rootMeanSquare(shortfallsOf(estimates)));
 };

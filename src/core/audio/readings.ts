@@ -1,4 +1,4 @@
-import { median } from '../numbers';
+import { median, range } from '../numbers';
 import { countUpTo } from '../sorted';
 
 /** What a player said of its position, oldest first. */
@@ -51,4 +51,17 @@ export const settledLead = (readings: Readings, timeMs: number): number | null =
     return at < FEW_READINGS
         ? Math.max(beforeMs, afterMs)
         : reconcile(readings, at, beforeMs, afterMs);
+};
+
+/** Estimates from whole windows share no reading when they are this many places apart. */
+export const ESTIMATES_APART = Math.ceil(WINDOW_READINGS / FEW_READINGS);
+
+/** Estimates of the lead all along the track, one every few readings, each from this many. */
+export const estimatesOf = (readings: Readings, length: number): Readings => {
+    const count = Math.floor((readings.timesMs.length - length) / FEW_READINGS) + 1;
+    const starts = range(Math.max(0, count)).map((estimate) => estimate * FEW_READINGS);
+    return {
+        timesMs: starts.map((start) => readings.timesMs[start]),
+        leadsMs: starts.map((start) => bestLead(readings, start, start + length)),
+    };
 };

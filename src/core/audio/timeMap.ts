@@ -8,6 +8,7 @@ import {
     WINDOW_READINGS,
     type Readings,
 } from './readings';
+import { steadier } from './wander';
 
 /** Android's position can be wrong in either direction until this far into a track. */
 const SETTLED_AT_MS = 3000;
@@ -37,12 +38,20 @@ export interface TimeMap {
     needsQuickReadings: () => boolean;
     /** Whether enough readings lie past a position for any slip before it to have shown. */
     hasChecked: (positionMs: number) => boolean;
+    /** Call once the last reading is in. From then on, times draw on the whole track. */
+    close: () => void;
     /** See `clockError`. */
-    errorMs: (stampEveryMs: number | null) => number | null;
+    errorMs: () => number | null;
 }
 
-/** Where `isMeasured` is false nothing can be mis-scored, so only a long stall is a fault. */
-export const createTimeMap = (isMeasured: boolean): TimeMap => {
+export interface TimeMapOptions {
+    /** Where no tap is measured, only a long stall is a fault. */
+    isMeasured: boolean;
+    /** How often the position is checked against the hardware. Null where it follows it all the time. */
+    stampEveryMs: number | null;
+}
+
+export const createTimeMap = ({ isMeasured, stampEveryMs }: TimeMapOptions): TimeMap => {
     const readings: Readings = { timesMs: [], leadsMs: [] };
     const { timesMs, leadsMs } = readings;
     let leadMs: number | null = null;
@@ -51,6 +60,7 @@ export const createTimeMap = (isMeasured: boolean): TimeMap => {
     let isSettled = false;
     let lateReadings = 0;
     let coarseUntilMs = -Infinity;
+    let steady: ReturnType<typeof steadier> | undefined;
 
     const record = (positionMs: number, eventTimeMs: number): void => {
         lastPositionMs = positionMs;
@@ -88,10 +98,11 @@ export const createTimeMap = (isMeasured: boolean): TimeMap => {
             if (lateReadings >= STALL_READINGS) return 'stalled';
             return isMeasured && isFirm() && hasJumped() ? 'jumped' : null;
         },
-        toTrackTime: (eventTimeMs) =>
-            leadMs === null
-                ? null
-                : trackTime(eventTimeMs + (settledLead(readings, eventTimeMs) ?? leadMs)),
+        toTrackTime: (eventTimeMs) => {
+            if (leadMs === null) return null;
+            const nearMs = settledLead(readings, eventTimeMs) ?? leadMs;
+            return trackTime(eventTimeMs + (steady?.(eventTimeMs, nearMs) ?? nearMs));
+        },
         needsQuickReadings: () =>
             timesMs[timesMs.length - 1] < coarseUntilMs ||
             (lastPositionMs >= SETTLED_AT_MS && !isFirm()),
@@ -99,6 +110,10 @@ export const createTimeMap = (isMeasured: boolean): TimeMap => {
             const first = timesMs.length - FEW_READINGS;
             return first >= 0 && timesMs[first] + leadsMs[first] > positionMs;
         },
-        errorMs: (stampEveryMs) => clockError(readings, stampEveryMs),
+        close: () => {
+            // A stamp's error does not die away, so there a later position is no truer.
+            if (stampEveryMs === null) steady = steadier(readings);
+        },
+        errorMs: () => clockError(readings, stampEveryMs),
     };
 };

@@ -1,6 +1,6 @@
 import type { Click } from '@/core/audio/clickSounds';
 import { renderTrack, type TrackPiece } from '@/core/audio/clickTrack';
-import { createTimeMap, type TimeMap } from '@/core/audio/timeMap';
+import { createTimeMap, type TimeMap, type TimeMapOptions } from '@/core/audio/timeMap';
 import { eventNow, type TrackTime } from '@/core/time';
 
 import type { Clock, ClockFault, ClockStart } from './clock';
@@ -13,11 +13,9 @@ export interface TrackPlayer {
 }
 
 /** The sound output, held for one playback. */
-export interface TrackOutput {
+export interface TrackOutput extends Pick<TimeMapOptions, 'stampEveryMs'> {
     /** Starts playing a WAV file. `onHalt` is called whenever the player is found not to be playing. */
     play: (pieces: TrackPiece[], onHalt: () => void) => TrackPlayer;
-    /** How often the position is checked against the hardware. Null where it follows it all the time. */
-    stampEveryMs: number | null;
     close: () => void;
 }
 
@@ -79,12 +77,16 @@ export const createTrackClock = (openOutput: () => Promise<TrackOutput>): Clock 
         onFault,
     }: ClockStart): void => {
         const lengthMs = endMs + TAIL_MS;
-        const lastBeatMs = scoredTimesMs.at(-1);
-        const map = (timeMap = createTimeMap(lastBeatMs !== undefined));
+        const isMeasured = scoredTimesMs.length > 0;
+        const map = (timeMap = createTimeMap({
+            isMeasured,
+            stampEveryMs: output?.stampEveryMs ?? null,
+        }));
 
         const finish = (fault: ClockFault | null): void => {
             if (isStopped) return;
             stop();
+            map.close();
             if (fault) onFault(fault);
             else onEnd();
         };
@@ -99,7 +101,7 @@ export const createTrackClock = (openOutput: () => Promise<TrackOutput>): Clock 
             if (positionMs > 0) clearTimeout(startTimer);
 
             const isOver = positionMs >= endMs;
-            if (isOver && (lastBeatMs === undefined || map.hasChecked(lastBeatMs)))
+            if (isOver && (!isMeasured || map.hasChecked(scoredTimesMs[scoredTimesMs.length - 1])))
                 return finish(null);
             // The jitter keeps the readings out of step with the player's own refresh.
             pollTimer = setTimeout(
@@ -116,8 +118,7 @@ export const createTrackClock = (openOutput: () => Promise<TrackOutput>): Clock 
 
         // A refused play() raises nothing on Android or through expo-audio on the web.
         startTimer = setTimeout(() => finish('noAudio'), START_TIMEOUT_MS);
-        if (lastBeatMs !== undefined)
-            stopWatchingTimer = watchForTimerBlur(() => finish('blurredTimer'));
+        if (isMeasured) stopWatchingTimer = watchForTimerBlur(() => finish('blurredTimer'));
         try {
             player = output?.play(renderTrack({ clicks, lengthMs, sound, sampleRate }), onHalt);
         } catch {
@@ -135,6 +136,6 @@ export const createTrackClock = (openOutput: () => Promise<TrackOutput>): Clock 
         timeOfEvent,
         // The player's position already allows for the output delay that the system knows.
         outputLatencyMs: () => 0,
-        errorMs: () => timeMap?.errorMs(output?.stampEveryMs ?? null) ?? null,
+        errorMs: () => timeMap?.errorMs() ?? null,
     };
 };
