@@ -39,7 +39,7 @@ export interface LiveRun extends StoreApi<LiveState> {
     tap: (timeMs: HeardTime) => void;
 }
 
-export const KEPT_VERDICTS = 6;
+const KEPT_VERDICTS = 6;
 const FRESH_MISS_MS = 700;
 const COMEBACK_MS = 3000;
 

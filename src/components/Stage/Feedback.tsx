@@ -6,9 +6,9 @@ import type { BeatSchedule } from '@/core/schedule';
 import { useI18n } from '@/hooks/useI18n';
 import { useIsShort } from '@/hooks/useIsShort';
 import type { LiveRun } from '@/state/liveRun';
-import type { TypeSize } from '@/theme/metrics';
 
 import { Typography } from '../ui/Typography';
+import { Rating } from './Rating';
 import { useStageStyles } from './styles';
 import { useGapReturn } from './useGapReturn';
 
@@ -23,41 +23,6 @@ interface FeedbackProps {
 const DENSE_MS = 400;
 const FIGURE_SIZES = ['large', 'result', 'title'] as const;
 
-interface RatingProps {
-    live: LiveRun;
-    figure: TypeSize;
-    word: TypeSize;
-}
-
-/** The only thing that a tap renders at once. */
-const Rating = ({ live, figure, word }: RatingProps): ReactElement | null => {
-    const st = useStageStyles();
-    const { t, format } = useI18n();
-    const latest = useStore(live, (state) => (state.phase === 'gap' ? null : state.latest));
-    if (latest === null) return null;
-    if (latest === 'miss') {
-        return (
-            <Typography
-                size={figure === 'small' ? figure : 'title'}
-                tone="miss"
-                allowFontScaling={false}
-            >
-                {t('rating.miss')}
-            </Typography>
-        );
-    }
-    const look = { tone: latest.rating, allowFontScaling: false };
-    return (
-        <>
-            <Typography size={word} {...look}>{`${t(`rating.${latest.rating}`)} `}</Typography>
-            <Typography size={figure} style={st.tabular} {...look}>
-                {format.signed(latest.offsetMs)}
-                <Typography size={word} {...look}>{` ${t('unit.ms')}`}</Typography>
-            </Typography>
-        </>
-    );
-};
-
 /** The count-in, then the latest tap. None of it is a live region: nothing may speak over the click. */
 export const Feedback = ({ live, schedule, invitation }: FeedbackProps): ReactElement => {
     const st = useStageStyles();
@@ -65,14 +30,14 @@ export const Feedback = ({ live, schedule, invitation }: FeedbackProps): ReactEl
     const isShort = useIsShort();
     const phase = useStore(live, (state) => state.phase);
     const countIn = useStore(live, (state) => state.countIn);
-    const isUntapped = useStore(live, (state) => state.tapCount === 0);
+    const isInvited = useStore(live, (state) => invitation !== undefined && state.tapCount === 0);
     const returnMs = useGapReturn(live, schedule);
 
     const isDense = schedule.barMs / schedule.pattern.beatsPerBar.length < DENSE_MS;
     const figure = FIGURE_SIZES[Number(isShort) + Number(isDense)];
     const word = isShort || isDense ? 'strong' : 'heading';
     const hint =
-        phase === 'waiting' ? t('play.ready') : phase === 'playing' && isUntapped && invitation;
+        phase === 'waiting' ? t('play.ready') : phase === 'playing' && isInvited && invitation;
     return (
         <View style={st.feedback}>
             {hint ? (

@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { clamp } from '@/core/numbers';
+import type { Verdict } from '@/core/scoring/judge';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
 import { useDeferredStore } from '@/hooks/useDeferredStore';
 import { useI18n } from '@/hooks/useI18n';
-import { KEPT_VERDICTS, type LiveRun } from '@/state/liveRun';
+import type { LiveRun } from '@/state/liveRun';
 import { usePalette } from '@/theme/paletteContext';
 
 import { RATING_BANDS } from '../charts/bands';
@@ -15,23 +16,25 @@ import { useStageStyles } from './styles';
 const percentAcross = (offsetMs: number): number =>
     50 + 50 * clamp(offsetMs / MATCH_WINDOW_MS, -1, 1);
 
-const Needles = ({ live }: { live: LiveRun }): ReactElement[] => {
+const Mark = ({ verdict, isLatest }: { verdict: Verdict; isLatest: boolean }): ReactElement => {
     const st = useStageStyles();
     const palette = usePalette();
-    return useDeferredStore(live, (state) => state.verdicts)
-        .map(({ rating, offsetMs }, age) => (
-            <View
-                key={age}
-                style={[
-                    st.needle,
-                    {
-                        left: `${percentAcross(offsetMs)}%`,
-                        backgroundColor: palette[rating],
-                        opacity: 1 - age / KEPT_VERDICTS,
-                        transform: [{ scaleY: age === 0 ? 1 : 0.6 }],
-                    },
-                ]}
-            />
+    const look = {
+        left: `${percentAcross(verdict.offsetMs)}%`,
+        backgroundColor: palette[verdict.rating],
+    } as const;
+    return <View style={[st.needle, !isLatest && st.oldNeedle, look]} />;
+};
+const Needle = memo(Mark);
+
+const Needles = ({ live }: { live: LiveRun }): ReactElement[] => {
+    const { verdicts, tapCount } = useDeferredStore(live, (state) => ({
+        verdicts: state.verdicts,
+        tapCount: state.tapCount,
+    }));
+    return verdicts
+        .map((verdict, age) => (
+            <Needle key={tapCount - age} verdict={verdict} isLatest={age === 0} />
         ))
         .reverse();
 };
@@ -56,7 +59,7 @@ const FreshMiss = ({ live }: { live: LiveRun }): ReactElement | null => {
     );
 };
 
-/** The latest taps, magnified: 15 ms is only a few pixels on the timeline. Older taps fade. */
+/** The latest taps, magnified: 15 ms is only a few pixels on the timeline. Older taps are fainter. */
 export const OffsetMeter = ({ live }: { live: LiveRun }): ReactElement | null => {
     const st = useStageStyles();
     const palette = usePalette();

@@ -33,7 +33,6 @@ export const useStageStyles = themedSheet((palette) => ({
     centred: { alignItems: 'center' },
     hint: { maxWidth: 120 },
     inline: { flexDirection: 'row', gap: 4 },
-    tabular: { fontVariant: ['tabular-nums'] },
     sideFigure: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
     left: { left: 0 },
     right: { right: 0, alignItems: 'flex-end' },
@@ -58,6 +57,7 @@ export const useStageStyles = themedSheet((palette) => ({
         marginLeft: -3,
         borderRadius: ROUND,
     },
+    oldNeedle: { top: 4, bottom: 4, opacity: 0.55 },
     meterLabels: { flexDirection: 'row', justifyContent: 'space-between' },
     freshMiss: { position: 'absolute', left: 0, right: 0, fontWeight: '700' },
 }));

@@ -13,6 +13,17 @@ const PAD_ID = 'tap-pad';
 /** A page cannot ask for a keyboard, but one comes with a mouse or a trackpad. */
 const WITH_KEYBOARD = '(any-hover: hover) and (any-pointer: fine)';
 
+const isOnPad = ({ target }: Event): boolean => target instanceof Element && target.id === PAD_ID;
+
+/** Nothing needs these from the pad, nor the mouse events and click that follow them, and they cost time. */
+const IDLE_EVENTS = ['pointerover', 'pointerout', 'gotpointercapture', 'touchstart', 'touchend'];
+
+const drop = (event: Event): void => {
+    if (!isOnPad(event)) return;
+    if (event.type === 'touchend' && event.cancelable) event.preventDefault();
+    event.stopPropagation();
+};
+
 /** Listens as events enter the page, so that a tap is rated before any library has seen it. */
 export const useTapInput = ({ onTap, onKey }: TapListeners): TapInput => {
     const handleKey = useEffectEvent((event: KeyboardEvent) => {
@@ -25,14 +36,15 @@ export const useTapInput = ({ onTap, onKey }: TapListeners): TapInput => {
         onKey(event.type === 'keydown');
     });
 
-    const handlePointer = useEffectEvent(({ target, timeStamp }: PointerEvent) => {
-        if (target instanceof Element && target.id === PAD_ID) onTap(timeStamp);
+    const handlePointer = useEffectEvent((event: PointerEvent) => {
+        if (isOnPad(event)) onTap(event.timeStamp);
     });
 
     useEffect(() => {
         const listening = new AbortController();
         const options = { capture: true, signal: listening.signal };
         window.addEventListener('pointerdown', (event) => handlePointer(event), options);
+        for (const type of IDLE_EVENTS) window.addEventListener(type, drop, options);
         window.addEventListener('keydown', (event) => handleKey(event), options);
         window.addEventListener('keyup', (event) => handleKey(event), options);
         window.addEventListener('contextmenu', (event) => event.preventDefault(), options);

@@ -3,11 +3,10 @@ import Svg, { Path } from 'react-native-svg';
 
 import { barAt, type BeatSchedule } from '@/core/schedule';
 import type { MatchedTaps } from '@/core/scoring/judge';
-import { rate, type Offset } from '@/core/scoring/ratings';
+import { rate, WINDOWS, type Offset } from '@/core/scoring/ratings';
 import { usePalette } from '@/theme/paletteContext';
 
 import { cross, diamond, dot, polyline } from '../charts/marks';
-import { RatedDots } from '../charts/RatedDots';
 import { OVERHANG, xInBar, type Geometry } from './geometry';
 import { arrowhead } from './shapes';
 import { useTimelineStyles } from './styles';
@@ -32,6 +31,9 @@ interface BarTapsProps {
     geometry: Geometry;
     marks: BarMarks;
 }
+
+/** Only a path that a tap adds to is drawn again. */
+const Marks = memo(Path);
 
 const Drawing = ({
     schedule: { pattern, quarterMs },
@@ -66,12 +68,22 @@ const Drawing = ({
         stray: marks.straysMs.map((timeMs) => dot(xOf(0, timeMs), tapY, r - 1)).join(''),
         shadow: each(marks.shadow, (x) => diamond(x, geometry.shadowY, r - 0.5)),
     };
+    const rated = WINDOWS.map(({ rating }) => ({
+        rating,
+        path: each(
+            marks.offsets.map((offset) => (rate(offset) === rating ? offset : null)),
+            (x, position) =>
+                rating === 'perfect'
+                    ? dot(x, tapY, r)
+                    : arrowhead(x, tapY, r, Math.sign(x - xOf(position))),
+        ),
+    }));
     return (
         <Svg width={geometry.barWidth + 2 * OVERHANG} height={geometry.plainTop} style={st.layer}>
             {(['outline', 'miss', 'stray', 'shadow'] as const)
                 .filter((tone) => outlines[tone] !== '')
                 .map((tone) => (
-                    <Path
+                    <Marks
                         key={tone}
                         testID={`${tone}-marks`}
                         d={outlines[tone]}
@@ -81,14 +93,10 @@ const Drawing = ({
                         fill="none"
                     />
                 ))}
-            <RatedDots
-                offsets={marks.offsets}
-                markOf={(offsetMs, position) =>
-                    rate(offsetMs) === 'perfect'
-                        ? dot(xOf(position, offsetMs), tapY, r)
-                        : arrowhead(xOf(position, offsetMs), tapY, r, Math.sign(offsetMs))
-                }
-            />
+            {rated.map(
+                ({ rating, path }) =>
+                    path !== '' && <Marks key={rating} d={path} fill={palette[rating]} />,
+            )}
         </Svg>
     );
 };

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
@@ -29,7 +29,7 @@ interface FollowerProps {
     geometry: Geometry;
 }
 
-const Follower = ({ schedule, playback, geometry }: FollowerProps): ReactElement => {
+const Following = ({ schedule, playback, geometry }: FollowerProps): ReactElement => {
     const st = useTimelineStyles();
     const { quarterMs, barMs } = schedule;
     const { quarterWidth, noteWidth, accentTop, countY, fontSize } = geometry;
@@ -61,6 +61,8 @@ const Follower = ({ schedule, playback, geometry }: FollowerProps): ReactElement
         </>
     );
 };
+
+const Follower = memo(Following);
 
 /** One bar that stays where it is, with what the pattern is in words. */
 export const StillBar = ({ schedule, playback, marks, silence }: StillBarProps): ReactElement => {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { createContext, memo, use, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
@@ -13,7 +13,7 @@ import type { Playback } from '@/services/playback';
 
 import { Icon } from '../ui/Icon';
 import { BarNotes } from './BarNotes';
-import { BarTaps, straysIn, type BarMarks } from './BarTaps';
+import { BarTaps, straysIn } from './BarTaps';
 import { LEAD_WIDTH, OVERHANG, PLAYHEAD_SHARE, type Geometry } from './geometry';
 import { useTimelineStyles } from './styles';
 import { TimelineWindow, type Silence } from './TimelineWindow';
@@ -21,12 +21,15 @@ import { TimeSignature } from './TimeSignature';
 import { playheadAt, travelled } from './travel';
 import { useHeardTime } from './useHeardTime';
 
-interface TimelineProps {
-    schedule: BeatSchedule;
-    playback: Playback | null;
+interface Taps {
     matched: MatchedTaps;
     /** How many beats can no longer be hit. */
     closedBeats: number;
+}
+
+interface CardProps {
+    schedule: BeatSchedule;
+    playback: Playback | null;
     shadow?: readonly Offset[];
     /** Silent bars from this one on are left blank. By default they are all drawn. */
     blankFromBar?: number;
@@ -35,16 +38,39 @@ interface TimelineProps {
 
 const FOLLOW_MS = 100;
 
+/** Carries each tap past the card and its moving parts, which it does not change. */
+const TapsContext = createContext<Taps | null>(null);
+
+interface TapsOfBarProps extends Pick<CardProps, 'schedule' | 'shadow'> {
+    geometry: Geometry;
+    bar: number;
+}
+
+const TapsOfBar = ({ schedule, shadow, geometry, bar }: TapsOfBarProps): ReactElement | null => {
+    const taps = use(TapsContext);
+    if (!taps) return null;
+    const perBar = schedule.pattern.beatsPerBar.length;
+    const first = bar * perBar;
+    const offsets = taps.matched.offsets.slice(first, first + perBar);
+    const marks = {
+        offsets,
+        misses: offsets.map(
+            (offset, position) => offset === null && first + position < taps.closedBeats,
+        ),
+        straysMs: straysIn(schedule, taps.matched, bar),
+        shadow: shadow?.slice(first, first + perBar) ?? [],
+    };
+    return <BarTaps schedule={schedule} geometry={geometry} marks={marks} />;
+};
+
 const Bars = ({
     schedule,
     playback,
-    matched,
-    closedBeats,
     shadow,
     blankFromBar = Infinity,
     geometry,
     width,
-}: TimelineProps & { geometry: Geometry; width: number }): ReactElement => {
+}: CardProps & { geometry: Geometry; width: number }): ReactElement => {
     const st = useTimelineStyles();
     const { pattern, setup, quarterMs } = schedule;
     const { quarterWidth, barWidth, barLineGap } = geometry;
@@ -72,20 +98,6 @@ const Bars = ({
     const aheadPx = width - (firstBar === 0 ? LEAD_WIDTH : restX);
     const endBar = Math.min(schedule.bars, currentBar + barsIn(aheadPx) + 1);
 
-    const marksOf = (bar: number): BarMarks => {
-        const perBar = pattern.beatsPerBar.length;
-        const first = bar * perBar;
-        const offsets = matched.offsets.slice(first, first + perBar);
-        return {
-            offsets,
-            misses: offsets.map(
-                (offset, position) => offset === null && first + position < closedBeats,
-            ),
-            straysMs: straysIn(schedule, matched, bar),
-            shadow: shadow?.slice(first, first + perBar) ?? [],
-        };
-    };
-
     const drawBar = (bar: number): ReactElement => {
         const isSilent = isSilentBar(setup, bar);
         if (isSilent && bar >= blankFromBar) {
@@ -112,7 +124,7 @@ const Bars = ({
                     isSilent={isSilent}
                     barNumber={bar + 1}
                 />
-                <BarTaps schedule={schedule} geometry={geometry} marks={marksOf(bar)} />
+                <TapsOfBar schedule={schedule} shadow={shadow} geometry={geometry} bar={bar} />
             </View>
         );
     };
@@ -135,8 +147,7 @@ const Bars = ({
     );
 };
 
-/** Beats come from the right and cross the line as they are heard. Only the bars in sight are drawn. */
-export const Timeline = (props: TimelineProps): ReactElement => {
+const Card = (props: CardProps): ReactElement => {
     const { t } = useI18n();
     const { schedule, shadow, silence } = props;
     return (
@@ -150,3 +161,11 @@ export const Timeline = (props: TimelineProps): ReactElement => {
         </TimelineWindow>
     );
 };
+const SteadyCard = memo(Card);
+
+/** Beats come from the right and cross the line as they are heard. Only the bars in sight are drawn. */
+export const Timeline = ({ matched, closedBeats, ...card }: CardProps & Taps): ReactElement => (
+    <TapsContext value={useMemo(() => ({ matched, closedBeats }), [matched, closedBeats])}>
+        <SteadyCard {...card} />
+    </TapsContext>
+);

@@ -31,12 +31,13 @@ const useIsNewBluetooth = (): boolean => {
 /** How late the first taps were, once they are steadily far late. Drift in a gap is no delay. */
 const useSteadyDelay = ({ live, schedule }: Attempt): number | null => {
     const [delayMs, setDelayMs] = useState<number | null>(null);
-    const firstTaps = useDeferredStore(live, ({ matched, tapCount, returnBar }) =>
-        tapCount <= LAST_TELLING_TAP && returnBar === 0 ? matched : null,
+    const foundMs = useDeferredStore(live, ({ matched, tapCount, returnBar }) =>
+        delayMs === null && tapCount <= LAST_TELLING_TAP && returnBar === 0
+            ? steadyDelayOf(schedule, matched)
+            : delayMs,
     );
-    const foundMs = delayMs ?? (firstTaps && steadyDelayOf(schedule, firstTaps));
-    if (foundMs !== delayMs) setDelayMs(foundMs);
-    return foundMs;
+    if (foundMs !== null && delayMs === null) setDelayMs(foundMs);
+    return delayMs;
 };
 
 /** Why this run may want calibrating, if there is a reason. */

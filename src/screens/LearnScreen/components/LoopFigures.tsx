@@ -2,47 +2,36 @@ import type { ReactElement } from 'react';
 
 import { Feedback } from '@/components/Stage/Feedback';
 import { SideFigure } from '@/components/Stage/SideFigure';
-import { tendencyOf } from '@/core/scoring/score';
-import { useDeferredStore } from '@/hooks/useDeferredStore';
-import type { Loop } from '@/state/learnSession';
+import { tendencyOf, type Tendency } from '@/core/scoring/score';
 import { useI18n } from '@/hooks/useI18n';
+import type { Loop } from '@/state/learnSession';
+import type { LiveState } from '@/state/liveRun';
 
-const LastBar = ({ loop: { live, schedule } }: { loop: Loop }): ReactElement | null => {
+/** The latest tap, between the drift and the spread of the last whole bar. */
+export const LoopFigures = ({ loop: { live, schedule } }: { loop: Loop }): ReactElement => {
     const { t, format } = useI18n();
     const perBar = schedule.pattern.beatsPerBar.length;
-    const tendency = useDeferredStore(live, ({ phase, matched, closedBars }) => {
-        const first = Math.max(0, closedBars - 1) * perBar;
-        return phase === 'gap'
-            ? null
-            : tendencyOf(matched.offsets.slice(first, closedBars * perBar));
-    });
-    if (!tendency) return null;
+    const lastBar = ({ matched, closedBars }: LiveState): Tendency =>
+        tendencyOf(
+            matched.offsets.slice(Math.max(0, closedBars - 1) * perBar, closedBars * perBar),
+        );
     return (
         <>
+            <Feedback live={live} schedule={schedule} invitation={t('learn.joinIn')} />
             <SideFigure
                 side="left"
                 label={t('learn.drift')}
-                value={format.offset(tendency.driftMs)}
+                live={live}
+                textOf={(state) => format.offset(lastBar(state).driftMs)}
                 testID="learn-drift"
             />
             <SideFigure
                 side="right"
                 label={t('learn.spread')}
-                value={format.ms(tendency.spreadMs)}
+                live={live}
+                textOf={(state) => format.ms(lastBar(state).spreadMs)}
                 testID="learn-spread"
             />
         </>
     );
 };
-
-/** The latest tap, between the drift and the spread of the last whole bar. */
-export const LoopFigures = ({ loop }: { loop: Loop }): ReactElement => (
-    <>
-        <Feedback
-            live={loop.live}
-            schedule={loop.schedule}
-            invitation={useI18n().t('learn.joinIn')}
-        />
-        <LastBar loop={loop} />
-    </>
-);

@@ -2,36 +2,40 @@ import type { ReactElement } from 'react';
 
 import { Feedback } from '@/components/Stage/Feedback';
 import { SideFigure } from '@/components/Stage/SideFigure';
-import { standingOf } from '@/core/scoring/score';
-import { useDeferredStore } from '@/hooks/useDeferredStore';
+import { standingOf, type Standing } from '@/core/scoring/score';
 import { useI18n } from '@/hooks/useI18n';
 import type { Attempt } from '@/state/attempt';
+import type { LiveState } from '@/state/liveRun';
 
-const Standing = ({ attempt: { live, schedule } }: { attempt: Attempt }): ReactElement | null => {
+/** React asks a selector several times for each change. */
+const standings = new WeakMap<LiveState, Standing>();
+
+/** The latest tap, between the combo and the accuracy so far. */
+export const RunFigures = ({ attempt: { live, schedule } }: { attempt: Attempt }): ReactElement => {
     const { t, format } = useI18n();
-    const { matched, beatsToLastMiss, isInGap } = useDeferredStore(live, (state) => ({
-        matched: state.matched,
-        beatsToLastMiss: state.beatsToLastMiss,
-        isInGap: state.phase === 'gap',
-    }));
-    if (isInGap) return null;
-    const { combo, accuracyPct } = standingOf(schedule, matched, beatsToLastMiss);
+    const standing = (state: LiveState): Standing => {
+        const known =
+            standings.get(state) ?? standingOf(schedule, state.matched, state.beatsToLastMiss);
+        standings.set(state, known);
+        return known;
+    };
     return (
         <>
-            <SideFigure side="left" label={t('play.combo')} value={combo} testID="combo-value" />
+            <Feedback live={live} schedule={schedule} />
+            <SideFigure
+                side="left"
+                label={t('play.combo')}
+                live={live}
+                textOf={(state) => String(standing(state).combo)}
+                testID="combo-value"
+            />
             <SideFigure
                 side="right"
                 label={t('common.accuracy')}
-                value={format.accuracy(accuracyPct)}
+                live={live}
+                textOf={(state) => format.accuracy(standing(state).accuracyPct)}
                 testID="live-accuracy"
             />
         </>
     );
 };
-
-export const RunFigures = ({ attempt }: { attempt: Attempt }): ReactElement => (
-    <>
-        <Feedback live={attempt.live} schedule={attempt.schedule} />
-        <Standing attempt={attempt} />
-    </>
-);
