@@ -37,7 +37,7 @@ export const results = {
         allTapsSpread: 'Spread, all taps',
         whyTwo: 'The score sees only the nearest beat within 100 ms. “All taps” reads each tap against the beat that you meant.',
         relativeDrift:
-            'Drift here is against this output’s calibration, which includes your own habit. Calibrate the speaker too, to see it.',
+            'Drift here is against this output’s calibration, which includes your own habit. Calibrate the speaker too, to see that habit.',
         clockError: 'The sound’s clock was sure only to ±{{size}} in this run.',
         latency: 'Output delay taken off: {{offset}}',
         // Keep the placeholder as it is: it writes the number in the language's way.
@@ -77,12 +77,11 @@ export const results = {
         skipping:
             'Notes with no tap: {{part}} of {{whole}}. Slow down until you can play them all.',
         doubled: 'Doubled taps: {{part}} of {{whole}}. Tap with one finger, and lift it clear.',
-        'extra-taps':
-            'Extra taps between the notes: {{part}}. Count those, but tap only the pattern.',
+        'extra-taps': 'Extra taps: {{part}}. Count between the notes, but tap only the pattern.',
         speeding:
-            'You played at {{tempo}}, and ended {{size}} earlier than you began: keep listening to the last bar.',
+            'You played at {{tempo}}, and ended {{size}} earlier than you began: keep listening until the last bar.',
         slowing:
-            'You played at {{tempo}}, and ended {{size}} later than you began: keep your energy up to the last bar.',
+            'You played at {{tempo}}, and ended {{size}} later than you began: keep your energy up until the last bar.',
         speedingAlone:
             'Without the click you sped up to {{tempo}}: count the subdivisions through the silence.',
         slowingAlone:
