@@ -17,7 +17,7 @@ it('leads with the tempo held in the gaps, and offers an easier option after an 
     ]).toEqual(['220.0 BPM', ['−327 ms', '−327 ms'], '0 ms', '0 ms']);
     expect(text('advice-speeding')).toMatch(/^Without the click you sped up to 220 BPM/);
     expect(screen.getAllByTestId('chart-gap')).toHaveLength(2);
-    expect(text('result-easier')).toBe('Try easier: 2 silent bars in 4');
+    expect(text('result-easier')).toBe('Next, easier: 2 silent bars in 4');
     await press('result-easier');
     expect(app.clock().clicks).toHaveLength(4 + 16 + 1);
 });

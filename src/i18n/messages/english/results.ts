@@ -48,8 +48,8 @@ export const results = {
         calibrateAgain: 'Calibrate again',
         retryAt: 'Retry at {{tempo}}',
         // {{options}} is a click option, such as "Click on 2 and 4".
-        harder: 'Try harder: {{options}}',
-        easier: 'Try easier: {{options}}',
+        harder: 'Next, harder: {{options}}',
+        easier: 'Next, easier: {{options}}',
         // As in "You won: 92% to 88%".
         outcome: '{{outcome}}: {{winner}} to {{loser}}',
         deleteTitle: 'Delete this run?',
