@@ -190,7 +190,7 @@ export const spanish: Messages = {
         allTapsSpread: 'Dispersión global',
         whyTwo: 'La puntuación solo ve el pulso más cercano, a 100 ms como mucho. El valor «global» mide cada toque respecto al pulso que buscabas.',
         relativeDrift:
-            'Este desfase se mide respecto a la calibración de esta salida, que incluye tu propio hábito. Calibra también el altavoz para verlo.',
+            'Este desfase se mide respecto a la calibración de esta salida, que incluye tu propio hábito. Calibra también el altavoz para ver ese hábito.',
         clockError: 'En esta ronda, el reloj del sonido tuvo un margen de error de ±{{size}}.',
         latency: 'Latencia descontada: {{offset}}',
         fineTempo: '{{bpm, number}} BPM',
@@ -225,8 +225,7 @@ export const spanish: Messages = {
         skipping:
             'Notas sin tocar: {{part}} de {{whole}}. Baja el tempo hasta que te salgan todas.',
         doubled: 'Toques dobles: {{part}} de {{whole}}. Toca con un solo dedo y levántalo bien.',
-        'extra-taps':
-            'Toques de más entre las notas: {{part}}. Cuenta esos huecos, pero toca solo el patrón.',
+        'extra-taps': 'Toques de más: {{part}}. Cuenta entre las notas, pero toca solo el patrón.',
         speeding:
             'Tocaste a {{tempo}} y te adelantaste {{size}} entre el principio y el final: sigue escuchando hasta el último compás.',
         slowing:
