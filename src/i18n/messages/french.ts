@@ -190,7 +190,7 @@ export const french: Messages = {
         allTapsSpread: 'Dispersion globale',
         whyTwo: 'Le score ne voit que le temps le plus proche, à 100 ms au plus. La valeur « globale » compare chaque frappe au temps que tu visais.',
         relativeDrift:
-            'Ici, le décalage est mesuré par rapport au calibrage de cette sortie, qui inclut ton habitude. Calibre aussi le haut-parleur pour la voir.',
+            'Ici, le décalage est mesuré par rapport au calibrage de cette sortie, qui inclut ton habitude. Calibre aussi le haut-parleur pour voir cette habitude.',
         clockError: 'Dans cette partie, l’horloge du son n’était fiable qu’à ±{{size}}.',
         latency: 'Latence déduite : {{offset}}',
         fineTempo: '{{bpm, number}} BPM',
@@ -228,7 +228,7 @@ export const french: Messages = {
         doubled:
             'Frappes doublées : {{part}} sur {{whole}}. Tape d’un seul doigt et relève-le bien.',
         'extra-taps':
-            'Frappes en trop entre les notes : {{part}}. Compte-les dans ta tête, mais ne tape que le rythme.',
+            'Frappes en trop : {{part}}. Compte entre les notes, mais ne tape que le rythme.',
         speeding:
             'Tu as joué à {{tempo}} et pris {{size}} d’avance entre le début et la fin : écoute jusqu’à la dernière mesure.',
         slowing:
