@@ -191,7 +191,7 @@ export const italian: Messages = {
         allTapsSpread: 'Dispersione globale',
         whyTwo: 'Il punteggio vede solo il battito più vicino entro 100 ms. Il valore «globale» confronta ogni tocco con il battito a cui miravi.',
         relativeDrift:
-            'Qui lo scarto è rispetto alla calibrazione di questa uscita, che include la tua abitudine. Per vederla, calibra anche l’altoparlante.',
+            'Qui lo scarto è rispetto alla calibrazione di questa uscita, che include la tua abitudine. Per vedere questa abitudine, calibra anche l’altoparlante.',
         clockError:
             'In questa prova l’orologio dell’audio aveva un margine di errore di ±{{size}}.',
         latency: 'Latenza sottratta: {{offset}}',
@@ -227,8 +227,7 @@ export const italian: Messages = {
         skipping:
             'Note senza tocco: {{part}} su {{whole}}. Rallenta finché riesci a suonarle tutte.',
         doubled: 'Tocchi doppi: {{part}} su {{whole}}. Batti con un solo dito e sollevalo bene.',
-        'extra-taps':
-            'Tocchi in più tra le note: {{part}}. Contali a mente, ma batti solo il ritmo.',
+        'extra-taps': 'Tocchi in più: {{part}}. Conta tra le note, ma batti solo il ritmo.',
         speeding:
             'Hai suonato a {{tempo}} e dall’inizio alla fine hai accumulato {{size}} di anticipo: ascolta fino all’ultima battuta.',
         slowing:
