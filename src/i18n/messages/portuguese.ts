@@ -190,7 +190,7 @@ export const portuguese: Messages = {
         allTapsSpread: 'Variação geral',
         whyTwo: 'A pontuação só vê a batida mais próxima, até 100 ms. O valor “geral” compara cada toque com a batida que você queria acertar.',
         relativeDrift:
-            'Aqui o desvio é em relação à calibração desta saída, que inclui o seu próprio hábito. Calibre também o alto-falante para vê-lo.',
+            'Aqui o desvio é em relação à calibração desta saída, que inclui o seu próprio hábito. Calibre também o alto-falante para ver esse hábito.',
         clockError: 'Nesta rodada, o relógio do som teve uma margem de erro de ±{{size}}.',
         latency: 'Atraso da saída descontado: {{offset}}',
         fineTempo: '{{bpm, number}} BPM',
@@ -227,8 +227,7 @@ export const portuguese: Messages = {
         skipping:
             'Notas sem toque: {{part}} de {{whole}}. Reduza o andamento até conseguir tocar todas.',
         doubled: 'Toques duplos: {{part}} de {{whole}}. Toque com um só dedo e levante-o bem.',
-        'extra-taps':
-            'Toques a mais entre as notas: {{part}}. Conte esses espaços, mas toque só o padrão.',
+        'extra-taps': 'Toques a mais: {{part}}. Conte entre as notas, mas toque só o padrão.',
         speeding:
             'Você tocou a {{tempo}} e adiantou {{size}} do início ao fim: continue ouvindo até o último compasso.',
         slowing:
