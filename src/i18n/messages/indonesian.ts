@@ -179,7 +179,7 @@ export const indonesian: Messages = {
         allTapsSpread: 'Sebaran, semua tap',
         whyTwo: 'Skor hanya melihat ketukan terdekat dalam 100 ms. “Semua tap” membandingkan tiap tap dengan ketukan yang kamu tuju.',
         relativeDrift:
-            'Selisih di sini diukur dari kalibrasi output ini, yang sudah mencakup kebiasaanmu. Kalibrasi juga speaker untuk melihatnya.',
+            'Selisih di sini diukur dari kalibrasi output ini, yang sudah mencakup kebiasaanmu. Kalibrasi juga speaker untuk melihat kebiasaan itu.',
         clockError: 'Di sesi ini, pewaktu suara hanya akurat hingga ±{{size}}.',
         latency: 'Latensi output yang dikurangkan: {{offset}}',
         fineTempo: '{{bpm, number}} BPM',
@@ -218,7 +218,7 @@ export const indonesian: Messages = {
         doubled:
             'Tap ganda: {{part}} dari {{whole}}. Tap dengan satu jari, lalu angkat sampai lepas.',
         'extra-taps':
-            'Tap berlebih di antara not: {{part}}. Hitung dalam hati, tetapi tap polanya saja.',
+            'Tap berlebih: {{part}}. Tetap hitung di antara not, tetapi tap polanya saja.',
         speeding:
             'Kamu bermain di {{tempo}}, dan di akhir lebih awal {{size}} daripada saat mulai: terus dengarkan sampai bar terakhir.',
         slowing:
