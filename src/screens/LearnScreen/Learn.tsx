@@ -14,6 +14,7 @@ import { PillButton } from '@/components/ui/PillButton';
 import { Hint, Typography } from '@/components/ui/Typography';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
+import { useIsDrawable } from '@/hooks/useIsDrawable';
 import { useLocks } from '@/hooks/useLocks';
 import { usePreferences } from '@/hooks/useStores';
 
@@ -27,6 +28,7 @@ export const Learn = ({ navigation }: ScreenProps<'Learn'>): ReactElement | null
     const st = useLearnStyles();
     const { t } = useI18n();
     const { isLocked, unlessLocked } = useLocks();
+    const isDrawable = useIsDrawable();
     const setup = usePreferences((state) => state.setup);
     // A browser's Forward button can reopen this screen after Pro has lapsed.
     const { loop, cause, start, pause } = useLearnSession(setup, !isLocked(setup));
@@ -70,7 +72,7 @@ export const Learn = ({ navigation }: ScreenProps<'Learn'>): ReactElement | null
             </ScreenLayout>
         );
     }
-    if (!loop) return null;
+    if (!loop || !isDrawable) return null;
 
     const [quarters, ...eighths] = noteRates(setup);
     return (

@@ -6,6 +6,7 @@ import { gradeOf } from '@/core/scoring/ratings';
 import { readShareCode } from '@/core/shareCode';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
+import { useIsDrawable } from '@/hooks/useIsDrawable';
 import { useLocks } from '@/hooks/useLocks';
 import { useRoutine } from '@/hooks/useRoutine';
 
@@ -20,6 +21,7 @@ export const Play = ({
 }: ScreenProps<'Play'>): ReactElement | null => {
     const { t, format } = useI18n();
     const { isLocked, unlessLocked } = useLocks();
+    const isDrawable = useIsDrawable();
 
     // As it was when it began: another window may edit or delete it meanwhile.
     const [routine] = useState(useRoutine('routineId' in params ? params.routineId : undefined));
@@ -50,7 +52,8 @@ export const Play = ({
         if (steps.length === 0) navigation.goBack();
     }, [steps.length, navigation]);
 
-    if (steps.length === 0 || stage.name === 'ready' || stage.name === 'finished') return null;
+    if (!isDrawable || steps.length === 0 || stage.name === 'ready' || stage.name === 'finished')
+        return null;
     const setup = steps[runs.length];
     const step = routine && {
         label: t('routines.step', { step: runs.length + 1, steps: steps.length }),
