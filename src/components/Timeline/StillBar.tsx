@@ -57,7 +57,10 @@ const Following = ({ schedule, playback, geometry }: FollowerProps): ReactElemen
     return (
         <>
             <Animated.View testID="lit-note" style={[st.light, place, lightStyle]} />
-            <Animated.View testID="timeline-playhead" style={[st.playhead, playheadStyle]} />
+            <Animated.View
+                testID="timeline-playhead"
+                style={[st.playhead, st.underCaption, playheadStyle]}
+            />
         </>
     );
 };

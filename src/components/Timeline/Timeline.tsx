@@ -34,6 +34,7 @@ interface CardProps {
     /** Silent bars from this one on are left blank. By default they are all drawn. */
     blankFromBar?: number;
     silence?: Silence;
+    caption?: string;
 }
 
 const FOLLOW_MS = 100;
@@ -149,13 +150,13 @@ const Bars = ({
 
 const Card = (props: CardProps): ReactElement => {
     const { t } = useI18n();
-    const { schedule, shadow, silence } = props;
+    const { schedule, shadow, silence, caption } = props;
     return (
         <TimelineWindow
             pattern={schedule.pattern}
             silence={silence}
             hasShadow={shadow !== undefined}
-            caption={shadow && `◇ ${t('challenge.shadow')}`}
+            caption={shadow ? `◇ ${t('challenge.shadow')}` : caption}
         >
             {(geometry, width) => <Bars {...props} geometry={geometry} width={width} />}
         </TimelineWindow>

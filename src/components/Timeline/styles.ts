@@ -15,6 +15,7 @@ export const useTimelineStyles = themedSheet((palette) => ({
         width: 2,
         backgroundColor: palette.sandStrong,
     },
+    underCaption: { top: 26 },
     light: {
         ...OWN_LAYER,
         position: 'absolute',
@@ -39,6 +40,7 @@ export const useTimelineStyles = themedSheet((palette) => ({
         position: 'absolute',
         top: 5,
         right: 8,
+        maxWidth: '88%',
         flexDirection: 'row',
         alignItems: 'center',
         gap: 4,

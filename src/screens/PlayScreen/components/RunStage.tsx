@@ -50,7 +50,13 @@ export const RunStage = ({
         ? {
               status: <RunStatus attempt={attempt} step={step} onCalibrate={onCalibrate} />,
               figures: <RunFigures attempt={attempt} />,
-              timeline: <RunTimeline attempt={attempt} shadow={shadow} />,
+              timeline: (
+                  <RunTimeline
+                      attempt={attempt}
+                      shadow={shadow}
+                      caption={step && t(`pattern.${setup.patternId}`)}
+                  />
+              ),
               footnote: <OffsetMeter live={attempt.live} />,
           }
         : {

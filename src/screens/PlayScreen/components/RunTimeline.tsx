@@ -10,9 +10,10 @@ import type { Attempt } from '@/state/attempt';
 interface RunTimelineProps {
     attempt: Attempt;
     shadow?: readonly Offset[];
+    caption?: string;
 }
 
-export const RunTimeline = ({ attempt, shadow }: RunTimelineProps): ReactElement => {
+export const RunTimeline = ({ attempt, ...rest }: RunTimelineProps): ReactElement => {
     const { live, schedule, playback } = attempt;
     useAdvance(playback, live);
     const shown = useDeferredStore(live, (state) => ({
@@ -21,5 +22,5 @@ export const RunTimeline = ({ attempt, shadow }: RunTimelineProps): ReactElement
         blankFromBar: state.returnBar,
         silence: silenceOf(schedule.setup, state),
     }));
-    return <Timeline schedule={schedule} playback={playback} shadow={shadow} {...shown} />;
+    return <Timeline schedule={schedule} playback={playback} {...rest} {...shown} />;
 };
