@@ -9,5 +9,11 @@ export const useLearnStyles = themedSheet(() => ({
         pointerEvents: 'box-none',
     },
     tempo: { minWidth: 72, alignItems: 'center' },
-    start: { flexGrow: 1, paddingLeft: 6, pointerEvents: 'box-none' },
+    start: {
+        flexGrow: 1,
+        maxWidth: 220,
+        marginLeft: 'auto',
+        paddingLeft: 6,
+        pointerEvents: 'box-none',
+    },
 }));
