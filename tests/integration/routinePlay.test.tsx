@@ -23,7 +23,7 @@ it('keeps the name, the step and the last grade in view, in a break and in play'
         expect(screen.getByRole('heading', { name: 'Sprint' })).toBeOnTheScreen();
         expect(['routine-step-count', 'last-grade'].map(text)).toEqual([
             'Step 2 of 3',
-            'Last step: B',
+            'Previous step: B',
         ]);
     };
     expectAllThree();

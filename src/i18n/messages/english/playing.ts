@@ -47,7 +47,7 @@ export const playing = {
         keepGoing: 'Keep the beat going',
         // Over a figure such as "+84 ms": how far off the player was when the click returned.
         cameBack: 'Came back',
-        lastStep: 'Last step: {{grade}}',
+        lastStep: 'Previous step: {{grade}}',
         paused: 'Paused',
         continue: 'Continue',
         nextStep: 'Next: {{setup}}',
