@@ -18,6 +18,7 @@ export const usePadStyles = themedSheet((palette) => ({
     untouchable: { pointerEvents: 'none' },
     words: { ...OWN_LAYER, gap: 4, pointerEvents: 'none' },
     ring: {
+        ...OWN_LAYER,
         position: 'absolute',
         padding: 18,
         borderRadius: ROUND,
