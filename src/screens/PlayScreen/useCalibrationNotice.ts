@@ -31,11 +31,11 @@ const useIsNewBluetooth = (): boolean => {
 /** How late the first taps were, once they are steadily far late. Drift in a gap is no delay. */
 const useSteadyDelay = ({ live, schedule }: Attempt): number | null => {
     const [delayMs, setDelayMs] = useState<number | null>(null);
-    const foundMs = useDeferredStore(live, ({ matched, tapCount, returnBar }) =>
-        delayMs === null && tapCount <= LAST_TELLING_TAP && returnBar === 0
-            ? steadyDelayOf(schedule, matched)
-            : delayMs,
-    );
+    const foundMs = useDeferredStore(live, ({ matched, tapCount, returnBar, beatsToLastMiss }) => {
+        // Such a delay misses the first beat at least, so a clean start is spared the reading.
+        const canTell = beatsToLastMiss > 0 && tapCount <= LAST_TELLING_TAP && returnBar === 0;
+        return delayMs ?? (canTell ? steadyDelayOf(schedule, matched) : null);
+    });
     if (foundMs !== null && delayMs === null) setDelayMs(foundMs);
     return delayMs;
 };
