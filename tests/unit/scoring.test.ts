@@ -14,6 +14,16 @@ import { createFakeClock } from '../helpers/fakeClock';
 import { createFakeRoutes } from '../helpers/fakeRoutes';
 import { anyTake, CLASSIC, judged } from '../helpers/runs';
 
+/** What Play shows of a live run. */
+const shown = (schedule, live) => {
+    const { matched, beatsToLastMiss, latest } = live.getState();
+    return {
+        matched,
+        didMiss: latest === 'miss',
+        ...standingOf(schedule, matched, beatsToLastMiss),
+    };
+};
+
 describe('scoring, from time stamp to result', () => {
     beforeEach(() => jest.useFakeTimers());
     afterEach(() => jest.useRealTimers());
@@ -85,7 +95,7 @@ describe('for any taps', () => {
                     setup,
                     [...taps].sort((a, b) => a - b),
                 );
-                expect(live.getState()).toMatchObject({
+                expect(shown(schedule, live)).toMatchObject({
                     matched: { offsets, strayTimesMs },
                     accuracyPct: scoreOffsets(offsets, strayTimesMs.length).accuracyPct,
                     maxCombo: standingOf(schedule, { offsets, strayTimesMs }).maxCombo,
@@ -134,20 +144,22 @@ it('keeps the taps made with the count-in and after the end, apart from the scor
 });
 
 describe('the live run', () => {
+    const schedule = scheduleBeats(CLASSIC);
+
     it('takes back a miss when its tap arrives late', () => {
-        const live = createLiveRun(scheduleBeats(CLASSIC));
+        const live = createLiveRun(schedule);
         live.advance(300);
-        expect(live.getState()).toMatchObject({ didMiss: true, accuracyPct: 0 });
+        expect(shown(schedule, live)).toMatchObject({ didMiss: true, accuracyPct: 0 });
         live.tap(5);
-        expect(live.getState()).toMatchObject({ didMiss: false, accuracyPct: 100, combo: 1 });
+        expect(shown(schedule, live)).toMatchObject({ didMiss: false, accuracyPct: 100, combo: 1 });
     });
 
     it('tells a stray its side and distance, and keeps that on screen as the beat passes', () => {
-        const live = createLiveRun(scheduleBeats(CLASSIC));
+        const live = createLiveRun(schedule);
         live.tap(0);
         live.tap(460);
         live.advance(750);
-        expect(live.getState()).toMatchObject({ didMiss: false, combo: 0 });
+        expect(shown(schedule, live)).toMatchObject({ didMiss: false, combo: 0 });
         expect(live.getState().verdicts[0]).toEqual({ rating: 'stray', beat: 1, offsetMs: -140 });
     });
 });
