@@ -25,7 +25,7 @@ it.each([
     await press('go-back', 'open-routines');
     expect(text('routine-item')).toMatch(/^Шаффл 🥁1 step/);
 
-    await press('go-back', 'open-stats');
+    await press('go-back', 'open-stats', 'records-fold');
     expect(['record-waltz@240', 'record-classic@100', 'record-7-8@101'].map(text)).toEqual([
         '76.6%',
         '100%',
