@@ -6,6 +6,8 @@ const PLAIN_LIBRARIES = [
     '@react-navigation',
 ];
 
+const ESBUILD = '<rootDir>/tests/helpers/esbuildTransformer.js';
+
 module.exports = {
     preset: 'jest-expo',
     roots: ['<rootDir>/tests/unit', '<rootDir>/tests/integration'],
@@ -18,7 +20,9 @@ module.exports = {
     },
     transform: {
         [`/node_modules/(${PLAIN_LIBRARIES.join('|')})/(?!.*(jestSetup|/jest/)).*\\.[jt]sx?$`]:
-            '<rootDir>/tests/helpers/esbuildTransformer.js',
+            ESBUILD,
+        // The layers below the components hold no worklets either.
+        '^(?!.*node_modules).*/src/(core|i18n|storage|state|hooks|theme)/.*\\.ts$': ESBUILD,
         ...transform,
     },
     transformIgnorePatterns: [
@@ -28,6 +32,7 @@ module.exports = {
     // Looking a global up is slow in Jest's sandbox, and the simulations look this one up all the time.
     sandboxInjectedGlobals: ['Math'],
     maxWorkers: '100%',
+    testSequencer: '<rootDir>/tests/helpers/sequencer.js',
     // A screen test plays whole runs, and the first in a file also compiles the app.
     testTimeout: 180_000,
 };

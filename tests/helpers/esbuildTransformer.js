@@ -2,7 +2,7 @@ const { createHash } = require('node:crypto');
 
 const { transformSync, version } = require('esbuild');
 
-/** For libraries that need nothing of Babel under Jest. It compiles them ten times as fast. */
+/** For code that needs nothing of Babel under Jest. It compiles that ten times as fast. */
 module.exports = {
     getCacheKey: (source, path) =>
         createHash('sha1')

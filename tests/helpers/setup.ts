@@ -1,6 +1,9 @@
 import { jest } from '@jest/globals';
 import * as fc from 'fast-check';
 
+// React and the fake timers capture a stack for each element and timer, and Jest asks for 100 frames.
+Error.stackTraceLimit = 6;
+
 fc.configureGlobal({ seed: 20270106, numRuns: 150 });
 
 jest.mock(
