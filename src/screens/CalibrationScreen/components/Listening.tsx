@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { TitleBar } from '@/components/layout/TitleBar';
 import { TapSurface } from '@/components/TapSurface/TapSurface';
+import { Untouchable } from '@/components/TapSurface/Untouchable';
 import { Typography, Hint } from '@/components/ui/Typography';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import {
@@ -66,13 +66,13 @@ export const Listening = ({ outputName, onResult, onAbandon }: ListeningProps): 
     return (
         <TapSurface onTap={(stampMs) => stampsMs.current.push(stampMs)}>
             <TitleBar title={t('calibration.title')} />
-            <View style={st.listening}>
+            <Untouchable style={st.listening}>
                 <Typography size="title" isCentred>
                     {t('calibration.listening')}
                 </Typography>
                 <Hint isCentred>{outputName}</Hint>
                 <Progress playback={playback} />
-            </View>
+            </Untouchable>
         </TapSurface>
     );
 };
