@@ -203,6 +203,7 @@ it('remembers the last runs of the pattern, and says when a habit has gone or co
     };
     expect(await retry(0)).toEqual(['Not seen this time: Rushing']);
     expect(await retry(null)).toEqual([]);
+    expect(await retry(150)).toEqual([]);
     expect(await retry(-40)).toEqual(['Back again: Rushing']);
     expect(view('memory-chart').props['aria-label']).toBe('−30 ms ±0 ms; 0 ms ±0 ms; −40 ms ±0 ms');
 });

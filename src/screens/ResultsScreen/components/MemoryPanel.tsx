@@ -8,7 +8,7 @@ import { offsetTicks } from '@/components/RunReport/offsetAxis';
 import { Card } from '@/components/ui/containers';
 import { Hint, Typography } from '@/components/ui/Typography';
 import { adviseOn, type Advice } from '@/core/analysis/advice';
-import { habitChanges } from '@/core/analysis/changes';
+import { habitChanges, isTelling } from '@/core/analysis/changes';
 import type { Run } from '@/core/run';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
@@ -36,12 +36,13 @@ export const MemoryPanel = ({
                 .map(adviseOn),
         [earlierRuns, setup.patternId],
     );
-    const points = [advice, ...earlier]
+    // A run that was spoiled by its output's delay says nothing of the player, and would flatten the rest.
+    const points = [advice, ...earlier.filter(isTelling)]
         .reverse()
-        .flatMap(({ lean, tendency: { driftMs, spreadMs } }) =>
-            lean === null || driftMs === null || spreadMs === null ? [] : [{ driftMs, spreadMs }],
+        .flatMap(({ tendency: { driftMs, spreadMs } }) =>
+            driftMs === null || spreadMs === null ? [] : [{ driftMs, spreadMs }],
         );
-    if (advice.lean === null || points.length < 2) return null;
+    if (!isTelling(advice) || points.length < 2) return null;
     const reachMs =
         AXIS_STEP_MS *
         Math.ceil(
