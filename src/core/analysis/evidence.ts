@@ -1,5 +1,5 @@
 import { clamp, fitLine, mean, median, range, SPREAD_PER_WOBBLE, wobble } from '../numbers';
-import type { MeantTap } from './pacedTaps';
+import { beatTimesOf, type MeantTap } from './pacedTaps';
 
 /** A size, and how many standard normal deviations it stands from chance. */
 export interface Effect {
@@ -61,7 +61,7 @@ const residualsOf = (
         const centres = groups.map(centreOf);
         return taps.map(({ beat }, at) => values[at] - centres[beat % perBar]);
     };
-    const timesMs = taps.map(({ timeMs, offsetMs }) => timeMs - offsetMs);
+    const timesMs = beatTimesOf(taps);
     const { slope } = fitLine(lessPositions(timesMs), lessPositions(offsetsMs));
     return lessPositions(offsetsMs.map((offsetMs, at) => offsetMs - slope * timesMs[at]));
 };

@@ -3,7 +3,14 @@ import { fitLine, range, type Line } from '../numbers';
 import { beatTimeMs, type BeatSchedule } from '../schedule';
 import { tapTimesOf, type MatchedTaps } from '../scoring/judge';
 import { alignTaps, largestStepMsAt, missCost, scatterMsAt } from './alignment';
-import { alignPacedTaps, medianOffset, SKIP_COST, spacingOf, type MeantTap } from './pacedTaps';
+import {
+    alignPacedTaps,
+    beatTimesOf,
+    medianOffset,
+    SKIP_COST,
+    spacingOf,
+    type MeantTap,
+} from './pacedTaps';
 
 /** What the player did in one stretch of silent bars. */
 export interface GapReading extends Gap {
@@ -27,7 +34,7 @@ const ON_LINE = 2.5;
 
 export const lineThrough = (taps: readonly MeantTap[]): Line =>
     fitLine(
-        taps.map(({ timeMs, offsetMs }) => timeMs - offsetMs),
+        beatTimesOf(taps),
         taps.map(({ offsetMs }) => offsetMs),
     );
 

@@ -2,7 +2,7 @@ import { PHRASE_BARS } from '../clickOptions';
 import { range, scatter, sum } from '../numbers';
 import type { BeatSchedule } from '../schedule';
 import { lineThrough } from './gaps';
-import type { MeantTap } from './pacedTaps';
+import { beatTimesOf, type MeantTap } from './pacedTaps';
 import type { Reading } from './reading';
 
 /** How the player kept time in the silent bars. */
@@ -18,9 +18,6 @@ export interface InnerClock {
 }
 
 const FINE_FROM_TAPS = 6;
-
-const beatTimesOf = (taps: readonly MeantTap[]): number[] =>
-    taps.map(({ timeMs, offsetMs }) => timeMs - offsetMs);
 
 const spreadAboutLines = (stretches: readonly MeantTap[][]): number | null => {
     const missesMs = stretches

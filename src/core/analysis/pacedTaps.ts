@@ -151,3 +151,7 @@ export const alignPacedTaps = (
 /** NaN without a tap. */
 export const medianOffset = (taps: readonly MeantTap[]): number =>
     median(taps.map(({ offsetMs }) => offsetMs));
+
+/** When the beats fell that the taps were meant for. */
+export const beatTimesOf = (taps: readonly MeantTap[]): number[] =>
+    taps.map(({ timeMs, offsetMs }) => timeMs - offsetMs);

@@ -8,7 +8,7 @@ import type { Finding } from './findings';
 import { lineThrough } from './gaps';
 import type { InnerClock } from './innerClock';
 import { noteGroupsOf, type NoteGroup } from './noteGroups';
-import { LONGEST_DELAY_MS, type MeantTap } from './pacedTaps';
+import { beatTimesOf, LONGEST_DELAY_MS, type MeantTap } from './pacedTaps';
 
 /** About 1% by chance. */
 const SURE_Z = 2.6;
@@ -100,7 +100,7 @@ export const timingHabits = (
     evidence: Evidence,
     { latencyMsUsed }: Pick<Run, 'latencyMsUsed'>,
 ): Finding[] => {
-    const timesMs = taps.map(({ timeMs, offsetMs }) => timeMs - offsetMs);
+    const timesMs = beatTimesOf(taps);
     const [firstMs, lastMs] = [timesMs[0], timesMs[timesMs.length - 1]];
     const middleMs = mean(timesMs);
     const level = taps.map(() => 1);
