@@ -1,11 +1,11 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { isOverlayOpen } from '@/components/ui/openOverlays';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
+import { askBeforeLeaving } from '@/services/browser/page';
 
 /** While `isOn`, asks before the screen is left. */
 export const DiscardGuard = ({ isOn }: { isOn: boolean }): ReactElement | null => {
@@ -14,13 +14,8 @@ export const DiscardGuard = ({ isOn }: { isOn: boolean }): ReactElement | null =
     const [leaving, setLeaving] = useState<NavigationAction | null>(null);
     // Back with a sheet or a dialog open only closes that.
     usePreventRemove(isOn, ({ data }) => isOverlayOpen() || setLeaving(data.action));
-    useEffect(() => {
-        if (!isOn || Platform.OS !== 'web') return;
-        // Closing or reloading the tab leaves the screen too.
-        const ask = (event: Event): void => event.preventDefault();
-        window.addEventListener('beforeunload', ask);
-        return () => window.removeEventListener('beforeunload', ask);
-    }, [isOn]);
+    // Closing or reloading the tab leaves the screen too.
+    useEffect(() => (isOn ? askBeforeLeaving(() => true) : undefined), [isOn]);
     if (!leaving) return null;
     return (
         <ConfirmDialog
