@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { RunSetup } from '@/core/setup';
+import type { RunSetup } from '@/core/schedule/setup';
 import { useI18n } from '@/hooks/useI18n';
 
 import { Card } from './ui/containers';

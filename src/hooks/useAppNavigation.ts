@@ -4,9 +4,9 @@ import type {
     NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { RunSetup } from '@/core/setup';
+import type { RunSetup } from '@/core/schedule/setup';
 
-import type { Run } from '@/core/run';
+import type { Run } from '@/core/runs/run';
 import type { FinishedRun } from '@/state/progress';
 
 // An interface would lack the index signature that React Navigation asks for.

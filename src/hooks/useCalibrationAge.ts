@@ -1,4 +1,4 @@
-import type { LatencyProfile } from '@/core/latency';
+import type { LatencyProfile } from '@/core/calibration/latency';
 import { daysBetween, localDay } from '@/core/progress/practice';
 
 import { useI18n } from './useI18n';

@@ -1,4 +1,4 @@
-import { isLocked, type Lockable } from '@/core/access';
+import { isLocked, type Lockable } from '@/core/pro/access';
 
 import { usePro } from './useStores';
 

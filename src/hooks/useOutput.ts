@@ -1,4 +1,9 @@
-import { calibratedProfile, delayOf, pickedRoute, type OutputRoute } from '@/core/latency';
+import {
+    calibratedProfile,
+    delayOf,
+    pickedRoute,
+    type OutputRoute,
+} from '@/core/calibration/latency';
 
 import { useCalibrationAge } from './useCalibrationAge';
 import { useI18n } from './useI18n';

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { HeardTime } from '@/core/time';
+import type { HeardTime } from '@/core/utils/time';
 import type { Playback } from '@/services/playback';
 
 /** Calls back with the playback's time at intervals, from when its sound has begun. */

@@ -1,4 +1,4 @@
-import { BUILT_IN_ROUTINES, type Routine } from '@/core/routines';
+import { BUILT_IN_ROUTINES, type Routine } from '@/core/routines/routines';
 
 import { useRoutines } from './useStores';
 

@@ -1,10 +1,10 @@
 import type { i18n } from 'i18next';
 
-import { asSounded } from '@/core/clickOptions';
-import type { OutputRoute } from '@/core/latency';
-import { roundMs } from '@/core/numbers';
-import type { RunSetup } from '@/core/setup';
-import type { Routine } from '@/core/routines';
+import { asSounded } from '@/core/schedule/clickOptions';
+import type { OutputRoute } from '@/core/calibration/latency';
+import { roundMs } from '@/core/utils/numbers';
+import type { RunSetup } from '@/core/schedule/setup';
+import type { Routine } from '@/core/routines/routines';
 import { shownAccuracy } from '@/core/scoring/ratings';
 
 /** Stands for a figure that does not exist. */

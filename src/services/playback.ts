@@ -1,7 +1,13 @@
 import { AppState } from 'react-native';
 
 import type { Click, ClickSound } from '@/core/audio/clickSounds';
-import { heardTime, trackTime, type EventTime, type HeardTime, type TrackTime } from '@/core/time';
+import {
+    heardTime,
+    trackTime,
+    type EventTime,
+    type HeardTime,
+    type TrackTime,
+} from '@/core/utils/time';
 
 import type { Clock, ClockFault } from './clock/clock';
 import type { RouteSource } from './route/routeSource';

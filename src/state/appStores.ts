@@ -1,7 +1,12 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { calibrationOf, pickedRoute, type LatencyProfile, type OutputRoute } from '@/core/latency';
-import type { CustomRoutine } from '@/core/routines';
+import {
+    calibrationOf,
+    pickedRoute,
+    type LatencyProfile,
+    type OutputRoute,
+} from '@/core/calibration/latency';
+import type { CustomRoutine } from '@/core/routines/routines';
 import type { AdSlot } from '@/services/ads/adSlot';
 import type { Billing } from '@/services/billing/billing';
 import type { Clock } from '@/services/clock/clock';

@@ -1,12 +1,12 @@
-import { CALIBRATION_LIMITS } from '@/core/calibration';
-import { hidesHabit } from '@/core/latency';
+import { CALIBRATION_LIMITS } from '@/core/calibration/tapAlong';
+import { hidesHabit } from '@/core/calibration/latency';
 import { localDay } from '@/core/progress/practice';
-import type { Run } from '@/core/run';
-import { clicksOf, scheduleBeats, type BeatSchedule } from '@/core/schedule';
+import type { Run } from '@/core/runs/run';
+import { clicksOf, scheduleBeats, type BeatSchedule } from '@/core/schedule/schedule';
 import { matchTaps, scoredSpan } from '@/core/scoring/judge';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
-import type { RunSetup } from '@/core/setup';
-import type { EventTime } from '@/core/time';
+import type { RunSetup } from '@/core/schedule/setup';
+import type { EventTime } from '@/core/utils/time';
 import type { Playback, Programme, StopCause } from '@/services/playback';
 
 import type { AppStores } from './appStores';

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { LatencyProfile } from '@/core/latency';
+import type { LatencyProfile } from '@/core/calibration/latency';
 import { localDay } from '@/core/progress/practice';
 import { isKeptRun } from '@/core/progress/summary';
 import { askToKeepData } from '@/services/browser/page';

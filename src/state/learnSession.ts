@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { PHRASE_BARS } from '@/core/clickOptions';
-import { scheduleBeats } from '@/core/schedule';
-import { setupDurationMs, type RunSetup } from '@/core/setup';
+import { PHRASE_BARS } from '@/core/schedule/clickOptions';
+import { scheduleBeats } from '@/core/schedule/schedule';
+import { setupDurationMs, type RunSetup } from '@/core/schedule/setup';
 import type { StopCause } from '@/services/playback';
 
 import type { AppStores } from './appStores';

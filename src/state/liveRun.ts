@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { gapsOf, type Gap } from '@/core/clickOptions';
-import { barAt, beatsUpTo, COUNT_IN_BEATS, type BeatSchedule } from '@/core/schedule';
+import { gapsOf, type Gap } from '@/core/schedule/clickOptions';
+import { barAt, beatsUpTo, COUNT_IN_BEATS, type BeatSchedule } from '@/core/schedule/schedule';
 import { createJudge, type MatchedTaps, type Verdict } from '@/core/scoring/judge';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
-import type { HeardTime } from '@/core/time';
+import type { HeardTime } from '@/core/utils/time';
 
 /** What Play and Learn show. It changes on a tap or a beat, never with a frame, and not at all in a gap. */
 export interface LiveState {

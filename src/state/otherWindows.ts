@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Entitlement } from '@/core/access';
+import type { Entitlement } from '@/core/pro/access';
 import { watchOtherWindows } from '@/services/browser/page';
 import type { Collection } from '@/storage/collection';
 

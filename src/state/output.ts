@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { profileFor, type LatencyProfile, type OutputRoute } from '@/core/latency';
+import { profileFor, type LatencyProfile, type OutputRoute } from '@/core/calibration/latency';
 
 import type { RouteSource } from '@/services/route/routeSource';
 

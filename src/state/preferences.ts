@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { clamp } from '@/core/numbers';
-import { BPM_LIMITS, setupOf, type RunSetup } from '@/core/setup';
+import { clamp } from '@/core/utils/numbers';
+import { BPM_LIMITS, setupOf, type RunSetup } from '@/core/schedule/setup';
 import { createQueue } from '@/storage/keyValue';
 import { SINGLETON_ID } from '@/storage/collections';
 import { DEFAULT_PREFERENCES, type Preferences } from '@/storage/preferencesFormat';

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { grantsPro, isLifetime, type Entitlement, type ProductId } from '@/core/access';
+import { grantsPro, isLifetime, type Entitlement, type ProductId } from '@/core/pro/access';
 import { BillingError, inTime, type Billing } from '@/services/billing/billing';
 import { SINGLETON_ID } from '@/storage/collections';
 import type { Collection } from '@/storage/collection';

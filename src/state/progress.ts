@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { localDay } from '@/core/progress/practice';
 import { recordKey } from '@/core/progress/records';
 import { EMPTY_SUMMARY, extendSummary, isKeptRun, type Summary } from '@/core/progress/summary';
-import type { Run } from '@/core/run';
+import type { Run } from '@/core/runs/run';
 import { askToKeepData } from '@/services/browser/page';
 import type { RecentRuns, RunLog } from '@/storage/runLog';
 

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Run } from '@/core/run';
-import type { RunSetup } from '@/core/setup';
+import type { Run } from '@/core/runs/run';
+import type { RunSetup } from '@/core/schedule/setup';
 import type { StopCause } from '@/services/playback';
 
 import type { AppStores } from './appStores';

@@ -1,4 +1,4 @@
-import { range } from '@/core/numbers';
+import { range } from '@/core/utils/numbers';
 
 /** Told how much of a long job is done, from 0 to 1. */
 export type OnProgress = (share: number) => void;

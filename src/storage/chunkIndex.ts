@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
-import { wholeSchema } from '@/core/parsing';
+import { wholeSchema } from '@/core/utils/parsing';
 import type { Summary } from '@/core/progress/summary';
 import { SCORING_FINGERPRINT } from '@/core/scoring/score';
-import { setupSchema } from '@/core/setup';
+import { setupSchema } from '@/core/schedule/setup';
 
 import { deserialize, serialize, type StoredFormat } from './envelope';
 import { keyOf, type KeyValueStore } from './keyValue';

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 
-import { PRODUCT_IDS, type Entitlement } from '@/core/access';
-import type { LatencyProfile } from '@/core/latency';
-import { isoTimeSchema } from '@/core/parsing';
-import { STEP_LIMITS, type CustomRoutine } from '@/core/routines';
-import { setupSchema } from '@/core/setup';
+import { PRODUCT_IDS, type Entitlement } from '@/core/pro/access';
+import type { LatencyProfile } from '@/core/calibration/latency';
+import { isoTimeSchema } from '@/core/utils/parsing';
+import { STEP_LIMITS, type CustomRoutine } from '@/core/routines/routines';
+import { setupSchema } from '@/core/schedule/setup';
 import type { PurchaseLedger } from '@/services/billing/localBilling';
 
 import { createCollection, type Collection } from './collection';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { parseAs, parseJsonAs, wholeSchema, type Schema } from '@/core/parsing';
+import { parseAs, parseJsonAs, wholeSchema, type Schema } from '@/core/utils/parsing';
 
 /** How one kind of value is stored. Each kind has its own version, so each changes by itself. */
 export interface StoredFormat<Data> {

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
 import { CLICK_SOUNDS } from '@/core/audio/clickSounds';
-import { PICKED_KINDS } from '@/core/latency';
-import { parseAs, wholeSchema } from '@/core/parsing';
-import { DEFAULT_SETUP, setupSchema } from '@/core/setup';
+import { PICKED_KINDS } from '@/core/calibration/latency';
+import { parseAs, wholeSchema } from '@/core/utils/parsing';
+import { DEFAULT_SETUP, setupSchema } from '@/core/schedule/setup';
 import { LANGUAGE_CODES } from '@/i18n/languages';
 
 import type { StoredFormat } from './envelope';

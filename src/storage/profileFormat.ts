@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
-import { CALIBRATION_LIMITS } from '@/core/calibration';
-import { ROUTE_KINDS, type LatencyProfile } from '@/core/latency';
-import { isoTimeSchema, wholeSchema } from '@/core/parsing';
-import { wholeWithin } from '@/core/setup';
+import { CALIBRATION_LIMITS } from '@/core/calibration/tapAlong';
+import { ROUTE_KINDS, type LatencyProfile } from '@/core/calibration/latency';
+import { isoTimeSchema, wholeSchema } from '@/core/utils/parsing';
+import { wholeWithin } from '@/core/schedule/setup';
 
 import type { StoredFormat } from './envelope';
 

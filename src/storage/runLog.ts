@@ -5,7 +5,7 @@ import {
     type LogEntry,
     type Summary,
 } from '@/core/progress/summary';
-import type { Run } from '@/core/run';
+import type { Run } from '@/core/runs/run';
 
 import { inBatches, type OnProgress } from './batches';
 import { createIndexCache, type ChunkIndex } from './chunkIndex';

@@ -1,4 +1,4 @@
-import { parseJsonAs } from '@/core/parsing';
+import { parseJsonAs } from '@/core/utils/parsing';
 import { isKeptRun, type LogEntry } from '@/core/progress/summary';
 
 import { envelopeSchema, fromEnvelope, serialize, toEnvelope, type Envelope } from './envelope';

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
-import { parseAs, wholeSchema } from '@/core/parsing';
+import { parseAs, wholeSchema } from '@/core/utils/parsing';
 import { isKeptRun, type LogEntry } from '@/core/progress/summary';
-import { beatCount, setupSchema } from '@/core/setup';
-import { offsetsSchema } from '@/core/shareCode';
+import { beatCount, setupSchema } from '@/core/schedule/setup';
+import { offsetsSchema } from '@/core/runs/shareCode';
 
 import type { StoredFormat } from './envelope';
 

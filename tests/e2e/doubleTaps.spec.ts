@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { writeShareCode } from '@/core/shareCode';
+import { writeShareCode } from '@/core/runs/shareCode';
 
 import { expect, test } from './support/app';
 

@@ -1,4 +1,4 @@
-import { PATTERN_IDS } from '@/core/patterns';
+import { PATTERN_IDS } from '@/core/patterns/patterns';
 import { createRunLog } from '@/storage/runLog';
 
 import { memoryStore } from '../../bench/support/memoryStore';

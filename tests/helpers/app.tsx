@@ -1,7 +1,7 @@
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { RhythmTrainer } from '@/App';
-import { DEFAULT_SETUP, setupOf } from '@/core/setup';
+import { DEFAULT_SETUP, setupOf } from '@/core/schedule/setup';
 import { createLocalAds } from '@/services/ads/localAds';
 import { createLocalBilling } from '@/services/billing/localBilling';
 import { createPurchaseLedger } from '@/storage/collections';

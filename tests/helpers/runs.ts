@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { PATTERN_IDS } from '@/core/patterns';
-import { beatCount } from '@/core/setup';
+import { PATTERN_IDS } from '@/core/patterns/patterns';
+import { beatCount } from '@/core/schedule/setup';
 import { localDay } from '@/core/progress/practice';
-import { scheduleBeats } from '@/core/schedule';
+import { scheduleBeats } from '@/core/schedule/schedule';
 import { createJudge } from '@/core/scoring/judge';
 
 export const CLASSIC = { patternId: 'classic', bpm: 100, bars: 8 };

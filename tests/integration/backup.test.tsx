@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { disk } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { range } from '@/core/numbers';
+import { range } from '@/core/utils/numbers';
 import { createCollections } from '@/storage/collections';
 import { createRunLog } from '@/storage/runLog';
 

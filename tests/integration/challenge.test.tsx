@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
-import { readShareCode, writeShareCode } from '@/core/shareCode';
+import { readShareCode, writeShareCode } from '@/core/runs/shareCode';
 
 import { isShown, openApp, press, text, type, view } from '../helpers/app';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { writeShareCode } from '@/core/shareCode';
+import { writeShareCode } from '@/core/runs/shareCode';
 import { LIGHT } from '@/theme/palettes';
 
 import { isShown, openApp, press, text, texts, type, view } from '../helpers/app';

@@ -5,9 +5,9 @@ import { openApp, press, type, wait } from '../helpers/app';
 import { createFaultyStore } from '../helpers/faultyStore';
 
 // The one change that a new field takes.
-jest.mock('@/core/setup', () => {
+jest.mock('@/core/schedule/setup', () => {
     const v = require('valibot');
-    const setup = jest.requireActual('@/core/setup');
+    const setup = jest.requireActual('@/core/schedule/setup');
     setup.setupSchema.entries.swingPct = v.optional(v.number());
     return setup;
 });

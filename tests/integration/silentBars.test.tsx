@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { writeShareCode } from '@/core/shareCode';
+import { writeShareCode } from '@/core/runs/shareCode';
 
 import { isShown, openApp, press, text, type, view } from '../helpers/app';
 

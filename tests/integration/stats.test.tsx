@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
 
-import { PATTERN_IDS } from '@/core/patterns';
+import { PATTERN_IDS } from '@/core/patterns/patterns';
 import { createRunLog } from '@/storage/runLog';
 
 import { isShown, openApp, press, text, texts, view, wait } from '../helpers/app';

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { PATTERNS } from '@/core/patterns';
+import { PATTERNS } from '@/core/patterns/patterns';
 
 import { openApp, press, text } from '../helpers/app';
 

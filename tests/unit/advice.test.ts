@@ -1,7 +1,7 @@
 import { adviseOn } from '@/core/analysis/advice';
-import { range } from '@/core/numbers';
-import { PATTERN_IDS, PATTERNS } from '@/core/patterns';
-import { scheduleBeats } from '@/core/schedule';
+import { range } from '@/core/utils/numbers';
+import { PATTERN_IDS, PATTERNS } from '@/core/patterns/patterns';
+import { scheduleBeats } from '@/core/schedule/schedule';
 
 import { adviceFor, simulate, WITH_HABITS, withoutHabit } from '../../bench/support/players';
 import { seededRandom } from '../../bench/support/random';

@@ -1,4 +1,4 @@
-import { followAfterTaps } from '@/core/afterTaps';
+import { followAfterTaps } from '@/core/input/afterTaps';
 
 const steady = (intervalMs, count = 8) =>
     Array.from({ length: count }, (_, beat) => (beat - count + 1) * intervalMs);

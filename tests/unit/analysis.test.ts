@@ -1,5 +1,5 @@
 import { driftWord, histogramOf, offsetsByPosition, spreadWord } from '@/core/analysis/breakdown';
-import { range } from '@/core/numbers';
+import { range } from '@/core/utils/numbers';
 
 import { tendencyOf } from '@/core/scoring/score';
 

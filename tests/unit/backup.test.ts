@@ -1,4 +1,4 @@
-import { range } from '@/core/numbers';
+import { range } from '@/core/utils/numbers';
 import { asDeleted } from '@/core/progress/summary';
 import { offerJsonFile, pickFile } from '@/services/files/textFiles';
 import { createAppStores } from '@/state/appStores';

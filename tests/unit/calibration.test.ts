@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { measureDelay } from '@/core/calibration';
-import { range } from '@/core/numbers';
+import { measureDelay } from '@/core/calibration/tapAlong';
+import { range } from '@/core/utils/numbers';
 
 import { gaussian, seededRandom } from '../../bench/support/random';
 import { cases } from '../fixtures/calibration.json';

@@ -1,9 +1,9 @@
-import { easierOptions, harderOptions } from '@/core/clickLadder';
-import { asSounded, gapsOf } from '@/core/clickOptions';
+import { easierOptions, harderOptions } from '@/core/schedule/clickLadder';
+import { asSounded, gapsOf } from '@/core/schedule/clickOptions';
 import { recordKey, recordsByPattern } from '@/core/progress/records';
 import { EMPTY_SUMMARY, extendSummary } from '@/core/progress/summary';
 import { renderTrack } from '@/core/audio/clickTrack';
-import { clicksOf, scheduleBeats } from '@/core/schedule';
+import { clicksOf, scheduleBeats } from '@/core/schedule/schedule';
 
 import { CLASSIC, storedRun } from '../helpers/runs';
 import { readWav } from '../helpers/wav';

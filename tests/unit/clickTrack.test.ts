@@ -1,7 +1,7 @@
 import { CLICK_SOUNDS, synthesiseClick } from '@/core/audio/clickSounds';
 import { renderTrack } from '@/core/audio/clickTrack';
-import { PATTERN_IDS, PATTERNS } from '@/core/patterns';
-import { clicksOf, scheduleBeats } from '@/core/schedule';
+import { PATTERN_IDS, PATTERNS } from '@/core/patterns/patterns';
+import { clicksOf, scheduleBeats } from '@/core/schedule/schedule';
 
 import { readWav } from '../helpers/wav';
 

@@ -1,5 +1,5 @@
-import { countsOf } from '@/core/counting';
-import { PATTERNS } from '@/core/patterns';
+import { countsOf } from '@/core/patterns/counting';
+import { PATTERNS } from '@/core/patterns/patterns';
 
 it.each([
     ['classic', '1 · 2 · 3 · 4'],

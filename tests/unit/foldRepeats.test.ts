@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { renderTrack } from '@/core/audio/clickTrack';
 import { foldRepeats } from '@/core/audio/foldRepeats';
-import { clicksOf, scheduleBeats } from '@/core/schedule';
+import { clicksOf, scheduleBeats } from '@/core/schedule/schedule';
 
 it('keeps every part, in order', () => {
     const letters = fc.array(fc.constantFrom('a', 'a', 'b', 'c'), { maxLength: 400, size: 'max' });

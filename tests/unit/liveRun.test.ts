@@ -1,5 +1,5 @@
-import { PATTERN_IDS, PATTERNS } from '@/core/patterns';
-import { scheduleBeats } from '@/core/schedule';
+import { PATTERN_IDS, PATTERNS } from '@/core/patterns/patterns';
+import { scheduleBeats } from '@/core/schedule/schedule';
 import { createLiveRun } from '@/state/liveRun';
 
 const TICK_MS = 15;

@@ -4,10 +4,10 @@ import { steadyDelayOf } from '@/core/analysis/delay';
 import { gapReturnMs } from '@/core/analysis/gaps';
 import { innerClockOf } from '@/core/analysis/innerClock';
 import { readTaps } from '@/core/analysis/reading';
-import { gapsOf } from '@/core/clickOptions';
-import { range } from '@/core/numbers';
-import { PATTERN_IDS } from '@/core/patterns';
-import { scheduleBeats } from '@/core/schedule';
+import { gapsOf } from '@/core/schedule/clickOptions';
+import { range } from '@/core/utils/numbers';
+import { PATTERN_IDS } from '@/core/patterns/patterns';
+import { scheduleBeats } from '@/core/schedule/schedule';
 
 import { between, seededRandom } from '../../bench/support/random';
 import { driftingInGaps, wandering } from '../../bench/support/taps';

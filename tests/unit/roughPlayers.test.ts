@@ -1,5 +1,5 @@
 import { rootMeanSquare } from '@/core/audio/clockError';
-import { clamp, range } from '@/core/numbers';
+import { clamp, range } from '@/core/utils/numbers';
 
 import { simulate } from '../../bench/support/simulation';
 import { android, chromium, firefox } from '../../bench/support/standIns';

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { grantsPro } from '@/core/access';
-import { BPM_LIMITS } from '@/core/setup';
-import { readName, readWhole } from '@/core/routineDraft';
-import { ladderTempos } from '@/core/routines';
+import { grantsPro } from '@/core/pro/access';
+import { BPM_LIMITS } from '@/core/schedule/setup';
+import { readName, readWhole } from '@/core/routines/routineDraft';
+import { ladderTempos } from '@/core/routines/routines';
 
 it.each([
     [80, 105, 10, [80, 90, 100, 105]],

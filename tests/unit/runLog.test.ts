@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { range } from '@/core/numbers';
+import { range } from '@/core/utils/numbers';
 import { practiceOn } from '@/core/progress/practice';
 import { recordsByPattern } from '@/core/progress/records';
 import { createRunLog } from '@/storage/runLog';

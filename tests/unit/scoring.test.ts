@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { clamp, sum } from '@/core/numbers';
-import { PATTERN_IDS, PATTERNS, placeOf } from '@/core/patterns';
-import { scheduleBeats } from '@/core/schedule';
+import { clamp, sum } from '@/core/utils/numbers';
+import { PATTERN_IDS, PATTERNS, placeOf } from '@/core/patterns/patterns';
+import { scheduleBeats } from '@/core/schedule/schedule';
 import { nextGrade, rate, RATINGS, shownAccuracy } from '@/core/scoring/ratings';
 import { scoreOffsets, standingOf } from '@/core/scoring/score';
 import { startPlayback } from '@/services/playback';

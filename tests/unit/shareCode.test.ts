@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { beatCount } from '@/core/setup';
-import { readShareCode, writeShareCode } from '@/core/shareCode';
+import { beatCount } from '@/core/schedule/setup';
+import { readShareCode, writeShareCode } from '@/core/runs/shareCode';
 
 import { cases } from '../fixtures/pasted-codes.json';
 import { anyTake, judged } from '../helpers/runs';

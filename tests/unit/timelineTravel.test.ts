@@ -1,7 +1,7 @@
 import { geometryOf, LEAD_WIDTH } from '@/components/Timeline/geometry';
 import { playheadAt, travelled } from '@/components/Timeline/travel';
-import { range } from '@/core/numbers';
-import { PATTERN_IDS, PATTERNS } from '@/core/patterns';
+import { range } from '@/core/utils/numbers';
+import { PATTERN_IDS, PATTERNS } from '@/core/patterns/patterns';
 
 const REST_X = 120;
 const firstBeatX = (travelledPx) => playheadAt(travelledPx, REST_X) - travelledPx;

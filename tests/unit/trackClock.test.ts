@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
-import { plausibleStamp } from '@/core/time';
+import { plausibleStamp } from '@/core/utils/time';
 import { playWithExpoAudio } from '@/services/clock/expoPlayer';
 import { createTrackClock } from '@/services/clock/trackClock';
 

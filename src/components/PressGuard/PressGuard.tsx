@@ -1,7 +1,7 @@
 import { createContext, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createPressLog } from '@/core/presses';
+import { createPressLog } from '@/core/input/presses';
 
 import { useUiStyles } from '../ui/styles';
 import { useTouchFilter } from './useTouchFilter';

@@ -1,7 +1,7 @@
 import type { GestureResponderEvent, ViewProps } from 'react-native';
 
-import type { Contact, PressLog } from '@/core/presses';
-import { eventNow, plausibleStamp } from '@/core/time';
+import type { Contact, PressLog } from '@/core/input/presses';
+import { eventNow, plausibleStamp } from '@/core/utils/time';
 
 const contactOf = ({ nativeEvent }: GestureResponderEvent): Contact => ({
     timeMs: plausibleStamp(nativeEvent.timestamp, eventNow()),

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import type { ViewProps } from 'react-native';
 
-import type { Contact, PressLog } from '@/core/presses';
-import { eventNow, plausibleStamp } from '@/core/time';
+import type { Contact, PressLog } from '@/core/input/presses';
+import { eventNow, plausibleStamp } from '@/core/utils/time';
 
 /** The pad is not among them, so it hears every tap. */
 const CONTROL =

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { TOLD_FINDINGS, type Advice } from '@/core/analysis/advice';
 import { isOutputFault, isUnreadable, type Finding } from '@/core/analysis/findings';
-import type { Run } from '@/core/run';
+import type { Run } from '@/core/runs/run';
 import { useI18n } from '@/hooks/useI18n';
 
 import { Card, Column, Row } from '../ui/containers';

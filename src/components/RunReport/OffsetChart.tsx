@@ -3,8 +3,8 @@ import { Path, Rect } from 'react-native-svg';
 
 import { reachOf } from '@/core/analysis/breakdown';
 import type { Reading } from '@/core/analysis/reading';
-import { range } from '@/core/numbers';
-import { nearestBeat, type BeatSchedule } from '@/core/schedule';
+import { range } from '@/core/utils/numbers';
+import { nearestBeat, type BeatSchedule } from '@/core/schedule/schedule';
 import { rate, type Offset } from '@/core/scoring/ratings';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
 import { offsetsByPosition, reachOf } from '@/core/analysis/breakdown';
-import { clamp, roundMs } from '@/core/numbers';
-import { placeOf } from '@/core/patterns';
-import type { BeatSchedule } from '@/core/schedule';
+import { clamp, roundMs } from '@/core/utils/numbers';
+import { placeOf } from '@/core/patterns/patterns';
+import type { BeatSchedule } from '@/core/schedule/schedule';
 import { rate, type Offset } from '@/core/scoring/ratings';
 import { tendencyOf, type Tendency } from '@/core/scoring/score';
 import { useI18n } from '@/hooks/useI18n';

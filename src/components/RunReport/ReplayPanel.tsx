@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Reading } from '@/core/analysis/reading';
-import { replayOf } from '@/core/replay';
-import { nearestBeat, type BeatSchedule } from '@/core/schedule';
+import { replayOf } from '@/core/runs/replay';
+import { nearestBeat, type BeatSchedule } from '@/core/schedule/schedule';
 import type { MatchedTaps } from '@/core/scoring/judge';
 import { rate, type Offset } from '@/core/scoring/ratings';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';

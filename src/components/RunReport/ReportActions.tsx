@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, ScrollView, Share } from 'react-native';
 
-import type { Run } from '@/core/run';
-import { writeShareCode } from '@/core/shareCode';
+import type { Run } from '@/core/runs/run';
+import { writeShareCode } from '@/core/runs/shareCode';
 import { useI18n } from '@/hooks/useI18n';
 import { copyText } from '@/services/clipboard';
 

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 
 import type { Advice } from '@/core/analysis/advice';
 import { scoreOffsets, standingOf } from '@/core/scoring/score';
-import { readShareCode } from '@/core/shareCode';
+import { readShareCode } from '@/core/runs/shareCode';
 import { useI18n } from '@/hooks/useI18n';
 import type { FinishedRun } from '@/state/progress';
 

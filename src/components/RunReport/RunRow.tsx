@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { runAccuracy, type Run } from '@/core/run';
+import { runAccuracy, type Run } from '@/core/runs/run';
 import { gradeOf } from '@/core/scoring/ratings';
 import { useI18n } from '@/hooks/useI18n';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { Advice } from '@/core/analysis/advice';
 import { spreadWord } from '@/core/analysis/breakdown';
-import { roundMs } from '@/core/numbers';
-import type { Run } from '@/core/run';
+import { roundMs } from '@/core/utils/numbers';
+import type { Run } from '@/core/runs/run';
 import type { Tendency } from '@/core/scoring/score';
 import { useI18n } from '@/hooks/useI18n';
 

@@ -1,7 +1,7 @@
 import type { Finding } from '@/core/analysis/findings';
 import type { NoteName } from '@/core/analysis/noteGroups';
-import { PATTERNS, placeOf } from '@/core/patterns';
-import { BPM_LIMITS, type RunSetup } from '@/core/setup';
+import { PATTERNS, placeOf } from '@/core/patterns/patterns';
+import { BPM_LIMITS, type RunSetup } from '@/core/schedule/setup';
 import type { I18n } from '@/hooks/useI18n';
 
 const GROUP_KEYS = {

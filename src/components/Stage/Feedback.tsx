@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { BeatSchedule } from '@/core/schedule';
+import type { BeatSchedule } from '@/core/schedule/schedule';
 import { useI18n } from '@/hooks/useI18n';
 import { useIsShort } from '@/hooks/useIsShort';
 import type { LiveRun } from '@/state/liveRun';

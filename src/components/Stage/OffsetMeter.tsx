@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { clamp } from '@/core/numbers';
+import { clamp } from '@/core/utils/numbers';
 import type { Verdict } from '@/core/scoring/judge';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
 import { useDeferredStore } from '@/hooks/useDeferredStore';

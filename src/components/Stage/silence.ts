@@ -1,5 +1,5 @@
-import { isSilentBar } from '@/core/clickOptions';
-import type { RunSetup } from '@/core/setup';
+import { isSilentBar } from '@/core/schedule/clickOptions';
+import type { RunSetup } from '@/core/schedule/setup';
 import type { LiveState } from '@/state/liveRun';
 
 import type { Silence } from '../Timeline/TimelineWindow';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { gapReturnMs } from '@/core/analysis/gaps';
-import type { BeatSchedule } from '@/core/schedule';
+import type { BeatSchedule } from '@/core/schedule/schedule';
 import { useDeferredStore } from '@/hooks/useDeferredStore';
 import type { LiveRun } from '@/state/liveRun';
 

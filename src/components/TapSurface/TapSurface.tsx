@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { eventNow, plausibleStamp, type EventTime } from '@/core/time';
+import { eventNow, plausibleStamp, type EventTime } from '@/core/utils/time';
 import { useI18n } from '@/hooks/useI18n';
 import { useIsLandscape } from '@/hooks/useIsShort';
 

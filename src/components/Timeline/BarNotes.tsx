@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
 
-import type { ClickOn } from '@/core/clickOptions';
-import { clicksAt, countsOf } from '@/core/counting';
-import type { Pattern } from '@/core/patterns';
+import type { ClickOn } from '@/core/schedule/clickOptions';
+import { clicksAt, countsOf } from '@/core/patterns/counting';
+import type { Pattern } from '@/core/patterns/patterns';
 import { useI18n } from '@/hooks/useI18n';
 import { CHART_FONT } from '@/theme/metrics';
 import { usePalette } from '@/theme/paletteContext';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { barAt, type BeatSchedule } from '@/core/schedule';
+import { barAt, type BeatSchedule } from '@/core/schedule/schedule';
 import type { MatchedTaps } from '@/core/scoring/judge';
 import { rate, WINDOWS, type Offset } from '@/core/scoring/ratings';
 import { usePalette } from '@/theme/paletteContext';

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
-import type { BeatSchedule } from '@/core/schedule';
+import type { BeatSchedule } from '@/core/schedule/schedule';
 import { useI18n } from '@/hooks/useI18n';
 import type { Playback } from '@/services/playback';
 

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Text } from 'react-native-svg';
 
-import type { Pattern } from '@/core/patterns';
+import type { Pattern } from '@/core/patterns/patterns';
 import { DISPLAY_FONT } from '@/theme/metrics';
 import { usePalette } from '@/theme/paletteContext';
 

@@ -2,9 +2,9 @@ import { createContext, memo, use, useMemo, useState, type ReactElement } from '
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
-import { isSilentBar } from '@/core/clickOptions';
-import { range } from '@/core/numbers';
-import { barAt, type BeatSchedule } from '@/core/schedule';
+import { isSilentBar } from '@/core/schedule/clickOptions';
+import { range } from '@/core/utils/numbers';
+import { barAt, type BeatSchedule } from '@/core/schedule/schedule';
 import type { MatchedTaps } from '@/core/scoring/judge';
 import type { Offset } from '@/core/scoring/ratings';
 import { useI18n } from '@/hooks/useI18n';

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Pattern } from '@/core/patterns';
+import type { Pattern } from '@/core/patterns/patterns';
 import { useI18n } from '@/hooks/useI18n';
 import { useIsShort } from '@/hooks/useIsShort';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';

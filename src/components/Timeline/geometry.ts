@@ -1,4 +1,4 @@
-import { quartersPerBar, type Pattern } from '@/core/patterns';
+import { quartersPerBar, type Pattern } from '@/core/patterns/patterns';
 
 /** Room left of the first bar, for the meter and the count-in. */
 export const LEAD_WIDTH = 46;

@@ -1,4 +1,4 @@
-import { COUNT_IN_BEATS } from '@/core/schedule';
+import { COUNT_IN_BEATS } from '@/core/schedule/schedule';
 
 import { LEAD_WIDTH } from './geometry';
 

@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 
-import type { Run } from '@/core/run';
+import type { Run } from '@/core/runs/run';
 import { useI18n } from '@/hooks/useI18n';
 import { useProgress } from '@/hooks/useStores';
 

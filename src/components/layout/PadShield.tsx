@@ -1,8 +1,8 @@
 import { use, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { followAfterTaps } from '@/core/afterTaps';
-import { eventNow } from '@/core/time';
+import { followAfterTaps } from '@/core/input/afterTaps';
+import { eventNow } from '@/core/utils/time';
 
 import { PressLogContext } from '../PressGuard/PressGuard';
 import { useLayoutStyles } from './styles';

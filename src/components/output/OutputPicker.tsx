@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { PICKED_KINDS, type PickedKind } from '@/core/latency';
+import { PICKED_KINDS, type PickedKind } from '@/core/calibration/latency';
 import { useI18n } from '@/hooks/useI18n';
 import { useOutput } from '@/hooks/useOutput';
 import { usePreference } from '@/hooks/useStores';

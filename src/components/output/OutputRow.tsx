@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { RouteKind } from '@/core/latency';
+import type { RouteKind } from '@/core/calibration/latency';
 import { useOutput } from '@/hooks/useOutput';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';

@@ -7,9 +7,9 @@ import {
     CLICK_ON_CHOICES,
     clickOptions,
     SILENT_BAR_CHOICES,
-} from '@/core/clickOptions';
-import { PATTERNS } from '@/core/patterns';
-import type { RunSetup, SetupOptions } from '@/core/setup';
+} from '@/core/schedule/clickOptions';
+import { PATTERNS } from '@/core/patterns/patterns';
+import type { RunSetup, SetupOptions } from '@/core/schedule/setup';
 import { useI18n } from '@/hooks/useI18n';
 
 import { ChoiceChips } from '../ui/ChoiceChips';

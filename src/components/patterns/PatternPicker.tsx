@@ -1,8 +1,8 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 
-import { PATTERN_IDS, type PatternId } from '@/core/patterns';
-import { DEFAULT_SETUP } from '@/core/setup';
+import { PATTERN_IDS, type PatternId } from '@/core/patterns/patterns';
+import { DEFAULT_SETUP } from '@/core/schedule/setup';
 import { useI18n } from '@/hooks/useI18n';
 import { useIsSideBySide } from '@/hooks/useIsShort';
 import { useLocks } from '@/hooks/useLocks';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import type { BarClick } from '@/core/clickOptions';
-import { PATTERNS, quartersPerBar, type PatternId } from '@/core/patterns';
+import type { BarClick } from '@/core/schedule/clickOptions';
+import { PATTERNS, quartersPerBar, type PatternId } from '@/core/patterns/patterns';
 import { usePalette } from '@/theme/paletteContext';
 
 import { dot, level, upright } from '../charts/marks';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { barClicks, isSilentBar, PHRASE_BARS } from '@/core/clickOptions';
-import { range } from '@/core/numbers';
-import { PATTERNS } from '@/core/patterns';
-import type { RunSetup } from '@/core/setup';
+import { barClicks, isSilentBar, PHRASE_BARS } from '@/core/schedule/clickOptions';
+import { range } from '@/core/utils/numbers';
+import { PATTERNS } from '@/core/patterns/patterns';
+import type { RunSetup } from '@/core/schedule/setup';
 
 import { Wrap } from '../ui/containers';
 import { Icon } from '../ui/Icon';

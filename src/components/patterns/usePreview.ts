@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { PatternId } from '@/core/patterns';
-import { clicksOf, scheduleBeats } from '@/core/schedule';
+import type { PatternId } from '@/core/patterns/patterns';
+import { clicksOf, scheduleBeats } from '@/core/schedule/schedule';
 import { usePlayback } from '@/hooks/usePlayback';
 
 export interface Preview {

@@ -1,5 +1,5 @@
-import { PATTERNS } from '@/core/patterns';
-import type { RunSetup } from '@/core/setup';
+import { PATTERNS } from '@/core/patterns/patterns';
+import type { RunSetup } from '@/core/schedule/setup';
 
 /** The sign of the note that BPM counts in every meter. */
 export const QUARTER_NOTE = '♩';

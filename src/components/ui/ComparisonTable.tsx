@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View, type TextProps } from 'react-native';
 
-import { clamp } from '@/core/numbers';
+import { clamp } from '@/core/utils/numbers';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { CARD_INSET, GAP } from '@/theme/metrics';
 

@@ -1,7 +1,7 @@
 import type { ViewProps } from 'react-native';
 
-import { clamp } from '@/core/numbers';
-import type { Limits } from '@/core/setup';
+import { clamp } from '@/core/utils/numbers';
+import type { Limits } from '@/core/schedule/setup';
 
 interface Adjustable {
     label: string;

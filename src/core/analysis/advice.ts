@@ -1,9 +1,9 @@
-import type { Run } from '../run';
-import { scheduleBeats, type BeatSchedule } from '../schedule';
+import type { Run } from '../runs/run';
+import { scheduleBeats, type BeatSchedule } from '../schedule/schedule';
 import type { MatchedTaps } from '../scoring/judge';
 import { isClean } from '../scoring/ratings';
 import { accuracyOf, matchedOffsets, tendencyOf, type Tendency } from '../scoring/score';
-import type { RunSetup } from '../setup';
+import type { RunSetup } from '../schedule/setup';
 import { driftWord, spreadWord } from './breakdown';
 import { countHabits } from './countHabits';
 import { evidenceIn } from './evidence';

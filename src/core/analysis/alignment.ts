@@ -1,4 +1,4 @@
-import { clamp } from '../numbers';
+import { clamp } from '../utils/numbers';
 
 /**
  * Lines taps up with notes, in order, allowing skipped notes, extra taps and a moving offset. It is a

@@ -1,4 +1,4 @@
-import { range, roundMs } from '../numbers';
+import { range, roundMs } from '../utils/numbers';
 import { MATCH_WINDOW_MS, type Offset } from '../scoring/ratings';
 import { matchedOffsets } from '../scoring/score';
 

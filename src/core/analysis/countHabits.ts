@@ -1,5 +1,5 @@
-import { sum } from '../numbers';
-import type { BeatSchedule } from '../schedule';
+import { sum } from '../utils/numbers';
+import type { BeatSchedule } from '../schedule/schedule';
 import { offsetsByPosition } from './breakdown';
 import type { Finding } from './findings';
 import { noteGroupsOf } from './noteGroups';

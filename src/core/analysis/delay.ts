@@ -1,5 +1,5 @@
-import { roundMs, wobble } from '../numbers';
-import { beatsUpTo, type BeatSchedule } from '../schedule';
+import { roundMs, wobble } from '../utils/numbers';
+import { beatsUpTo, type BeatSchedule } from '../schedule/schedule';
 import { tapTimesOf, type MatchedTaps } from '../scoring/judge';
 import { alignPacedTaps, LONGEST_DELAY_MS, medianOffset } from './pacedTaps';
 

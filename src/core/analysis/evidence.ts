@@ -1,4 +1,4 @@
-import { clamp, fitLine, mean, median, range, SPREAD_PER_WOBBLE, wobble } from '../numbers';
+import { clamp, fitLine, mean, median, range, SPREAD_PER_WOBBLE, wobble } from '../utils/numbers';
 import { beatTimesOf, type MeantTap } from './pacedTaps';
 
 /** A size, and how many standard normal deviations it stands from chance. */

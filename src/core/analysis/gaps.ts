@@ -1,6 +1,6 @@
-import { PHRASE_BARS, type Gap } from '../clickOptions';
-import { fitLine, range, type Line } from '../numbers';
-import { beatTimeMs, type BeatSchedule } from '../schedule';
+import { PHRASE_BARS, type Gap } from '../schedule/clickOptions';
+import { fitLine, range, type Line } from '../utils/numbers';
+import { beatTimeMs, type BeatSchedule } from '../schedule/schedule';
 import { tapTimesOf, type MatchedTaps } from '../scoring/judge';
 import { alignTaps, largestStepMsAt, missCost, scatterMsAt } from './alignment';
 import {

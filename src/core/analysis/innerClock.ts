@@ -1,6 +1,6 @@
-import { PHRASE_BARS } from '../clickOptions';
-import { range, scatter, sum } from '../numbers';
-import type { BeatSchedule } from '../schedule';
+import { PHRASE_BARS } from '../schedule/clickOptions';
+import { range, scatter, sum } from '../utils/numbers';
+import type { BeatSchedule } from '../schedule/schedule';
 import { lineThrough } from './gaps';
 import { beatTimesOf, type MeantTap } from './pacedTaps';
 import type { Reading } from './reading';

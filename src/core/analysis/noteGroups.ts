@@ -1,5 +1,5 @@
-import { range } from '../numbers';
-import { placeOf, type Pattern, type Subdivision } from '../patterns';
+import { range } from '../utils/numbers';
+import { placeOf, type Pattern, type Subdivision } from '../patterns/patterns';
 
 /** Notes that a habit can belong to: one place in the bar, a subdivision of every beat, or all between the beats. */
 export type NoteName =

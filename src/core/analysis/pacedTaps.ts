@@ -1,6 +1,6 @@
-import { isSilentBar } from '../clickOptions';
-import { median, range } from '../numbers';
-import { beatTimeMs, COUNT_IN_BEATS, type BeatSchedule } from '../schedule';
+import { isSilentBar } from '../schedule/clickOptions';
+import { median, range } from '../utils/numbers';
+import { beatTimeMs, COUNT_IN_BEATS, type BeatSchedule } from '../schedule/schedule';
 import { alignTaps, largestStepMsAt, missCost, type Note } from './alignment';
 
 /** A tap, and the beat that it was meant for. */

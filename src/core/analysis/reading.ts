@@ -1,6 +1,6 @@
-import { gapsOf } from '../clickOptions';
-import { roundMs } from '../numbers';
-import type { BeatSchedule } from '../schedule';
+import { gapsOf } from '../schedule/clickOptions';
+import { roundMs } from '../utils/numbers';
+import type { BeatSchedule } from '../schedule/schedule';
 import { scoredSpan, tapTimesOf, type MatchedTaps } from '../scoring/judge';
 import type { Offset } from '../scoring/ratings';
 import { DOUBLE_WITHIN_MS } from './alignment';

@@ -1,5 +1,5 @@
-import { median } from '../numbers';
-import type { Run } from '../run';
+import { median } from '../utils/numbers';
+import type { Run } from '../runs/run';
 import { adviseOn } from './advice';
 
 const MOVED_RUNS = 3;

@@ -1,6 +1,6 @@
-import { mean } from '../numbers';
-import type { Run } from '../run';
-import type { BeatSchedule } from '../schedule';
+import { mean } from '../utils/numbers';
+import type { Run } from '../runs/run';
+import type { BeatSchedule } from '../schedule/schedule';
 import { CENTRED_WITHIN_MS, spreadWord } from './breakdown';
 import { HUMAN_LATE_MS } from './delay';
 import type { Column, Evidence } from './evidence';

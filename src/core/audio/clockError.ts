@@ -1,5 +1,5 @@
-import { mean, median } from '../numbers';
-import { countUpTo } from '../sorted';
+import { mean, median } from '../utils/numbers';
+import { countUpTo } from '../utils/sorted';
 import {
     ESTIMATES_APART,
     estimatesOf,

@@ -1,5 +1,5 @@
-import { median, range } from '../numbers';
-import { countUpTo } from '../sorted';
+import { median, range } from '../utils/numbers';
+import { countUpTo } from '../utils/sorted';
 
 /** What a player said of its position, oldest first. */
 export interface Readings {

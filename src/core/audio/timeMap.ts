@@ -1,4 +1,4 @@
-import { trackTime, type EventTime, type TrackTime } from '../time';
+import { trackTime, type EventTime, type TrackTime } from '../utils/time';
 import { clockError } from './clockError';
 import {
     bestLead,

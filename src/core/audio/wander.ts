@@ -1,5 +1,5 @@
-import { median, range } from '../numbers';
-import { countUpTo } from '../sorted';
+import { median, range } from '../utils/numbers';
+import { countUpTo } from '../utils/sorted';
 import { ESTIMATES_APART, estimatesOf, WINDOW_READINGS, type Readings } from './readings';
 
 /** After it starts or runs dry, a sound server's position can wander for this long before it is true. */

@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
-import { range, sum } from '../numbers';
+import { range, sum } from '../utils/numbers';
 
 export interface DailyPractice {
     runs: number;

@@ -1,6 +1,6 @@
-import { PATTERN_IDS, type PatternId } from '../patterns';
+import { PATTERN_IDS, type PatternId } from '../patterns/patterns';
 import { isClean } from '../scoring/ratings';
-import { hasOptions, optionsOf, type RunSetup } from '../setup';
+import { hasOptions, optionsOf, type RunSetup } from '../schedule/setup';
 
 export interface BestRecord {
     runId: string;

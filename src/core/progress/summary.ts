@@ -1,5 +1,5 @@
-import { setupDurationMs, setupOf } from '../setup';
-import { runAccuracy, type Run } from '../run';
+import { setupDurationMs, setupOf } from '../schedule/setup';
+import { runAccuracy, type Run } from '../runs/run';
 import type { PracticeLog } from './practice';
 import { isNewBest, recordKey, type BestRecords } from './records';
 

@@ -1,5 +1,5 @@
-import { mean } from '../numbers';
-import { runAccuracy, type Run } from '../run';
+import { mean } from '../utils/numbers';
+import { runAccuracy, type Run } from '../runs/run';
 import { daysEnding, practiceOn, type DailyPractice, type PracticeLog } from './practice';
 
 export const COMPARED_DAYS = 14;

@@ -1,6 +1,6 @@
-import { roundMs } from '../numbers';
-import { beatsUpTo, nearestBeat, type BeatSchedule } from '../schedule';
-import type { HeardTime } from '../time';
+import { roundMs } from '../utils/numbers';
+import { beatsUpTo, nearestBeat, type BeatSchedule } from '../schedule/schedule';
+import type { HeardTime } from '../utils/time';
 import { MATCH_WINDOW_MS, windowOf, type Offset, type Rating } from './ratings';
 
 /** Every tap of a run. With the setup, it gives every figure. Times are whole ms from the first beat, in order. */

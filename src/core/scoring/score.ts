@@ -1,5 +1,5 @@
-import { mean, range, roundMs, scatter, sum } from '../numbers';
-import type { BeatSchedule } from '../schedule';
+import { mean, range, roundMs, scatter, sum } from '../utils/numbers';
+import type { BeatSchedule } from '../schedule/schedule';
 import type { MatchedTaps } from './judge';
 import {
     gradeOf,

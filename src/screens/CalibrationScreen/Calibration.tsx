@@ -6,7 +6,7 @@ import { Stopped } from '@/components/output/Stopped';
 import { Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { ErrorText } from '@/components/ui/Typography';
-import { isSlowForSpeaker, isUnsure } from '@/core/calibration';
+import { isSlowForSpeaker, isUnsure } from '@/core/calibration/tapAlong';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
 

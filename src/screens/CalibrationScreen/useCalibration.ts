@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import type { CalibrationResult, Measurement, Refusal } from '@/core/calibration';
+import type { CalibrationResult, Measurement, Refusal } from '@/core/calibration/tapAlong';
 import {
     habitOf,
     pickedRoute,
     profileFor,
     type OutputRoute,
     type PickedKind,
-} from '@/core/latency';
+} from '@/core/calibration/latency';
 import { useOutput } from '@/hooks/useOutput';
 import { usePreference, useProfiles, useStores } from '@/hooks/useStores';
 import type { StopCause } from '@/services/playback';

@@ -8,9 +8,14 @@ import { Field } from '@/components/ui/Field';
 import { Card, Row, Wrap } from '@/components/ui/containers';
 import { Captioned } from '@/components/ui/ListRow';
 import { PillButton } from '@/components/ui/PillButton';
-import { setupOf } from '@/core/setup';
+import { setupOf } from '@/core/schedule/setup';
 import { scoreOffsets } from '@/core/scoring/score';
-import { MAX_PASTE_LENGTH, readShareCode, writeShareCode, type Shadow } from '@/core/shareCode';
+import {
+    MAX_PASTE_LENGTH,
+    readShareCode,
+    writeShareCode,
+    type Shadow,
+} from '@/core/runs/shareCode';
 import { useLocks } from '@/hooks/useLocks';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { RunSetup } from '@/core/setup';
+import type { RunSetup } from '@/core/schedule/setup';
 import { useStores } from '@/hooks/useStores';
 import { holdAudioSession } from '@/services/clock/audioSession';
 import { createLearnSession, type LearnSessionState } from '@/state/learnSession';

@@ -1,9 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { runAccuracy } from '@/core/run';
+import { runAccuracy } from '@/core/runs/run';
 import { gradeOf } from '@/core/scoring/ratings';
-import { readShareCode } from '@/core/shareCode';
+import { readShareCode } from '@/core/runs/shareCode';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
 import { useIsDrawable } from '@/hooks/useIsDrawable';

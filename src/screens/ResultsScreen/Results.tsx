@@ -7,7 +7,7 @@ import { PillButton } from '@/components/ui/PillButton';
 import { Typography } from '@/components/ui/Typography';
 import { adviseOn } from '@/core/analysis/advice';
 import { isOutputFault } from '@/core/analysis/findings';
-import { runAccuracy } from '@/core/run';
+import { runAccuracy } from '@/core/runs/run';
 
 import { gradeOf } from '@/core/scoring/ratings';
 import { useAnnouncement } from '@/hooks/useAnnouncement';

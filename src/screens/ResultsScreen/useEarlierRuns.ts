@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { Run } from '@/core/run';
+import type { Run } from '@/core/runs/run';
 import { useProgress } from '@/hooks/useStores';
 
 /** Results looks this far back, so that a long history does not slow it. */

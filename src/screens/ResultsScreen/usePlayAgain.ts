@@ -1,6 +1,6 @@
-import { asSounded } from '@/core/clickOptions';
-import type { Run } from '@/core/run';
-import { setupOf, type RunSetup } from '@/core/setup';
+import { asSounded } from '@/core/schedule/clickOptions';
+import type { Run } from '@/core/runs/run';
+import { setupOf, type RunSetup } from '@/core/schedule/setup';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocks } from '@/hooks/useLocks';
 import { usePreferences } from '@/hooks/useStores';

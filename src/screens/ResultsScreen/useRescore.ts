@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { calibrationOf, hidesHabit } from '@/core/latency';
-import { rescored, type Run } from '@/core/run';
+import { calibrationOf, hidesHabit } from '@/core/calibration/latency';
+import { rescored, type Run } from '@/core/runs/run';
 import { useOutput } from '@/hooks/useOutput';
 import { useProfiles, useProgress } from '@/hooks/useStores';
 

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { sharedShiftOf } from '@/core/analysis/staleness';
-import { calibratedProfile } from '@/core/latency';
-import type { Run } from '@/core/run';
+import { calibratedProfile } from '@/core/calibration/latency';
+import type { Run } from '@/core/runs/run';
 import { useProfiles } from '@/hooks/useStores';
 
 /** How far the runs on this run's output have moved together since it was calibrated, if they have. */

@@ -10,8 +10,8 @@ import {
     type LadderDraft,
     type RoutineContent,
     type StepDraft,
-} from '@/core/routineDraft';
-import { STEP_LIMITS } from '@/core/routines';
+} from '@/core/routines/routineDraft';
+import { STEP_LIMITS } from '@/core/routines/routines';
 
 /** The key keeps a step's fields, and the focus in them, with the step as it moves. */
 type KeyedStep = StepDraft & { key: number };

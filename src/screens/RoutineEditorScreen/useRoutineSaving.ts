@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { isSameContent, type RoutineContent } from '@/core/routineDraft';
+import { isSameContent, type RoutineContent } from '@/core/routines/routineDraft';
 import { useRoutines, useServices } from '@/hooks/useStores';
 
 import type { RoutineDraft } from './useRoutineDraft';

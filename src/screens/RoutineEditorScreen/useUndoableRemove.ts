@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { StepDraft } from '@/core/routineDraft';
+import type { StepDraft } from '@/core/routines/routineDraft';
 import { useI18n } from '@/hooks/useI18n';
 import { useSnackbar } from '@/hooks/useSnackbar';
 

@@ -6,7 +6,7 @@ import { Heading } from '@/components/ui/Typography';
 import { Card, Row, Wrap } from '@/components/ui/containers';
 import { Captioned } from '@/components/ui/ListRow';
 import { PillButton } from '@/components/ui/PillButton';
-import { runAccuracy } from '@/core/run';
+import { runAccuracy } from '@/core/runs/run';
 import { gradeOf } from '@/core/scoring/ratings';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRoutine } from '@/hooks/useRoutine';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { PillButton } from '@/components/ui/PillButton';
-import { BUILT_IN_ROUTINES } from '@/core/routines';
+import { BUILT_IN_ROUTINES } from '@/core/routines/routines';
 import { useLocks } from '@/hooks/useLocks';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useRoutines } from '@/hooks/useStores';

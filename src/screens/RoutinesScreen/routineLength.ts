@@ -1,6 +1,6 @@
-import { sum } from '@/core/numbers';
-import { BREAK_SECONDS, type Routine } from '@/core/routines';
-import { scheduleBeats } from '@/core/schedule';
+import { sum } from '@/core/utils/numbers';
+import { BREAK_SECONDS, type Routine } from '@/core/routines/routines';
+import { scheduleBeats } from '@/core/schedule/schedule';
 import { playbackLengthMs } from '@/services/playback';
 import { programmeOf } from '@/state/attempt';
 

@@ -5,7 +5,7 @@ import { OutputRow } from '@/components/output/OutputRow';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Column } from '@/components/ui/containers';
 import { CLICK_SOUNDS } from '@/core/audio/clickSounds';
-import { clicksOf, COUNT_IN_BEATS, scheduleBeats } from '@/core/schedule';
+import { clicksOf, COUNT_IN_BEATS, scheduleBeats } from '@/core/schedule/schedule';
 import { usePlayback } from '@/hooks/usePlayback';
 import { usePreference, usePreferences } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { dateOfDay, daysEnding } from '@/core/progress/practice';
 import { COMPARED_DAYS } from '@/core/progress/weeks';
-import type { Run } from '@/core/run';
+import type { Run } from '@/core/runs/run';
 import { useProgress } from '@/hooks/useStores';
 import type { RecentRuns } from '@/storage/runLog';
 

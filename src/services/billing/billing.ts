@@ -1,4 +1,4 @@
-import type { Entitlement, ProductId } from '@/core/access';
+import type { Entitlement, ProductId } from '@/core/pro/access';
 
 export interface Product {
     id: ProductId;

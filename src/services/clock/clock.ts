@@ -1,6 +1,6 @@
 import type { Accent, ClickSound } from '@/core/audio/clickSounds';
 import type { MapFault } from '@/core/audio/timeMap';
-import type { EventTime, TrackTime } from '@/core/time';
+import type { EventTime, TrackTime } from '@/core/utils/time';
 
 export type ClockFault = MapFault | 'interrupted' | 'noAudio' | 'blurredTimer';
 

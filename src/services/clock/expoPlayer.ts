@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { trackTime } from '@/core/time';
+import { trackTime } from '@/core/utils/time';
 
 import { takeAudioSession } from './audioSession';
 import { startPlayer } from './startPlayer';

@@ -1,7 +1,7 @@
 import type { Click } from '@/core/audio/clickSounds';
 import { renderTrack, type TrackPiece } from '@/core/audio/clickTrack';
 import { createTimeMap, type TimeMap, type TimeMapOptions } from '@/core/audio/timeMap';
-import { eventNow, type TrackTime } from '@/core/time';
+import { eventNow, type TrackTime } from '@/core/utils/time';
 
 import type { Clock, ClockFault, ClockStart } from './clock';
 import { watchForTimerBlur } from './timerBlur';

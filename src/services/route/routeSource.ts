@@ -1,4 +1,4 @@
-import type { OutputRoute } from '@/core/latency';
+import type { OutputRoute } from '@/core/calibration/latency';
 
 /** What the system tells of its sound output. */
 export interface RouteSource {

@@ -1,6 +1,6 @@
 import { requireOptionalNativeModule } from 'expo';
 
-import type { OutputRoute, RouteKind } from '@/core/latency';
+import type { OutputRoute, RouteKind } from '@/core/calibration/latency';
 
 import type { RouteSource } from './routeSource';
 

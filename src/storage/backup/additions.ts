@@ -1,7 +1,7 @@
-import { calibrationOf } from '@/core/latency';
+import { calibrationOf } from '@/core/calibration/latency';
 import { isKeptRun } from '@/core/progress/summary';
-import type { CustomRoutine } from '@/core/routines';
-import type { RunSetup } from '@/core/setup';
+import type { CustomRoutine } from '@/core/routines/routines';
+import type { RunSetup } from '@/core/schedule/setup';
 
 import { DEFAULT_PREFERENCES, type Choices } from '../preferencesFormat';
 import { entriesNotIn } from '../runLog';

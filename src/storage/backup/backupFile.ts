@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
-import type { LatencyProfile } from '@/core/latency';
-import { parseAs, parseJsonAs } from '@/core/parsing';
+import type { LatencyProfile } from '@/core/calibration/latency';
+import { parseAs, parseJsonAs } from '@/core/utils/parsing';
 import type { LogEntry } from '@/core/progress/summary';
-import type { CustomRoutine } from '@/core/routines';
+import type { CustomRoutine } from '@/core/routines/routines';
 
 import { groupsOf, inBatches, type OnProgress } from '../batches';
 import { ROUTINE_FORMAT } from '../collections';

@@ -1,7 +1,7 @@
 import { test as base } from '@playwright/test';
 
-import { DOUBLE_TAP_MS, SAME_SPOT } from '@/core/presses';
-import { scheduleBeats } from '@/core/schedule';
+import { DOUBLE_TAP_MS, SAME_SPOT } from '@/core/input/presses';
+import { scheduleBeats } from '@/core/schedule/schedule';
 
 import { serveFolder } from '../../../scripts/serve';
 import { installSoundCard } from './soundCard';

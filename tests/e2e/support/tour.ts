@@ -1,4 +1,4 @@
-import { writeShareCode } from '@/core/shareCode';
+import { writeShareCode } from '@/core/runs/shareCode';
 
 export const HUMAN_MS = [
     -12,

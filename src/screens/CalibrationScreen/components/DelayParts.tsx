@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Card, Wrap } from '@/components/ui/containers';
 import { Figure } from '@/components/ui/Figure';
-import { delayOf, habitOf, type LatencyProfile } from '@/core/latency';
+import { delayOf, habitOf, type LatencyProfile } from '@/core/calibration/latency';
 import { useI18n } from '@/hooks/useI18n';
 import { useProfiles } from '@/hooks/useStores';
 

@@ -11,9 +11,9 @@ import {
     CALIBRATION_FROM_MS,
     measureDelay,
     type CalibrationResult,
-} from '@/core/calibration';
-import { clamp } from '@/core/numbers';
-import type { EventTime } from '@/core/time';
+} from '@/core/calibration/tapAlong';
+import { clamp } from '@/core/utils/numbers';
+import type { EventTime } from '@/core/utils/time';
 
 import { usePlayback } from '@/hooks/usePlayback';
 import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';

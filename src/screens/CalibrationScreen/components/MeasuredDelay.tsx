@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Hint, Typography } from '@/components/ui/Typography';
-import { CALIBRATION_LIMITS, isUnsure, type Measurement } from '@/core/calibration';
-import { delayOf, habitOf, profileFor, type OutputRoute } from '@/core/latency';
+import { CALIBRATION_LIMITS, isUnsure, type Measurement } from '@/core/calibration/tapAlong';
+import { delayOf, habitOf, profileFor, type OutputRoute } from '@/core/calibration/latency';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useI18n } from '@/hooks/useI18n';
 import { useProfiles } from '@/hooks/useStores';

@@ -5,7 +5,7 @@ import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Card, Row } from '@/components/ui/containers';
 import { Captioned } from '@/components/ui/ListRow';
 import { useProfiles } from '@/hooks/useStores';
-import { delayOf } from '@/core/latency';
+import { delayOf } from '@/core/calibration/latency';
 import { useCalibrationAge } from '@/hooks/useCalibrationAge';
 import { useI18n } from '@/hooks/useI18n';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Message } from '@/components/layout/Message';
 import { Typography } from '@/components/ui/Typography';
-import type { Refusal } from '@/core/calibration';
+import type { Refusal } from '@/core/calibration/tapAlong';
 import { useI18n } from '@/hooks/useI18n';
 
 export const Refused = ({ refusal }: { refusal: Refusal }): ReactElement => {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Message } from '@/components/layout/Message';
 import { ROUTE_ICONS } from '@/components/output/OutputRow';
 import { Hint, Typography } from '@/components/ui/Typography';
-import { calibratedProfile, calibrationOf, type OutputRoute } from '@/core/latency';
+import { calibratedProfile, calibrationOf, type OutputRoute } from '@/core/calibration/latency';
 import { useI18n } from '@/hooks/useI18n';
 import { useProfiles } from '@/hooks/useStores';
 

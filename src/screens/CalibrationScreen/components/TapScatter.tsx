@@ -6,8 +6,8 @@ import { Plot, ticksAt } from '@/components/charts/Plot';
 import { Card } from '@/components/ui/containers';
 import { Hint } from '@/components/ui/Typography';
 import { spreadWord } from '@/core/analysis/breakdown';
-import type { Measurement } from '@/core/calibration';
-import { clamp, SPREAD_PER_WOBBLE } from '@/core/numbers';
+import type { Measurement } from '@/core/calibration/tapAlong';
+import { clamp, SPREAD_PER_WOBBLE } from '@/core/utils/numbers';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 

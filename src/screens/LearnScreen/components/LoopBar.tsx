@@ -4,7 +4,7 @@ import { silenceOf } from '@/components/Stage/silence';
 import { useAdvance } from '@/components/Stage/useAdvance';
 import { straysIn } from '@/components/Timeline/BarTaps';
 import { StillBar } from '@/components/Timeline/StillBar';
-import { range } from '@/core/numbers';
+import { range } from '@/core/utils/numbers';
 import { useDeferredStore } from '@/hooks/useDeferredStore';
 import type { Loop } from '@/state/learnSession';
 

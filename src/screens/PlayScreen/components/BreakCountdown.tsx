@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { Typography } from '@/components/ui/Typography';
-import { BREAK_SECONDS } from '@/core/routines';
+import { BREAK_SECONDS } from '@/core/routines/routines';
 import { useIsShort } from '@/hooks/useIsShort';
 
 export const BreakCountdown = ({ onOver }: { onOver: () => void }): ReactElement => {

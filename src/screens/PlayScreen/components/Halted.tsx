@@ -6,7 +6,7 @@ import { Stopped } from '@/components/output/Stopped';
 import { Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { Hint, Typography } from '@/components/ui/Typography';
-import type { RunSetup } from '@/core/setup';
+import type { RunSetup } from '@/core/schedule/setup';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
 import { useOutput } from '@/hooks/useOutput';

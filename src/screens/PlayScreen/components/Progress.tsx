@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Untouchable } from '@/components/TapSurface/Untouchable';
 import { noteRates, QUARTER_NOTE } from '@/components/tempo/noteRates';
 import { Hint, Typography } from '@/components/ui/Typography';
-import { isSilentBar } from '@/core/clickOptions';
-import { range } from '@/core/numbers';
+import { isSilentBar } from '@/core/schedule/clickOptions';
+import { range } from '@/core/utils/numbers';
 import type { Grade } from '@/core/scoring/ratings';
-import type { RunSetup } from '@/core/setup';
+import type { RunSetup } from '@/core/schedule/setup';
 import { useI18n } from '@/hooks/useI18n';
 
 import { usePlayStyles } from '../styles';

@@ -6,9 +6,9 @@ import { TapSurface } from '@/components/TapSurface/TapSurface';
 import { StillBar } from '@/components/Timeline/StillBar';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Typography } from '@/components/ui/Typography';
-import { scheduleBeats } from '@/core/schedule';
+import { scheduleBeats } from '@/core/schedule/schedule';
 import type { Offset } from '@/core/scoring/ratings';
-import type { RunSetup } from '@/core/setup';
+import type { RunSetup } from '@/core/schedule/setup';
 import { useI18n } from '@/hooks/useI18n';
 import type { Attempt } from '@/state/attempt';
 

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/containers';
 import { Hint, Typography } from '@/components/ui/Typography';
 import { adviseOn, type Advice } from '@/core/analysis/advice';
 import { habitChanges, isTelling } from '@/core/analysis/changes';
-import type { Run } from '@/core/run';
+import type { Run } from '@/core/runs/run';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { PillButton } from '@/components/ui/PillButton';
-import { easierOptions, harderOptions } from '@/core/clickLadder';
-import { runAccuracy, type Run } from '@/core/run';
+import { easierOptions, harderOptions } from '@/core/schedule/clickLadder';
+import { runAccuracy, type Run } from '@/core/runs/run';
 import { gradeOf, isClean } from '@/core/scoring/ratings';
 import { useI18n } from '@/hooks/useI18n';
 

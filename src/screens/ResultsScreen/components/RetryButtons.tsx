@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PillButton } from '@/components/ui/PillButton';
-import { clamp } from '@/core/numbers';
-import type { Run } from '@/core/run';
-import { BPM_LIMITS } from '@/core/setup';
+import { clamp } from '@/core/utils/numbers';
+import type { Run } from '@/core/runs/run';
+import { BPM_LIMITS } from '@/core/schedule/setup';
 import { useI18n } from '@/hooks/useI18n';
 
 import { useResultsStyles } from '../styles';

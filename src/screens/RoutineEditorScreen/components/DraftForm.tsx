@@ -5,8 +5,8 @@ import { Hint, ErrorText } from '@/components/ui/Typography';
 import { Field } from '@/components/ui/Field';
 import { Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
-import { readName, type LadderDraft, type StepDraft } from '@/core/routineDraft';
-import { NAME_LIMITS, STEP_LIMITS } from '@/core/routines';
+import { readName, type LadderDraft, type StepDraft } from '@/core/routines/routineDraft';
+import { NAME_LIMITS, STEP_LIMITS } from '@/core/routines/routines';
 import { useI18n } from '@/hooks/useI18n';
 
 import type { RoutineDraft } from '../useRoutineDraft';

@@ -3,7 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { ErrorText, Hint } from '@/components/ui/Typography';
 import { Card, Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
-import { draftOfStep, LADDER_LIMITS, readLadder, type LadderDraft } from '@/core/routineDraft';
+import {
+    draftOfStep,
+    LADDER_LIMITS,
+    readLadder,
+    type LadderDraft,
+} from '@/core/routines/routineDraft';
 import { useI18n } from '@/hooks/useI18n';
 
 import type { RoutineDraft } from '../useRoutineDraft';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { RoutineSteps } from '@/components/RoutineSteps';
 import { ErrorText, Heading, Hint } from '@/components/ui/Typography';
-import { readStep } from '@/core/routineDraft';
+import { readStep } from '@/core/routines/routineDraft';
 import { useI18n } from '@/hooks/useI18n';
 
 import type { RoutineDraft } from '../useRoutineDraft';

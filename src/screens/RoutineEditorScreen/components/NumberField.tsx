@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Field } from '@/components/ui/Field';
-import type { Limits } from '@/core/setup';
-import { readWhole } from '@/core/routineDraft';
+import type { Limits } from '@/core/schedule/setup';
+import { readWhole } from '@/core/routines/routineDraft';
 import { useI18n } from '@/hooks/useI18n';
 
 interface NumberFieldProps {

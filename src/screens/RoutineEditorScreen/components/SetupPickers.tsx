@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { ClickOptionsPicker } from '@/components/patterns/ClickOptionsPicker';
 import { PatternPicker } from '@/components/patterns/PatternPicker';
-import { previewOfStep, type StepDraft } from '@/core/routineDraft';
-import type { RunSetup } from '@/core/setup';
+import { previewOfStep, type StepDraft } from '@/core/routines/routineDraft';
+import type { RunSetup } from '@/core/schedule/setup';
 
 import { useEditorStyles } from '../styles';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Typography } from '@/components/ui/Typography';
 import { Card, Wrap } from '@/components/ui/containers';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { BAR_LIMITS, BPM_LIMITS } from '@/core/setup';
+import { BAR_LIMITS, BPM_LIMITS } from '@/core/schedule/setup';
 import { useI18n } from '@/hooks/useI18n';
 
 import { useEditorStyles } from '../styles';

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PillButton } from '@/components/ui/PillButton';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Sheet } from '@/components/ui/Sheet';
-import type { Routine } from '@/core/routines';
+import type { Routine } from '@/core/routines/routines';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
 import { useLocks } from '@/hooks/useLocks';

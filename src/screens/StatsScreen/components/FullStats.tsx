@@ -7,7 +7,7 @@ import { ComparisonTable } from '@/components/ui/ComparisonTable';
 import { longestStreak, practiceOn } from '@/core/progress/practice';
 import type { PatternRecords } from '@/core/progress/records';
 import { compareWeeks, type WeekFigures } from '@/core/progress/weeks';
-import type { Run } from '@/core/run';
+import type { Run } from '@/core/runs/run';
 import { useProgress } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 

@@ -5,7 +5,7 @@ import { dot } from '@/components/charts/marks';
 import { Plot, type PlotProps } from '@/components/charts/Plot';
 import { Card } from '@/components/ui/containers';
 import { Typography } from '@/components/ui/Typography';
-import { clamp } from '@/core/numbers';
+import { clamp } from '@/core/utils/numbers';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 

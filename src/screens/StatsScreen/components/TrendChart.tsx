@@ -4,7 +4,7 @@ import { Path } from 'react-native-svg';
 import { dot, polyline } from '@/components/charts/marks';
 import { ticksAt } from '@/components/charts/Plot';
 import { dateOfDay } from '@/core/progress/practice';
-import { runAccuracy, type Run } from '@/core/run';
+import { runAccuracy, type Run } from '@/core/runs/run';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 

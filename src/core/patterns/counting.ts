@@ -1,5 +1,5 @@
-import { barClicks, type ClickOn } from './clickOptions';
-import { range, sum } from './numbers';
+import { barClicks, type ClickOn } from '../schedule/clickOptions';
+import { range, sum } from '../utils/numbers';
 import { placeOf, type Pattern, type Subdivision } from './patterns';
 
 /** One thing that a musician says while counting a bar. */

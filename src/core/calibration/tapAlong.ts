@@ -1,6 +1,6 @@
-import type { Click } from './audio/clickSounds';
-import { clamp, median, range, roundMs, SPREAD_PER_WOBBLE, sum } from './numbers';
-import type { Limits } from './setup';
+import type { Click } from '../audio/clickSounds';
+import { clamp, median, range, roundMs, SPREAD_PER_WOBBLE, sum } from '../utils/numbers';
+import type { Limits } from '../schedule/setup';
 
 const INTERVAL_MS = 600;
 const WARM_UP_CLICKS = 3;

@@ -1,10 +1,17 @@
 import { decode, encodeURI as encodeBase64Url } from 'js-base64';
 import * as v from 'valibot';
 
-import { asSounded } from './clickOptions';
-import { parseAs, parseJsonAs } from './parsing';
-import { beatCount, hasOptions, optionsOf, setupSchema, wholeWithin, type RunSetup } from './setup';
-import { MATCH_WINDOW_MS, type Offset } from './scoring/ratings';
+import { asSounded } from '../schedule/clickOptions';
+import { parseAs, parseJsonAs } from '../utils/parsing';
+import {
+    beatCount,
+    hasOptions,
+    optionsOf,
+    setupSchema,
+    wholeWithin,
+    type RunSetup,
+} from '../schedule/setup';
+import { MATCH_WINDOW_MS, type Offset } from '../scoring/ratings';
 
 export const MAX_PASTE_LENGTH = 20_000;
 

@@ -1,5 +1,5 @@
-import { range, sum } from './numbers';
-import { PATTERNS, type Pattern } from './patterns';
+import { range, sum } from '../utils/numbers';
+import { PATTERNS, type Pattern } from '../patterns/patterns';
 import { setupOf, type RunSetup } from './setup';
 
 /** From the most help to the least. */

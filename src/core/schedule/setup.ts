@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { wholeSchema, type Schema } from './parsing';
-import { PATTERN_IDS, PATTERNS, quartersPerBar } from './patterns';
+import { wholeSchema, type Schema } from '../utils/parsing';
+import { PATTERN_IDS, PATTERNS, quartersPerBar } from '../patterns/patterns';
 
 export interface Limits {
     min: number;

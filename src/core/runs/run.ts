@@ -1,8 +1,8 @@
-import type { RunSetup } from './setup';
-import { scheduleBeats } from './schedule';
-import { matchTaps, tapTimesOf, type MatchedTaps } from './scoring/judge';
-import { accuracyOf } from './scoring/score';
-import { heardTime } from './time';
+import type { RunSetup } from '../schedule/setup';
+import { scheduleBeats } from '../schedule/schedule';
+import { matchTaps, tapTimesOf, type MatchedTaps } from '../scoring/judge';
+import { accuracyOf } from '../scoring/score';
+import { heardTime } from '../utils/time';
 
 /** A finished run. Ratings, counts, combo, drift, accuracy and grade are derived from it. */
 export interface Run extends RunSetup, MatchedTaps {

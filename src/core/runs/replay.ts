@@ -1,6 +1,6 @@
-import type { Click } from './audio/clickSounds';
-import { clicksOf, type BeatSchedule } from './schedule';
-import { tapTimesOf, type MatchedTaps } from './scoring/judge';
+import type { Click } from '../audio/clickSounds';
+import { clicksOf, type BeatSchedule } from '../schedule/schedule';
+import { tapTimesOf, type MatchedTaps } from '../scoring/judge';
 
 /** An early tap for the bar's first note comes before the bar does. */
 const EARLY_TAP_MS = 200;

@@ -1,4 +1,4 @@
-import { asSounded } from './clickOptions';
+import { asSounded } from '../schedule/clickOptions';
 import {
     BAR_LIMITS,
     BPM_LIMITS,
@@ -6,7 +6,7 @@ import {
     setupOf,
     type Limits,
     type RunSetup,
-} from './setup';
+} from '../schedule/setup';
 import { ladderTempos, NAME_LIMITS, STEP_LIMITS, type CustomRoutine } from './routines';
 
 /** A step as typed. Its text is never rewritten, so a mistake loses nothing. */

@@ -1,4 +1,4 @@
-import { BPM_LIMITS } from './setup';
+import { BPM_LIMITS } from '../schedule/setup';
 
 /** Takes the times of the latest touches, and says until when another tap in time could come. */
 export type AfterTaps = (timesMs: readonly number[]) => number;

@@ -1,4 +1,4 @@
-import type { EventTime } from './time';
+import type { EventTime } from '../utils/time';
 
 /** A finger or a mouse button going down or up. */
 export interface Contact {

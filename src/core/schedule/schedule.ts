@@ -1,9 +1,9 @@
-import type { Click } from './audio/clickSounds';
+import type { Click } from '../audio/clickSounds';
 import { asSounded, barClicks, isSilentBar } from './clickOptions';
-import { clamp, range } from './numbers';
-import { PATTERNS, quartersPerBar, type Pattern } from './patterns';
+import { clamp, range } from '../utils/numbers';
+import { PATTERNS, quartersPerBar, type Pattern } from '../patterns/patterns';
 import { beatCount, setupDurationMs, type RunSetup } from './setup';
-import { countUpTo } from './sorted';
+import { countUpTo } from '../utils/sorted';
 
 export const COUNT_IN_BEATS = 4;
 

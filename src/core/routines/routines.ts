@@ -1,6 +1,6 @@
-import { range } from './numbers';
+import { range } from '../utils/numbers';
 
-import type { Limits, RunSetup } from './setup';
+import type { Limits, RunSetup } from '../schedule/setup';
 
 export const STEP_LIMITS: Limits = { min: 1, max: 30 };
 export const NAME_LIMITS: Limits = { min: 1, max: 40 };

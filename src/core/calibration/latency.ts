@@ -1,5 +1,5 @@
-import { CALIBRATION_LIMITS } from './calibration';
-import { clamp, roundMs } from './numbers';
+import { CALIBRATION_LIMITS } from './tapAlong';
+import { clamp, roundMs } from '../utils/numbers';
 
 export const ROUTE_KINDS = ['speaker', 'wired', 'bluetooth', 'other'] as const;
 export type RouteKind = (typeof ROUTE_KINDS)[number];

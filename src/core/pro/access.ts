@@ -1,5 +1,5 @@
-import { PATTERNS } from './patterns';
-import type { RunSetup } from './setup';
+import { PATTERNS } from '../patterns/patterns';
+import type { RunSetup } from '../schedule/setup';
 
 export const PRODUCT_IDS = ['monthly', 'yearly', 'lifetime'] as const;
 export type ProductId = (typeof PRODUCT_IDS)[number];
