@@ -32,28 +32,6 @@ export const general = {
         taps_one: '{{count}} tap',
         taps_other: '{{count}} taps',
     },
-    pattern: {
-        classic: 'Classic 4/4',
-        waltz: 'Strict Waltz 3/4',
-        shuffle: 'Syncopated Shuffle',
-        poly: 'Complex Poly-Beat',
-        gallop: 'Gallop Run',
-        '5-4': '5/4',
-        '7-4': '7/4',
-        '5-8': '5/8',
-        '6-8': 'Compound 6/8',
-        '7-8': '7/8',
-        '9-8': 'Balkan 9/8',
-    },
-    // What the metronome sounds. Each also stands in a line such as "100 BPM · 8 bars · Click on the pulse".
-    click: {
-        note: 'Click on every note',
-        pulse: 'Click on the pulse',
-        backbeat: 'Click on 2 and 4',
-        bar: 'Click once a bar',
-        silentBars_one: '{{count}} silent bar in 4',
-        silentBars_other: '{{count}} silent bars in 4',
-    },
     rating: {
         perfect: 'PERFECT',
         great: 'GREAT',
@@ -62,5 +40,15 @@ export const general = {
         miss: 'MISS',
         // A tap that belongs to no beat.
         stray: 'STRAY',
+    },
+    // Joined with unit.minutes, as in "1 min 21 s" and "14 h 42 min".
+    duration: {
+        seconds: '{{value}} s',
+        hours: '{{value}} h',
+    },
+    crash: {
+        title: 'Something went wrong',
+        body: 'Your saved runs and settings are untouched.',
+        restart: 'Restart',
     },
 };

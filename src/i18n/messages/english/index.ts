@@ -1,18 +1,30 @@
+import { advice } from './advice';
+import { backup } from './backup';
 import { calibration } from './calibration';
 import { general } from './general';
-import { library } from './library';
+import { home } from './home';
+import { patterns } from './patterns';
+import { paywall } from './paywall';
 import { playing } from './playing';
 import { results } from './results';
+import { routines } from './routines';
 import { settings } from './settings';
-import { stopping } from './stopping';
+import { sharing } from './sharing';
+import { stats } from './stats';
 
 /** The source text. Every other language has these keys and these placeholders. */
 export const english = {
-    ...general,
-    ...playing,
-    ...stopping,
-    ...results,
+    ...advice,
+    ...backup,
     ...calibration,
-    ...library,
+    ...general,
+    ...home,
+    ...patterns,
+    ...paywall,
+    ...playing,
+    ...results,
+    ...routines,
     ...settings,
+    ...sharing,
+    ...stats,
 };

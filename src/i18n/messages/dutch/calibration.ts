@@ -1,0 +1,56 @@
+export const calibration = {
+    route: {
+        title: 'Audio-uitgang',
+        speaker: 'Luidspreker',
+        wired: 'Koptelefoon met kabel',
+        bluetooth: 'Bluetooth',
+        other: 'Andere uitgang',
+        calibrated: 'Gekalibreerd: {{offset}}',
+        uncalibrated: 'Niet gekalibreerd',
+        reported: 'Niet gekalibreerd. Het systeem meldt {{offset}}.',
+        today: 'vandaag',
+        daysAgo_one: '{{count}} dag geleden',
+        daysAgo_other: '{{count}} dagen geleden',
+        pick: 'Kies waarmee je luistert. Elke uitgang heeft een eigen kalibratie.',
+    },
+    calibration: {
+        title: 'Kalibratie',
+        instruction: 'Sluit je ogen en tik mee met de 16 clicks zoals je ze hoort.',
+        listening: 'Tik mee op gehoor',
+        progress: 'Voortgang',
+        measured: 'Je tikken ten opzichte van de click',
+        steadiness: 'De helft van je tikken week hier hooguit {{wobble}} van af.',
+        willSave: 'Bij rondes op deze uitgang wordt {{offset}} afgetrokken.',
+        negative:
+            'Je tikte vóór de click, zoals de meeste mensen. Dat is een gewoonte om aan te werken, geen vertraging, dus er wordt 0 ms opgeslagen.',
+        overRange:
+            'Dat is meer vertraging dan de app kan aftrekken, dus er wordt {{offset}} opgeslagen. Met een luidspreker of kabel klopt je score beter.',
+        tooFew: 'Te weinig tikken. Val uiterlijk bij de vierde click in en tik door tot het einde.',
+        tooUneven:
+            'De tikken waren te onregelmatig om te meten. Tik één keer op elke click, zo gelijkmatig mogelijk.',
+        twoWays:
+            'Je tikken kunnen {{early}} te vroeg of {{late}} te laat zijn, wat in dit tempo hetzelfde klinkt. Begin op de eerste click en stop op de zestiende.',
+        unsure: 'Dit is maar tot op ongeveer ±{{size}} nauwkeurig, omdat je tikken varieerden. Probeer het opnieuw voor een betere meting.',
+        whichOutput: 'Waarmee luister je?',
+        isItBluetooth:
+            'Dat is veel vertraging voor een luidspreker. Is het Bluetooth? Kies dat dan voordat je opslaat.',
+        stillOther:
+            'Dat is veel vertraging voor een luidspreker. Zet het geluid op de ingebouwde luidspreker en tik op Opnieuw.',
+        partMeasured: 'Gemeten',
+        partHabit: 'Je gewoonte',
+        partDelay: 'Afgetrokken vertraging',
+        habitUnknown: 'Nog niet gemeten',
+        speakerTitle: 'Nu één keer via de luidspreker',
+        speakerWhy:
+            'De meeste mensen tikken iets vóór de click. De luidspreker laat zien hoeveel, zodat je spel op elke uitgang dezelfde score krijgt.',
+        speakerHow: 'Zet het geluid op de ingebouwde luidspreker en tik mee met nog 16 clicks.',
+        skip: 'Overslaan',
+        switchBack: 'Zet het geluid terug op {{output}}.',
+        done: 'Klaar',
+        profiles: 'Opgeslagen uitgangen',
+        remove: '{{name}} verwijderen',
+        removeTitle: 'Deze kalibratie verwijderen?',
+        removeBody:
+            'Bij rondes op deze uitgang ({{name}}) wordt de vertraging niet meer afgetrokken.',
+    },
+};

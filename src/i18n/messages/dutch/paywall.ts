@@ -1,0 +1,16 @@
+export const paywall = {
+    paywall: {
+        title: 'Rhythm Trainer Pro',
+        meters: 'Oneven maatsoorten: 5/4, 7/4, 5/8, 6/8, 7/8 en 9/8',
+        routines: 'Je eigen routines en tempoladders',
+        stats: 'Alle statistieken en rondegeschiedenis',
+        noAds: 'Geen reclame',
+        monthly: 'Maandelijks',
+        yearly: 'Jaarlijks',
+        lifetime: 'Voor altijd',
+        failed: 'De store reageerde niet of weigerde. Er is niets gewijzigd. Probeer het opnieuw.',
+        unlocked: 'Pro is ontgrendeld. Bedankt!',
+        noCharge:
+            'Deze versie is niet aan een store gekoppeld. Er wordt niets afgeschreven of verlengd.',
+    },
+};

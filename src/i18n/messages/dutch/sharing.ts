@@ -1,0 +1,27 @@
+export const sharing = {
+    share: {
+        action: 'Code delen',
+        copied: 'Code gekopieerd. Een vriend kan hem plakken bij Uitdaging.',
+        notCopied: 'Het klembord is niet beschikbaar. Selecteer de code en kopieer hem.',
+        send: 'Versturen…',
+        message: 'Versla jij mijn timing? Plak dit bij Uitdaging in Rhythm Trainer: {{code}}',
+    },
+    challenge: {
+        title: 'Uitdaging',
+        intro: 'Plak de code van een vriend en speel tegen de schaduw van die ronde. Het hele bericht mag ook.',
+        field: 'Code van een vriend',
+        paste: 'Plakken',
+        load: 'Laden',
+        play: 'Spelen',
+        unreadable: 'Deze code is onleesbaar',
+        unreadableHint: 'Een code begint met RT1-. Controleer of alles is gekopieerd.',
+        tooLong: 'De tekst is langer dan {{limit}} tekens. Plak alleen de code.',
+        pasteFailed: 'Het klembord kon niet worden gelezen. Plak de code direct in het veld.',
+        needsPro: 'Voor dit patroon heb je Pro nodig.',
+        you: 'Jij',
+        shadow: 'Schaduw',
+        won: 'Jij wint',
+        lost: 'De schaduw wint',
+        tied: 'Gelijkspel',
+    },
+};

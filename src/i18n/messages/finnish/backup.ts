@@ -1,0 +1,56 @@
+export const backup = {
+    backup: {
+        title: 'Varmuuskopio',
+        hint: 'Tietosi ovat vain tällä laitteella. Varmuuskopio säilyttää kierrokset, ohjelmat, kalibroinnit ja asetukset, mutta ei Pro-versiota.',
+        export: 'Vie varmuuskopio',
+        import: 'Tuo varmuuskopio',
+        working: 'Käsitellään varmuuskopiota',
+        exported_one: 'Varmuuskopiossa on {{count}} kierros. Pidä tiedosto hyvässä tallessa.',
+        exported_other: 'Varmuuskopiossa on {{count}} kierrosta. Pidä tiedosto hyvässä tallessa.',
+        leftOut: 'Osaa tallennetuista tiedoista ei voitu lukea, joten ne eivät ole mukana.',
+        question: 'Lisätäänkö nämä tietoihisi?',
+        runs: 'Kierrokset',
+        deletedRuns: 'Poistetut kierrokset putkea ja kokonaismääriä varten',
+        routines: 'Ohjelmat',
+        editedRoutines: 'Ohjelmiesi uudemmat versiot',
+        calibrations: 'Kalibroinnit',
+        settings: 'Asetukset',
+        keepsYours: 'Omat kierroksesi, kalibrointisi ja asetuksesi pysyvät ennallaan.',
+        keepsBoth:
+            'Jos ohjelmaa on muokattu sekä täällä että varmuuskopiossa, molemmat versiot säilyvät.',
+        confirm: 'Lisää',
+        imported: 'Varmuuskopio on lisätty.',
+        nothingNew: 'Varmuuskopiossa ei ole mitään lisättävää. Mikään ei muuttunut.',
+    },
+    backupFault: {
+        notBackup: 'Tiedosto ei ole Rhythm Trainerin varmuuskopio. Mikään ei muuttunut.',
+        cut: 'Varmuuskopio on vajaa tai rikki. Kopioi tai vie se uudelleen. Mikään ei muuttunut.',
+        damaged: 'Osa varmuuskopion tiedoista on vioittunut. Mikään ei muuttunut.',
+        newer: 'Varmuuskopio on sovelluksen uudemmasta versiosta. Päivitä ensin sovellus. Mikään ei muuttunut.',
+        tooLarge: 'Tiedosto on yli 50 Mt eli liian suuri varmuuskopioksi. Mikään ei muuttunut.',
+        fileUnread: 'Tiedostoa ei voitu avata. Mikään ei muuttunut.',
+        storeUnread:
+            'Tallennettuja tietojasi ei voitu ladata, joten mitään ei lisätty. Yritä uudelleen.',
+        storeFull:
+            'Varmuuskopiota ei lisätty kokonaan. Tallennustila voi olla täynnä. Vapauta tilaa ja tuo se uudelleen, niin saat loputkin.',
+        notExported: 'Varmuuskopiota ei voitu luoda. Yritä uudelleen.',
+    },
+    storage: {
+        unsavedRuns_one: '{{count}} kierros on tallentamatta. Tallennustila voi olla täynnä.',
+        unsavedRuns_other: '{{count}} kierrosta on tallentamatta. Tallennustila voi olla täynnä.',
+        saveFailed: 'Muutostasi ei tallennettu. Tallennustila voi olla täynnä.',
+        saveAgain: 'Tallenna uudelleen',
+        full: 'Tallennustila voi olla täynnä.',
+        removeOldest: 'Poista vanhat kierrokset',
+        removeQuestion_one: 'Poistetaanko {{count}} vanha kierros?',
+        removeQuestion_other: 'Poistetaanko {{count}} vanhinta kierrosta?',
+        removeBody:
+            'Historiasi tyhjenee {{date}} asti. Ennätykset, putki ja kokonaismäärät säilyvät. Jos haluat säilyttää myös kierrokset, vie ensin varmuuskopio.',
+        remove: 'Poista',
+        nothingToRemove: 'Poistettavia kierroksia ei ole. Ennätyskierrokset säilytetään.',
+        removeFailed: 'Kierroksia ei voitu poistaa. Yritä uudelleen.',
+        readFailed: 'Tallennettuja tietojasi ei voitu ladata. Niitä ei ole muutettu.',
+        unreadable:
+            'Osa tallennetuista tiedoista on vioittunut tai peräisin uudemmasta versiosta. Ne säilytetään erillään, ja loput on ladattu.',
+    },
+};

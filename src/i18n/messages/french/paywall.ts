@@ -1,0 +1,15 @@
+export const paywall = {
+    paywall: {
+        title: 'Rhythm Trainer Pro',
+        meters: 'Mesures asymétriques : 5/4, 7/4, 5/8, 6/8, 7/8 et 9/8',
+        routines: 'Tes propres routines et paliers de tempo',
+        stats: 'Stats complètes et historique des parties',
+        noAds: 'Sans pub',
+        monthly: 'Mensuel',
+        yearly: 'Annuel',
+        lifetime: 'À vie',
+        failed: 'La boutique n’a pas répondu ou a refusé. Rien n’a changé. Réessaie.',
+        unlocked: 'Pro est débloqué. Merci !',
+        noCharge: 'Cette version n’est reliée à aucune boutique. Rien n’est débité ni renouvelé.',
+    },
+};

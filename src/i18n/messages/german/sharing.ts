@@ -1,0 +1,27 @@
+export const sharing = {
+    share: {
+        action: 'Code teilen',
+        copied: 'Code kopiert. Freunde können ihn unter „Duell“ einfügen.',
+        notCopied: 'Die Zwischenablage ist nicht verfügbar. Markiere den Code und kopiere ihn.',
+        send: 'Senden…',
+        message: 'Schlägst du mein Timing? Füge das in Rhythm Trainer unter „Duell“ ein: {{code}}',
+    },
+    challenge: {
+        title: 'Duell',
+        intro: 'Füge einen Code von Freunden ein und spiel gegen den Schatten ihres Durchlaufs. Die ganze Nachricht geht auch.',
+        field: 'Erhaltener Code',
+        paste: 'Einfügen',
+        load: 'Laden',
+        play: 'Spielen',
+        unreadable: 'Dieser Code ist nicht lesbar',
+        unreadableHint: 'Ein Code beginnt mit RT1-. Prüfe, ob er vollständig kopiert wurde.',
+        tooLong: 'Der Text ist länger als {{limit}} Zeichen. Füge nur den Code ein.',
+        pasteFailed: 'Die Zwischenablage ließ sich nicht lesen. Füge den Code direkt ins Feld ein.',
+        needsPro: 'Dieser Rhythmus erfordert Pro.',
+        you: 'Du',
+        shadow: 'Schatten',
+        won: 'Du hast gewonnen',
+        lost: 'Der Schatten hat gewonnen',
+        tied: 'Unentschieden',
+    },
+};

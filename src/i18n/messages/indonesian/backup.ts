@@ -1,0 +1,52 @@
+export const backup = {
+    backup: {
+        title: 'Cadangan',
+        hint: 'Datamu hanya ada di perangkat ini. File cadangan menyimpan sesi, rutinitas, kalibrasi, dan pengaturan, tetapi tidak termasuk Pro.',
+        export: 'Ekspor cadangan',
+        import: 'Impor cadangan',
+        working: 'Memproses cadangan',
+        exported_other: 'File cadangan berisi {{count}} sesi. Simpan di tempat yang aman.',
+        leftOut: 'Sebagian data tidak terbaca dan tidak ikut dicadangkan.',
+        question: 'Tambahkan ini ke datamu?',
+        runs: 'Sesi',
+        deletedRuns: 'Sesi terhapus, untuk hari beruntun dan total',
+        routines: 'Rutinitas',
+        editedRoutines: 'Versi lebih baru dari rutinitasmu',
+        calibrations: 'Kalibrasi',
+        settings: 'Pengaturan',
+        keepsYours: 'Sesi, kalibrasi, dan pengaturanmu sendiri tidak berubah.',
+        keepsBoth: 'Jika rutinitas diedit di sini dan di cadangan, kedua versinya disimpan.',
+        confirm: 'Tambahkan',
+        imported: 'Cadangan sudah ditambahkan.',
+        nothingNew: 'Tidak ada yang baru di cadangan ini. Tidak ada yang berubah.',
+    },
+    backupFault: {
+        notBackup: 'File ini bukan cadangan Rhythm Trainer. Tidak ada yang berubah.',
+        cut: 'Cadangan ini terpotong atau rusak. Salin atau ekspor lagi. Tidak ada yang berubah.',
+        damaged: 'Sebagian data di cadangan ini rusak. Tidak ada yang berubah.',
+        newer: 'Cadangan ini berasal dari versi aplikasi yang lebih baru. Perbarui aplikasi dulu. Tidak ada yang berubah.',
+        tooLarge:
+            'File ini lebih dari 50 MB, terlalu besar untuk cadangan. Tidak ada yang berubah.',
+        fileUnread: 'File tidak bisa dibuka. Tidak ada yang berubah.',
+        storeUnread: 'Data tersimpan gagal dimuat, jadi tidak ada yang ditambahkan. Coba lagi.',
+        storeFull:
+            'Belum semua isi cadangan ditambahkan. Penyimpanan mungkin penuh. Kosongkan ruang, lalu impor lagi untuk sisanya.',
+        notExported: 'File cadangan gagal dibuat. Coba lagi.',
+    },
+    storage: {
+        unsavedRuns_other: '{{count}} sesi belum tersimpan. Penyimpanan mungkin penuh.',
+        saveFailed: 'Perubahan belum tersimpan. Penyimpanan mungkin penuh.',
+        saveAgain: 'Simpan lagi',
+        full: 'Mungkin tidak ada ruang lagi untuk menyimpan.',
+        removeOldest: 'Hapus sesi terlama',
+        removeQuestion_other: 'Hapus {{count}} sesi terlama?',
+        removeBody:
+            'Riwayat sampai {{date}} akan dihapus. Rekor, hari beruntun, dan total tetap ada. Untuk menyimpan sesinya juga, ekspor cadangan dulu.',
+        remove: 'Hapus',
+        nothingToRemove: 'Tidak ada sesi untuk dihapus. Sesi pemegang rekor tetap disimpan.',
+        removeFailed: 'Sesi gagal dihapus. Coba lagi.',
+        readFailed: 'Data tersimpan gagal dimuat. Datanya tidak diubah.',
+        unreadable:
+            'Sebagian data rusak atau berasal dari versi yang lebih baru. Data itu disimpan terpisah dan sisanya sudah dimuat.',
+    },
+};

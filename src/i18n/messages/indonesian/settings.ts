@@ -1,0 +1,26 @@
+export const settings = {
+    settings: {
+        title: 'Pengaturan',
+        runLength: 'Panjang sesi',
+        clickSound: 'Suara klik',
+        wood: 'Kayu',
+        beep: 'Bip',
+        rim: 'Rim',
+        appearance: 'Tampilan',
+        light: 'Terang',
+        dark: 'Gelap',
+        system: 'Sistem',
+        language: 'Bahasa',
+        followSystem: 'Ikuti sistem',
+        restore: 'Pulihkan pembelian',
+        restored: 'Pro telah dipulihkan.',
+        nothingToRestore: 'Tidak ditemukan pembelian aktif.',
+        manage: 'Kelola langganan',
+        noPlan: 'Kamu tidak punya langganan.',
+        lifetimePlan:
+            'Kamu punya Pro selamanya. Tidak ada yang perlu diperpanjang atau dibatalkan.',
+        timedPlan: 'Paket kamu ({{plan}}) berlaku sampai {{date}}.',
+        about: 'Tentang',
+        version: 'Versi {{version}}',
+    },
+};

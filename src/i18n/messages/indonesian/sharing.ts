@@ -1,0 +1,27 @@
+export const sharing = {
+    share: {
+        action: 'Bagikan kode',
+        copied: 'Kode disalin. Temanmu bisa menempelkannya di Tantangan.',
+        notCopied: 'Papan klip tidak tersedia. Pilih kodenya, lalu salin.',
+        send: 'Kirim…',
+        message: 'Bisa kalahkan timing-ku? Tempel ini di Tantangan pada Rhythm Trainer: {{code}}',
+    },
+    challenge: {
+        title: 'Tantangan',
+        intro: 'Tempel kode teman untuk melawan bayangan sesinya. Seluruh pesan juga boleh ditempel.',
+        field: 'Kode teman',
+        paste: 'Tempel',
+        load: 'Muat',
+        play: 'Main',
+        unreadable: 'Kode ini tidak terbaca',
+        unreadableHint: 'Kode diawali RT1-. Pastikan seluruhnya tersalin.',
+        tooLong: 'Teks lebih dari {{limit}} karakter. Tempel kodenya saja.',
+        pasteFailed: 'Papan klip tidak bisa dibaca. Tempel langsung di kolom.',
+        needsPro: 'Pola ini perlu Pro.',
+        you: 'Kamu',
+        shadow: 'Bayangan',
+        won: 'Kamu menang',
+        lost: 'Bayangan menang',
+        tied: 'Seri',
+    },
+};

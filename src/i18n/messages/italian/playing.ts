@@ -1,0 +1,45 @@
+export const playing = {
+    play: {
+        pause: 'Pausa',
+        ready: 'Preparati',
+        countIn: 'Preconteggio',
+        pad: 'Tocca qui',
+        keys: 'o premi Spazio o una lettera',
+        combo: 'Combo',
+        bar: 'Battuta {{bar}} di {{bars}}',
+        timeline: 'Linea temporale di battiti e tocchi',
+        suggestion: 'Il Bluetooth ritarda il click.',
+        delay: 'Batti {{delay}} dopo il click. L’audio è in ritardo?',
+        silenceNext: 'Poi silenzio',
+        silentBars: 'Battute mute',
+        keepGoing: 'Tieni il tempo',
+        cameBack: 'Al rientro',
+        lastStep: 'Ultimo passo: {{grade}}',
+        paused: 'In pausa',
+        continue: 'Continua',
+        nextStep: 'Prossimo: {{setup}}',
+    },
+    learn: {
+        title: 'Impara',
+        joinIn: 'Ascolta, poi entra',
+        drift: 'Scarto',
+        spread: 'Dispersione',
+        timeUp: 'Sono passati dieci minuti.',
+    },
+    stopped: {
+        title: 'Prova interrotta',
+        unsaved: 'Questo tentativo non è stato salvato.',
+        paused: 'Hai messo in pausa.',
+        background: 'L’app è passata in background.',
+        routeChanged: 'L’uscita audio è cambiata.',
+        interrupted: 'Una chiamata, una sveglia o un’altra app ha interrotto l’audio.',
+        stalled: 'L’audio si è bloccato, quindi non è stato possibile misurare i tuoi tocchi.',
+        jumped: 'L’audio è saltato, quindi non è stato possibile misurare i tuoi tocchi.',
+        noAudio:
+            'L’audio non è partito. Chiudi eventuali chiamate, controlla l’uscita e premi Riprova.',
+        blurredTimer:
+            'Questo browser rende impreciso il suo timer per la privacy, quindi non è possibile misurare i tocchi. Disattiva la protezione dal fingerprinting per questo sito o usa un altro browser.',
+        needsCalibration:
+            '{{output}}: manca ancora la calibrazione. Calibra per avere punteggi corretti.',
+    },
+};

@@ -1,0 +1,12 @@
+export const home = {
+    home: {
+        greeting: 'クリックに合わせてタップ。ズレがミリ秒で見える。',
+        faster: '速く',
+        slower: '遅く',
+        quarters: 'BPM（4分音符）',
+        eighths: '8分音符：毎分{{rate}}回',
+        streak: '連続日数',
+        runs: 'プレイ回数',
+        getPro: 'Proを入手',
+    },
+};
