@@ -1,7 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { gapsOf, type Gap } from '@/core/schedule/clickOptions';
-import { barAt, beatsUpTo, COUNT_IN_BEATS, type BeatSchedule } from '@/core/schedule/schedule';
+import {
+    barAt,
+    beatsUpTo,
+    COUNT_IN_BEATS,
+    firstBeatOf,
+    type BeatSchedule,
+} from '@/core/schedule/schedule';
 import { createJudge, type MatchedTaps, type Verdict } from '@/core/scoring/judge';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
 import type { HeardTime } from '@/core/utils/time';
@@ -46,7 +52,6 @@ const COMEBACK_MS = 3000;
 /** With `waitsForPlayer`, no beat is missed before the first tap. */
 export const createLiveRun = (schedule: BeatSchedule, { waitsForPlayer = false } = {}): LiveRun => {
     const { beatTimesMs, barMs, quarterMs } = schedule;
-    const perBar = schedule.pattern.beatsPerBar.length;
     const judge = createJudge(schedule);
     const gapsToCome = gapsOf(schedule.setup);
     let closedBeats = 0;
@@ -80,7 +85,7 @@ export const createLiveRun = (schedule: BeatSchedule, { waitsForPlayer = false }
 
     /** Half-way from the last note that sounds, so that the change itself marks no beat. */
     const hiddenFromMs = ({ firstBar }: Gap): number =>
-        (beatTimesMs[firstBar * perBar - 1] + firstBar * barMs) / 2;
+        (beatTimesMs[firstBeatOf(schedule, firstBar) - 1] + firstBar * barMs) / 2;
 
     const followCountIn = (): void => {
         if (state.phase !== 'waiting' && state.phase !== 'countIn') return;
@@ -111,7 +116,7 @@ export const createLiveRun = (schedule: BeatSchedule, { waitsForPlayer = false }
         missedAtMs = -Infinity;
         // A tap just ahead of the returning click is owed its rating.
         const early = state.verdicts.at(0);
-        const latest = early && early.beat >= gap.endBar * perBar ? early : null;
+        const latest = early && early.beat >= firstBeatOf(schedule, gap.endBar) ? early : null;
         const comeback = { gap, matched: state.matched, hasTapAfter: false };
         change({ phase: 'playing', returnBar: gap.endBar, comeback, latest });
     };
@@ -123,7 +128,7 @@ export const createLiveRun = (schedule: BeatSchedule, { waitsForPlayer = false }
         followGaps();
         change({
             bar: barAt(schedule, reachedMs),
-            closedBars: Math.floor(closedBeats / perBar),
+            closedBars: schedule.notes.at(closedBeats)?.bar ?? schedule.bars,
             hasFreshMiss: reachedMs < missedAtMs + FRESH_MISS_MS,
         });
     };

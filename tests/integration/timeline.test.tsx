@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { PATTERNS } from '@/core/patterns/patterns';
+import { patternOf } from '@/core/patterns/patterns';
 
 import { openApp, press, text } from '../helpers/app';
 
@@ -17,7 +17,7 @@ it('draws the notes that do not click hollow', async () => {
 });
 
 it.each(['gallop', '7-8'])('shows a skipped note at each position of %s', async (patternId) => {
-    const perBar = PATTERNS[patternId].beatsPerBar.length;
+    const perBar = patternOf({ patternId }).notes.length;
     const app = await openApp({
         preferences: { patternId, bpm: 120, bars: 16 },
         purchase: 'lifetime',

@@ -1,6 +1,6 @@
 import { adviseOn } from '@/core/analysis/advice';
 import { range } from '@/core/utils/numbers';
-import { PATTERN_IDS, PATTERNS } from '@/core/patterns/patterns';
+import { PATTERN_IDS, patternOf } from '@/core/patterns/patterns';
 import { scheduleBeats } from '@/core/schedule/schedule';
 
 import { adviceFor, simulate, WITH_HABITS, withoutHabit } from '../../bench/support/players';
@@ -131,7 +131,7 @@ describe.each([
 ])('players of $patternId whose taps are independent', (setup) => {
     const RUNS = 300;
     const timesMs = scheduleBeats(setup).beatTimesMs;
-    const perBar = PATTERNS[setup.patternId].beatsPerBar.length;
+    const perBar = patternOf(setup).notes.length;
     const shareTold = (kinds, spreadMs, habit) => {
         const random = seededRandom(7);
         const told = range(RUNS).map(

@@ -1,6 +1,7 @@
 import { driftWord, histogramOf, offsetsByPosition, spreadWord } from '@/core/analysis/breakdown';
 import { range } from '@/core/utils/numbers';
 
+import { scheduleBeats } from '@/core/schedule/schedule';
 import { tendencyOf } from '@/core/scoring/score';
 
 describe('figures', () => {
@@ -25,10 +26,12 @@ describe('figures', () => {
 
     it('finds the last sixteenth 22 ms early over 768 beats', () => {
         const offsets = range(768).map((beat) => (beat % 12 === 11 ? -22 : 0));
-        expect(offsetsByPosition(offsets, 12).map((own) => tendencyOf(own).driftMs)).toEqual([
-            ...Array(11).fill(0),
-            -22,
-        ]);
+        expect(
+            offsetsByPosition(
+                scheduleBeats({ patternId: 'gallop', bpm: 100, bars: offsets.length / 12 }),
+                offsets,
+            ).map((own) => tendencyOf(own).driftMs),
+        ).toEqual([...Array(11).fill(0), -22]);
     });
 
     it('widens the bins to hold taps beyond the window', () => {

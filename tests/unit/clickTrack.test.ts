@@ -1,6 +1,6 @@
 import { CLICK_SOUNDS, synthesiseClick } from '@/core/audio/clickSounds';
 import { renderTrack } from '@/core/audio/clickTrack';
-import { PATTERN_IDS, PATTERNS } from '@/core/patterns/patterns';
+import { PATTERN_IDS, patternOf } from '@/core/patterns/patterns';
 import { clicksOf, scheduleBeats } from '@/core/schedule/schedule';
 
 import { readWav } from '../helpers/wav';
@@ -20,14 +20,14 @@ describe.each([
     [240, 48_000],
 ])('at %i BPM and %i Hz', (bpm, sampleRate) => {
     it.each(PATTERN_IDS)('every click of %s starts within one sample of its time', (patternId) => {
-        const { meterNum, meterDen, beatsPerBar } = PATTERNS[patternId];
+        const { meterNum, meterDen, notes } = patternOf({ patternId });
         const quarters = [
             0,
             1,
             2,
             3,
             ...[0, 1].flatMap((bar) =>
-                beatsPerBar.map((at) => 4 + (bar * meterNum * 4) / meterDen + at),
+                notes.map(({ quarters: at }) => 4 + (bar * meterNum * 4) / meterDen + at),
             ),
         ];
         const { onsets } = readWav(piecesOf({ patternId, bpm, bars: 2 }, sampleRate));

@@ -1,5 +1,5 @@
 import { countsOf } from '@/core/patterns/counting';
-import { PATTERNS } from '@/core/patterns/patterns';
+import { patternOf } from '@/core/patterns/patterns';
 
 it.each([
     ['classic', '1 · 2 · 3 · 4'],
@@ -14,13 +14,13 @@ it.each([
     ['7-8', '1 2 · 1 2 · 1 2 3'],
     ['9-8', '1 2 · 1 2 · 1 2 · 1 2 3'],
 ])('counts %s as "%s", with a count under every note', (patternId, spoken) => {
-    const counts = countsOf(PATTERNS[patternId]);
+    const counts = countsOf(patternOf({ patternId }), 0);
     const words = counts.flatMap(({ says, isRest, group }, index) => [
         ...(index > 0 && group !== counts[index - 1].group ? ['·'] : []),
         isRest ? `(${says})` : says,
     ]);
     expect(words.join(' ')).toBe(spoken);
     expect(counts.filter(({ isRest }) => !isRest).map(({ quarters }) => quarters)).toEqual(
-        PATTERNS[patternId].beatsPerBar,
+        patternOf({ patternId }).notes.map(({ quarters }) => quarters),
     );
 });

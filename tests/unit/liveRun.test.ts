@@ -1,4 +1,4 @@
-import { PATTERN_IDS, PATTERNS } from '@/core/patterns/patterns';
+import { PATTERN_IDS, patternOf } from '@/core/patterns/patterns';
 import { scheduleBeats } from '@/core/schedule/schedule';
 import { createLiveRun } from '@/state/liveRun';
 
@@ -22,7 +22,7 @@ const roughTaps = ({ beatTimesMs }, skipped = -1) =>
     beatTimesMs.flatMap((timeMs, beat) => (beat === skipped ? [] : timeMs + LEANS_MS[beat % 5]));
 
 describe.each(PATTERN_IDS)('%s', (patternId) => {
-    const perBar = PATTERNS[patternId].beatsPerBar.length;
+    const perBar = patternOf({ patternId }).notes.length;
 
     it('shows a miss at every position and tempo, for long enough to be read', () => {
         for (const bpm of [40, 100, 170, 240]) {

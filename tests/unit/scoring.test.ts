@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { clamp, sum } from '@/core/utils/numbers';
-import { PATTERN_IDS, PATTERNS, placeOf } from '@/core/patterns/patterns';
+import { PATTERN_IDS, patternOf } from '@/core/patterns/patterns';
 import { scheduleBeats } from '@/core/schedule/schedule';
 import { nextGrade, rate, RATINGS, shownAccuracy } from '@/core/scoring/ratings';
 import { scoreOffsets, standingOf } from '@/core/scoring/score';
@@ -66,7 +66,7 @@ describe('for any taps', () => {
                 expect(accuracyPct).toBeGreaterThanOrEqual(0);
                 expect(accuracyPct).toBeLessThanOrEqual(100);
                 expect(sum(RATINGS.map((rating) => counts[rating]))).toBe(
-                    PATTERNS[setup.patternId].beatsPerBar.length * setup.bars,
+                    patternOf(setup).notes.length * setup.bars,
                 );
             }),
         );
@@ -177,14 +177,14 @@ it('the patterns have the positions and accents that share codes rely on', () =>
     const FRACTIONS = { beat: '', trip: '⅓', and: '½', let: '⅔', a: '¾' };
     const label = ({ count, subdivision }) => count + FRACTIONS[subdivision];
     const counted = (id) =>
-        PATTERNS[id].accents
-            .map((isAccent, at) => (isAccent ? '>' : '') + label(placeOf(PATTERNS[id], at)))
+        patternOf({ patternId: id })
+            .notes.map((note) => (note.isAccent ? '>' : '') + label(note))
             .join(' ');
     expect(
         Object.fromEntries(
             PATTERN_IDS.map((id) => [
                 id,
-                `${PATTERNS[id].meterNum}/${PATTERNS[id].meterDen} ${counted(id)}`,
+                `${patternOf({ patternId: id }).meterNum}/${patternOf({ patternId: id }).meterDen} ${counted(id)}`,
             ]),
         ),
     ).toEqual({

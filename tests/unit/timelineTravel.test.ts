@@ -1,14 +1,17 @@
 import { geometryOf, LEAD_WIDTH } from '@/components/Timeline/geometry';
 import { playheadAt, travelled } from '@/components/Timeline/travel';
 import { range } from '@/core/utils/numbers';
-import { PATTERN_IDS, PATTERNS } from '@/core/patterns/patterns';
+import { PATTERN_IDS, patternOf } from '@/core/patterns/patterns';
 
 const REST_X = 120;
 const firstBeatX = (travelledPx) => playheadAt(travelledPx, REST_X) - travelledPx;
 
 it.each(PATTERN_IDS)('keeps the whole first bar of %s in view through the count-in', (id) => {
     for (const width of [288, 358, 828]) {
-        const { quarterWidth, barWidth } = geometryOf(PATTERNS[id], { width, isShort: true });
+        const { quarterWidth, barWidth } = geometryOf(patternOf({ patternId: id }), {
+            width,
+            isShort: true,
+        });
         for (const nowMs of [-Infinity, -2400, -900, 0]) {
             const left = firstBeatX(travelled(nowMs, 600, quarterWidth));
             expect(left).toBeCloseTo(LEAD_WIDTH);

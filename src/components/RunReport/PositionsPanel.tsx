@@ -4,7 +4,6 @@ import Svg, { Circle, Line } from 'react-native-svg';
 
 import { offsetsByPosition, reachOf } from '@/core/analysis/breakdown';
 import { clamp, roundMs } from '@/core/utils/numbers';
-import { placeOf } from '@/core/patterns/patterns';
 import type { BeatSchedule } from '@/core/schedule/schedule';
 import { rate, type Offset } from '@/core/scoring/ratings';
 import { tendencyOf, type Tendency } from '@/core/scoring/score';
@@ -45,7 +44,7 @@ const Whisker = ({ driftMs, spreadMs, reachMs }: Tendency & { reachMs: number })
 };
 
 export const PositionsPanel = ({
-    schedule: { setup, pattern },
+    schedule,
     offsets,
 }: {
     schedule: BeatSchedule;
@@ -54,13 +53,14 @@ export const PositionsPanel = ({
     const st = useReportStyles();
     const i18n = useI18n();
     const { t, format } = i18n;
-    const tendencies = offsetsByPosition(offsets, pattern.beatsPerBar.length).map(tendencyOf);
+    const { setup, pattern } = schedule;
+    const tendencies = offsetsByPosition(schedule, offsets).map(tendencyOf);
     const reachMs = reachOf(tendencies.map(({ driftMs }) => driftMs));
     return (
         <Card title={t('chart.positions')}>
             <Hint>{t('chart.positionsHint')}</Hint>
             {tendencies.map(({ driftMs, spreadMs }, index) => {
-                const { count, subdivision } = placeOf(pattern, index);
+                const { count, subdivision, isAccent } = pattern.notes[index];
                 return (
                     <View
                         key={index}
@@ -74,10 +74,7 @@ export const PositionsPanel = ({
                         testID="position-row"
                         style={st.position}
                     >
-                        <Typography
-                            size={pattern.accents[index] ? 'strong' : 'small'}
-                            style={st.positionName}
-                        >
+                        <Typography size={isAccent ? 'strong' : 'small'} style={st.positionName}>
                             {subdivision === 'beat' ? count : t(`count.${subdivision}`)}
                         </Typography>
                         <View style={st.lane}>

@@ -41,7 +41,6 @@ export const ReplayPanel = ({
     const st = useReportStyles();
     const i18n = useI18n();
     const { t, format } = i18n;
-    const perBar = schedule.pattern.beatsPerBar.length;
     const [beat, setBeat] = useState<number | null>(null);
     const [cause, setCause] = useState<StopCause | null>(null);
     const { playback, start, stop } = usePlayback();
@@ -49,7 +48,7 @@ export const ReplayPanel = ({
 
     const play = (): void => {
         setCause(null);
-        const replay = replayOf(schedule, matched, Math.floor((beat ?? 0) / perBar));
+        const replay = replayOf(schedule, matched, schedule.notes[beat ?? 0].bar);
         if (replay.clicks.length > 0)
             start({ ...replay, onEnd: () => setBeat(null), onAbandon: setCause });
     };
@@ -76,8 +75,8 @@ export const ReplayPanel = ({
                 ? ''
                 : ` (${t('chart.meant', { offset: format.offset(meantMs) })})`;
         return t('chart.beatReading', {
-            bar: Math.floor(index / perBar) + 1,
-            note: noteText(i18n, schedule.setup, { position: index % perBar }),
+            bar: schedule.notes[index].bar + 1,
+            note: noteText(i18n, schedule.setup, { position: schedule.notes[index].position }),
             result: resultOf(scoredMs) + meant,
         });
     };

@@ -1,6 +1,6 @@
 import type { Finding } from '@/core/analysis/findings';
 import type { NoteName } from '@/core/analysis/noteGroups';
-import { PATTERNS, placeOf } from '@/core/patterns/patterns';
+import { patternOf } from '@/core/patterns/patterns';
 import { BPM_LIMITS, type RunSetup } from '@/core/schedule/setup';
 import type { I18n } from '@/hooks/useI18n';
 
@@ -13,10 +13,10 @@ const GROUP_KEYS = {
     between: 'note.between',
 } as const;
 
-export const noteText = ({ t }: I18n, { patternId }: RunSetup, note: NoteName): string => {
+export const noteText = ({ t }: I18n, setup: RunSetup, note: NoteName): string => {
     if ('subdivision' in note) return t(GROUP_KEYS[note.subdivision]);
-    const pattern = PATTERNS[patternId];
-    const { count, subdivision } = placeOf(pattern, note.position);
+    const pattern = patternOf(setup);
+    const { count, subdivision } = pattern.notes[note.position];
     return t(pattern.meterDen === 8 ? 'note.eighth' : `note.${subdivision}`, { number: count });
 };
 

@@ -33,7 +33,7 @@ export const Feedback = ({ live, schedule, invitation }: FeedbackProps): ReactEl
     const isInvited = useStore(live, (state) => invitation !== undefined && state.tapCount === 0);
     const returnMs = useGapReturn(live, schedule);
 
-    const isDense = schedule.barMs / schedule.pattern.beatsPerBar.length < DENSE_MS;
+    const isDense = schedule.spacingMs < DENSE_MS;
     const figure = FIGURE_SIZES[Number(isShort) + Number(isDense)];
     const word = isShort || isDense ? 'strong' : 'heading';
     const hint =

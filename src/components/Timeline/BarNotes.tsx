@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
 
-import type { ClickOn } from '@/core/schedule/clickOptions';
-import { clicksAt, countsOf } from '@/core/patterns/counting';
+import { barClicks, type ClickOn } from '@/core/schedule/clickOptions';
+import { countsOf } from '@/core/patterns/counting';
 import type { Pattern } from '@/core/patterns/patterns';
+import { notesInBar } from '@/core/patterns/rhythm';
 import { useI18n } from '@/hooks/useI18n';
 import { CHART_FONT } from '@/theme/metrics';
 import { usePalette } from '@/theme/paletteContext';
@@ -17,8 +18,9 @@ interface BarNotesProps {
     geometry: Geometry;
     clickOn?: ClickOn;
     isSilent?: boolean;
-    /** From 1. */
-    barNumber?: number;
+    /** Of the run, from 0. */
+    bar: number;
+    isNumbered?: boolean;
 }
 
 const BAR_LINE_TOP = 10;
@@ -28,20 +30,20 @@ const Drawing = ({
     geometry,
     clickOn,
     isSilent = false,
-    barNumber,
+    bar,
+    isNumbered = false,
 }: BarNotesProps): ReactElement => {
     const palette = usePalette();
     const { t } = useI18n();
     const { barWidth, barLineGap, noteWidth, fontSize, base, countY, height } = geometry;
     const xOf = (quarters: number): number => xInBar(geometry, quarters);
-    const doesClick = (quarters: number): boolean =>
-        !isSilent && clicksAt(pattern, clickOn, quarters);
+    const clicks = isSilent ? [] : barClicks(pattern, bar, clickOn);
+    const doesClick = (at: number): boolean => clicks.some(({ quarters }) => quarters === at);
 
-    const notes = pattern.beatsPerBar.map((quarters, position) => {
-        const isAccent = pattern.accents[position];
+    const notes = notesInBar(pattern, bar).map(({ quarters, isAccent }) => {
         const top = isAccent ? geometry.accentTop : geometry.plainTop;
         return {
-            colour: position === 0 ? palette.accent : isAccent ? palette.text : palette.secondary,
+            colour: quarters === 0 ? palette.accent : isAccent ? palette.text : palette.secondary,
             isHollow: !doesClick(quarters),
             path: capsule(xOf(quarters), top, base, noteWidth - (isAccent ? 1 : 3)),
         };
@@ -53,7 +55,7 @@ const Drawing = ({
             notes.findIndex((one) => one.colour === note.colour && one.isHollow === note.isHollow),
     );
 
-    const counts = countsOf(pattern);
+    const counts = countsOf(pattern, bar);
     const brackets = [...new Set(counts.map(({ group }) => group))]
         .map((group) => counts.filter((count) => count.group === group))
         .filter((members) => members.length > 1)
@@ -94,7 +96,7 @@ const Drawing = ({
             ))}
             {clickedRests.length > 0 && <Path d={clickedRests.join('')} fill={palette.secondary} />}
             <Path d={dot(OVERHANG, countY, fontSize * 0.72)} fill={palette.sand} />
-            {barNumber !== undefined && (
+            {isNumbered && (
                 <Text
                     x={barLineX + 6}
                     y={BAR_LINE_TOP + 10}
@@ -102,7 +104,7 @@ const Drawing = ({
                     fontFamily={CHART_FONT}
                     fill={palette.secondary}
                 >
-                    {barNumber}
+                    {bar + 1}
                 </Text>
             )}
             {counts.map(({ quarters, says, isRest }) => {

@@ -1,6 +1,8 @@
+import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
+import type { WrittenNote } from '@/core/patterns/rhythm';
 import { barAt, type BeatSchedule } from '@/core/schedule/schedule';
 import type { MatchedTaps } from '@/core/scoring/judge';
 import { rate, WINDOWS, type Offset } from '@/core/scoring/ratings';
@@ -13,6 +15,8 @@ import { useTimelineStyles } from './styles';
 
 /** Everything that has happened in one bar. */
 export interface BarMarks {
+    /** The bar's notes. The lists below have one value for each. */
+    notes: readonly WrittenNote[];
     offsets: readonly Offset[];
     /** For each beat, whether it has passed without a tap. */
     misses: readonly boolean[];
@@ -35,16 +39,12 @@ interface BarTapsProps {
 /** Only a path that a tap adds to is drawn again. */
 const Marks = memo(Path);
 
-const Drawing = ({
-    schedule: { pattern, quarterMs },
-    geometry,
-    marks,
-}: BarTapsProps): ReactElement => {
+const Drawing = ({ schedule: { quarterMs }, geometry, marks }: BarTapsProps): ReactElement => {
     const st = useTimelineStyles();
     const palette = usePalette();
     const { tapY, markRadius: r } = geometry;
     const xOf = (position: number, offsetMs = 0): number =>
-        xInBar(geometry, pattern.beatsPerBar[position] + offsetMs / quarterMs);
+        xInBar(geometry, marks.notes[position].quarters + offsetMs / quarterMs);
     const each = (offsets: readonly Offset[], draw: (x: number, position: number) => string) =>
         offsets
             .map((offset, position) =>
@@ -58,14 +58,16 @@ const Drawing = ({
                 [x, tapY],
                 [
                     xOf(position),
-                    (pattern.accents[position] ? geometry.accentTop : geometry.plainTop) - 1,
+                    (marks.notes[position].isAccent ? geometry.accentTop : geometry.plainTop) - 1,
                 ],
             ]),
         ),
         miss: marks.misses
             .map((isMiss, position) => (isMiss ? cross(xOf(position), tapY, r - 1) : ''))
             .join(''),
-        stray: marks.straysMs.map((timeMs) => dot(xOf(0, timeMs), tapY, r - 1)).join(''),
+        stray: marks.straysMs
+            .map((timeMs) => dot(xInBar(geometry, timeMs / quarterMs), tapY, r - 1))
+            .join(''),
         shadow: each(marks.shadow, (x) => diamond(x, geometry.shadowY, r - 0.5)),
     };
     const rated = WINDOWS.map(({ rating }) => ({
@@ -107,8 +109,5 @@ const Drawing = ({
  */
 export const BarTaps = memo(
     Drawing,
-    (a, b) =>
-        a.schedule === b.schedule &&
-        a.geometry === b.geometry &&
-        JSON.stringify(a.marks) === JSON.stringify(b.marks),
+    (a, b) => a.schedule === b.schedule && a.geometry === b.geometry && isEqual(a.marks, b.marks),
 );

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
+import { notesInBar } from '@/core/patterns/rhythm';
 import type { BeatSchedule } from '@/core/schedule/schedule';
 import { useI18n } from '@/hooks/useI18n';
 import type { Playback } from '@/services/playback';
@@ -17,6 +18,8 @@ import { useHeardTime } from './useHeardTime';
 
 interface StillBarProps {
     schedule: BeatSchedule;
+    /** Of the run, from 0. */
+    bar?: number;
     /** With one, a line crosses the bar and lights each note as it is heard. */
     playback?: Playback | null;
     marks?: BarMarks;
@@ -25,15 +28,18 @@ interface StillBarProps {
 
 interface FollowerProps {
     schedule: BeatSchedule;
+    bar: number;
     playback: Playback;
     geometry: Geometry;
 }
 
-const Following = ({ schedule, playback, geometry }: FollowerProps): ReactElement => {
+const Following = ({ schedule, bar, playback, geometry }: FollowerProps): ReactElement => {
     const st = useTimelineStyles();
     const { quarterMs, barMs } = schedule;
     const { quarterWidth, noteWidth, accentTop, countY, fontSize } = geometry;
-    const notesPx = schedule.pattern.beatsPerBar.map((quarters) => quarters * quarterWidth);
+    const notesPx = notesInBar(schedule.pattern, bar).map(
+        ({ quarters }) => quarters * quarterWidth,
+    );
 
     const nowMs = useHeardTime(playback);
     const intoBarPx = useDerivedValue(() => {
@@ -68,10 +74,17 @@ const Following = ({ schedule, playback, geometry }: FollowerProps): ReactElemen
 const Follower = memo(Following);
 
 /** One bar that stays where it is, with what the pattern is in words. */
-export const StillBar = ({ schedule, playback, marks, silence }: StillBarProps): ReactElement => {
+export const StillBar = ({
+    schedule,
+    bar = 0,
+    playback,
+    marks,
+    silence,
+}: StillBarProps): ReactElement => {
     const st = useTimelineStyles();
     const { t } = useI18n();
     const { pattern, setup } = schedule;
+    const patternBar = bar % pattern.bars;
     return (
         <TimelineWindow
             isStill
@@ -82,11 +95,21 @@ export const StillBar = ({ schedule, playback, marks, silence }: StillBarProps):
             {(geometry) => (
                 <>
                     {playback && (
-                        <Follower schedule={schedule} playback={playback} geometry={geometry} />
+                        <Follower
+                            bar={patternBar}
+                            schedule={schedule}
+                            playback={playback}
+                            geometry={geometry}
+                        />
                     )}
                     <TimeSignature pattern={pattern} geometry={geometry} />
                     <View testID="timeline-bar" style={[st.layer, { left: LEAD_WIDTH - OVERHANG }]}>
-                        <BarNotes pattern={pattern} geometry={geometry} clickOn={setup.clickOn} />
+                        <BarNotes
+                            bar={patternBar}
+                            pattern={pattern}
+                            geometry={geometry}
+                            clickOn={setup.clickOn}
+                        />
                         {marks && <BarTaps schedule={schedule} geometry={geometry} marks={marks} />}
                     </View>
                 </>

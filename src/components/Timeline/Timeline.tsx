@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanim
 
 import { isSilentBar } from '@/core/schedule/clickOptions';
 import { range } from '@/core/utils/numbers';
-import { barAt, type BeatSchedule } from '@/core/schedule/schedule';
+import { barAt, firstBeatOf, inBar, type BeatSchedule } from '@/core/schedule/schedule';
 import type { MatchedTaps } from '@/core/scoring/judge';
 import type { Offset } from '@/core/scoring/ratings';
 import { useI18n } from '@/hooks/useI18n';
@@ -50,16 +50,16 @@ interface TapsOfBarProps extends Pick<CardProps, 'schedule' | 'shadow'> {
 const TapsOfBar = ({ schedule, shadow, geometry, bar }: TapsOfBarProps): ReactElement | null => {
     const taps = use(TapsContext);
     if (!taps) return null;
-    const perBar = schedule.pattern.beatsPerBar.length;
-    const first = bar * perBar;
-    const offsets = taps.matched.offsets.slice(first, first + perBar);
+    const first = firstBeatOf(schedule, bar);
+    const offsets = inBar(schedule, taps.matched.offsets, bar);
     const marks = {
+        notes: inBar(schedule, schedule.notes, bar),
         offsets,
         misses: offsets.map(
             (offset, position) => offset === null && first + position < taps.closedBeats,
         ),
         straysMs: straysIn(schedule, taps.matched, bar),
-        shadow: shadow?.slice(first, first + perBar) ?? [],
+        shadow: inBar(schedule, shadow ?? [], bar),
     };
     return <BarTaps schedule={schedule} geometry={geometry} marks={marks} />;
 };
@@ -123,7 +123,8 @@ const Bars = ({
                     geometry={geometry}
                     clickOn={setup.clickOn}
                     isSilent={isSilent}
-                    barNumber={bar + 1}
+                    bar={bar}
+                    isNumbered
                 />
                 <TapsOfBar schedule={schedule} shadow={shadow} geometry={geometry} bar={bar} />
             </View>

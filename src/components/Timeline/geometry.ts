@@ -1,4 +1,5 @@
-import { quartersPerBar, type Pattern } from '@/core/patterns/patterns';
+import type { Pattern } from '@/core/patterns/patterns';
+import { quartersPerBar, stepsInQuarters } from '@/core/patterns/rhythm';
 
 /** Room left of the first bar, for the meter and the count-in. */
 export const LEAD_WIDTH = 46;
@@ -70,16 +71,14 @@ export const geometryOf = (
     const quarters = quartersPerBar(pattern);
     const fitted = (width - LEAD_WIDTH - END_MARGIN) / quarters;
     const quarterWidth = isStill ? fitted : Math.min(fitted, WIDEST_SCROLLING_QUARTER);
-    const stepsPx = pattern.beatsPerBar.map(
-        (at, position) => ((pattern.beatsPerBar.at(position + 1) ?? quarters) - at) * quarterWidth,
-    );
-    const isDense = Math.min(...stepsPx) < 24;
+    const isDense = Math.min(...stepsInQuarters(pattern)) * quarterWidth < 24;
+    const latestNote = Math.max(...pattern.notes.map((note) => note.quarters));
     const rows = ROWS[isShort ? 'short' : 'tall'];
     const drop = hasShadow ? SHADOW_HEIGHT : 0;
     return {
         quarterWidth,
         barWidth: quarterWidth * quarters,
-        barLineGap: Math.min(14, stepsPx[stepsPx.length - 1] / 2),
+        barLineGap: Math.min(14, ((quarters - latestNote) * quarterWidth) / 2),
         noteWidth: isDense ? 7 : isShort ? 9 : 12,
         markRadius: isDense ? 5 : isShort ? 6 : 7.5,
         fontSize: isDense || isShort ? 13 : 16,

@@ -8,7 +8,7 @@ import {
     clickOptions,
     SILENT_BAR_CHOICES,
 } from '@/core/schedule/clickOptions';
-import { PATTERNS } from '@/core/patterns/patterns';
+import { patternOf } from '@/core/patterns/patterns';
 import type { RunSetup, SetupOptions } from '@/core/schedule/setup';
 import { useI18n } from '@/hooks/useI18n';
 
@@ -32,7 +32,7 @@ const Choices = ({ setup, onChange }: Omit<ClickOptionsPickerProps, 'testID'>): 
     const { t } = useI18n();
     const sounded = asSounded(setup);
     const { clickOn = 'note', silentBars = 0 } = setup;
-    const offered = CLICK_ON_CHOICES.filter((one) => canClickOn(PATTERNS[setup.patternId], one));
+    const offered = CLICK_ON_CHOICES.filter((one) => canClickOn(patternOf(setup), one));
     return (
         <>
             <PhraseSketch setup={sounded} />

@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import type { BarClick } from '@/core/schedule/clickOptions';
-import { PATTERNS, quartersPerBar, type PatternId } from '@/core/patterns/patterns';
+import { patternOf, type PatternId } from '@/core/patterns/patterns';
+import { notesInBar, quartersPerBar } from '@/core/patterns/rhythm';
 import { usePalette } from '@/theme/paletteContext';
 
 import { dot, level, upright } from '../charts/marks';
 
 interface PatternSketchProps {
     patternId: PatternId;
+    /** From 0. */
+    bar?: number;
     width?: number;
     /** Drawn as dots over the notes. */
     clicks?: readonly BarClick[];
@@ -21,19 +24,20 @@ const EDGE = 4;
 /** One bar of a pattern: a stroke for each beat, taller where it is accented. */
 export const PatternSketch = ({
     patternId,
+    bar = 0,
     width = 84,
     clicks,
 }: PatternSketchProps): ReactElement => {
     const palette = usePalette();
-    const pattern = PATTERNS[patternId];
+    const pattern = patternOf({ patternId });
     const top = clicks ? CLICKS_HEIGHT : 0;
     const base = top + NOTES_HEIGHT - EDGE;
     const xOf = (quarters: number): number =>
         EDGE + (quarters / quartersPerBar(pattern)) * (width - EDGE);
     const beats = (isAccent: boolean, height: number): string =>
-        pattern.beatsPerBar
-            .filter((_, position) => pattern.accents[position] === isAccent)
-            .map((quarters) => upright(xOf(quarters), base, base - height))
+        notesInBar(pattern, bar)
+            .filter((note) => note.isAccent === isAccent)
+            .map(({ quarters }) => upright(xOf(quarters), base, base - height))
             .join('');
     const dots = (clicks ?? [])
         .map(({ quarters, isAccent }) =>

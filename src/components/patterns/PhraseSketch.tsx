@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { barClicks, isSilentBar, PHRASE_BARS } from '@/core/schedule/clickOptions';
 import { range } from '@/core/utils/numbers';
-import { PATTERNS } from '@/core/patterns/patterns';
+import { patternOf } from '@/core/patterns/patterns';
 import type { RunSetup } from '@/core/schedule/setup';
 
 import { Wrap } from '../ui/containers';
@@ -14,7 +14,6 @@ import { usePatternStyles } from './styles';
 /** What sounds in a run's first four bars. */
 export const PhraseSketch = ({ setup }: { setup: RunSetup }): ReactElement => {
     const st = usePatternStyles();
-    const clicks = barClicks(PATTERNS[setup.patternId], setup.clickOn);
     return (
         <Wrap aria-hidden style={st.phrase}>
             {range(Math.min(setup.bars, PHRASE_BARS)).map((bar) => {
@@ -27,8 +26,9 @@ export const PhraseSketch = ({ setup }: { setup: RunSetup }): ReactElement => {
                     >
                         <PatternSketch
                             patternId={setup.patternId}
+                            bar={bar}
                             width={100}
-                            clicks={isSilent ? [] : clicks}
+                            clicks={isSilent ? [] : barClicks(patternOf(setup), bar, setup.clickOn)}
                         />
                         <Icon
                             name={isSilent ? 'volume-mute-outline' : 'volume-medium'}

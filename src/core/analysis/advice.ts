@@ -9,7 +9,6 @@ import { countHabits } from './countHabits';
 import { evidenceIn } from './evidence';
 import { isHabit, isOutputFault, isUnreadable, type Finding } from './findings';
 import { innerClockOf, type InnerClock } from './innerClock';
-import { spacingOf } from './pacedTaps';
 import { readTaps, type Reading } from './reading';
 import { aloneHabits, timingHabits } from './timingHabits';
 
@@ -84,11 +83,9 @@ export const adviseOn = (run: PlayedRun): Advice => {
 
     const counted = countHabits(schedule, reading);
     const evidence =
-        reading.paced.length >= FEWEST_TAPS
-            ? evidenceIn(reading.paced, schedule.pattern.beatsPerBar.length)
-            : null;
+        reading.paced.length >= FEWEST_TAPS ? evidenceIn(schedule, reading.paced) : null;
     const isScattered =
-        (evidence?.noiseMs ?? 0) > Math.max(LOST_FROM_MS, LOST_SHARE * spacingOf(schedule));
+        (evidence?.noiseMs ?? 0) > Math.max(LOST_FROM_MS, LOST_SHARE * schedule.spacingMs);
     const isJumbled = ['skipping', 'extra-taps'].every((kind) =>
         counted.some((finding) => finding.kind === kind),
     );

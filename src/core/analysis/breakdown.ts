@@ -1,3 +1,4 @@
+import type { BeatSchedule } from '../schedule/schedule';
 import { range, roundMs } from '../utils/numbers';
 import { MATCH_WINDOW_MS, type Offset } from '../scoring/ratings';
 import { matchedOffsets } from '../scoring/score';
@@ -34,11 +35,15 @@ export const histogramOf = (offsets: readonly Offset[]): OffsetBin[] => {
     return bins;
 };
 
-/** The matched offsets at each position in the bar. */
-export const offsetsByPosition = (offsets: readonly Offset[], positions: number): number[][] =>
-    range(positions).map((position) =>
-        matchedOffsets(offsets.filter((_, beat) => beat % positions === position)),
-    );
+/** The offsets at each of the pattern's notes that the run reaches, misses included. */
+export const offsetsByPosition = (
+    { notes }: BeatSchedule,
+    offsets: readonly Offset[],
+): Offset[][] => {
+    const byPosition: Offset[][] = [];
+    notes.forEach(({ position }, beat) => (byPosition[position] ??= []).push(offsets[beat]));
+    return byPosition;
+};
 
 export const driftWord = (driftMs: number): 'early' | 'centred' | 'late' => {
     if (Math.abs(roundMs(driftMs)) < CENTRED_WITHIN_MS) return 'centred';

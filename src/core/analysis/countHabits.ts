@@ -1,5 +1,5 @@
-import { sum } from '../utils/numbers';
 import type { BeatSchedule } from '../schedule/schedule';
+import type { Offset } from '../scoring/ratings';
 import { offsetsByPosition } from './breakdown';
 import type { Finding } from './findings';
 import { noteGroupsOf } from './noteGroups';
@@ -10,23 +10,26 @@ const FEWEST = 3;
 const HABIT_SHARE = 0.25;
 const MISSING_SHARE = 0.7;
 
-const missedNote = ({ pattern, bars }: BeatSchedule, { offsets }: Reading): Finding | undefined => {
-    const misses = offsetsByPosition(offsets, pattern.beatsPerBar.length).map(
-        ({ length }) => bars - length,
-    );
-    return noteGroupsOf(pattern)
+const missesIn = (offsets: readonly Offset[]): number =>
+    offsets.filter((offset) => offset === null).length;
+
+const missedNote = (schedule: BeatSchedule, { offsets }: Reading): Finding | undefined => {
+    const byPosition = offsetsByPosition(schedule, offsets);
+    return noteGroupsOf(schedule.pattern)
         .map(({ name, members }) => {
-            const own = misses.filter((_, position) => members[position]);
+            const own = byPosition.filter((_, position) => members[position]);
             return {
                 note: name,
-                count: sum(own),
-                of: own.length * bars,
-                isAllMissing: Math.min(...own) >= MISSING_SHARE * bars,
+                count: missesIn(own.flat()),
+                of: own.flat().length,
+                isAllMissing: own.every((one) => missesIn(one) >= MISSING_SHARE * one.length),
             };
         })
         .filter(
             ({ count, of, isAllMissing }) =>
-                isAllMissing && count >= FEWEST && sum(misses) - count <= (offsets.length - of) / 2,
+                isAllMissing &&
+                count >= FEWEST &&
+                missesIn(offsets) - count <= (offsets.length - of) / 2,
         )
         .sort((a, b) => b.count - a.count)
         .map(({ note, count, of }): Finding => ({ kind: 'note-missed', note, count, of }))
@@ -42,8 +45,7 @@ export const countHabits = (schedule: BeatSchedule, reading: Reading): Finding[]
     ): Finding | undefined =>
         count >= Math.max(FEWEST, HABIT_SHARE * of) ? { kind, count, of } : undefined;
     return [
-        missedNote(schedule, reading) ??
-            often('skipping', reading.offsets.filter((offset) => offset === null).length),
+        missedNote(schedule, reading) ?? often('skipping', missesIn(reading.offsets)),
         often('doubled', Math.min(of, reading.doubledCount)),
         often('extra-taps', reading.extraTimesMs.length - reading.doubledCount),
     ].filter((finding) => finding !== undefined);

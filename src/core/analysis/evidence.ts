@@ -1,4 +1,5 @@
-import { clamp, fitLine, mean, median, range, SPREAD_PER_WOBBLE, wobble } from '../utils/numbers';
+import { clamp, fitLine, mean, median, SPREAD_PER_WOBBLE, wobble } from '../utils/numbers';
+import type { BeatSchedule } from '../schedule/schedule';
 import { beatTimesOf, type MeantTap } from './pacedTaps';
 
 /** A size, and how many standard normal deviations it stands from chance. */
@@ -52,31 +53,35 @@ const without = (bases: readonly Column[], column: Column): Column => {
 const residualsOf = (
     taps: readonly MeantTap[],
     offsetsMs: Column,
-    perBar: number,
+    positions: readonly number[],
     centreOf: (values: number[]) => number,
 ): number[] => {
     const lessPositions = (values: Column): number[] => {
-        const groups = range(perBar).map((): number[] => []);
-        taps.forEach(({ beat }, at) => groups[beat % perBar].push(values[at]));
+        const groups: number[][] = [];
+        positions.forEach((position, at) => (groups[position] ??= []).push(values[at]));
         const centres = groups.map(centreOf);
-        return taps.map(({ beat }, at) => values[at] - centres[beat % perBar]);
+        return positions.map((position, at) => values[at] - centres[position]);
     };
     const timesMs = beatTimesOf(taps);
     const { slope } = fitLine(lessPositions(timesMs), lessPositions(offsetsMs));
     return lessPositions(offsetsMs.map((offsetMs, at) => offsetMs - slope * timesMs[at]));
 };
 
-export const evidenceIn = (taps: readonly MeantTap[], notesPerBar: number): Evidence => {
-    const perBar = taps.length >= FEWEST_PER_POSITION * notesPerBar ? notesPerBar : 1;
+export const evidenceIn = (
+    { notes, pattern }: BeatSchedule,
+    taps: readonly MeantTap[],
+): Evidence => {
+    const isByPosition = taps.length >= FEWEST_PER_POSITION * pattern.notes.length;
+    const positions = taps.map(({ beat }) => (isByPosition ? notes[beat].position : 0));
     const rawMs = taps.map(({ offsetMs }) => offsetMs);
-    const missesMs = residualsOf(taps, rawMs, perBar, median);
+    const missesMs = residualsOf(taps, rawMs, positions, median);
     const limitMs = Math.max(30, SLIP_SPREADS * SPREAD_PER_WOBBLE * wobble(missesMs));
     const offsetsMs = rawMs.map(
         (offsetMs, at) => offsetMs - missesMs[at] + clamp(missesMs[at], -limitMs, limitMs),
     );
 
-    const residuals = residualsOf(taps, offsetsMs, perBar, mean);
-    const freedom = taps.length - perBar - 1;
+    const residuals = residualsOf(taps, offsetsMs, positions, mean);
+    const freedom = taps.length - (isByPosition ? pattern.notes.length : 1) - 1;
     const squares = dot(residuals, residuals);
     // Fitting a mean and a trend takes some correlation out of the residuals, so that is put back.
     const seen = dot(residuals.slice(1), residuals) / (squares || 1) + 3 / taps.length;

@@ -1,16 +1,9 @@
 import { PHRASE_BARS, type Gap } from '../schedule/clickOptions';
 import { fitLine, range, type Line } from '../utils/numbers';
-import { beatTimeMs, type BeatSchedule } from '../schedule/schedule';
+import { firstBeatOf, noteAt, type BeatSchedule } from '../schedule/schedule';
 import { tapTimesOf, type MatchedTaps } from '../scoring/judge';
 import { alignTaps, largestStepMsAt, missCost, scatterMsAt } from './alignment';
-import {
-    alignPacedTaps,
-    beatTimesOf,
-    medianOffset,
-    SKIP_COST,
-    spacingOf,
-    type MeantTap,
-} from './pacedTaps';
+import { alignPacedTaps, beatTimesOf, medianOffset, SKIP_COST, type MeantTap } from './pacedTaps';
 
 /** What the player did in one stretch of silent bars. */
 export interface GapReading extends Gap {
@@ -48,23 +41,25 @@ export const readGap = (
     gap: Gap,
     before: readonly MeantTap[],
 ): GapReading => {
-    const { setup, pattern, barMs } = schedule;
-    const perBar = pattern.beatsPerBar.length;
-    const spacingMs = spacingOf(schedule);
-    const [firstBeat, returnBeat] = [gap.firstBar * perBar, gap.endBar * perBar];
-    const lastBar = before.filter(({ beat }) => beat < firstBeat).slice(-Math.max(perBar, 4));
+    const { setup, barMs, spacingMs } = schedule;
+    const [firstBeat, returnBeat] = [gap.firstBar, gap.endBar].map((bar) =>
+        firstBeatOf(schedule, bar),
+    );
+    const lastBar = before
+        .filter(({ beat }) => beat < firstBeat)
+        .slice(-Math.max(firstBeat - firstBeatOf(schedule, gap.firstBar - 1), 4));
     const entryMs = medianOffset(lastBar) || 0;
     const fromMs = Math.max(
         lastBar.at(-1)?.timeMs ?? -Infinity,
-        (beatTimeMs(setup, firstBeat - 1) + gap.firstBar * barMs) / 2 + entryMs,
+        (noteAt(setup, firstBeat - 1).timeMs + gap.firstBar * barMs) / 2 + entryMs,
     );
     const untilMs = gap.endBar * barMs + entryMs - UNAIDED_UNTIL_MS;
     const nearMs = tapTimesMs.filter((timeMs) => timeMs > fromMs && timeMs < untilMs + barMs);
     const unaidedMs = nearMs.filter((timeMs) => timeMs < untilMs);
 
     // A bar more than the gap holds, for a player who runs ahead.
-    const notes = range(returnBeat - firstBeat + perBar).map((note) => ({
-        timeMs: beatTimeMs(setup, firstBeat + note),
+    const notes = range(firstBeatOf(schedule, gap.endBar + 1) - firstBeat).map((note) => ({
+        timeMs: noteAt(setup, firstBeat + note).timeMs,
         tapCost: -SKIP_COST,
     }));
     const best = alignTaps(notes, unaidedMs, {
@@ -83,7 +78,7 @@ export const readGap = (
     const meant = (beat: number, timeMs: number): MeantTap => ({
         beat,
         timeMs,
-        offsetMs: timeMs - beatTimeMs(setup, beat),
+        offsetMs: timeMs - noteAt(setup, beat).timeMs,
     });
     const all = (best?.pairs ?? []).map(({ note, tap }) => meant(firstBeat + note, unaidedMs[tap]));
     const ownTaps = (): MeantTap[] => all.filter(({ beat }) => beat < returnBeat);
@@ -92,7 +87,7 @@ export const readGap = (
 
     // A slow player's last taps, and the returning downbeat's, come after the click is back.
     for (let last = all[all.length - 1]; last.beat < returnBeat;) {
-        const stepMs = beatTimeMs(setup, last.beat + 1) - beatTimeMs(setup, last.beat);
+        const stepMs = noteAt(setup, last.beat + 1).timeMs - noteAt(setup, last.beat).timeMs;
         const dueMs = last.timeMs + stepMs * (1 + lineThrough(all).slope);
         const timeMs = nearMs.find(
             (tapMs) =>
@@ -123,14 +118,14 @@ export const gapReturnMs = (
     matched: MatchedTaps,
     gap: Gap,
 ): number | null => {
-    const { barMs, pattern } = schedule;
+    const { barMs, spacingMs } = schedule;
     const firstBar = gap.firstBar - (gap.firstBar % PHRASE_BARS);
     const timesMs = tapTimesOf(schedule, matched).filter(
-        (timeMs) => timeMs > firstBar * barMs - spacingOf(schedule) / 2,
+        (timeMs) => timeMs > firstBar * barMs - spacingMs / 2,
     );
     const { taps } = alignPacedTaps(schedule, timesMs, {
-        fromBeat: firstBar * pattern.beatsPerBar.length,
-        endBeat: gap.firstBar * pattern.beatsPerBar.length,
+        fromBeat: firstBeatOf(schedule, firstBar),
+        endBeat: firstBeatOf(schedule, gap.firstBar),
         latencyMsUsed: 0,
     });
     return readGap(schedule, timesMs, gap, taps).returnMs;

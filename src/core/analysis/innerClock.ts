@@ -32,7 +32,7 @@ const spreadAboutLines = (stretches: readonly MeantTap[][]): number | null => {
 
 /** Null where no gap was tapped through. */
 export const innerClockOf = (
-    { setup, pattern, bars }: BeatSchedule,
+    { setup, notes, bars }: BeatSchedule,
     { gaps, paced }: Reading,
 ): InnerClock | null => {
     const tapped = gaps.flatMap(({ taps, line }) =>
@@ -42,9 +42,8 @@ export const innerClockOf = (
     const totalWeight = sum(tapped.map(({ weight }) => weight));
     const slope = sum(tapped.map((gap) => gap.slope * gap.weight)) / totalWeight;
     const aloneSpreadMs = spreadAboutLines(tapped.map(({ taps }) => taps));
-    const perPhrase = PHRASE_BARS * pattern.beatsPerBar.length;
     const stretches = range(Math.ceil(bars / PHRASE_BARS)).map((phrase) =>
-        paced.filter(({ beat }) => Math.floor(beat / perPhrase) === phrase),
+        paced.filter(({ beat }) => Math.floor(notes[beat].bar / PHRASE_BARS) === phrase),
     );
     return {
         heldBpm: setup.bpm / (1 + slope),

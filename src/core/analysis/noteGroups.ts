@@ -1,19 +1,20 @@
 import { range } from '../utils/numbers';
-import { placeOf, type Pattern, type Subdivision } from '../patterns/patterns';
+import type { Pattern } from '../patterns/patterns';
+import type { Subdivision } from '../patterns/rhythm';
 
-/** Notes that a habit can belong to: one place in the bar, a subdivision of every beat, or all between the beats. */
+/** Notes that a habit can belong to: one note of the pattern, a subdivision of every beat, or all between the beats. */
 export type NoteName =
     { position: number } | { subdivision: Exclude<Subdivision, 'beat'> | 'between' };
 
 export interface NoteGroup {
     name: NoteName;
-    /** For each position in the bar, whether it is in the group. */
+    /** For each of the pattern's notes, whether it is in the group. */
     members: boolean[];
 }
 
 export const noteGroupsOf = (pattern: Pattern): NoteGroup[] => {
-    const positions = range(pattern.beatsPerBar.length);
-    const subdivisions = positions.map((position) => placeOf(pattern, position).subdivision);
+    const positions = range(pattern.notes.length);
+    const subdivisions = pattern.notes.map(({ subdivision }) => subdivision);
     const kinds = [...new Set(subdivisions)].filter((subdivision) => subdivision !== 'beat');
     const pooled: NoteGroup[] = kinds.map((subdivision) => ({
         name: { subdivision },

@@ -1,6 +1,6 @@
 import { isSilentBar } from '../schedule/clickOptions';
 import { median, range } from '../utils/numbers';
-import { beatTimeMs, COUNT_IN_BEATS, type BeatSchedule } from '../schedule/schedule';
+import { COUNT_IN_BEATS, noteAt, type BeatSchedule } from '../schedule/schedule';
 import { alignTaps, largestStepMsAt, missCost, type Note } from './alignment';
 
 /** A tap, and the beat that it was meant for. */
@@ -60,9 +60,6 @@ const offsetCost = (offsetMs: number, latencyMsUsed: number, spacingMs: number):
     );
 };
 
-export const spacingOf = ({ barMs, pattern }: BeatSchedule): number =>
-    barMs / pattern.beatsPerBar.length;
-
 /**
  * Lines taps up with the beats of the bars that have a click. In an even pattern, early is also nearly
  * a whole note late. The count-in and the first and last taps tell which.
@@ -72,22 +69,20 @@ export const alignPacedTaps = (
     tapTimesMs: readonly number[],
     { fromBeat, endBeat, latencyMsUsed, isUnfinished }: PacedStretch,
 ): PacedTaps => {
-    const { setup, pattern, quarterMs, barMs, beatTimesMs } = schedule;
-    const perBar = pattern.beatsPerBar.length;
-    const spacingMs = spacingOf(schedule);
+    const { setup, quarterMs, barMs, spacingMs, beatTimesMs } = schedule;
     const countIn = range(fromBeat === 0 ? COUNT_IN_BEATS : 0).map((click): Note => ({
         timeMs: (click - COUNT_IN_BEATS) * quarterMs,
         tapCost: COUNT_IN_COST,
     }));
     const beats = range(endBeat - fromBeat)
         .map((index) => fromBeat + index)
-        .filter((beat) => !isSilentBar(setup, Math.floor(beat / perBar)));
+        .filter((beat) => !isSilentBar(setup, schedule.notes[beat].bar));
     const isEndHeard = beats.at(-1) === beatTimesMs.length - 1;
     const notes = [
         ...countIn,
         ...beats.map((beat): Note => ({ timeMs: beatTimesMs[beat], tapCost: -SKIP_COST })),
         ...(isEndHeard ? PLAYING_ON_COSTS : []).map((tapCost, index): Note => ({
-            timeMs: beatTimeMs(setup, endBeat + index),
+            timeMs: noteAt(setup, endBeat + index).timeMs,
             tapCost,
         })),
     ];

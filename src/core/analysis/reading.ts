@@ -31,7 +31,7 @@ export const readTaps = (
     schedule: BeatSchedule,
     run: MatchedTaps & { latencyMsUsed: number },
 ): Reading => {
-    const { setup, pattern, beatTimesMs } = schedule;
+    const { setup, notes, beatTimesMs } = schedule;
     const scoredCount =
         run.offsets.filter((offset) => offset !== null).length + run.strayTimesMs.length;
     if (scoredCount > MOST_TAPS_PER_BEAT * beatTimesMs.length) {
@@ -78,10 +78,9 @@ export const readTaps = (
         }
     }
 
-    const perBar = pattern.beatsPerBar.length;
     const returnBars = new Set(gaps.map(({ endBar }) => endBar));
     const isRejoining = ({ beat }: MeantTap): boolean =>
-        returnBars.has(Math.floor(beat / perBar)) && pattern.beatsPerBar[beat % perBar] < 1;
+        returnBars.has(notes[beat].bar) && notes[beat].quarters < 1;
     return {
         offsets,
         extraTimesMs,

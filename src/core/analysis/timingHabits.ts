@@ -34,15 +34,14 @@ const isPlayedStraight = ({ name }: NoteGroup, sizeMs: number, quarterMs: number
 
 /** The notes that stand apart from the rest, the clearest first, each tested with the earlier ones taken out. */
 const noteHabits = (
-    { pattern, quarterMs }: BeatSchedule,
+    { pattern, notes, quarterMs }: BeatSchedule,
     taps: readonly MeantTap[],
     evidence: Evidence,
     known: readonly Column[],
 ): { finding: Finding; column: Column }[] => {
-    const perBar = pattern.beatsPerBar.length;
     const groups = noteGroupsOf(pattern).map((group) => ({
         group,
-        column: taps.map(({ beat }) => (group.members[beat % perBar] ? 1 : 0)),
+        column: taps.map(({ beat }) => (group.members[notes[beat].position] ? 1 : 0)),
     }));
     const found: { finding: Finding; column: Column }[] = [];
     while (found.length < MOST_NOTE_HABITS) {

@@ -1,6 +1,6 @@
-import { barClicks, type ClickOn } from '../schedule/clickOptions';
 import { range, sum } from '../utils/numbers';
-import { placeOf, type Pattern, type Subdivision } from './patterns';
+import type { Pattern } from './patterns';
+import { notesInBar, type Subdivision } from './rhythm';
 
 /** One thing that a musician says while counting a bar. */
 export interface Count {
@@ -15,17 +15,14 @@ export interface Count {
 }
 
 /** A meter with groups starts again from 1 in each: "1 2, 1 2, 1 2 3". Any other groups each beat's notes. */
-export const countsOf = (pattern: Pattern): Count[] => {
-    const { meterNum, meterDen, grouping, beatsPerBar } = pattern;
-    const places = beatsPerBar.map((quarters, position) => ({
-        quarters,
-        ...placeOf(pattern, position),
-    }));
+export const countsOf = (pattern: Pattern, bar: number): Count[] => {
+    const { meterNum, meterDen, grouping } = pattern;
+    const barNotes = notesInBar(pattern, bar);
     const groupStarts = grouping.map((_, group) => sum(grouping.slice(0, group)));
     return range(meterNum).flatMap((index): Count[] => {
         const meterGroup = groupStarts.filter((start) => start <= index).length - 1;
         const group = grouping.length > 1 ? meterGroup : index;
-        const notes = places.filter(({ count }) => count === index + 1);
+        const notes = barNotes.filter(({ count }) => count === index + 1);
         return [
             {
                 quarters: (index * 4) / meterDen,
@@ -39,7 +36,3 @@ export const countsOf = (pattern: Pattern): Count[] => {
         ];
     });
 };
-
-/** Whether a click sounds this many quarters into a bar that is not silent. */
-export const clicksAt = (pattern: Pattern, clickOn: ClickOn | undefined, at: number): boolean =>
-    barClicks(pattern, clickOn).some(({ quarters }) => quarters === at);

@@ -1,4 +1,4 @@
-import { PATTERNS } from '../patterns/patterns';
+import { patternOf } from '../patterns/patterns';
 import type { RunSetup } from '../schedule/setup';
 
 export const PRODUCT_IDS = ['monthly', 'yearly', 'lifetime'] as const;
@@ -30,5 +30,5 @@ export type Lockable = 'editor' | 'fullStats' | { pro: boolean } | Pick<RunSetup
 export const isLocked = (item: Lockable, hasPro: boolean): boolean => {
     if (hasPro) return false;
     if (typeof item === 'string') return true;
-    return 'pro' in item ? item.pro : PATTERNS[item.patternId].pro;
+    return 'pro' in item ? item.pro : patternOf(item).pro;
 };

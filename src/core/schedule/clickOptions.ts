@@ -1,5 +1,8 @@
+import isEqual from 'fast-deep-equal';
+
 import { range, sum } from '../utils/numbers';
-import { PATTERNS, type Pattern } from '../patterns/patterns';
+import { patternOf, type Pattern } from '../patterns/patterns';
+import { notesInBar } from '../patterns/rhythm';
 import { setupOf, type RunSetup } from './setup';
 
 /** From the most help to the least. */
@@ -33,12 +36,12 @@ const pulseOf = ({ meterNum, meterDen, grouping }: Pattern): BarClick[] => {
 };
 
 /** What sounds in a bar that is not silent. */
-export const barClicks = (pattern: Pattern, clickOn: ClickOn = 'note'): BarClick[] => {
+export const barClicks = (pattern: Pattern, bar: number, clickOn: ClickOn = 'note'): BarClick[] => {
     switch (clickOn) {
         case 'note':
-            return pattern.beatsPerBar.map((quarters, position) => ({
+            return notesInBar(pattern, bar).map(({ quarters, isAccent }) => ({
                 quarters,
-                isAccent: pattern.accents[position],
+                isAccent,
             }));
         case 'pulse':
             return pulseOf(pattern);
@@ -72,10 +75,11 @@ export const gapsOf = ({ bars, silentBars }: RunSetup): Gap[] =>
  * is left out, and 2 and 4 become the pulse where the meter has none.
  */
 export const asSounded = (setup: RunSetup): RunSetup => {
-    const pattern = PATTERNS[setup.patternId];
+    const pattern = patternOf(setup);
     const clickOn = canClickOn(pattern, setup.clickOn ?? 'note') ? setup.clickOn : 'pulse';
-    const isEveryNote =
-        JSON.stringify(barClicks(pattern, clickOn)) === JSON.stringify(barClicks(pattern));
+    const isEveryNote = range(Math.min(pattern.bars, setup.bars)).every((bar) =>
+        isEqual(barClicks(pattern, bar, clickOn), barClicks(pattern, bar)),
+    );
     return setupOf({
         ...setup,
         clickOn: isEveryNote ? undefined : clickOn,

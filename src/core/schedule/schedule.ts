@@ -1,13 +1,23 @@
 import type { Click } from '../audio/clickSounds';
 import { asSounded, barClicks, isSilentBar } from './clickOptions';
 import { clamp, range } from '../utils/numbers';
-import { PATTERNS, quartersPerBar, type Pattern } from '../patterns/patterns';
+import { patternOf, type Pattern } from '../patterns/patterns';
+import { notesBeforeBar, quartersPerBar, type WrittenNote } from '../patterns/rhythm';
 import { beatCount, setupDurationMs, type RunSetup } from './setup';
 import { countUpTo } from '../utils/sorted';
 
 export const COUNT_IN_BEATS = 4;
 
-/** Every time is in ms from the first scored beat, so the count-in is negative. */
+/** A note of a run. Its index in the run is its beat. */
+export interface Note extends WrittenNote {
+    timeMs: number;
+    /** Of the run, from 0. */
+    bar: number;
+    /** Which of the pattern's notes it is. */
+    position: number;
+}
+
+/** Every time is in ms from the first downbeat, so the count-in is negative. */
 export interface BeatSchedule {
     setup: RunSetup;
     pattern: Pattern;
@@ -15,32 +25,50 @@ export interface BeatSchedule {
     quarterMs: number;
     barMs: number;
     durationMs: number;
+    /** The mean time from one note to the next. */
+    spacingMs: number;
+    notes: readonly Note[];
+    /** The notes' times alone, to search in. */
     beatTimesMs: readonly number[];
 }
 
 /** From the beat's index, since adding intervals up would add their rounding up too. It may lie past the end. */
-export const beatTimeMs = ({ patternId, bpm }: RunSetup, beat: number): number => {
-    const pattern = PATTERNS[patternId];
-    const perBar = pattern.beatsPerBar.length;
-    const quarters =
-        Math.floor(beat / perBar) * quartersPerBar(pattern) + pattern.beatsPerBar[beat % perBar];
-    return (quarters * 60_000) / bpm;
+export const noteAt = (setup: RunSetup, beat: number): Note => {
+    const pattern = patternOf(setup);
+    const position = beat % pattern.notes.length;
+    const written = pattern.notes[position];
+    const bar = Math.floor(beat / pattern.notes.length) * pattern.bars + written.bar;
+    const timeMs = ((bar * quartersPerBar(pattern) + written.quarters) * 60_000) / setup.bpm;
+    return { ...written, timeMs, bar, position };
 };
 
 export const scheduleBeats = (setup: RunSetup): BeatSchedule => {
-    const pattern = PATTERNS[setup.patternId];
-
-    const toMs = (quarterNotes: number): number => (quarterNotes * 60_000) / setup.bpm;
+    const pattern = patternOf(setup);
+    const barMs = (quartersPerBar(pattern) * 60_000) / setup.bpm;
+    const notes = range(beatCount(setup)).map((beat) => noteAt(setup, beat));
     return {
         setup: asSounded(setup),
         pattern,
         bars: setup.bars,
-        quarterMs: toMs(1),
-        barMs: toMs(quartersPerBar(pattern)),
+        quarterMs: 60_000 / setup.bpm,
+        barMs,
         durationMs: setupDurationMs(setup),
-        beatTimesMs: range(beatCount(setup)).map((beat) => beatTimeMs(setup, beat)),
+        spacingMs: (barMs * pattern.bars) / pattern.notes.length,
+        notes,
+        beatTimesMs: notes.map(({ timeMs }) => timeMs),
     };
 };
+
+/** The first beat in or after a bar, which may lie past the end. */
+export const firstBeatOf = ({ pattern }: BeatSchedule, bar: number): number =>
+    notesBeforeBar(pattern, bar);
+
+/** Of a list with one value for each beat, those of one bar. */
+export const inBar = <Value>(
+    schedule: BeatSchedule,
+    values: readonly Value[],
+    bar: number,
+): Value[] => values.slice(firstBeatOf(schedule, bar), firstBeatOf(schedule, bar + 1));
 
 /** What sounds, which the click options set apart from what is scored. */
 export const clicksOf = ({
@@ -55,11 +83,10 @@ export const clicksOf = ({
         timeMs: (index - COUNT_IN_BEATS) * quarterMs,
         accent: 'countIn',
     }));
-    const inBar = barClicks(pattern, setup.clickOn);
     const clicks = range(bars)
         .filter((bar) => !isSilentBar(setup, bar))
         .flatMap((bar) =>
-            inBar.map(({ quarters, isAccent }): Click => ({
+            barClicks(pattern, bar, setup.clickOn).map(({ quarters, isAccent }): Click => ({
                 timeMs: bar * barMs + quarters * quarterMs,
                 accent: isAccent ? 'strong' : 'plain',
             })),

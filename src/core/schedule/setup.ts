@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import { wholeSchema, type Schema } from '../utils/parsing';
-import { PATTERN_IDS, PATTERNS, quartersPerBar } from '../patterns/patterns';
+import { PATTERN_IDS, patternOf } from '../patterns/patterns';
+import { notesBeforeBar, quartersPerBar } from '../patterns/rhythm';
 
 export interface Limits {
     min: number;
@@ -50,9 +51,8 @@ export const optionsOf = (source: RunSetup): SetupOptions => {
 
 export const hasOptions = (setup: RunSetup): boolean => Object.keys(optionsOf(setup)).length > 0;
 
-export const beatCount = ({ patternId, bars }: RunSetup): number =>
-    PATTERNS[patternId].beatsPerBar.length * bars;
+export const beatCount = (setup: RunSetup): number => notesBeforeBar(patternOf(setup), setup.bars);
 
 /** The length of the bars, without the count-in. */
-export const setupDurationMs = ({ patternId, bpm, bars }: RunSetup): number =>
-    (quartersPerBar(PATTERNS[patternId]) * bars * 60_000) / bpm;
+export const setupDurationMs = (setup: RunSetup): number =>
+    (quartersPerBar(patternOf(setup)) * setup.bars * 60_000) / setup.bpm;

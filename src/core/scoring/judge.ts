@@ -3,7 +3,7 @@ import { beatsUpTo, nearestBeat, type BeatSchedule } from '../schedule/schedule'
 import type { HeardTime } from '../utils/time';
 import { MATCH_WINDOW_MS, windowOf, type Offset, type Rating } from './ratings';
 
-/** Every tap of a run. With the setup, it gives every figure. Times are whole ms from the first beat, in order. */
+/** Every tap of a run. With the setup, it gives every figure. Times are whole ms from the first downbeat, in order. */
 export interface MatchedTaps {
     /** One entry for each beat. */
     offsets: readonly Offset[];
@@ -32,7 +32,7 @@ interface Tap {
     beat: number | null;
 }
 
-/** From when until when a tap counts, in ms from the first beat. */
+/** From when until when a tap counts, in ms from the first downbeat. */
 export const scoredSpan = ({
     beatTimesMs,
     quarterMs,
@@ -40,7 +40,7 @@ export const scoredSpan = ({
 }: BeatSchedule): { fromMs: number; untilMs: number } => {
     const lastMs = beatTimesMs[beatTimesMs.length - 1];
     return {
-        fromMs: -Math.max(MATCH_WINDOW_MS, quarterMs / 2),
+        fromMs: beatTimesMs[0] - Math.max(MATCH_WINDOW_MS, quarterMs / 2),
         untilMs: lastMs + Math.max(MATCH_WINDOW_MS, (durationMs - lastMs) / 2),
     };
 };

@@ -7,7 +7,7 @@ type Time<Base extends string> = number & { readonly [timeBase]: Base };
 export type EventTime = Time<'event'>;
 /** A position in the playing track, from the start of its sound. */
 export type TrackTime = Time<'track'>;
-/** From the first beat, as the player hears it: the latency has been taken off. */
+/** From the first downbeat, as the player hears it: the latency has been taken off. */
 export type HeardTime = Time<'heard'>;
 
 /** The result of arithmetic. A time that has a base cannot be given another. */

@@ -4,7 +4,7 @@ import { silenceOf } from '@/components/Stage/silence';
 import { useAdvance } from '@/components/Stage/useAdvance';
 import { straysIn } from '@/components/Timeline/BarTaps';
 import { StillBar } from '@/components/Timeline/StillBar';
-import { range } from '@/core/utils/numbers';
+import { firstBeatOf, inBar } from '@/core/schedule/schedule';
 import { useDeferredStore } from '@/hooks/useDeferredStore';
 import type { Loop } from '@/state/learnSession';
 
@@ -22,19 +22,32 @@ export const LoopBar = ({ loop: { live, schedule, playback } }: { loop: Loop }):
         }),
     );
 
-    const perBar = schedule.pattern.beatsPerBar.length;
+    const { pattern } = schedule;
+    const notes = inBar(schedule, schedule.notes, bar);
     const offsetOf = (beat?: number): number | null => matched.offsets[beat ?? -1] ?? null;
     const isJudged = (beat: number): boolean =>
         offsetOf(beat) !== null || (beat >= firstOwedBeat && beat < beatsToLastMiss);
     // An early tap belongs to a bar that has not begun.
-    const beats = range(perBar).map((position) =>
-        [bar + 1, bar, bar - 1].map((one) => one * perBar + position).find(isJudged),
+    const beats = notes.map((_, index) =>
+        [bar + pattern.bars, bar, bar - pattern.bars]
+            .filter((one) => one >= 0)
+            .map((one) => firstBeatOf(schedule, one) + index)
+            .find(isJudged),
     );
     const marks = {
+        notes,
         offsets: beats.map(offsetOf),
         misses: beats.map((beat) => beat !== undefined && offsetOf(beat) === null),
         straysMs: straysIn(schedule, matched, bar),
         shadow: [],
     };
-    return <StillBar schedule={schedule} playback={playback} marks={marks} silence={silence} />;
+    return (
+        <StillBar
+            bar={bar}
+            schedule={schedule}
+            playback={playback}
+            marks={marks}
+            silence={silence}
+        />
+    );
 };

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Feedback } from '@/components/Stage/Feedback';
 import { SideFigure } from '@/components/Stage/SideFigure';
+import { inBar } from '@/core/schedule/schedule';
 import { tendencyOf, type Tendency } from '@/core/scoring/score';
 import { useI18n } from '@/hooks/useI18n';
 import type { Loop } from '@/state/learnSession';
@@ -10,11 +11,8 @@ import type { LiveState } from '@/state/liveRun';
 /** The latest tap, between the drift and the spread of the last whole bar. */
 export const LoopFigures = ({ loop: { live, schedule } }: { loop: Loop }): ReactElement => {
     const { t, format } = useI18n();
-    const perBar = schedule.pattern.beatsPerBar.length;
     const lastBar = ({ matched, closedBars }: LiveState): Tendency =>
-        tendencyOf(
-            matched.offsets.slice(Math.max(0, closedBars - 1) * perBar, closedBars * perBar),
-        );
+        tendencyOf(closedBars === 0 ? [] : inBar(schedule, matched.offsets, closedBars - 1));
     return (
         <>
             <Feedback live={live} schedule={schedule} invitation={t('learn.joinIn')} />
