@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 
 import { parseAs, wholeSchema } from '@/core/utils/parsing';
@@ -27,9 +28,7 @@ const DEFAULTS: Record<string, unknown> = v.getDefaults(detailsSchema);
 
 const withoutDefaults = (details: object): object =>
     Object.fromEntries(
-        Object.entries(details).filter(
-            ([field, value]) => JSON.stringify(value) !== JSON.stringify(DEFAULTS[field]),
-        ),
+        Object.entries(details).filter(([field, value]) => !isEqual(value, DEFAULTS[field])),
     );
 
 const head = [v.string(), wholeSchema, v.pipe(v.string(), v.isoDate())] as const;

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import type { NoteName } from './noteGroups';
 
 /** One thing that a run shows. `ms` is a size, never negative: the kind carries the direction. */
@@ -30,5 +32,4 @@ export const isHabit = (finding: Finding): finding is Habit =>
     finding.kind !== 'no-habit';
 
 export const isSameFinding = (a: Finding, b: Finding): boolean =>
-    a.kind === b.kind &&
-    JSON.stringify('note' in a && a.note) === JSON.stringify('note' in b && b.note);
+    a.kind === b.kind && isEqual('note' in a && a.note, 'note' in b && b.note);

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { asSounded } from '../schedule/clickOptions';
 import {
     BAR_LIMITS,
@@ -86,10 +88,12 @@ export const readLadder = (draft: LadderDraft): RunSetup[] | null => {
 /** What the player makes of a routine. */
 export type RoutineContent = Pick<CustomRoutine, 'name' | 'steps'>;
 
-const contentText = (routine: RoutineContent | null | undefined): string =>
-    JSON.stringify([routine?.name, routine?.steps.map(asSounded)]);
+const contentOf = (routine: RoutineContent | null | undefined): unknown => [
+    routine?.name,
+    routine?.steps.map(asSounded),
+];
 
 export const isSameContent = (
     a: RoutineContent | null | undefined,
     b: RoutineContent | null | undefined,
-): boolean => contentText(a) === contentText(b);
+): boolean => isEqual(contentOf(a), contentOf(b));

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import {
     asSounded,
     CLICK_ON_CHOICES,
@@ -10,15 +12,13 @@ import type { RunSetup } from './setup';
 
 type Options = ReturnType<typeof clickOptions>;
 
-const soundOf = (setup: RunSetup): string => JSON.stringify(asSounded(setup));
-
 /** The first of the rungs that sounds different from the setup, as it sounds. */
 const firstOther = (setup: RunSetup, rungs: (readonly [ClickOn, SilentBars])[]): Options | null => {
     const other = rungs
         .map(([clickOn, silentBars]) =>
             asSounded({ ...setup, ...clickOptions(clickOn, silentBars) }),
         )
-        .find((rung) => soundOf(rung) !== soundOf(setup));
+        .find((rung) => !isEqual(rung, asSounded(setup)));
     return other ? { clickOn: other.clickOn, silentBars: other.silentBars } : null;
 };
 

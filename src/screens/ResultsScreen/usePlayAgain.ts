@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { asSounded } from '@/core/schedule/clickOptions';
 import type { Run } from '@/core/runs/run';
 import { setupOf, type RunSetup } from '@/core/schedule/setup';
@@ -12,9 +14,7 @@ export const usePlayAgain = (run: Run): ((change?: Partial<RunSetup>) => void) =
     const home = usePreferences((state) => state.setup);
     const changeSetup = usePreferences((state) => state.changeSetup);
     const isHomeChoice =
-        !run.challengeOfRunCode &&
-        !run.routineId &&
-        JSON.stringify(asSounded(home)) === JSON.stringify(setupOf(run));
+        !run.challengeOfRunCode && !run.routineId && isEqual(asSounded(home), setupOf(run));
 
     return (change) =>
         unlessLocked(run, () => {

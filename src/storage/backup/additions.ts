@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { calibrationOf } from '@/core/calibration/latency';
 import { isKeptRun } from '@/core/progress/summary';
 import type { CustomRoutine } from '@/core/routines/routines';
@@ -27,8 +29,6 @@ export const ADDITION_KINDS = [
 ] as const;
 export type AdditionCounts = Record<(typeof ADDITION_KINDS)[number], number>;
 
-const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
-
 /** The backup's fields where the device still has the default. The app stores defaults by itself. */
 const unchosen = <Fields extends object>(
     theirs: Fields,
@@ -38,7 +38,7 @@ const unchosen = <Fields extends object>(
     Object.fromEntries(
         Object.entries(theirs).filter(([name, value]) => {
             const field = name as keyof Fields;
-            return isSame(ours[field], defaults[field]) && !isSame(ours[field], value);
+            return isEqual(ours[field], defaults[field]) && !isEqual(ours[field], value);
         }),
     ) as Partial<Fields>;
 
@@ -56,7 +56,7 @@ const mergeRoutines = (
         const forkId = `${routine.id}@${routine.updatedAt}`;
         const isHere = ours.some(
             ({ id, name, steps }) =>
-                id === forkId || (name === routine.name && isSame(steps, routine.steps)),
+                id === forkId || (name === routine.name && isEqual(steps, routine.steps)),
         );
         if (!own) merged.new.push(routine);
         else if (isHere || !wasEdited(routine)) continue;
