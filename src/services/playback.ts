@@ -10,12 +10,13 @@ import {
 } from '@/core/utils/time';
 
 import type { Clock, ClockFault } from './clock/clock';
+import type { InputFault } from './input/tapSource';
 import type { RouteSource } from './route/routeSource';
 
 type OutsideCause = 'background' | 'routeChanged';
-export type StopCause = ClockFault | OutsideCause | 'paused';
+export type StopCause = ClockFault | InputFault | OutsideCause | 'paused';
 
-/** What to play. Its times are in ms from the first beat, so a count-in's are negative. */
+/** What to play. Its times are in ms from the first downbeat, so a count-in's are negative. */
 export interface Programme {
     /** What sounds, earliest first. */
     clicks: readonly Click[];

@@ -10,6 +10,8 @@ import type { CustomRoutine } from '@/core/routines/routines';
 import type { AdSlot } from '@/services/ads/adSlot';
 import type { Billing } from '@/services/billing/billing';
 import type { Clock } from '@/services/clock/clock';
+import type { TapSource } from '@/services/input/tapSource';
+import type { TouchSource } from '@/services/input/touchSource';
 import { startPlayback, type Playback, type PlaybackOptions } from '@/services/playback';
 import type { RouteSource } from '@/services/route/routeSource';
 import type { KeyValueStore } from '@/storage/keyValue';
@@ -30,6 +32,7 @@ export interface Services {
     storage: KeyValueStore;
     createClock: () => Clock;
     routes: RouteSource;
+    touch: TouchSource;
     billing: Billing;
     ads: AdSlot;
     newId: () => string;
@@ -56,6 +59,8 @@ export interface AppStores {
     /** Keeps up with what other windows store, until the returned function is called. */
     followOtherWindows: () => () => void;
     currentRoute: () => OutputRoute;
+    /** The input that the player has chosen. */
+    tapSource: () => TapSource;
     play: (request: PlayRequest) => Playback;
 }
 
@@ -108,6 +113,7 @@ export const createAppStores = (services: Services): AppStores => {
         },
         followOtherWindows: otherWindows.follow,
         currentRoute,
+        tapSource: () => services.touch,
         play: (request) => {
             const resume = otherWindows.suspend();
             const playback = startPlayback(services.createClock(), services.routes, {

@@ -6,19 +6,18 @@ import { clicksOf, scheduleBeats, type BeatSchedule } from '@/core/schedule/sche
 import { matchTaps, scoredSpan } from '@/core/scoring/judge';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
 import type { RunSetup } from '@/core/schedule/setup';
-import type { EventTime } from '@/core/utils/time';
-import type { Playback, Programme, StopCause } from '@/services/playback';
+import type { HeardTime } from '@/core/utils/time';
+import type { Programme, StopCause } from '@/services/playback';
 
 import type { AppStores } from './appStores';
 import { createLiveRun, type LiveRun } from './liveRun';
+import { startTake, type Take } from './take';
 
 /** One play-through of a setup, from its count-in until it ends or is stopped. */
-export interface Attempt {
+export interface Attempt extends Take {
     setup: RunSetup;
     schedule: BeatSchedule;
     live: LiveRun;
-    playback: Playback;
-    tap: (stampMs: EventTime) => void;
 }
 
 export interface AttemptRequest extends Pick<Run, 'routineId' | 'challengeOfRunCode'> {
@@ -56,14 +55,11 @@ export const startAttempt = (
 ): Attempt => {
     const schedule = scheduleBeats(setup);
     const live = createLiveRun(schedule);
-    const stampsMs: EventTime[] = [];
     const startedAt = Date.now();
 
-    const finish = (): void => {
+    const finish = (timesMs: HeardTime[]): void => {
         // Read now, since iOS names the output rightly only while it plays. A change abandons a run.
         const route = stores.currentRoute();
-        // Timed afresh, since the clock now has readings from both sides of each tap.
-        const timesMs = stampsMs.flatMap((stampMs) => playback.timeOfTap(stampMs) ?? []);
         onEnd({
             ...schedule.setup,
             ...matchTaps(schedule, timesMs),
@@ -71,19 +67,18 @@ export const startAttempt = (
             id: stores.services.newId(),
             startedAt,
             day: localDay(startedAt),
-            latencyMsUsed: playback.latencyMs,
-            clockErrorMs: playback.clockErrorMs(),
+            latencyMsUsed: take.playback.latencyMs,
+            clockErrorMs: take.playback.clockErrorMs(),
             routeId: route.id,
             isDriftRelative: hidesHabit(stores.profiles.getState().items, route.id),
         });
     };
-    const playback = stores.play({ ...programmeOf(schedule), onEnd: finish, onAbandon });
-
-    const tap = (stampMs: EventTime): void => {
-        const timeMs = playback.timeOfTap(stampMs);
-        if (timeMs === null) return;
-        stampsMs.push(stampMs);
-        live.tap(timeMs);
-    };
-    return { setup: schedule.setup, schedule, live, playback, tap };
+    const take = startTake(stores, {
+        ...programmeOf(schedule),
+        onTap: live.tap,
+        onTime: live.advance,
+        onEnd: finish,
+        onAbandon,
+    });
+    return { ...take, setup: schedule.setup, schedule, live };
 };

@@ -8,6 +8,7 @@ import type { StopCause } from '@/services/playback';
 import type { AppStores } from './appStores';
 import { programmeOf, type Attempt } from './attempt';
 import { createLiveRun } from './liveRun';
+import { startTake } from './take';
 
 /** One play-through, from its count-in. */
 export interface Loop extends Attempt {
@@ -41,22 +42,20 @@ export const createLearnSession = (stores: AppStores): StoreApi<LearnSessionStat
             loop: null,
             cause: null,
             start: (setup) => {
-                get().loop?.playback.stop();
+                get().loop?.stop();
                 const schedule = scheduleBeats(looped(setup));
-                const playback = stores.play({
+                const live = createLiveRun(schedule, { waitsForPlayer: true });
+                const take = startTake(stores, {
                     ...programmeOf(schedule),
+                    onTap: live.tap,
+                    onTime: live.advance,
                     onEnd: () => halt('timeUp'),
                     onAbandon: halt,
                 });
-                const live = createLiveRun(schedule, { waitsForPlayer: true });
-                const tap: Loop['tap'] = (stampMs) => {
-                    const timeMs = playback.timeOfTap(stampMs);
-                    if (timeMs !== null) live.tap(timeMs);
-                };
-                set({ loop: { id: ++loops, setup, schedule, live, playback, tap }, cause: null });
+                set({ loop: { ...take, id: ++loops, setup, schedule, live }, cause: null });
             },
             pause: () => {
-                get().loop?.playback.stop();
+                get().loop?.stop();
                 halt(get().cause ?? 'paused');
             },
         };

@@ -85,7 +85,7 @@ export const createRunSession = (
                 if (afterSave) afterSave = 'resting';
                 else if (stage.name === 'break') set({ stage: { name: 'resting' } });
                 else if (stage.name === 'playing' || stage.name === 'ready') {
-                    if (stage.name === 'playing') stage.attempt.playback.stop();
+                    if (stage.name === 'playing') stage.attempt.stop();
                     stop('paused');
                 }
             },

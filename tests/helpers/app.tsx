@@ -4,6 +4,7 @@ import { RhythmTrainer } from '@/App';
 import { DEFAULT_SETUP, setupOf } from '@/core/schedule/setup';
 import { createLocalAds } from '@/services/ads/localAds';
 import { createLocalBilling } from '@/services/billing/localBilling';
+import { createTouchSource } from '@/services/input/touchSource';
 import { createPurchaseLedger } from '@/storage/collections';
 
 import { controlAppState } from './appState';
@@ -81,6 +82,7 @@ export const openApp = async ({
         storage,
         createClock: () => clocks[clocks.push(createFakeClock(outputLatencyMs, clockErrorMs)) - 1],
         routes: createFakeRoutes(route),
+        touch: createTouchSource(),
         billing: createLocalBilling(createPurchaseLedger(storage)),
         ads: createLocalAds(),
         newId: () => `id-${++lastId}`,

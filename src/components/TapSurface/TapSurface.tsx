@@ -5,16 +5,15 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { eventNow, plausibleStamp, type EventTime } from '@/core/utils/time';
 import { useI18n } from '@/hooks/useI18n';
 import { useIsLandscape } from '@/hooks/useIsShort';
+import { useServices } from '@/hooks/useStores';
 
 import { Typography } from '../ui/Typography';
 import { usePadStyles } from './styles';
 import { useTapInput } from './useTapInput';
 
 interface TapSurfaceProps {
-    onTap: (stampMs: EventTime) => void;
     /** Whatever is not a button belongs in an `Untouchable`. */
     children: ReactNode;
 }
@@ -23,9 +22,10 @@ const LIGHT_FADE = { duration: 120 };
 const WORDS_FADE = { duration: 260 };
 
 /** A whole screen, kept awake, with `children` on top and the tap pad in all the space below. */
-export const TapSurface = ({ onTap, children }: TapSurfaceProps): ReactElement => {
+export const TapSurface = ({ children }: TapSurfaceProps): ReactElement => {
     const st = usePadStyles();
     const { t } = useI18n();
+    const { touch } = useServices();
     const { top } = useSafeAreaInsets();
     const isLandscape = useIsLandscape();
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -56,7 +56,7 @@ export const TapSurface = ({ onTap, children }: TapSurfaceProps): ReactElement =
     const hasTapped = useRef(false);
     const input = useTapInput({
         onTap: (stampMs) => {
-            onTap(plausibleStamp(stampMs, eventNow()));
+            touch.press(stampMs);
             if (!hasTapped.current) words.set(withTiming(0, WORDS_FADE));
             hasTapped.current = true;
         },

@@ -76,7 +76,7 @@ export const Learn = ({ navigation }: ScreenProps<'Learn'>): ReactElement | null
 
     const [quarters, ...eighths] = noteRates(setup);
     return (
-        <TapSurface onTap={loop.tap}>
+        <TapSurface>
             <StageLayout
                 title={title}
                 status={

@@ -40,5 +40,6 @@ export const playing = {
         blurredTimer:
             'Deze browser maakt zijn klok onnauwkeurig voor je privacy, dus tikken zijn niet te meten. Zet de bescherming tegen fingerprinting uit voor deze site of gebruik een andere browser.',
         needsCalibration: '{{output}} is nog niet gekalibreerd. Kalibreer voor juiste scores.',
+        inputLost: 'Je invoer is losgekoppeld.',
     },
 };

@@ -46,5 +46,6 @@ export const playing = {
         blurredTimer:
             'This browser blurs its timer for privacy, so taps cannot be timed. Turn off its fingerprinting protection for this site, or use another browser.',
         needsCalibration: '{{output}} is not calibrated yet. Calibrate it for true scores.',
+        inputLost: 'Your input was disconnected.',
     },
 };

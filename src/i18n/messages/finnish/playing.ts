@@ -40,5 +40,6 @@ export const playing = {
         blurredTimer:
             'Tämä selain sumentaa kellonsa yksityisyyden vuoksi, joten napautusten ajoitusta ei voi mitata. Poista sormenjälkisuojaus käytöstä tällä sivustolla tai käytä toista selainta.',
         needsCalibration: '{{output}}: ei vielä kalibroitu. Kalibroi, niin saat oikeat tulokset.',
+        inputLost: 'Syötteen yhteys katkesi.',
     },
 };

@@ -40,5 +40,6 @@ export const playing = {
         blurredTimer:
             'Ce navigateur brouille son horloge pour protéger ta vie privée : les frappes ne peuvent pas être mesurées. Désactive sa protection contre les empreintes numériques pour ce site, ou change de navigateur.',
         needsCalibration: '{{output}} : pas encore de calibrage. Calibre pour des scores justes.',
+        inputLost: 'Ton entrée a été déconnectée.',
     },
 };

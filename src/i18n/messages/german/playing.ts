@@ -40,5 +40,6 @@ export const playing = {
         blurredTimer:
             'Dieser Browser misst die Zeit zum Datenschutz nur grob, daher lassen sich Taps nicht messen. Schalte seinen Fingerprinting-Schutz für diese Seite aus oder nimm einen anderen Browser.',
         needsCalibration: '{{output}}: noch nicht kalibriert. Kalibriere für genaue Ergebnisse.',
+        inputLost: 'Deine Eingabe wurde getrennt.',
     },
 };

@@ -39,5 +39,6 @@ export const playing = {
         blurredTimer:
             'Browser ini mengaburkan pewaktunya demi privasi, jadi tap tidak bisa diukur. Matikan perlindungan fingerprinting untuk situs ini, atau pakai browser lain.',
         needsCalibration: '{{output}} belum dikalibrasi. Kalibrasi agar skor akurat.',
+        inputLost: 'Input kamu terputus.',
     },
 };

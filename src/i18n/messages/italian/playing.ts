@@ -41,5 +41,6 @@ export const playing = {
             'Questo browser rende impreciso il suo timer per la privacy, quindi non è possibile misurare i tocchi. Disattiva la protezione dal fingerprinting per questo sito o usa un altro browser.',
         needsCalibration:
             '{{output}}: manca ancora la calibrazione. Calibra per avere punteggi corretti.',
+        inputLost: 'Il tuo ingresso è stato scollegato.',
     },
 };

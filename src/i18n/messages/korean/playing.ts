@@ -40,5 +40,6 @@ export const playing = {
         blurredTimer:
             '이 브라우저는 개인정보 보호를 위해 타이머 정밀도를 낮춰서 탭을 측정할 수 없어요. 이 사이트에서 핑거프린팅 방지를 끄거나 다른 브라우저를 쓰세요.',
         needsCalibration: '{{output}}: 아직 보정되지 않았어요. 정확한 점수를 위해 보정하세요.',
+        inputLost: '입력 연결이 끊어졌습니다.',
     },
 };

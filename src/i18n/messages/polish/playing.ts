@@ -40,5 +40,6 @@ export const playing = {
         blurredTimer:
             'Ta przeglądarka dla ochrony prywatności zaokrągla czas, więc nie da się zmierzyć stuknięć. Wyłącz dla tej strony ochronę przed fingerprintingiem lub użyj innej przeglądarki.',
         needsCalibration: '{{output}}: brak kalibracji. Skalibruj, aby wyniki były rzetelne.',
+        inputLost: 'Wejście zostało odłączone.',
     },
 };

@@ -40,5 +40,6 @@ export const playing = {
         blurredTimer:
             'Este navegador reduz a precisão do relógio por privacidade, por isso não é possível medir os toques. Desative a proteção contra impressão digital neste site ou use outro navegador.',
         needsCalibration: '{{output}}: ainda sem calibração. Calibre para ter resultados exatos.',
+        inputLost: 'Sua entrada foi desconectada.',
     },
 };

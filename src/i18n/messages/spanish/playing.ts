@@ -40,5 +40,6 @@ export const playing = {
         blurredTimer:
             'Este navegador resta precisión a su reloj por privacidad y no se pueden medir los toques. Desactiva su protección contra huellas digitales en este sitio o usa otro navegador.',
         needsCalibration: '{{output}}: aún sin calibrar. Calibra para obtener resultados fiables.',
+        inputLost: 'Se desconectó tu entrada.',
     },
 };

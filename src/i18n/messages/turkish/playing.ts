@@ -39,5 +39,6 @@ export const playing = {
         blurredTimer:
             'Bu tarayıcı gizlilik için saatinin hassasiyetini düşürdüğünden dokunuşlar ölçülemiyor. Bu site için parmak izi korumasını kapat veya başka bir tarayıcı kullan.',
         needsCalibration: '{{output}} henüz kalibre edilmedi. Doğru puanlar için kalibre et.',
+        inputLost: 'Girişin bağlantısı kesildi.',
     },
 };

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { silenceOf } from '@/components/Stage/silence';
-import { useAdvance } from '@/components/Stage/useAdvance';
 import { straysIn } from '@/components/Timeline/BarTaps';
 import { StillBar } from '@/components/Timeline/StillBar';
 import { firstBeatOf, inBar } from '@/core/schedule/schedule';
@@ -10,7 +9,6 @@ import type { Loop } from '@/state/learnSession';
 
 /** The bar, with the latest outcome of each of its notes. */
 export const LoopBar = ({ loop: { live, schedule, playback } }: { loop: Loop }): ReactElement => {
-    useAdvance(playback, live);
     const { matched, bar, firstOwedBeat, beatsToLastMiss, silence } = useDeferredStore(
         live,
         (state) => ({

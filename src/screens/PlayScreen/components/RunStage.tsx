@@ -77,7 +77,7 @@ export const RunStage = ({
               ),
           };
     return (
-        <TapSurface onTap={(stampMs) => attempt?.tap(stampMs)}>
+        <TapSurface>
             <StageLayout
                 title={title}
                 action={

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { silenceOf } from '@/components/Stage/silence';
-import { useAdvance } from '@/components/Stage/useAdvance';
 import { Timeline } from '@/components/Timeline/Timeline';
 import type { Offset } from '@/core/scoring/ratings';
 import { useDeferredStore } from '@/hooks/useDeferredStore';
@@ -15,7 +14,6 @@ interface RunTimelineProps {
 
 export const RunTimeline = ({ attempt, ...rest }: RunTimelineProps): ReactElement => {
     const { live, schedule, playback } = attempt;
-    useAdvance(playback, live);
     const shown = useDeferredStore(live, (state) => ({
         matched: state.matched,
         closedBeats: state.beatsToLastMiss,
