@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { BREAK_SECONDS } from '@/core/routines/routines';
 import type { Run } from '@/core/runs/run';
 import type { RunSetup } from '@/core/schedule/setup';
 import type { StopCause } from '@/services/playback';
@@ -15,7 +16,7 @@ export interface SessionRequest extends Pick<Run, 'routineId' | 'challengeOfRunC
 
 export type Stage =
     | { name: 'ready' }
-    | { name: 'break' }
+    | { name: 'break'; secondsLeft: number }
     /** Paused in a break. */
     | { name: 'resting' }
     | { name: 'playing'; attempt: Attempt }
@@ -45,6 +46,13 @@ export const createRunSession = (
         let last: FinishedRun | undefined;
         /** While a step is being saved, what the player has asked to follow it. */
         let afterSave: AfterSave | null = null;
+        let breakTimer: ReturnType<typeof setTimeout> | undefined;
+
+        const countDown = (secondsLeft: number, runs: Run[]): void => {
+            if (secondsLeft === 0) return get().start();
+            set({ runs, stage: { name: 'break', secondsLeft } });
+            breakTimer = setTimeout(() => countDown(secondsLeft - 1, runs), 1000);
+        };
 
         const save = async (run: Run): Promise<void> => {
             afterSave = 'break';
@@ -55,13 +63,10 @@ export const createRunSession = (
             if (!stores.pro.getState().hasPro)
                 change({ runsSinceInterstitial: runsSinceInterstitial + 1 });
             const runs = [...get().runs, run];
-            set({
-                runs,
-                stage:
-                    runs.length < steps.length && name !== 'finished'
-                        ? { name }
-                        : { name: 'finished', last },
-            });
+            if (runs.length === steps.length || name === 'finished')
+                set({ runs, stage: { name: 'finished', last } });
+            else if (name === 'resting') set({ runs, stage: { name } });
+            else countDown(BREAK_SECONDS, runs);
         };
 
         const stop = (cause: StopCause): void => set({ stage: { name: 'stopped', cause } });
@@ -72,6 +77,7 @@ export const createRunSession = (
             start: () => {
                 const { stage, runs } = get();
                 if (stage.name === 'playing' || stage.name === 'finished') return;
+                clearTimeout(breakTimer);
                 const attempt = startAttempt(stores, {
                     ...origin,
                     setup: steps[runs.length],
@@ -82,6 +88,7 @@ export const createRunSession = (
             },
             pause: () => {
                 const { stage } = get();
+                clearTimeout(breakTimer);
                 if (afterSave) afterSave = 'resting';
                 else if (stage.name === 'break') set({ stage: { name: 'resting' } });
                 else if (stage.name === 'playing' || stage.name === 'ready') {

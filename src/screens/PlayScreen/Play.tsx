@@ -76,14 +76,13 @@ export const Play = ({
             title={routine ? format.routine(routine) : t(`pattern.${setup.patternId}`)}
             step={step}
             setup={setup}
-            attempt={stage.name === 'playing' ? stage.attempt : null}
+            stage={stage}
             shadow={readShareCode(shadowCode ?? '')?.offsets}
             onPause={pause}
             onCalibrate={(hasFoundDelay) => {
                 pause();
                 navigation.navigate('Calibration', { hasFoundDelay });
             }}
-            onBreakOver={start}
         />
     );
 };

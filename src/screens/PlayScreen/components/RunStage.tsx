@@ -10,7 +10,7 @@ import { scheduleBeats } from '@/core/schedule/schedule';
 import type { Offset } from '@/core/scoring/ratings';
 import type { RunSetup } from '@/core/schedule/setup';
 import { useI18n } from '@/hooks/useI18n';
-import type { Attempt } from '@/state/attempt';
+import type { Stage } from '@/state/runSession';
 
 import { BreakCountdown } from './BreakCountdown';
 import { Progress, type StepPlace } from './Progress';
@@ -23,12 +23,10 @@ interface RunStageProps {
     step?: StepPlace;
     /** What is playing or, in a break, what comes next. */
     setup: RunSetup;
-    /** Null in a break. */
-    attempt: Attempt | null;
+    stage: Extract<Stage, { name: 'playing' | 'break' }>;
     shadow?: readonly Offset[];
     onPause: () => void;
     onCalibrate: (hasFoundDelay: boolean) => void;
-    onBreakOver: () => void;
 }
 
 /**
@@ -39,43 +37,50 @@ export const RunStage = ({
     title,
     step,
     setup,
-    attempt,
+    stage,
     shadow,
     onPause,
     onCalibrate,
-    onBreakOver,
 }: RunStageProps): ReactElement => {
     const { t, format } = useI18n();
-    const parts = attempt
-        ? {
-              status: <RunStatus attempt={attempt} step={step} onCalibrate={onCalibrate} />,
-              figures: <RunFigures attempt={attempt} />,
-              timeline: (
-                  <RunTimeline
-                      attempt={attempt}
-                      shadow={shadow}
-                      caption={step && t(`pattern.${setup.patternId}`)}
-                  />
-              ),
-              footnote: <OffsetMeter live={attempt.live} />,
-          }
-        : {
-              status: (
-                  <Progress setup={setup} step={step} label={t('routines.next')} barsBegun={0} />
-              ),
-              figures: <BreakCountdown onOver={onBreakOver} />,
-              timeline: <StillBar schedule={scheduleBeats(setup)} />,
-              footnote: (
-                  <Typography
-                      size="small"
-                      allowFontScaling={false}
-                      testID="routine-break"
-                      isCentred
-                  >
-                      {format.setup(setup)}
-                  </Typography>
-              ),
-          };
+    const parts =
+        stage.name === 'playing'
+            ? {
+                  status: (
+                      <RunStatus attempt={stage.attempt} step={step} onCalibrate={onCalibrate} />
+                  ),
+                  figures: <RunFigures attempt={stage.attempt} />,
+                  timeline: (
+                      <RunTimeline
+                          attempt={stage.attempt}
+                          shadow={shadow}
+                          caption={step && t(`pattern.${setup.patternId}`)}
+                      />
+                  ),
+                  footnote: <OffsetMeter live={stage.attempt.live} />,
+              }
+            : {
+                  status: (
+                      <Progress
+                          setup={setup}
+                          step={step}
+                          label={t('routines.next')}
+                          barsBegun={0}
+                      />
+                  ),
+                  figures: <BreakCountdown secondsLeft={stage.secondsLeft} />,
+                  timeline: <StillBar schedule={scheduleBeats(setup)} />,
+                  footnote: (
+                      <Typography
+                          size="small"
+                          allowFontScaling={false}
+                          testID="routine-break"
+                          isCentred
+                      >
+                          {format.setup(setup)}
+                      </Typography>
+                  ),
+              };
     return (
         <TapSurface>
             <StageLayout
