@@ -67,6 +67,7 @@ export const startAttempt = (
             id: stores.services.newId(),
             startedAt,
             day: localDay(startedAt),
+            input: take.input,
             latencyMsUsed: take.playback.latencyMs,
             clockErrorMs: take.playback.clockErrorMs(),
             routeId: route.id,

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 
+import { INPUTS } from '@/core/input/inputs';
 import { parseAs, wholeSchema } from '@/core/utils/parsing';
 import { isKeptRun, type LogEntry } from '@/core/progress/summary';
 import { beatCount, setupSchema } from '@/core/schedule/setup';
@@ -16,6 +17,7 @@ const detailsSchema = v.object({
     ...setupSchema.entries,
     strayTimesMs: optionalTimes,
     outsideTimesMs: optionalTimes,
+    input: v.optional(v.picklist(INPUTS), 'touch'),
     latencyMsUsed: v.optional(v.number(), 0),
     clockErrorMs: v.optional(v.nullable(v.number()), null),
     routeId: optionalText,

@@ -26,6 +26,7 @@ export const storedRun = (index, { offsetMs = 0, ...rest } = {}) => {
     return {
         id: `run-${index}`,
         day: localDay(run.startedAt),
+        input: 'touch',
         latencyMsUsed: 0,
         offsets: Array(beatCount(run)).fill(offsetMs),
         strayTimesMs: [],

@@ -1,3 +1,4 @@
+import type { Input } from '../input/inputs';
 import type { RunSetup } from '../schedule/setup';
 import { scheduleBeats } from '../schedule/schedule';
 import { matchTaps, tapTimesOf, type MatchedTaps } from '../scoring/judge';
@@ -11,7 +12,7 @@ export interface Run extends RunSetup, MatchedTaps {
     startedAt: number;
     /** The local date on which it started, as YYYY-MM-DD. Travel does not change it. */
     day: string;
-
+    input: Input;
     latencyMsUsed: number;
     /** How far the clock may have been off. Null where that was not kept. */
     clockErrorMs: number | null;
