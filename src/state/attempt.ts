@@ -68,6 +68,7 @@ export const startAttempt = (
             startedAt,
             day: localDay(startedAt),
             input: take.input,
+            isClickHeard: false,
             latencyMsUsed: take.playback.latencyMs,
             clockErrorMs: take.playback.clockErrorMs(),
             routeId: route.id,

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { CLICK_SOUNDS } from '@/core/audio/clickSounds';
 import { PICKED_KINDS } from '@/core/calibration/latency';
+import { INPUTS } from '@/core/input/inputs';
 import { parseAs, wholeSchema } from '@/core/utils/parsing';
 import { DEFAULT_SETUP, setupSchema } from '@/core/schedule/setup';
 import { LANGUAGE_CODES } from '@/i18n/languages';
@@ -22,9 +23,11 @@ const choicesSchema = v.object({
     pickedOutput: v.optional(v.picklist(PICKED_KINDS), 'speaker'),
 });
 
-/** With what the app notes by itself, which stays on the device. */
+/** With what stays on the device. */
 const schema = v.object({
     ...choicesSchema.entries,
+    /** A backup leaves it out: the microphone and MIDI are asked for only where they are chosen. */
+    input: v.optional(v.picklist(INPUTS), 'touch'),
     /** The routes on which calibrating has been suggested. */
     suggestedRouteIds: v.optional(v.array(v.string()), []),
     runsSinceInterstitial: v.optional(wholeSchema, 0),

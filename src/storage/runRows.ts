@@ -18,6 +18,7 @@ const detailsSchema = v.object({
     strayTimesMs: optionalTimes,
     outsideTimesMs: optionalTimes,
     input: v.optional(v.picklist(INPUTS), 'touch'),
+    isClickHeard: v.optional(v.boolean(), false),
     latencyMsUsed: v.optional(v.number(), 0),
     clockErrorMs: v.optional(v.nullable(v.number()), null),
     routeId: optionalText,

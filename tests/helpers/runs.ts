@@ -27,6 +27,7 @@ export const storedRun = (index, { offsetMs = 0, ...rest } = {}) => {
         id: `run-${index}`,
         day: localDay(run.startedAt),
         input: 'touch',
+        isClickHeard: false,
         latencyMsUsed: 0,
         offsets: Array(beatCount(run)).fill(offsetMs),
         strayTimesMs: [],

@@ -13,6 +13,8 @@ export interface Run extends RunSetup, MatchedTaps {
     /** The local date on which it started, as YYYY-MM-DD. Travel does not change it. */
     day: string;
     input: Input;
+    /** Whether a microphone timed the taps against the click itself, so that no delay is in them. */
+    isClickHeard: boolean;
     latencyMsUsed: number;
     /** How far the clock may have been off. Null where that was not kept. */
     clockErrorMs: number | null;
