@@ -1,9 +1,9 @@
-import { adviseOn } from '@/core/analysis/advice';
+import { analysisOf } from '@/core/analysis/analysis';
 import { range } from '@/core/utils/numbers';
 import { PATTERN_IDS, patternOf } from '@/core/patterns/patterns';
 import { scheduleBeats } from '@/core/schedule/schedule';
 
-import { adviceFor, simulate, WITH_HABITS, withoutHabit } from '../../bench/support/players';
+import { analysisOfTaps, simulate, WITH_HABITS, withoutHabit } from '../../bench/support/players';
 import { seededRandom } from '../../bench/support/random';
 import { driftingInGaps, wandering } from '../../bench/support/taps';
 import { CLASSIC, storedRun } from '../helpers/runs';
@@ -38,26 +38,26 @@ it.each([
     ],
     ['every tap exact', beats, [{ kind: 'clean' }]],
 ])('%s', (_, taps, findings) => {
-    expect(adviceFor(CLASSIC, taps).findings).toMatchObject(findings);
+    expect(analysisOfTaps(CLASSIC, taps).findings).toMatchObject(findings);
 });
 
 it('finds the last sixteenth 22 ms early over 768 beats', () => {
     const offsets = range(768).map((beat) => (beat % 12 === 11 ? -22 : 0));
     expect(
-        adviseOn(storedRun(0, { patternId: 'gallop', bpm: 90, bars: 64, offsets })).findings,
+        analysisOf(storedRun(0, { patternId: 'gallop', bpm: 90, bars: 64, offsets })).findings,
     ).toMatchObject([{ kind: 'note-early', ms: near(22), note: { position: 11 } }]);
 });
 
 it('names no effect smaller than the clock’s error', () => {
     const kindsAt = (clockErrorMs) =>
-        adviseOn(storedRun(0, { bars: 8, offsetMs: -12, clockErrorMs })).findings.map(
+        analysisOf(storedRun(0, { bars: 8, offsetMs: -12, clockErrorMs })).findings.map(
             ({ kind }) => kind,
         );
     expect([11, 13].map(kindsAt)).toEqual([['rushing'], ['clean']]);
 });
 
 it('praises a tight player who is early', () => {
-    const { findings, praise, lean } = adviceFor(
+    const { findings, praise, lean } = analysisOfTaps(
         CLASSIC,
         wandering(beats, seededRandom(1), 0.45, 7).map((timeMs) => timeMs - 25),
     );
@@ -68,7 +68,7 @@ it('never calls a clean run rushing or dragging', () => {
     const random = seededRandom(2);
     const leans = range(300)
         .map((run) =>
-            adviceFor(
+            analysisOfTaps(
                 CLASSIC,
                 wandering(beats, random, 0.6, 8).map((timeMs) => timeMs + (run % 25) - 12),
             ),
@@ -81,9 +81,9 @@ it('never calls a clean run rushing or dragging', () => {
 
 it('tells of a tempo of one’s own in the silent bars, and of nothing else', () => {
     const setup = { ...CLASSIC, silentBars: 2 };
-    expect(adviceFor(setup, driftingInGaps(scheduleBeats(setup), 1.05)).findings).toMatchObject([
-        { kind: 'speeding', isAlone: true, bpm: expect.closeTo(105, 1) },
-    ]);
+    expect(
+        analysisOfTaps(setup, driftingInGaps(scheduleBeats(setup), 1.05)).findings,
+    ).toMatchObject([{ kind: 'speeding', isAlone: true, bpm: expect.closeTo(105, 1) }]);
 });
 
 describe('in every pattern, from 40 to 240 BPM', () => {
@@ -136,7 +136,7 @@ describe.each([
         const random = seededRandom(7);
         const told = range(RUNS).map(
             () =>
-                adviceFor(
+                analysisOfTaps(
                     setup,
                     wandering(timesMs, random, 0, spreadMs).map(
                         (timeMs, beat) => timeMs + habit(beat),

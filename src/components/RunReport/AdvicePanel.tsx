@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { TOLD_FINDINGS, type Advice } from '@/core/analysis/advice';
+import { TOLD_FINDINGS, type Analysis } from '@/core/analysis/analysis';
 import { isOutputFault, isUnreadable, type Finding } from '@/core/analysis/findings';
 import type { Run } from '@/core/runs/run';
 import { useI18n } from '@/hooks/useI18n';
@@ -13,7 +13,7 @@ import { useReportStyles } from './styles';
 
 interface AdvicePanelProps {
     run: Run;
-    advice: Advice;
+    analysis: Analysis;
     /** What to do next. */
     children: ReactNode;
 }
@@ -23,11 +23,11 @@ const iconOf = (finding: Finding): IconName => {
     return finding.kind === 'clean' ? 'checkmark-circle-outline' : 'bulb-outline';
 };
 
-export const AdvicePanel = ({ run, advice, children }: AdvicePanelProps): ReactElement => {
+export const AdvicePanel = ({ run, analysis, children }: AdvicePanelProps): ReactElement => {
     const st = useReportStyles();
     const i18n = useI18n();
     const { t, format } = i18n;
-    const { findings, praise, reading, tendency } = advice;
+    const { findings, praise, reading, tendency } = analysis;
     const hasRival = reading.rivalOffsetMs !== null && !findings.some(isUnreadable);
     return (
         <Card style={st.advice}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Advice } from '@/core/analysis/advice';
+import type { Analysis } from '@/core/analysis/analysis';
 import { useI18n } from '@/hooks/useI18n';
 
 import { Card, Wrap } from '../ui/containers';
@@ -12,9 +12,9 @@ import { useReportStyles } from './styles';
 
 /** What happened in the silent bars, which the score says little of. */
 export const InnerClockPanel = ({
-    advice: { schedule, reading, innerClock },
+    analysis: { schedule, reading, innerClock },
 }: {
-    advice: Advice;
+    analysis: Analysis;
 }): ReactElement => {
     const st = useReportStyles();
     const i18n = useI18n();
@@ -26,12 +26,12 @@ export const InnerClockPanel = ({
             </Card>
         );
     }
-    const { heldBpm, isFine, aloneSpreadMs, pacedSpreadMs } = innerClock;
+    const { heldBpm, hasTenths, aloneSpreadMs, pacedSpreadMs } = innerClock;
     return (
         <Card title={t('innerClock.title')}>
             <View accessible>
                 <Typography size="result" testID="result-held-tempo">
-                    {isFine ? fineTempo(i18n, heldBpm) : format.tempo(Math.round(heldBpm))}
+                    {hasTenths ? fineTempo(i18n, heldBpm) : format.tempo(Math.round(heldBpm))}
                 </Typography>
                 <Hint>{t('innerClock.set', { tempo: format.tempo(schedule.setup.bpm) })}</Hint>
             </View>

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
-import type { Advice } from '@/core/analysis/advice';
+import type { Analysis } from '@/core/analysis/analysis';
 import { scoreOffsets, standingOf } from '@/core/scoring/score';
 import { readShareCode } from '@/core/runs/shareCode';
 import { useI18n } from '@/hooks/useI18n';
@@ -18,7 +18,7 @@ import { ReplayPanel } from './ReplayPanel';
 import { TendencyPanel } from './TendencyPanel';
 
 interface RunReportProps extends FinishedRun {
-    advice: Advice;
+    analysis: Analysis;
     /** Under the advice. */
     nextSteps?: ReactNode;
     /** Under the drift and the spread. */
@@ -29,18 +29,18 @@ interface RunReportProps extends FinishedRun {
 export const RunReport = ({
     run,
     previousBestPct,
-    advice,
+    analysis,
     nextSteps,
     progress,
 }: RunReportProps): ReactElement => {
     const { t, format } = useI18n();
-    const { schedule, reading, tendency } = advice;
+    const { schedule, reading, tendency } = analysis;
     const score = scoreOffsets(run.offsets, run.strayTimesMs.length);
     const shadow = useMemo(() => readShareCode(run.challengeOfRunCode ?? ''), [run]);
     const shadowScore = shadow && scoreOffsets(shadow.offsets, shadow.strayCount);
     return (
         <>
-            {reading.gaps.length > 0 && <InnerClockPanel advice={advice} />}
+            {reading.gaps.length > 0 && <InnerClockPanel analysis={analysis} />}
             <Headline
                 run={run}
                 previousBestPct={previousBestPct}
@@ -48,11 +48,11 @@ export const RunReport = ({
                 maxCombo={standingOf(schedule, run).maxCombo}
                 shadowScore={shadowScore}
             />
-            <AdvicePanel run={run} advice={advice}>
+            <AdvicePanel run={run} analysis={analysis}>
                 {nextSteps}
             </AdvicePanel>
             {shadowScore && <Comparison score={score} theirs={shadowScore} />}
-            <TendencyPanel run={run} scored={score} advice={advice} />
+            <TendencyPanel run={run} scored={score} analysis={analysis} />
             {progress}
             <CountsPanel counts={score.counts} />
             <ReplayPanel

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Advice } from '@/core/analysis/advice';
+import type { Analysis } from '@/core/analysis/analysis';
 import { spreadWord } from '@/core/analysis/breakdown';
 import { roundMs } from '@/core/utils/numbers';
 import type { Run } from '@/core/runs/run';
@@ -16,7 +16,7 @@ interface TendencyPanelProps {
     run: Run;
     /** Of the taps that the score matched. */
     scored: Tendency;
-    advice: Advice;
+    analysis: Analysis;
 }
 
 const LEAN_KEYS = {
@@ -37,7 +37,7 @@ const differs = (scoredMs: number | null, readMs: number | null): boolean =>
 export const TendencyPanel = ({
     run,
     scored,
-    advice: { tendency, lean },
+    analysis: { tendency, lean },
 }: TendencyPanelProps): ReactElement => {
     const st = useReportStyles();
     const { t, format } = useI18n();

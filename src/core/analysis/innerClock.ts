@@ -11,7 +11,7 @@ export interface InnerClock {
     /** The standard error of that. Null where the taps cannot give one. */
     heldErrorBpm: number | null;
     /** Whether the gaps held enough taps for a figure to 0.1 BPM. */
-    isFine: boolean;
+    hasTenths: boolean;
     /** The spread about a line through each stretch's taps, so that a tempo of one's own is not counted. */
     aloneSpreadMs: number | null;
     pacedSpreadMs: number | null;
@@ -49,7 +49,7 @@ export const innerClockOf = (
         heldBpm: setup.bpm / (1 + slope),
         heldErrorBpm:
             aloneSpreadMs === null ? null : (setup.bpm * aloneSpreadMs) / Math.sqrt(totalWeight),
-        isFine: tapped.some(({ taps }) => taps.length >= FINE_FROM_TAPS),
+        hasTenths: tapped.some(({ taps }) => taps.length >= FINE_FROM_TAPS),
         aloneSpreadMs,
         pacedSpreadMs: spreadAboutLines(stretches),
     };

@@ -1,6 +1,6 @@
 import { median } from '../utils/numbers';
 import type { Run } from '../runs/run';
-import { adviseOn } from './advice';
+import { analysisOf } from './analysis';
 
 const MOVED_RUNS = 3;
 const EARLIER_RUNS = { min: 2, max: 7 };
@@ -18,7 +18,7 @@ export const sharedShiftOf = (runs: readonly Run[]): number | null => {
                 run.routeId === routeId && run.latencyMsUsed === latencyMsUsed && !run.silentBars,
         )
         .slice(0, MOVED_RUNS + EARLIER_RUNS.max)
-        .map(adviseOn)
+        .map(analysisOf)
         .flatMap(({ lean, tendency }) => (lean === null ? [] : (tendency.driftMs ?? [])));
     if (driftsMs.length < MOVED_RUNS + EARLIER_RUNS.min) return null;
     const usualMs = median(driftsMs.slice(MOVED_RUNS));

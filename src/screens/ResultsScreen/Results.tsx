@@ -1,11 +1,11 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ReportActions } from '@/components/RunReport/ReportActions';
 import { RunReport } from '@/components/RunReport/RunReport';
 import { PillButton } from '@/components/ui/PillButton';
 import { Typography } from '@/components/ui/Typography';
-import { adviseOn } from '@/core/analysis/advice';
+import { analysisOf } from '@/core/analysis/analysis';
 import { isOutputFault } from '@/core/analysis/findings';
 import { runAccuracy } from '@/core/runs/run';
 
@@ -37,9 +37,9 @@ export const Results = ({
             accuracy: format.accuracy(accuracyPct),
         }),
     );
-    const advice = useMemo(() => adviseOn(run), [run]);
+    const analysis = analysisOf(run);
     const earlierRuns = useEarlierRuns(run);
-    const fault = advice.findings.find(isOutputFault);
+    const fault = analysis.findings.find(isOutputFault);
     const staleShiftMs = useStaleShift(run, earlierRuns);
     const rescore = useRescore(run, (again) => navigation.setParams({ run: again }));
     const calibrate = (): void =>
@@ -90,8 +90,8 @@ export const Results = ({
         >
             <RunReport
                 {...params}
-                advice={advice}
-                progress={<MemoryPanel advice={advice} earlierRuns={earlierRuns} />}
+                analysis={analysis}
+                progress={<MemoryPanel analysis={analysis} earlierRuns={earlierRuns} />}
                 nextSteps={nextSteps()}
             />
         </ScreenLayout>

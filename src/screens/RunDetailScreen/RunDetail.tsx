@@ -1,11 +1,11 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ReportActions } from '@/components/RunReport/ReportActions';
 import { RunReport } from '@/components/RunReport/RunReport';
 import { Hint } from '@/components/ui/Typography';
 import { DeleteButton } from '@/components/ui/DeleteButton';
-import { adviseOn } from '@/core/analysis/advice';
+import { analysisOf } from '@/core/analysis/analysis';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useProgress } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
@@ -14,7 +14,7 @@ export const RunDetail = ({ navigation, route }: ScreenProps<'RunDetail'>): Reac
     const { t, format } = useI18n();
     const removeRun = useProgress((state) => state.remove);
     const { run, canDelete } = route.params;
-    const advice = useMemo(() => adviseOn(run), [run]);
+    const analysis = analysisOf(run);
     const remove = async (): Promise<boolean> => {
         const isRemoved = await removeRun(run);
         if (isRemoved && navigation.isFocused()) navigation.goBack();
@@ -40,7 +40,7 @@ export const RunDetail = ({ navigation, route }: ScreenProps<'RunDetail'>): Reac
             }
         >
             <Hint isCentred>{format.dateTime(new Date(run.startedAt))}</Hint>
-            <RunReport run={run} advice={advice} />
+            <RunReport run={run} analysis={analysis} />
         </ScreenLayout>
     );
 };

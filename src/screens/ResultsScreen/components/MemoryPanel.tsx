@@ -7,8 +7,8 @@ import { noteText } from '@/components/RunReport/findingText';
 import { offsetTicks } from '@/components/RunReport/offsetAxis';
 import { Card } from '@/components/ui/containers';
 import { Hint, Typography } from '@/components/ui/Typography';
-import { adviseOn, type Advice } from '@/core/analysis/advice';
-import { habitChanges, isTelling } from '@/core/analysis/changes';
+import { analysisOf, type Analysis } from '@/core/analysis/analysis';
+import { habitChanges } from '@/core/analysis/changes';
 import type { Run } from '@/core/runs/run';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
@@ -18,31 +18,31 @@ const AXIS_STEP_MS = 50;
 
 /** Drift and spread over the last runs of this pattern, and what has changed. `earlierRuns` are newest first. */
 export const MemoryPanel = ({
-    advice,
+    analysis,
     earlierRuns,
 }: {
-    advice: Advice;
+    analysis: Analysis;
     earlierRuns: readonly Run[];
 }): ReactElement | null => {
     const palette = usePalette();
     const i18n = useI18n();
     const { t, format } = i18n;
-    const { setup } = advice.schedule;
+    const { setup } = analysis.schedule;
     const earlier = useMemo(
         () =>
             earlierRuns
                 .filter(({ patternId }) => patternId === setup.patternId)
                 .slice(0, SHOWN_RUNS - 1)
-                .map(adviseOn),
+                .map(analysisOf),
         [earlierRuns, setup.patternId],
     );
     // A run that was spoiled by its output's delay says nothing of the player, and would flatten the rest.
-    const points = [advice, ...earlier.filter(isTelling)]
+    const points = [analysis, ...earlier.filter(({ reflectsPlayer }) => reflectsPlayer)]
         .reverse()
         .flatMap(({ tendency: { driftMs, spreadMs } }) =>
             driftMs === null || spreadMs === null ? [] : [{ driftMs, spreadMs }],
         );
-    if (!isTelling(advice) || points.length < 2) return null;
+    if (!analysis.reflectsPlayer || points.length < 2) return null;
     const reachMs =
         AXIS_STEP_MS *
         Math.ceil(
@@ -52,7 +52,7 @@ export const MemoryPanel = ({
 
     return (
         <Card title={t('memory.title')}>
-            {habitChanges(advice, earlier).map(({ way, habit }) => (
+            {habitChanges(analysis, earlier).map(({ way, habit }) => (
                 <Typography
                     key={way}
                     size="small"

@@ -14,8 +14,8 @@ import { aloneHabits, timingHabits } from './timingHabits';
 
 export type PlayedRun = RunSetup & MatchedTaps & Pick<Run, 'latencyMsUsed' | 'clockErrorMs'>;
 
-/** What a run teaches. All of it comes from the reading, and none of it changes the score. */
-export interface Advice {
+/** All that is said about a run. The words come from the reading, and none of them changes the score. */
+export interface Analysis {
     schedule: BeatSchedule;
     reading: Reading;
     /** Over every tap that the reading gave a beat. */
@@ -23,6 +23,8 @@ export interface Advice {
     innerClock: InnerClock | null;
     /** The larger first. Results tells of the first two. */
     findings: Finding[];
+    /** False where the figures tell of a wrong calibration, or of taps that follow no pattern. */
+    reflectsPlayer: boolean;
     /** What to call the drift. A lean that could be chance is `unclear`, and a run with no pulse has none. */
     lean: 'early' | 'late' | 'centred' | 'unclear' | 'delay' | null;
     /** What went well in a run that has something to work on. */
@@ -38,7 +40,7 @@ const LOST_FROM_MS = 30;
 /** A missing or doubled note has no size in ms, and costs more than any lean. */
 const sizeOf = (finding: Finding): number => ('ms' in finding ? finding.ms : Number.MAX_VALUE);
 
-const leanOf = (findings: readonly Finding[], { driftMs }: Tendency): Advice['lean'] => {
+const leanOf = (findings: readonly Finding[], { driftMs }: Tendency): Analysis['lean'] => {
     if (driftMs === null || findings.some(isUnreadable)) return null;
     if (findings.some(isOutputFault)) return 'delay';
     const word = driftWord(driftMs);
@@ -52,7 +54,7 @@ const praiseFor = (
     findings: readonly Finding[],
     noiseMs: number,
     { driftMs, spreadMs }: Tendency,
-): Advice['praise'] => {
+): Analysis['praise'] => {
     if (driftMs === null || spreadMs === null || !findings.some(isHabit)) return null;
     const evenness = spreadWord(spreadMs);
     if (evenness !== 'uneven') return { kind: evenness, ms: spreadMs };
@@ -62,24 +64,27 @@ const praiseFor = (
 };
 
 /** Names a habit only when the taps show it beyond chance, and beyond the clock's own error. */
-export const adviseOn = (run: PlayedRun): Advice => {
+const analyse = (run: PlayedRun): Analysis => {
     const schedule = scheduleBeats(run);
     const reading = readTaps(schedule, run);
     const tendency = tendencyOf(reading.offsets);
     const innerClock = innerClockOf(schedule, reading);
-    const advice = (findings: Finding[], praise: Advice['praise'] = null): Advice => ({
+    const analysis = (findings: Finding[], praise: Analysis['praise'] = null): Analysis => ({
         schedule,
         reading,
         tendency,
         innerClock,
         findings,
+        reflectsPlayer: !findings.some(
+            (finding) => isUnreadable(finding) || isOutputFault(finding),
+        ),
         lean: leanOf(findings, tendency),
         praise,
     });
 
-    if (reading.isMashed) return advice([{ kind: 'too-many' }]);
+    if (reading.isMashed) return analysis([{ kind: 'too-many' }]);
     if (matchedOffsets(reading.offsets).length + reading.extraTimesMs.length < FEWEST_TAPS)
-        return advice([{ kind: 'too-few' }]);
+        return analysis([{ kind: 'too-few' }]);
 
     const counted = countHabits(schedule, reading);
     const evidence =
@@ -89,7 +94,7 @@ export const adviseOn = (run: PlayedRun): Advice => {
     const isJumbled = ['skipping', 'extra-taps'].every((kind) =>
         counted.some((finding) => finding.kind === kind),
     );
-    if (isScattered || isJumbled) return advice([{ kind: 'off-beat' }]);
+    if (isScattered || isJumbled) return analysis([{ kind: 'off-beat' }]);
 
     const findings = [
         ...counted,
@@ -99,8 +104,17 @@ export const adviseOn = (run: PlayedRun): Advice => {
         .filter((finding) => sizeOf(finding) >= (run.clockErrorMs ?? 0))
         .sort((a, b) => sizeOf(b) - sizeOf(a));
     if (findings.length > 0)
-        return advice(findings, praiseFor(findings, evidence?.noiseMs ?? 0, tendency));
-    return advice([
+        return analysis(findings, praiseFor(findings, evidence?.noiseMs ?? 0, tendency));
+    return analysis([
         { kind: isClean(accuracyOf(run.offsets, run.strayTimesMs.length)) ? 'clean' : 'no-habit' },
     ]);
+};
+
+const analyses = new WeakMap<PlayedRun, Analysis>();
+
+/** The one way to a run's analysis. A run never changes, so it is worked out once however many ask. */
+export const analysisOf = (run: PlayedRun): Analysis => {
+    const analysis = analyses.get(run) ?? analyse(run);
+    analyses.set(run, analysis);
+    return analysis;
 };
