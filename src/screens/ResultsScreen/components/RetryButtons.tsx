@@ -24,7 +24,6 @@ export const RetryButtons = ({ run, isMain }: { run: Run; isMain: boolean }): Re
         const step = format.signed(bpm - run.bpm);
         return (
             <View>
-                {' '}
                 <PillButton
                     label={step}
                     aria-label={`${step}: ${t('results.retryAt', { tempo: format.tempo(bpm) })}`}
