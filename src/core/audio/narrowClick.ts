@@ -1,0 +1,36 @@
+import type { Accent } from './clickSounds';
+
+const LENGTH_MS = 25;
+/** A sharper edge would spill into the bands in which strokes are found. */
+const EDGE_MS = 3;
+const DECAY_MS = 12;
+
+/** The pitches lie close together, where small speakers are strong. Other voices are a quiet plain click. */
+const VOICES: Partial<Record<Accent, NarrowVoice>> = {
+    countIn: { hertz: 2093, level: 0.8 },
+    plain: { hertz: 2349, level: 0.7 },
+    strong: { hertz: 2794, level: 0.95 },
+};
+const QUIET: NarrowVoice = { hertz: 2349, level: 0.25 };
+
+export interface NarrowVoice {
+    hertz: number;
+    level: number;
+}
+
+export const narrowVoice = (accent: Accent): NarrowVoice => VOICES[accent] ?? QUIET;
+
+/** The click of a microphone run: one tone with soft ends, which leaves the rest of the spectrum to the player. */
+export const narrowClick = (accent: Accent, sampleRate: number): Float32Array => {
+    const { hertz, level } = narrowVoice(accent);
+    const ramp = (ms: number, overMs: number): number =>
+        Math.sin((Math.PI / 2) * Math.min(1, ms / overMs)) ** 2;
+    return new Float32Array(Math.floor((LENGTH_MS * sampleRate) / 1000)).map((_, sample) => {
+        const ms = (sample * 1000) / sampleRate;
+        const envelope =
+            ramp(ms, EDGE_MS) *
+            Math.exp(-Math.max(0, ms - EDGE_MS) / DECAY_MS) *
+            ramp(LENGTH_MS - ms, 2 * EDGE_MS);
+        return level * envelope * Math.sin((2 * Math.PI * hertz * ms) / 1000);
+    });
+};
