@@ -24,6 +24,8 @@ export interface Programme {
     scoredTimesMs?: readonly number[];
     /** From when taps are measured. Left out where none are. */
     measuredFromMs?: number;
+    /** Where to come in at once, with no lead-in, as when one playback takes over from another. */
+    startMs?: number;
     endMs: number;
 }
 
@@ -50,13 +52,15 @@ export interface Playback {
 
 /** Bluetooth links and cold speakers swallow the first sound. */
 const LEAD_IN_MS = 700;
-/** By now the clock has settled. */
-const TRUSTED_FROM_MS = 3500;
+/** This far into its sound, the clock has settled. */
+export const TRUSTED_FROM_MS = 3500;
 /** Switching the output by hand raises no event. */
 const ROUTE_POLL_MS = 500;
 
-const firstBeatInTrackMs = ({ clicks, measuredFromMs = Infinity }: Programme): number =>
-    Math.max(LEAD_IN_MS - clicks[0].timeMs, TRUSTED_FROM_MS - measuredFromMs);
+const firstBeatInTrackMs = ({ clicks, startMs, measuredFromMs = Infinity }: Programme): number =>
+    startMs === undefined
+        ? Math.max(LEAD_IN_MS - clicks[0].timeMs, TRUSTED_FROM_MS - measuredFromMs)
+        : -startMs;
 
 /** From the start of its sound to its end, the lead-in included. */
 export const playbackLengthMs = (programme: Programme): number =>

@@ -1,8 +1,8 @@
 export const CLICK_SOUNDS = ['wood', 'beep', 'rim'] as const;
 export type ClickSound = (typeof CLICK_SOUNDS)[number];
 
-/** `tap` is the player's own tap, in a replay. */
-export type Accent = 'countIn' | 'strong' | 'plain' | 'tap';
+/** `downbeat` is beat 1 in Learn, and `tap` the player's own tap in a replay. */
+export type Accent = 'countIn' | 'downbeat' | 'strong' | 'plain' | 'tap';
 
 export interface Click {
     timeMs: number;
@@ -45,6 +45,7 @@ const VOICES: Record<Accent, { pitch: number; level: number }> = {
     countIn: { pitch: 0.75, level: 0.8 },
     plain: { pitch: 1, level: 0.7 },
     strong: { pitch: 1.5, level: 0.95 },
+    downbeat: { pitch: 2, level: 1 },
     tap: { pitch: 0.4, level: 0.7 },
 };
 
