@@ -1,4 +1,5 @@
 import type { Input } from '@/core/input/inputs';
+import { distinctTaps, isTogether, togetherWithinMs } from '@/core/input/together';
 import type { EventTime, HeardTime } from '@/core/utils/time';
 import type { Playback, StopCause } from '@/services/playback';
 
@@ -13,7 +14,7 @@ export interface Take {
 }
 
 export interface TakeRequest extends Omit<PlayRequest, 'onEnd'> {
-    /** Each tap as it arrives. */
+    /** Each tap as it arrives. Two hands together are one tap. */
     onTap?: (timeMs: HeardTime) => void;
     /** The present, about once a frame from when the sound has begun. */
     onTime?: (nowMs: HeardTime) => void;
@@ -29,6 +30,8 @@ export const startTake = (
 ): Take => {
     const source = stores.tapSource();
     const stampsMs: EventTime[] = [];
+    const withinMs = togetherWithinMs(request.scoredTimesMs ?? []);
+    let lastTapMs = -Infinity;
     let stopSource: (() => void) | undefined;
     let ticker: ReturnType<typeof setInterval> | undefined;
     let isOver = false;
@@ -47,7 +50,11 @@ export const startTake = (
         onAbandon: abandon,
         onEnd: () => {
             stopFollowing();
-            onEnd(stampsMs.flatMap((stampMs) => playback.timeOfTap(stampMs) ?? []));
+            onEnd(
+                distinctTaps(stampsMs, withinMs).flatMap(
+                    (stampMs) => playback.timeOfTap(stampMs) ?? [],
+                ),
+            );
         },
     });
 
@@ -61,6 +68,8 @@ export const startTake = (
                 const timeMs = playback.timeOfTap(stampMs);
                 if (timeMs === null) return;
                 stampsMs.push(stampMs);
+                if (isTogether(lastTapMs, stampMs, withinMs)) return;
+                lastTapMs = stampMs;
                 onTap?.(timeMs);
             },
             onFault: (fault) => {

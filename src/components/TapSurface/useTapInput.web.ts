@@ -2,12 +2,12 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { TapInput, TapListeners } from './useTapInput';
 
-/** By the key's place as well as its letter, so that any layout and any input method can tap. */
+const CHARACTER_PLACES =
+    /^(Key|Digit|Intl|Bracket|Space|Comma|Period|Slash|Semicolon|Quote|Backquote|Backslash|Minus|Equal)/;
+
+/** Any key that types a character. By its place as well as its sign, so that any layout and any input method can tap. */
 const isTappingKey = ({ code, key, ctrlKey, metaKey, altKey }: KeyboardEvent): boolean =>
-    !ctrlKey &&
-    !metaKey &&
-    !altKey &&
-    (code === 'Space' || code.startsWith('Key') || /^\p{L}$/u.test(key));
+    !ctrlKey && !metaKey && !altKey && (CHARACTER_PLACES.test(code) || /^.$/u.test(key));
 
 const PAD_ID = 'tap-pad';
 /** A page cannot ask for a keyboard, but one comes with a mouse or a trackpad. */
