@@ -24,7 +24,7 @@ import { choicesOf, DEFAULT_PREFERENCES } from '@/storage/preferencesFormat';
 import type { RunLog } from '@/storage/runLog';
 import { distinctEntries } from '@/storage/runPages';
 
-import { succeeds, watchRead, type HealthStore } from './health';
+import { succeeds, watchRead, watchWrite, type HealthStore } from './health';
 import type { PreferenceState } from './preferences';
 import type { ProgressState } from './progress';
 
@@ -133,7 +133,10 @@ export const createBackups = ({
         // Read again, since another window may have saved while the question was open.
         const device = await readDevice(onRead);
         if (device.didFail) return failed('storeUnread');
-        const isAdded = await succeeds(add(additionsFrom(backup, device.data), onWritten));
+        const isAdded = await watchWrite(
+            health,
+            add(additionsFrom(backup, device.data), onWritten),
+        );
         await reload();
         askToKeepData();
         health.setState({ didWriteFail: !isAdded });

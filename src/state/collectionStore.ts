@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Collection } from '@/storage/collection';
 
-import { succeeds, watchRead, type HealthStore } from './health';
+import { watchRead, watchWrite, type HealthStore } from './health';
 
 export interface CollectionState<Item> {
     items: Item[];
@@ -23,7 +23,7 @@ export const createCollectionStore = <Item>(
             if (listing) set({ items: listing.items });
         };
         const write = async (pending: Promise<void>): Promise<boolean> => {
-            const isSaved = await succeeds(pending);
+            const isSaved = await watchWrite(health, pending);
             health.setState({ didWriteFail: !isSaved });
             if (isSaved) await load();
             return isSaved;

@@ -1,13 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { clamp } from '@/core/utils/numbers';
-import { BPM_LIMITS, setupOf, type RunSetup } from '@/core/schedule/setup';
+import { BPM_LIMITS, type RunSetup } from '@/core/schedule/setup';
 import { createQueue } from '@/storage/keyValue';
 import { SINGLETON_ID } from '@/storage/collections';
-import { DEFAULT_PREFERENCES, type Preferences } from '@/storage/preferencesFormat';
+import {
+    DEFAULT_PREFERENCES,
+    patched,
+    type PreferencePatch,
+    type Preferences,
+} from '@/storage/preferencesFormat';
 import type { Collection } from '@/storage/collection';
 
-import { succeeds, watchRead, type HealthStore } from './health';
+import { watchRead, watchWrite, type HealthStore } from './health';
 
 export interface PreferenceState extends Preferences {
     didSaveFail: boolean;
@@ -20,14 +25,6 @@ export interface PreferenceState extends Preferences {
     saveAgain: () => void;
 }
 
-type Patch = Partial<Omit<Preferences, 'setup'>> & { setup?: Partial<RunSetup> };
-
-const patched = (preferences: Preferences, patch: Patch | null): Preferences => ({
-    ...preferences,
-    ...patch,
-    setup: setupOf({ ...preferences.setup, ...patch?.setup }),
-});
-
 export const createPreferenceStore = (
     collection: Collection<Preferences>,
     health: HealthStore,
@@ -35,12 +32,13 @@ export const createPreferenceStore = (
     createStore<PreferenceState>((set, get) => {
         const inTurn = createQueue();
         // Only changed fields are written, so a failed read or another tab loses none of the others.
-        let unsaved: Patch | null = null;
+        let unsaved: PreferencePatch | null = null;
 
         const save = async (): Promise<void> => {
             const patch = unsaved;
             if (!patch) return;
-            const isSaved = await succeeds(
+            const isSaved = await watchWrite(
+                health,
                 collection.update(SINGLETON_ID, (stored = DEFAULT_PREFERENCES) =>
                     patched(stored, patch),
                 ),
@@ -49,7 +47,7 @@ export const createPreferenceStore = (
             set({ didSaveFail: !isSaved });
         };
 
-        const change = (patch: Patch): void => {
+        const change = (patch: PreferencePatch): void => {
             unsaved = { ...unsaved, ...patch, setup: { ...unsaved?.setup, ...patch.setup } };
             set(patched(get(), patch));
             void inTurn(save);

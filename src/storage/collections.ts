@@ -10,8 +10,9 @@ import type { PurchaseLedger } from '@/services/billing/localBilling';
 import { createCollection, type Collection } from './collection';
 import type { StoredFormat } from './envelope';
 import type { KeyValueStore } from './keyValue';
-import { PREFERENCES_FORMAT, type Preferences } from './preferencesFormat';
+import { PREFERENCES_FORMAT, rejoinPreferences, type Preferences } from './preferencesFormat';
 import { PROFILE_FORMAT } from './profileFormat';
+import { knownItems } from './unknownValues';
 
 /** The id in a collection that holds a single item. */
 export const SINGLETON_ID = 'current';
@@ -23,7 +24,7 @@ export const ROUTINE_FORMAT: StoredFormat<CustomRoutine> = {
         pro: v.literal(true),
         name: v.pipe(v.string(), v.nonEmpty()),
         steps: v.pipe(
-            v.array(setupSchema),
+            knownItems(setupSchema),
             v.minLength(STEP_LIMITS.min),
             v.maxLength(STEP_LIMITS.max),
         ),
@@ -36,7 +37,7 @@ export const ROUTINE_FORMAT: StoredFormat<CustomRoutine> = {
 const ENTITLEMENT_FORMAT: StoredFormat<Entitlement> = {
     schema: v.object({
         pro: v.boolean(),
-        productId: v.nullable(v.picklist(PRODUCT_IDS)),
+        productId: v.fallback(v.nullable(v.picklist(PRODUCT_IDS)), null),
         expiresAt: v.nullable(isoTimeSchema),
         lastCheckedAt: isoTimeSchema,
     }),
@@ -51,7 +52,7 @@ export interface Collections {
 }
 
 export const createCollections = (store: KeyValueStore): Collections => ({
-    preferences: createCollection(store, 'settings', PREFERENCES_FORMAT),
+    preferences: createCollection(store, 'settings', PREFERENCES_FORMAT, rejoinPreferences),
     profiles: createCollection(store, 'profile', PROFILE_FORMAT),
     routines: createCollection(store, 'routine', ROUTINE_FORMAT),
     entitlement: createCollection(store, 'entitlement', ENTITLEMENT_FORMAT),
@@ -63,7 +64,8 @@ export const createPurchaseLedger = (store: KeyValueStore): PurchaseLedger => {
         read: async () => {
             const { items, hasUnreadable } = await collection.list();
             // "No purchase" would be a guess, and would end Pro.
-            if (hasUnreadable) throw new Error('The stored purchase is unreadable');
+            if (hasUnreadable && items.length === 0)
+                throw new Error('The stored purchase is unreadable');
             return items[0] ?? null;
         },
         write: (purchase) => collection.update(SINGLETON_ID, () => purchase),

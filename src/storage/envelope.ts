@@ -23,24 +23,39 @@ const versionOf = ({ migrations }: StoredFormat<unknown>): number => migrations.
 export const isNewer = (format: StoredFormat<unknown>, envelope: Envelope): boolean =>
     envelope.v > versionOf(format);
 
+export const isOlder = (format: StoredFormat<unknown>, envelope: Envelope): boolean =>
+    envelope.v < versionOf(format);
+
+/** What a read could not make out. Such values stay stored. */
+export interface Trouble {
+    hasUnreadable: boolean;
+    /** Some of it is of a newer version, which a newer release has written. */
+    hasNewer: boolean;
+}
+
+export const troubleIn = (reads: readonly Trouble[]): Trouble => ({
+    hasUnreadable: reads.some(({ hasUnreadable }) => hasUnreadable),
+    hasNewer: reads.some(({ hasNewer }) => hasNewer),
+});
+
 export const toEnvelope = <Data>(format: StoredFormat<Data>, data: Data): Envelope => ({
     v: versionOf(format),
     data,
 });
 
-/**
- * The data, migrated in memory. Reading writes nothing, so a migration cannot be cut short.
- * Undefined when it is damaged or of a newer version.
- */
+/** Migrates in memory. Reading writes nothing, so a migration cannot be cut short. */
+export const migrated = ({ migrations }: StoredFormat<unknown>, envelope: Envelope): unknown =>
+    migrations.slice(envelope.v - 1).reduce((data, migrate) => migrate(data), envelope.data);
+
+/** Undefined when it is damaged or of a newer version. */
 export const fromEnvelope = <Data>(
     format: StoredFormat<Data>,
     envelope: Envelope,
-): Data | undefined => {
-    if (isNewer(format, envelope)) return undefined;
-    let { data } = envelope;
-    for (const migrate of format.migrations.slice(envelope.v - 1)) data = migrate(data);
-    return parseAs(format.schema, data);
-};
+): Data | undefined =>
+    isNewer(format, envelope) ? undefined : parseAs(format.schema, migrated(format, envelope));
+
+/** A migration for a version whose only news is fields that older releases would drop. */
+export const unchanged = (data: unknown): unknown => data;
 
 export const serialize = <Data>(format: StoredFormat<Data>, data: Data): string =>
     JSON.stringify(toEnvelope(format, data));

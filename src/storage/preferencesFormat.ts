@@ -1,21 +1,23 @@
+import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 
 import { CLICK_SOUNDS } from '@/core/audio/clickSounds';
 import { PICKED_KINDS } from '@/core/calibration/latency';
 import { INPUTS } from '@/core/input/inputs';
 import { parseAs, wholeSchema } from '@/core/utils/parsing';
-import { DEFAULT_SETUP, setupSchema } from '@/core/schedule/setup';
+import { DEFAULT_SETUP, setupOf, setupSchema, type RunSetup } from '@/core/schedule/setup';
 import { LANGUAGE_CODES } from '@/i18n/languages';
 
-import type { StoredFormat } from './envelope';
+import { unchanged, type StoredFormat } from './envelope';
+import { eachOrDefault } from './unknownValues';
 
 export const RUN_BAR_CHOICES = [4, 8, 16] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 /** What the player chooses. Every field has a default, so one that is added leaves the others as they are. */
-const choicesSchema = v.object({
+const choiceEntries = eachOrDefault({
     /** What Start plays. */
-    setup: v.optional(setupSchema, DEFAULT_SETUP),
+    setup: v.optional(v.object(eachOrDefault(setupSchema.entries, DEFAULT_SETUP)), DEFAULT_SETUP),
     /** Null follows the system. */
     language: v.optional(v.nullable(v.picklist(LANGUAGE_CODES)), null),
     clickSound: v.optional(v.picklist(CLICK_SOUNDS), 'wood'),
@@ -23,15 +25,17 @@ const choicesSchema = v.object({
     pickedOutput: v.optional(v.picklist(PICKED_KINDS), 'speaker'),
 });
 
-/** With what stays on the device. */
-const schema = v.object({
-    ...choicesSchema.entries,
+/** What stays on the device. */
+const deviceEntries = eachOrDefault({
     /** A backup leaves it out: the microphone and MIDI are asked for only where they are chosen. */
     input: v.optional(v.picklist(INPUTS), 'touch'),
     /** The routes on which calibrating has been suggested. */
     suggestedRouteIds: v.optional(v.array(v.string()), []),
     runsSinceInterstitial: v.optional(wholeSchema, 0),
 });
+
+const choicesSchema = v.object(choiceEntries);
+const schema = v.object({ ...choiceEntries, ...deviceEntries });
 
 export type Choices = v.InferOutput<typeof choicesSchema>;
 export type Preferences = v.InferOutput<typeof schema>;
@@ -42,13 +46,14 @@ export const DEFAULT_PREFERENCES: Preferences = v.parse(schema, {});
 const gatherSetup = (data: unknown): unknown => {
     const fields = parseAs(v.record(v.string(), v.unknown()), data);
     if (!fields) return data;
-    return {
-        ...fields,
-        setup: { patternId: fields.patternId, bpm: fields.bpm, bars: fields.runBars },
-    };
+    const { patternId, bpm, runBars, ...others } = fields;
+    return { ...others, setup: { patternId, bpm, bars: runBars } };
 };
 
-export const PREFERENCES_FORMAT: StoredFormat<Preferences> = { schema, migrations: [gatherSetup] };
+export const PREFERENCES_FORMAT: StoredFormat<Preferences> = {
+    schema,
+    migrations: [gatherSetup, unchanged],
+};
 
 /** The same stored value, read for the player's choices alone. */
 export const CHOICES_FORMAT: StoredFormat<Choices> = {
@@ -57,3 +62,25 @@ export const CHOICES_FORMAT: StoredFormat<Choices> = {
 };
 
 export const choicesOf = (preferences: Preferences): Choices => v.parse(choicesSchema, preferences);
+
+export type PreferencePatch = Partial<Omit<Preferences, 'setup'>> & { setup?: Partial<RunSetup> };
+
+export const patched = (preferences: Preferences, patch: PreferencePatch | null): Preferences => ({
+    ...preferences,
+    ...patch,
+    setup: setupOf({ ...preferences.setup, ...patch?.setup }),
+});
+
+const unlike = <Fields extends object>(fields: Fields, defaults: Fields): Partial<Fields> =>
+    Object.fromEntries(
+        Object.entries(fields).filter(
+            ([field, value]) => !isEqual(value, defaults[field as keyof Fields]),
+        ),
+    ) as Partial<Fields>;
+
+/** An older release starts again from the defaults, so whatever differs from them is its change. */
+export const rejoinPreferences = (setAside: Preferences, written: Preferences): Preferences =>
+    patched(setAside, {
+        ...unlike(written, DEFAULT_PREFERENCES),
+        setup: unlike(written.setup, DEFAULT_SETUP),
+    });

@@ -9,6 +9,7 @@ import type { Run } from '@/core/runs/run';
 
 import { inBatches, type OnProgress } from './batches';
 import { createIndexCache, type ChunkIndex } from './chunkIndex';
+import { troubleIn, type Trouble } from './envelope';
 import { createQueue, type KeyValueStore } from './keyValue';
 import { createRunChanges } from './runChanges';
 import {
@@ -17,7 +18,6 @@ import {
     chunkKey,
     distinctEntries,
     entriesOf,
-    hasDamage,
     listPages,
     looseKey,
     pagesWith,
@@ -28,22 +28,19 @@ import {
 } from './runPages';
 import { toRow } from './runRows';
 
-export interface LogOverview {
+export interface LogOverview extends Trouble {
     summary: Summary;
-    hasUnreadable: boolean;
 }
 
-export interface RecentRuns {
+export interface RecentRuns extends Trouble {
     /** Newest first, with none left out between them. */
     runs: Run[];
     hasMore: boolean;
-    hasUnreadable: boolean;
 }
 
-export interface WholeLog {
+export interface WholeLog extends Trouble {
     /** Oldest first. */
     entries: LogEntry[];
-    hasUnreadable: boolean;
 }
 
 /**
@@ -102,11 +99,13 @@ export const createRunLog = (store: KeyValueStore): RunLog => {
         const pages = await readPages(store, chunks);
         const entries = entriesOf(pages);
         const packedIds = new Set(entries.map(({ id }) => id));
-        const copies = loose.filter((page) => page.isWhole && packedIds.has(page.entries[0].id));
+        const copies = loose.filter(
+            (page) => !page.hasUnreadable && packedIds.has(page.entries[0].id),
+        );
         const index = {
             ...extendSummary(EMPTY_SUMMARY, entries),
             chunks,
-            hasUnreadable: hasDamage(pages),
+            ...troubleIn(pages),
         };
         if (copies.length > 0) await store.multiRemove(copies.map(({ key }) => key));
         if (chunks.length > 0) await cache.write(index);
@@ -128,7 +127,7 @@ export const createRunLog = (store: KeyValueStore): RunLog => {
         const { loose, chunks } = await readLoose();
         const packed = await inBatches(chunks, (keys) => readPages(store, keys), onProgress);
         const pages = [...packed.flat(), ...loose];
-        return { entries: entriesOf(pages), hasUnreadable: hasDamage(pages) };
+        return { entries: entriesOf(pages), ...troubleIn(pages) };
     };
 
     const writeChunks = async (chunks: readonly LogEntry[][]): Promise<void> => {
@@ -141,7 +140,7 @@ export const createRunLog = (store: KeyValueStore): RunLog => {
                 const { index, loose } = await open();
                 return {
                     summary: extendSummary(index, entriesOf(loose)),
-                    hasUnreadable: index.hasUnreadable || hasDamage(loose),
+                    ...troubleIn([index, ...loose]),
                 };
             }),
 
@@ -165,7 +164,7 @@ export const createRunLog = (store: KeyValueStore): RunLog => {
             inTurn(async () => {
                 if ((await listPages(store)).loose.length < CHUNK_RUNS) return;
                 const { index, loose } = await open();
-                const whole = loose.filter(({ isWhole }) => isWhole);
+                const whole = loose.filter(({ hasUnreadable }) => !hasUnreadable);
                 if (whole.length < CHUNK_RUNS) return;
                 const pages = whole.slice(0, asChunks(whole.map(({ rows }) => rows))[0].length);
                 const entries = entriesOf(pages);
@@ -202,7 +201,7 @@ export const createRunLog = (store: KeyValueStore): RunLog => {
                 return {
                     runs: runs.filter(({ startedAt }) => !next || !reaches(next, startedAt)),
                     hasMore: next !== undefined,
-                    hasUnreadable: hasDamage(pages),
+                    ...troubleIn(pages),
                 };
             }),
 

@@ -1,18 +1,25 @@
 import { parseJsonAs } from '@/core/utils/parsing';
 import { isKeptRun, type LogEntry } from '@/core/progress/summary';
 
-import { envelopeSchema, fromEnvelope, serialize, toEnvelope, type Envelope } from './envelope';
+import {
+    envelopeSchema,
+    fromEnvelope,
+    isNewer,
+    serialize,
+    toEnvelope,
+    type Envelope,
+    type Trouble,
+} from './envelope';
 import { keyOf, type KeyValueStore } from './keyValue';
-import { fromRow, ROWS_FORMAT, toRow } from './runRows';
+import { changedRow, fromRow, ROWS_FORMAT } from './runRows';
 
 /** One stored value of the log: a loose run, a chunk of runs, or a note of a deletion. */
-export interface RunPage {
+export interface RunPage extends Trouble {
     key: string;
     stored: Envelope | undefined;
     /** In the latest version, unreadable rows included, so that rewriting the page keeps them. */
     rows: unknown[];
     entries: LogEntry[];
-    isWhole: boolean;
 }
 
 export const CHUNK_RUNS = 40;
@@ -77,7 +84,8 @@ export const readPages = async (
                 stored,
                 rows,
                 entries,
-                isWhole: rows.length > 0 && entries.length === rows.length,
+                hasUnreadable: rows.length === 0 || entries.length < rows.length,
+                hasNewer: stored !== undefined && isNewer(ROWS_FORMAT, stored),
             },
         ];
     });
@@ -112,9 +120,8 @@ export const rewritePage = async (
     { key, stored, rows }: RunPage,
     entries: ReadonlyMap<string, LogEntry>,
 ): Promise<void> => {
-    const changes = rows
-        .map(fromRow)
-        .map((run) => (run && isKeptRun(run) ? entries.get(run.id) : undefined));
+    const before = rows.map(fromRow);
+    const changes = before.map((run) => (run && isKeptRun(run) ? entries.get(run.id) : undefined));
     if (!stored || changes.every((entry) => !entry)) return;
     // A deleted run's row is the same in every version. So deleting leaves a page in its own version,
     // where it can only shrink, and works in a full store.
@@ -122,8 +129,8 @@ export const rewritePage = async (
         ? toEnvelope(ROWS_FORMAT, rows)
         : stored;
     const data = (page.data as unknown[]).map((row, index) => {
-        const entry = changes[index];
-        return entry ? toRow(entry) : row;
+        const [run, entry] = [before[index], changes[index]];
+        return run && entry ? changedRow(row, run, entry) : row;
     });
     await store.setItem(key, JSON.stringify({ ...page, data }));
 };
@@ -154,6 +161,3 @@ export const distinctEntries = (entries: readonly LogEntry[]): LogEntry[] => {
 
 export const entriesOf = (pages: readonly RunPage[]): LogEntry[] =>
     distinctEntries(pages.flatMap(({ entries }) => entries));
-
-export const hasDamage = (pages: readonly RunPage[]): boolean =>
-    pages.some(({ isWhole }) => !isWhole);

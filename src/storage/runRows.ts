@@ -7,7 +7,8 @@ import { isKeptRun, type LogEntry } from '@/core/progress/summary';
 import { beatCount, setupSchema } from '@/core/schedule/setup';
 import { offsetsSchema } from '@/core/runs/shareCode';
 
-import type { StoredFormat } from './envelope';
+import { unchanged, type StoredFormat } from './envelope';
+import { keepingUnknown } from './unknownValues';
 
 const optionalText = v.optional(v.nullable(v.string()), null);
 const optionalTimes = v.optional(v.array(wholeSchema), []);
@@ -17,7 +18,7 @@ const detailsSchema = v.object({
     ...setupSchema.entries,
     strayTimesMs: optionalTimes,
     outsideTimesMs: optionalTimes,
-    input: v.optional(v.picklist(INPUTS), 'touch'),
+    input: v.fallback(v.optional(v.picklist(INPUTS), 'touch'), 'touch'),
     isClickHeard: v.optional(v.boolean(), false),
     latencyMsUsed: v.optional(v.number(), 0),
     clockErrorMs: v.optional(v.nullable(v.number()), null),
@@ -44,6 +45,14 @@ export const toRow = (entry: LogEntry): unknown[] => {
     const { id, startedAt, day, offsets, ...details } = entry;
     return [id, startedAt, day, offsets, withoutDefaults(details)];
 };
+
+/** The row that takes the place of `stored`. A run keeps the details that this release does not know. */
+export const changedRow = (stored: unknown, before: LogEntry, after: LogEntry): unknown[] =>
+    toRow(after).map((cell, index) =>
+        isKeptRun(before) && isKeptRun(after)
+            ? keepingUnknown((stored as unknown[])[index], toRow(before)[index], cell)
+            : cell,
+    );
 
 export const fromRow = (row: unknown): LogEntry | undefined => {
     const kept = parseAs(runRowSchema, row);
@@ -84,5 +93,8 @@ const nameDetails = (row: unknown): unknown => {
 /** Rows are checked one by one, by `fromRow`, so that a damaged one costs none of the others. */
 export const ROWS_FORMAT: StoredFormat<unknown[]> = {
     schema: v.array(v.unknown()),
-    migrations: [(rows: unknown): unknown => (Array.isArray(rows) ? rows.map(nameDetails) : rows)],
+    migrations: [
+        (rows: unknown): unknown => (Array.isArray(rows) ? rows.map(nameDetails) : rows),
+        unchanged,
+    ],
 };

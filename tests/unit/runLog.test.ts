@@ -168,7 +168,7 @@ it('rejects when a read fails, and writes nothing', async () => {
 
 it.each([
     ['damaged', '{"v":1,"data":[["run'],
-    ['from a newer version', '{"v":3,"data":{"runs":[]}}'],
+    ['from a newer version', '{"v":99,"data":{"runs":[]}}'],
 ])('leaves a value that is %s as it is, reports it, and loads the rest', async (_, bad) => {
     const values = await filled(runsUpTo(85));
     const badKeys = [

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -65,7 +66,9 @@ export const StorageNotice = (): ReactElement => {
     const saveRuns = useProgress((state) => state.saveAgain);
     const unsavedRuns = useProgress((state) => state.unsaved.length);
     const didSaveFail = usePreferences((state) => state.didSaveFail);
-    const hasUnsaved = unsavedRuns > 0 || didSaveFail;
+    // A change to newer data is refused, which no amount of room would help.
+    const hasUnsaved = unsavedRuns > 0 || (didSaveFail && !health.hasNewer);
+    const showsUnreadable = health.hasUnreadable && !health.isUnreadableDismissed;
     const saveAgain = (): void => {
         health.dismissWriteFailure();
         savePreferences();
@@ -85,7 +88,7 @@ export const StorageNotice = (): ReactElement => {
                     onPress={saveAgain}
                 />
             )}
-            {health.didWriteFail && !hasUnsaved && (
+            {health.didWriteFail && !hasUnsaved && !(showsUnreadable && health.hasNewer) && (
                 <FullStoreNotice
                     testID="store-full"
                     message={t('storage.full')}
@@ -101,7 +104,21 @@ export const StorageNotice = (): ReactElement => {
                     onPress={() => void load()}
                 />
             )}
-            {health.hasUnreadable && !health.isUnreadableDismissed && (
+            {showsUnreadable && health.hasNewer && (
+                <Notice
+                    testID="newer-data"
+                    message={t('storage.newer')}
+                    label={t('storage.reload')}
+                    onPress={() => void reloadAppAsync()}
+                >
+                    <PillButton
+                        label={t('common.close')}
+                        testID="newer-data-close"
+                        onPress={health.dismissUnreadable}
+                    />
+                </Notice>
+            )}
+            {showsUnreadable && !health.hasNewer && (
                 <Notice
                     testID="unreadable"
                     message={t('storage.unreadable')}

@@ -54,5 +54,7 @@ export const backup = {
         readFailed: 'Je opgeslagen gegevens konden niet worden geladen. Ze zijn niet gewijzigd.',
         unreadable:
             'Sommige opgeslagen gegevens zijn beschadigd of komen uit een nieuwere versie. Ze worden apart bewaard en de rest is geladen.',
+        newer: 'Een nieuwere versie van de app heeft een deel van je gegevens opgeslagen. Herlaad de app of werk hem bij om ze te gebruiken. Tot die tijd worden wijzigingen eraan niet opgeslagen.',
+        reload: 'Herladen',
     },
 };

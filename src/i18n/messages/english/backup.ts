@@ -54,5 +54,7 @@ export const backup = {
         readFailed: 'Your saved data could not be loaded. It has not been changed.',
         unreadable:
             'Some saved data is damaged or comes from a newer version. It is kept aside, and the rest has loaded.',
+        newer: 'A newer version of the app has saved some of your data. Reload or update the app to use it. Until then, changes to it are not saved.',
+        reload: 'Reload',
     },
 };

@@ -52,5 +52,7 @@ export const backup = {
         readFailed: 'Tallennettuja tietojasi ei voitu ladata. Niitä ei ole muutettu.',
         unreadable:
             'Osa tallennetuista tiedoista on vioittunut tai peräisin uudemmasta versiosta. Ne säilytetään erillään, ja loput on ladattu.',
+        newer: 'Sovelluksen uudempi versio on tallentanut osan tiedoistasi. Lataa sovellus uudelleen tai päivitä se käyttääksesi niitä. Siihen asti niiden muutoksia ei tallenneta.',
+        reload: 'Lataa uudelleen',
     },
 };

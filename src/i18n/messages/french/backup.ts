@@ -59,5 +59,7 @@ export const backup = {
             'Tes données enregistrées n’ont pas pu être chargées. Elles n’ont pas été modifiées.',
         unreadable:
             'Certaines données enregistrées sont endommagées ou viennent d’une version plus récente. Elles sont conservées à part, et le reste est chargé.',
+        newer: 'Une version plus récente de l’app a enregistré certaines de tes données. Recharge l’app ou mets-la à jour pour les utiliser. D’ici là, leurs modifications ne sont pas enregistrées.',
+        reload: 'Recharger',
     },
 };

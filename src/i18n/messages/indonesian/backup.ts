@@ -48,5 +48,7 @@ export const backup = {
         readFailed: 'Data tersimpan gagal dimuat. Datanya tidak diubah.',
         unreadable:
             'Sebagian data rusak atau berasal dari versi yang lebih baru. Data itu disimpan terpisah dan sisanya sudah dimuat.',
+        newer: 'Versi aplikasi yang lebih baru telah menyimpan sebagian datamu. Muat ulang atau perbarui aplikasi untuk memakainya. Sebelum itu, perubahannya tidak disimpan.',
+        reload: 'Muat ulang',
     },
 };

@@ -57,5 +57,7 @@ export const backup = {
         readFailed: 'Nie udało się wczytać zapisanych danych. Nie zostały zmienione.',
         unreadable:
             'Część zapisanych danych jest uszkodzona lub pochodzi z nowszej wersji. Zachowano je osobno, a resztę wczytano.',
+        newer: 'Nowsza wersja aplikacji zapisała część Twoich danych. Wczytaj aplikację ponownie lub ją zaktualizuj, aby z nich korzystać. Do tego czasu zmiany w nich nie są zapisywane.',
+        reload: 'Wczytaj ponownie',
     },
 };

@@ -55,5 +55,7 @@ export const backup = {
         readFailed: 'Não foi possível carregar os seus dados. Eles não foram alterados.',
         unreadable:
             'Alguns dados salvos estão danificados ou são de uma versão mais recente. Foram guardados à parte e o resto foi carregado.',
+        newer: 'Uma versão mais recente do app salvou alguns dos seus dados. Recarregue ou atualize o app para usá-los. Até lá, as alterações neles não são salvas.',
+        reload: 'Recarregar',
     },
 };

@@ -57,5 +57,7 @@ export const backup = {
         readFailed: 'No se han podido cargar tus datos guardados. No se han modificado.',
         unreadable:
             'Algunos datos guardados están dañados o son de una versión más reciente. Se conservan aparte y el resto se ha cargado.',
+        newer: 'Una versión más reciente de la app ha guardado algunos de tus datos. Recarga o actualiza la app para usarlos. Hasta entonces, sus cambios no se guardan.',
+        reload: 'Recargar',
     },
 };
