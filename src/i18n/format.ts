@@ -1,6 +1,8 @@
 import type { i18n } from 'i18next';
 
 import { asSounded } from '@/core/schedule/clickOptions';
+import { isBuiltIn, patternOf, type PatternId } from '@/core/patterns/patterns';
+import { meterText } from '@/core/patterns/rhythmText';
 import type { OutputRoute } from '@/core/calibration/latency';
 import { roundMs } from '@/core/utils/numbers';
 import type { RunSetup } from '@/core/schedule/setup';
@@ -23,6 +25,9 @@ export interface Format {
     tempo: (bpm: number) => string;
     /** "45 s", "1 min 21 s" or "14 h 42 min". */
     duration: (durationMs: number) => string;
+    pattern: (id: PatternId) => string;
+    /** What the pattern is, in one line. */
+    patternFeel: (id: PatternId) => string;
     /** "Click on the pulse · 2 silent bars in 4". Empty for the default click. */
     clickOptions: (setup: RunSetup) => string;
     /** "100 BPM · 8 bars", and any click options. */
@@ -66,6 +71,18 @@ export const createFormat = ({ t, language: locale }: i18n): Format => {
             .filter(Boolean)
             .join(' ');
     };
+    const pattern = (patternId: PatternId): string => {
+        if (isBuiltIn(patternId)) return t(`pattern.${patternId}`);
+        const { meterNum, meterDen } = patternOf({ patternId });
+        return t('rhythm.unnamed', { meter: `${meterNum}/${meterDen}` });
+    };
+    const patternFeel = (patternId: PatternId): string => {
+        // No-break spaces keep a grouping such as 2 + 2 + 3 on one line.
+        if (isBuiltIn(patternId))
+            return t(`patternFeel.${patternId}`).replaceAll(' + ', '\u00A0+\u00A0');
+        const rhythm = patternOf({ patternId });
+        return `${meterText(rhythm)} · ${t('unit.bars', { count: rhythm.bars })}`;
+    };
     const clickOptions = (setup: RunSetup): string => {
         const { clickOn, silentBars } = asSounded(setup);
         return [
@@ -90,9 +107,11 @@ export const createFormat = ({ t, language: locale }: i18n): Format => {
             accuracyPct === null ? NO_VALUE : percent.format(shownAccuracy(accuracyPct) / 100),
         tempo,
         duration,
+        pattern,
+        patternFeel,
         clickOptions,
         length,
-        setup: (setup) => `${t(`pattern.${setup.patternId}`)} · ${length(setup)}`,
+        setup: (setup) => `${pattern(setup.patternId)} · ${length(setup)}`,
         route: ({ kind, label }) => label || t(`route.${kind}`),
         routine: (routine) => (routine.builtIn ? t(`routines.${routine.id}`) : routine.name),
         shortDate: dates({ month: 'short', day: 'numeric' }),

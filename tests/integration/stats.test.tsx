@@ -121,10 +121,10 @@ it('folds the records of many patterns', async () => {
     await openStats(PATTERN_IDS.map((patternId, index) => storedRun(index, { patternId })));
     expect([texts(/^record-/).length, text('records-fold')]).toEqual([
         2,
-        expect.stringContaining('Show all (11)'),
+        expect.stringContaining('Show all (21)'),
     ]);
     await press('records-fold');
-    expect(texts(/^record-/)).toHaveLength(11);
+    expect(texts(/^record-/)).toHaveLength(21);
 });
 
 it('keeps records with click options apart, and labels them and their runs', async () => {

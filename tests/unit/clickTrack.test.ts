@@ -20,14 +20,23 @@ describe.each([
     [240, 48_000],
 ])('at %i BPM and %i Hz', (bpm, sampleRate) => {
     it.each(PATTERN_IDS)('every click of %s starts within one sample of its time', (patternId) => {
-        const { meterNum, meterDen, notes } = patternOf({ patternId });
+        const { meterNum, meterDen, notes, bars, hasPulseTick } = patternOf({ patternId });
+        const soundsIn = (bar) =>
+            [
+                ...new Set([
+                    ...notes
+                        .filter((note) => note.bar === bar % bars)
+                        .map(({ quarters: at }) => at),
+                    ...(hasPulseTick ? [0, 1, 2, 3] : []),
+                ]),
+            ].sort();
         const quarters = [
             0,
             1,
             2,
             3,
             ...[0, 1].flatMap((bar) =>
-                notes.map(({ quarters: at }) => 4 + (bar * meterNum * 4) / meterDen + at),
+                soundsIn(bar).map((at) => 4 + (bar * meterNum * 4) / meterDen + at),
             ),
         ];
         const { onsets } = readWav(piecesOf({ patternId, bpm, bars: 2 }, sampleRate));

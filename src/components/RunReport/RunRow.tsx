@@ -16,11 +16,11 @@ export const RunRow = ({
     ...rest
 }: TouchableProps & { run: Run; note: string }): ReactElement => {
     const st = useReportStyles();
-    const { t, format } = useI18n();
+    const { format } = useI18n();
     const accuracyPct = runAccuracy(run);
     return (
         <ListRow
-            title={`${format.accuracy(accuracyPct)} · ${t(`pattern.${run.patternId}`)}`}
+            title={`${format.accuracy(accuracyPct)} · ${format.pattern(run.patternId)}`}
             detail={format.length(run)}
             leading={
                 <Typography size="display" tone="accent" style={st.rowGrade}>

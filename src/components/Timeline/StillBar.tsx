@@ -82,7 +82,7 @@ export const StillBar = ({
     silence,
 }: StillBarProps): ReactElement => {
     const st = useTimelineStyles();
-    const { t } = useI18n();
+    const { format } = useI18n();
     const { pattern, setup } = schedule;
     const patternBar = bar % pattern.bars;
     return (
@@ -90,7 +90,7 @@ export const StillBar = ({
             isStill
             pattern={pattern}
             silence={silence}
-            caption={t(`patternFeel.${setup.patternId}`)}
+            caption={format.patternFeel(setup.patternId)}
         >
             {(geometry) => (
                 <>

@@ -25,11 +25,11 @@ interface PatternRowProps extends TouchableProps {
 }
 
 const PatternRow = ({ patternId, isStacked, ...rest }: PatternRowProps): ReactElement => {
-    const { t } = useI18n();
+    const { format } = useI18n();
     return (
         <ListRow
-            title={t(`pattern.${patternId}`)}
-            detail={t(`patternFeel.${patternId}`)}
+            title={format.pattern(patternId)}
+            detail={format.patternFeel(patternId)}
             leading={!isStacked && <PatternSketch patternId={patternId} width={68} />}
             isLocked={useLocks().isLocked({ patternId })}
             {...rest}
@@ -55,7 +55,7 @@ export const PatternPicker = ({
     testID,
 }: PatternPickerProps): ReactElement => {
     const st = usePatternStyles();
-    const { t } = useI18n();
+    const { t, format } = useI18n();
     const { unlessLocked } = useLocks();
     const { width, fontScale } = useWindowDimensions();
     const isSideBySide = useIsSideBySide();
@@ -94,7 +94,7 @@ export const PatternPicker = ({
                         isFilled={isPlaying}
                         icon={isPlaying ? 'stop' : 'volume-medium-outline'}
                         label={t(isPlaying ? 'preview.stop' : 'preview.play', {
-                            name: t(`pattern.${patternId}`),
+                            name: format.pattern(patternId),
                         })}
                         testID={`preview-${patternId}`}
                         onPress={() => preview.toggle(patternId)}

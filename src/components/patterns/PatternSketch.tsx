@@ -20,6 +20,7 @@ interface PatternSketchProps {
 const NOTES_HEIGHT = 30;
 const CLICKS_HEIGHT = 12;
 const EDGE = 4;
+const DOT_RADII = { strong: 3.5, plain: 2.5, tick: 1.25 };
 
 /** One bar of a pattern: a stroke for each beat, taller where it is accented. */
 export const PatternSketch = ({
@@ -40,9 +41,7 @@ export const PatternSketch = ({
             .map(({ quarters }) => upright(xOf(quarters), base, base - height))
             .join('');
     const dots = (clicks ?? [])
-        .map(({ quarters, isAccent }) =>
-            dot(xOf(quarters), CLICKS_HEIGHT / 2, isAccent ? 3.5 : 2.5),
-        )
+        .map(({ quarters, accent }) => dot(xOf(quarters), CLICKS_HEIGHT / 2, DOT_RADII[accent]))
         .join('');
     return (
         <Svg width={width} height={top + NOTES_HEIGHT} aria-hidden>

@@ -1,8 +1,11 @@
 export const CLICK_SOUNDS = ['wood', 'beep', 'rim'] as const;
 export type ClickSound = (typeof CLICK_SOUNDS)[number];
 
-/** `downbeat` is beat 1 in Learn, and `tap` the player's own tap in a replay. */
-export type Accent = 'countIn' | 'downbeat' | 'strong' | 'plain' | 'tap';
+/**
+ * `downbeat` is beat 1 in Learn, `tick` marks a pulse that has no note, and `tap` is the player's own
+ * tap in a replay.
+ */
+export type Accent = 'countIn' | 'downbeat' | 'strong' | 'plain' | 'tick' | 'tap';
 
 export interface Click {
     timeMs: number;
@@ -46,6 +49,7 @@ const VOICES: Record<Accent, { pitch: number; level: number }> = {
     plain: { pitch: 1, level: 0.7 },
     strong: { pitch: 1.5, level: 0.95 },
     downbeat: { pitch: 2, level: 1 },
+    tick: { pitch: 0.6, level: 0.25 },
     tap: { pitch: 0.4, level: 0.7 },
 };
 

@@ -1,3 +1,5 @@
+import { range } from '../utils/numbers';
+
 export interface Meter {
     meterNum: number;
     meterDen: 4 | 8;
@@ -10,6 +12,9 @@ const SUBDIVISIONS = { 0: 'beat', 3: 'e', 4: 'trip', 6: 'and', 8: 'let', 9: 'a' 
 
 /** As English-speaking musicians count: "1 e and a", and "1 trip let". */
 export type Subdivision = (typeof SUBDIVISIONS)[keyof typeof SUBDIVISIONS];
+
+const subdivisionAt = (cell: number, cells: number): Subdivision =>
+    SUBDIVISIONS[((12 * cell) / cells) as keyof typeof SUBDIVISIONS];
 
 /** A note as it is written. The last sixteenth of 4/4 is the "a" of count 4. */
 export interface WrittenNote {
@@ -44,8 +49,7 @@ export const readRhythm = (meter: Meter, cells: string): Rhythm => {
                       quarters:
                           ((index * signs.length + cell) * 4) / (signs.length * meter.meterDen),
                       count: index + 1,
-                      subdivision:
-                          SUBDIVISIONS[((12 * cell) / signs.length) as keyof typeof SUBDIVISIONS],
+                      subdivision: subdivisionAt(cell, signs.length),
                       isAccent: sign === 'X',
                   },
         );
@@ -75,3 +79,24 @@ export const stepsInQuarters = (rhythm: Rhythm): number[] => {
     const starts = notes.map(({ bar, quarters }) => bar * barQuarters + quarters);
     return starts.map((at, index) => (starts.at(index + 1) ?? bars * barQuarters + starts[0]) - at);
 };
+
+/** The signs of one count, in the fewest cells that hold its notes. */
+const signsOf = (notes: readonly WrittenNote[]): string => {
+    const splits = [1, 2, 3, 4].map((cells) =>
+        range(cells).map((cell) =>
+            notes.find(({ subdivision }) => subdivision === subdivisionAt(cell, cells)),
+        ),
+    );
+    return (splits.find((split) => notes.every((note) => split.includes(note))) ?? [])
+        .map((note) => (note ? (note.isAccent ? 'X' : 'x') : '-'))
+        .join('');
+};
+
+/** The reverse of `readRhythm`: the signs of each count of each bar. */
+export const cellsOf = (rhythm: Rhythm): string[][] =>
+    range(rhythm.bars).map((bar) => {
+        const notes = notesInBar(rhythm, bar);
+        return range(rhythm.meterNum).map((index) =>
+            signsOf(notes.filter(({ count }) => count === index + 1)),
+        );
+    });

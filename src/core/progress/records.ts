@@ -28,8 +28,13 @@ export interface PatternRecords {
     cleanBpm: number | null;
 }
 
+/** The built-in patterns, and then any other rhythm that holds a record. */
+const patternsOf = (bests: BestRecords): PatternId[] => [
+    ...new Set([...PATTERN_IDS, ...Object.values(bests).map(({ setup }) => setup.patternId)]),
+];
+
 export const recordsByPattern = (bests: BestRecords): PatternRecords[] =>
-    PATTERN_IDS.flatMap((patternId) => {
+    patternsOf(bests).flatMap((patternId) => {
         const records = Object.values(bests)
             .filter(({ setup }) => setup.patternId === patternId)
             .sort((a, b) => b.setup.bpm - a.setup.bpm);

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import type { Accent } from '../audio/clickSounds';
 import { range, sum } from '../utils/numbers';
 import { patternOf, type Pattern } from '../patterns/patterns';
 import { notesInBar } from '../patterns/rhythm';
@@ -18,37 +19,45 @@ export const PHRASE_BARS = 4;
 export interface BarClick {
     /** From the start of the bar. */
     quarters: number;
-    isAccent: boolean;
+    accent: Extract<Accent, 'strong' | 'plain' | 'tick'>;
 }
 
 export const canClickOn = ({ meterNum, meterDen }: Pattern, clickOn: ClickOn): boolean =>
     clickOn !== 'backbeat' || (meterNum === 4 && meterDen === 4);
 
+const clickAt = (quarters: number, isAccent: boolean): BarClick => ({
+    quarters,
+    accent: isAccent ? 'strong' : 'plain',
+});
+
 /** Each quarter note in x/4, whether or not a note falls there, and each group's first note in x/8. */
 const pulseOf = ({ meterNum, meterDen, grouping }: Pattern): BarClick[] => {
     const groupStarts = grouping.map((_, group) => sum(grouping.slice(0, group)));
     return meterDen === 4
-        ? range(meterNum).map((quarters) => ({
-              quarters,
-              isAccent: groupStarts.includes(quarters),
-          }))
-        : groupStarts.map((eighths) => ({ quarters: eighths / 2, isAccent: eighths === 0 }));
+        ? range(meterNum).map((quarters) => clickAt(quarters, groupStarts.includes(quarters)))
+        : groupStarts.map((eighths) => clickAt(eighths / 2, eighths === 0));
+};
+
+/** Without the ticks, offbeats would sound like beats. */
+const notesAndTicks = (pattern: Pattern, bar: number): BarClick[] => {
+    const notes = notesInBar(pattern, bar).map((note) => clickAt(note.quarters, note.isAccent));
+    const ticks = (pattern.hasPulseTick ? pulseOf(pattern) : [])
+        .filter(({ quarters }) => !notes.some((note) => note.quarters === quarters))
+        .map(({ quarters }): BarClick => ({ quarters, accent: 'tick' }));
+    return [...notes, ...ticks].sort((a, b) => a.quarters - b.quarters);
 };
 
 /** What sounds in a bar that is not silent. */
 export const barClicks = (pattern: Pattern, bar: number, clickOn: ClickOn = 'note'): BarClick[] => {
     switch (clickOn) {
         case 'note':
-            return notesInBar(pattern, bar).map(({ quarters, isAccent }) => ({
-                quarters,
-                isAccent,
-            }));
+            return notesAndTicks(pattern, bar);
         case 'pulse':
             return pulseOf(pattern);
         case 'backbeat':
-            return [1, 3].map((quarters) => ({ quarters, isAccent: false }));
+            return [1, 3].map((quarters) => clickAt(quarters, false));
         case 'bar':
-            return [{ quarters: 0, isAccent: true }];
+            return [clickAt(0, true)];
     }
 };
 

@@ -86,9 +86,9 @@ export const clicksOf = ({
     const clicks = range(bars)
         .filter((bar) => !isSilentBar(setup, bar))
         .flatMap((bar) =>
-            barClicks(pattern, bar, setup.clickOn).map(({ quarters, isAccent }): Click => ({
+            barClicks(pattern, bar, setup.clickOn).map(({ quarters, accent }): Click => ({
                 timeMs: bar * barMs + quarters * quarterMs,
-                accent: isAccent ? 'strong' : 'plain',
+                accent,
             })),
         );
     // A run that ends in silence closes on the next downbeat, which tells how far off the player came back.

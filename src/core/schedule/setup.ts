@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { wholeSchema, type Schema } from '../utils/parsing';
-import { PATTERN_IDS, patternOf } from '../patterns/patterns';
+import { patternOf, readPatternId } from '../patterns/patterns';
 import { notesBeforeBar, quartersPerBar } from '../patterns/rhythm';
 
 export interface Limits {
@@ -15,9 +15,18 @@ export const BAR_LIMITS: Limits = { min: 1, max: 64 };
 export const wholeWithin = ({ min, max }: Limits): Schema<number> =>
     v.pipe(wholeSchema, v.minValue(min), v.maxValue(max));
 
+export const patternIdSchema = v.pipe(
+    v.string(),
+    v.rawTransform(({ dataset, addIssue, NEVER }) => {
+        const id = readPatternId(dataset.value);
+        if (id === null) addIssue();
+        return id ?? NEVER;
+    }),
+);
+
 /** The one list of a setup's fields. Storage, routines, records and share codes all follow it. */
 export const setupSchema = v.object({
-    patternId: v.picklist(PATTERN_IDS),
+    patternId: patternIdSchema,
     /** Counts quarter notes in every meter. */
     bpm: wholeWithin(BPM_LIMITS),
     bars: wholeWithin(BAR_LIMITS),

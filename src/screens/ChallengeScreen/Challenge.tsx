@@ -29,7 +29,7 @@ const Preview = ({ shadow }: { shadow: Shadow }): ReactElement => {
     return (
         <Card testID="challenge-preview">
             <Row>
-                <Captioned title={t(`pattern.${shadow.patternId}`)} detail={format.length(shadow)}>
+                <Captioned title={format.pattern(shadow.patternId)} detail={format.length(shadow)}>
                     <Hint>{`${t('common.accuracy')}: ${format.accuracy(accuracyPct)}`}</Hint>
                 </Captioned>
                 <Typography size="grade" tone="accent" testID="challenge-grade">

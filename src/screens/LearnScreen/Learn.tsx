@@ -26,14 +26,14 @@ import { useLearnSession } from './useLearnSession';
 /** Home's setup on a loop, to hear and to tap along with. Nothing here is scored or saved. */
 export const Learn = ({ navigation }: ScreenProps<'Learn'>): ReactElement | null => {
     const st = useLearnStyles();
-    const { t } = useI18n();
+    const { t, format } = useI18n();
     const { isLocked, unlessLocked } = useLocks();
     const isDrawable = useIsDrawable();
     const setup = usePreferences((state) => state.setup);
     // A browser's Forward button can reopen this screen after Pro has lapsed.
     const { loop, cause, start, pause } = useLearnSession(setup, !isLocked(setup));
 
-    const title = t(`pattern.${setup.patternId}`);
+    const title = format.pattern(setup.patternId);
     const startButton = (
         <PillButton
             look="primary"

@@ -73,7 +73,7 @@ export const Play = ({
     }
     return (
         <RunStage
-            title={routine ? format.routine(routine) : t(`pattern.${setup.patternId}`)}
+            title={routine ? format.routine(routine) : format.pattern(setup.patternId)}
             step={step}
             setup={setup}
             stage={stage}

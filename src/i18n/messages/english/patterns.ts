@@ -11,6 +11,16 @@ export const patterns = {
         '6-8': 'Compound 6/8',
         '7-8': '7/8',
         '9-8': 'Balkan 9/8',
+        eighths: 'Eighths',
+        offbeats: 'Offbeats',
+        triplets: 'Triplets',
+        sixteenths: 'Sixteenths',
+        swing: 'Swing Ride',
+        tresillo: 'Tresillo',
+        clave: 'Son Clave 3-2',
+        bossa: 'Bossa Nova',
+        salsa: 'Salsa Step',
+        'cha-cha': 'Cha-Cha',
     },
     // What each pattern is, in one line of up to about 34 letters. Short and long are notes or groups.
     patternFeel: {
@@ -25,6 +35,16 @@ export const patterns = {
         '6-8': 'Two pulses of three: 3 + 3',
         '7-8': 'Short, short, long: 2 + 2 + 3',
         '9-8': 'Three short, one long: 2 + 2 + 2 + 3',
+        eighths: 'Two even notes to a beat',
+        offbeats: 'Only between the beats',
+        triplets: 'Three even notes to a beat',
+        sixteenths: 'Four even notes to a beat',
+        swing: 'Jazz cymbal, leaning on 2 and 4',
+        tresillo: 'Long, long, short: 3 + 3 + 2',
+        clave: 'Two bars: three notes, then two',
+        bossa: 'The clave, with its last note later',
+        salsa: 'Quick, quick, slow',
+        'cha-cha': 'One, two, three, cha-cha',
     },
     // The syllables that musicians say between the numbers, printed under the notes: "1 e & a" for
     // sixteenths and "1 trip let" for triplets. Use the language's own: 1 or 2 letters for the first
@@ -65,5 +85,8 @@ export const patterns = {
         silenceHint: 'Keep tapping through the silence. Every note is still scored.',
         tooShort: 'This run ends before its first silent bar.',
         picture: 'Dots are clicks. Strokes are the notes that you tap.',
+    },
+    rhythm: {
+        unnamed: 'Rhythm in {{meter}}',
     },
 };

@@ -54,7 +54,7 @@ export const RunStage = ({
                       <RunTimeline
                           attempt={stage.attempt}
                           shadow={shadow}
-                          caption={step && t(`pattern.${setup.patternId}`)}
+                          caption={step && format.pattern(setup.patternId)}
                       />
                   ),
                   footnote: <OffsetMeter live={stage.attempt.live} />,

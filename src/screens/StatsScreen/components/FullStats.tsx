@@ -75,7 +75,7 @@ export const FullStats = ({
                 {cleanTempos.length === 0 && <Hint>{t('stats.noCleanTempo')}</Hint>}
                 {cleanTempos.map(({ patternId, cleanBpm }) => (
                     <Row key={patternId} accessible style={st.spread}>
-                        <Typography>{t(`pattern.${patternId}`)}</Typography>
+                        <Typography>{format.pattern(patternId)}</Typography>
                         <Typography size="strong" testID={`clean-tempo-${patternId}`}>
                             {format.tempo(cleanBpm)}
                         </Typography>

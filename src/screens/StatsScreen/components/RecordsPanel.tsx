@@ -27,7 +27,7 @@ export const RecordsPanel = ({ records }: { records: PatternRecords[] }): ReactE
             {records.length === 0 && <Hint>{t('stats.noRecords')}</Hint>}
             {shown.map(({ patternId, records: bests }) => (
                 <Column key={patternId} style={st.records}>
-                    <Typography size="strong">{t(`pattern.${patternId}`)}</Typography>
+                    <Typography size="strong">{format.pattern(patternId)}</Typography>
                     <FlatList
                         horizontal
                         tabIndex={0}

@@ -1,0 +1,56 @@
+import { range, sum } from '../utils/numbers';
+import { cellsOf, readRhythm, type Meter, type Rhythm } from './rhythm';
+
+/** A rhythm written out, such as `4/4:X,-x,-,x|-,x,x,-`. See docs/share-codes.md. */
+export type RhythmText = `${string}:${string}`;
+
+export const MAX_RHYTHM_BARS = 4;
+
+/** By the meter's lower number: how many counts a bar has, and into how many cells a count is split. */
+export const METER_LIMITS = {
+    4: { min: 2, max: 7, cells: 4 },
+    8: { min: 3, max: 12, cells: 2 },
+} as const;
+
+/** Nothing valid is longer, so a long text is refused before it is looked at. */
+const MAX_TEXT_LENGTH = 200;
+
+const TEXT_FORM = /^(\d\/4|[23](?:\+[23])*\/8):([xX,|-]+)$/;
+
+/** "4/4", or with its groups "2+2+3/8". */
+export const meterText = ({ meterNum, meterDen, grouping }: Meter): string =>
+    `${meterDen === 8 ? grouping.join('+') : meterNum}/${meterDen}`;
+
+export const meterOf = (grouping: readonly number[], meterDen: Meter['meterDen']): Meter => ({
+    meterNum: sum(grouping),
+    meterDen,
+    grouping,
+});
+
+/** Null where the text is malformed or past a limit. */
+export const parseRhythm = (text: string): Rhythm | null => {
+    const parts = text.length <= MAX_TEXT_LENGTH && TEXT_FORM.exec(text);
+    if (!parts) return null;
+    const [groups, lower] = parts[1].split('/');
+    const meter = meterOf(groups.split('+').map(Number), lower === '8' ? 8 : 4);
+    const limits = METER_LIMITS[meter.meterDen];
+    const bars = parts[2].split('|').map((bar) => bar.split(','));
+    const isValid =
+        meter.meterNum >= limits.min &&
+        meter.meterNum <= limits.max &&
+        bars.length <= MAX_RHYTHM_BARS &&
+        bars.every((counts) => counts.length === meter.meterNum) &&
+        bars.flat().every(({ length }) => length >= 1 && length <= limits.cells) &&
+        /x/i.test(bars[0].join());
+    return isValid ? readRhythm(meter, parts[2]) : null;
+};
+
+/** Its one spelling: each count in its fewest cells, and repeated bars once. */
+export const writeRhythm = (rhythm: Rhythm): RhythmText => {
+    const bars = cellsOf(rhythm).map((counts) => counts.join(','));
+    const period = range(bars.length + 1).find(
+        (length) =>
+            bars.length % length === 0 && bars.every((bar, index) => bar === bars[index % length]),
+    );
+    return `${meterText(rhythm)}:${bars.slice(0, period).join('|')}`;
+};
