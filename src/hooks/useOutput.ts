@@ -1,9 +1,4 @@
-import {
-    calibratedProfile,
-    delayOf,
-    pickedRoute,
-    type OutputRoute,
-} from '@/core/calibration/latency';
+import { calibratedProfile, pickedRoute, type OutputRoute } from '@/core/calibration/latency';
 
 import { useCalibrationAge } from './useCalibrationAge';
 import { useI18n } from './useI18n';
@@ -23,17 +18,18 @@ export const useOutput = (other?: OutputRoute): Output => {
     const { t, format } = useI18n();
     const ageOf = useCalibrationAge();
     const [pickedOutput] = usePreference('pickedOutput');
+    const [input] = usePreference('input');
     const systemRoute = useSystemOutput((state) => state.systemRoute);
     const profiles = useProfiles((state) => state.items);
     const route = other ?? systemRoute ?? pickedRoute(pickedOutput);
-    const profile = calibratedProfile(profiles, route.id);
+    const profile = calibratedProfile(profiles, route.id, input);
     return {
         route,
         isPickedByHand: systemRoute === null,
         isCalibrated: profile !== undefined,
         name: format.route(route),
         status: profile
-            ? `${t('route.calibrated', { offset: format.ms(delayOf(profiles, profile)) })} · ${ageOf(profile)}`
+            ? `${t('route.calibrated', { offset: format.ms(profile.offsetMs) })} · ${ageOf(profile)}`
             : t('route.uncalibrated'),
     };
 };

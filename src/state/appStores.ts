@@ -119,7 +119,11 @@ export const createAppStores = (services: Services): AppStores => {
             const playback = startPlayback(services.createClock(), services.routes, {
                 sound: preferences.getState().clickSound,
                 calibrationMs: () =>
-                    calibrationOf(profiles.getState().items, currentRoute().id) ?? 0,
+                    calibrationOf(
+                        profiles.getState().items,
+                        currentRoute().id,
+                        preferences.getState().input,
+                    ) ?? 0,
                 ...request,
                 onEnd: () => {
                     resume();

@@ -1,5 +1,5 @@
 import { CALIBRATION_LIMITS } from '@/core/calibration/tapAlong';
-import { hidesHabit } from '@/core/calibration/latency';
+import { hidesLead } from '@/core/calibration/lead';
 import { localDay } from '@/core/progress/practice';
 import type { Run } from '@/core/runs/run';
 import { clicksOf, scheduleBeats, type BeatSchedule } from '@/core/schedule/schedule';
@@ -72,7 +72,7 @@ export const startAttempt = (
             latencyMsUsed: take.playback.latencyMs,
             clockErrorMs: take.playback.clockErrorMs(),
             routeId: route.id,
-            isDriftRelative: hidesHabit(stores.profiles.getState().items, route.id),
+            isDriftRelative: hidesLead(stores.profiles.getState().items, route.id, take.input),
         });
     };
     const take = startTake(stores, {

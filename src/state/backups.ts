@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { LatencyProfile } from '@/core/calibration/latency';
+import { isCalibration, profileIdOf } from '@/core/calibration/latency';
 import { localDay } from '@/core/progress/practice';
 import { isKeptRun } from '@/core/progress/summary';
 import { askToKeepData } from '@/services/browser/page';
@@ -64,10 +64,6 @@ const LARGEST_FILE_BYTES = 50_000_000;
 
 const failed = (fault: BackupFault): BackupOutcome => ({ name: 'failed', fault });
 
-/** An `auto` profile is the system's figure for one device, and no calibration. */
-const calibrationsIn = (profiles: readonly LatencyProfile[] = []): LatencyProfile[] =>
-    profiles.filter(({ source }) => source === 'calibration');
-
 const halves = (onProgress: OnProgress): [OnProgress, OnProgress] => [
     (share) => onProgress(share / 2),
     (share) => onProgress((1 + share) / 2),
@@ -97,7 +93,7 @@ export const createBackups = ({
         return {
             data: {
                 choices: choicesOf(preferences.getState()),
-                calibrations: calibrationsIn(profiles?.items),
+                calibrations: profiles?.items.filter(isCalibration) ?? [],
                 routines: routines?.items ?? [],
                 entries: distinctEntries([...(runs?.entries ?? []), ...unsaved]),
             },
@@ -118,7 +114,7 @@ export const createBackups = ({
                 setup: { ...stored.setup, ...setup },
             }));
         for (const profile of calibrations)
-            await collections.profiles.update(profile.routeId, () => profile);
+            await collections.profiles.update(profileIdOf(profile), () => profile);
         for (const routine of Object.values(routines).flat())
             await collections.routines.update(routine.id, () => routine);
         await log.addAll(entries, onProgress);
@@ -145,8 +141,7 @@ export const createBackups = ({
 
     const preview = async (text: string, onProgress: OnProgress): Promise<BackupOutcome> => {
         const [onParsed, onRead] = halves(onProgress);
-        const contents = await readBackup(text, onParsed);
-        const backup = { ...contents, calibrations: calibrationsIn(contents.calibrations) };
+        const backup = await readBackup(text, onParsed);
         const device = await readDevice(onRead);
         if (device.didFail) return failed('storeUnread');
         const additions = additionsFrom(backup, device.data);

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { profileFor, type LatencyProfile, type OutputRoute } from '@/core/calibration/latency';
-
+import type { LatencyProfile, OutputRoute } from '@/core/calibration/latency';
+import { automaticProfile } from '@/core/calibration/profiles';
 import type { RouteSource } from '@/services/route/routeSource';
 
 import type { CollectionState } from './collectionStore';
@@ -23,7 +23,7 @@ export const createOutputStore = (
             if (route?.id === get().systemRoute?.id) return;
             set({ systemRoute: route });
             if (typeof route?.reportedLatencyMs !== 'number') return;
-            const automatic = profileFor(route, route.reportedLatencyMs, 'auto');
+            const automatic = automaticProfile(route, route.reportedLatencyMs);
             void profiles.getState().update(route.id, (stored = automatic) => stored);
         },
     }));

@@ -11,7 +11,7 @@ import { createCollection, type Collection } from './collection';
 import type { StoredFormat } from './envelope';
 import type { KeyValueStore } from './keyValue';
 import { PREFERENCES_FORMAT, rejoinPreferences, type Preferences } from './preferencesFormat';
-import { PROFILE_FORMAT } from './profileFormat';
+import { createProfileCollection } from './profileCollection';
 import { knownItems } from './unknownValues';
 
 /** The id in a collection that holds a single item. */
@@ -53,7 +53,7 @@ export interface Collections {
 
 export const createCollections = (store: KeyValueStore): Collections => ({
     preferences: createCollection(store, 'settings', PREFERENCES_FORMAT, rejoinPreferences),
-    profiles: createCollection(store, 'profile', PROFILE_FORMAT),
+    profiles: createProfileCollection(store),
     routines: createCollection(store, 'routine', ROUTINE_FORMAT),
     entitlement: createCollection(store, 'entitlement', ENTITLEMENT_FORMAT),
 });

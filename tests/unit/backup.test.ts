@@ -26,7 +26,9 @@ const profile = (kind, offsetMs, source = 'calibration') => ({
     routeId: `picked:${kind}`,
     kind,
     label: '',
+    input: 'touch',
     offsetMs,
+    leadMs: null,
     measuredAt: timeOf(1),
     source,
 });

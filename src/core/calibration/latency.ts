@@ -1,5 +1,4 @@
-import { CALIBRATION_LIMITS } from './tapAlong';
-import { clamp, roundMs } from '../utils/numbers';
+import type { Input } from '../input/inputs';
 
 export const ROUTE_KINDS = ['speaker', 'wired', 'bluetooth', 'other'] as const;
 export type RouteKind = (typeof ROUTE_KINDS)[number];
@@ -18,17 +17,29 @@ export interface OutputRoute {
     reportedLatencyMs: number | null;
 }
 
+/** Tapping along is `calibration`. An `auto` profile is only for display: the clock has counted it. */
+export const PROFILE_SOURCES = ['auto', 'calibration', 'measured'] as const;
+
+/** The delay of one output with one input. */
 export interface LatencyProfile {
     routeId: string;
     kind: RouteKind;
     label: string;
-    /** What was measured, held within the limits. `delayOf` gives what is taken off. */
+    input: Input;
+    /** What runs take off. */
     offsetMs: number;
-    /** The signed median of the calibration's taps. Format 1 did not keep it. */
+    /** The signed median of the taps, where the player has tapped along. Format 1 did not keep it. */
     medianMs?: number;
+    /**
+     * How far ahead of the click those taps were: the delay less their median. The speaker shows it,
+     * and other outputs have it added. Null while it is unknown.
+     */
+    leadMs: number | null;
     measuredAt: string;
-    source: 'auto' | 'calibration';
+    source: (typeof PROFILE_SOURCES)[number];
 }
+
+type Profiles = readonly LatencyProfile[];
 
 export const pickedRoute = (kind: PickedKind): OutputRoute => ({
     id: `picked:${kind}`,
@@ -37,66 +48,28 @@ export const pickedRoute = (kind: PickedKind): OutputRoute => ({
     reportedLatencyMs: null,
 });
 
-const withinLimits = (ms: number): number =>
-    clamp(roundMs(ms), CALIBRATION_LIMITS.min, CALIBRATION_LIMITS.max);
+/** Touch goes by the route's id alone, as it did before there were other inputs. */
+export const profileIdOf = ({ routeId, input }: LatencyProfile): string =>
+    input === 'touch' ? routeId : `${input}/${routeId}`;
 
-export const profileFor = (
-    { id, kind, label }: OutputRoute,
-    measuredMs: number,
-    source: LatencyProfile['source'],
-): LatencyProfile => ({
-    routeId: id,
-    kind,
-    label,
-    offsetMs: withinLimits(measuredMs),
-    medianMs: source === 'calibration' ? roundMs(measuredMs) : undefined,
-    measuredAt: new Date().toISOString(),
-    source,
-});
+export const isCalibration = ({ source }: LatencyProfile): boolean => source !== 'auto';
 
-/** An `auto` profile is not a calibration. It is for display: the clock has counted it. */
+/** The output's calibration with this very input. Without one, it counts as uncalibrated. */
 export const calibratedProfile = (
-    profiles: readonly LatencyProfile[],
+    profiles: Profiles,
     routeId: string,
+    input: Input,
 ): LatencyProfile | undefined =>
-    profiles.find((profile) => profile.routeId === routeId && profile.source === 'calibration');
+    profiles.find((own) => own.routeId === routeId && own.input === input && isCalibration(own));
 
-/** How far ahead of the click the player taps, as measured on the speaker. Null until it has been. */
-export const habitOf = (profiles: readonly LatencyProfile[]): number | null => {
-    const medianMs = profiles
-        .filter(({ kind, medianMs }) => kind === 'speaker' && medianMs !== undefined)
-        .sort((a, b) => Date.parse(b.measuredAt) - Date.parse(a.measuredAt))
-        .at(0)?.medianMs;
-    return medianMs === undefined ? null : Math.max(0, -medianMs);
-};
-
-/**
- * What runs on the profile's output take off. A median measured on any output but the speaker is the
- * delay less the player's habit, so the habit is added back, whichever of the two was measured first.
- */
-export const delayOf = (
-    profiles: readonly LatencyProfile[],
-    { kind, offsetMs, medianMs }: LatencyProfile,
-): number =>
-    kind === 'speaker' || medianMs === undefined
-        ? offsetMs
-        : withinLimits(medianMs + (habitOf(profiles) ?? 0));
-
-/** The delay that the route is calibrated to, or null. */
-export const calibrationOf = (
-    profiles: readonly LatencyProfile[],
+/** The calibration that runs use: the input's own, or else that of touch. */
+export const appliedProfile = (
+    profiles: Profiles,
     routeId: string,
-): number | null => {
-    const profile = calibratedProfile(profiles, routeId);
-    return profile ? delayOf(profiles, profile) : null;
-};
+    input: Input,
+): LatencyProfile | undefined =>
+    calibratedProfile(profiles, routeId, input) ?? calibratedProfile(profiles, routeId, 'touch');
 
-/** Whether the route's calibration takes off the player's own habit along with the output's delay. */
-export const hidesHabit = (profiles: readonly LatencyProfile[], routeId: string): boolean => {
-    const profile = calibratedProfile(profiles, routeId);
-    return (
-        profile !== undefined &&
-        profile.kind !== 'speaker' &&
-        (profile.medianMs === undefined || habitOf(profiles) === null)
-    );
-};
+/** The delay that runs take off, or null where there is no calibration to use. */
+export const calibrationOf = (profiles: Profiles, routeId: string, input: Input): number | null =>
+    appliedProfile(profiles, routeId, input)?.offsetMs ?? null;

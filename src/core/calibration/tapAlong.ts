@@ -1,5 +1,5 @@
 import type { Click } from '../audio/clickSounds';
-import { clamp, median, range, roundMs, SPREAD_PER_WOBBLE, sum } from '../utils/numbers';
+import { median, range, roundMs, SPREAD_PER_WOBBLE, sum } from '../utils/numbers';
 import type { Limits } from '../schedule/setup';
 
 const INTERVAL_MS = 600;
@@ -29,8 +29,6 @@ export interface Measurement {
     outcome: 'measured';
     /** Positive when the taps came after the click. */
     medianMs: number;
-    /** The median, brought within the limits. */
-    savedMs: number;
     /** The median distance of the taps from their median. */
     wobbleMs: number;
     /** Two standard errors of the median. */
@@ -43,12 +41,6 @@ export type Refusal =
     { outcome: 'tooFew' | 'tooUneven' } | { outcome: 'twoWays'; earlyMs: number; lateMs: number };
 
 export type CalibrationResult = Measurement | Refusal;
-
-/** No built-in speaker is this slow. */
-const SLOWEST_SPEAKER_MS = 120;
-
-export const isSlowForSpeaker = ({ medianMs }: Measurement): boolean =>
-    medianMs > SLOWEST_SPEAKER_MS;
 
 export const isUnsure = ({ uncertaintyMs }: Measurement): boolean => uncertaintyMs > SURE_WITHIN_MS;
 
@@ -95,6 +87,5 @@ export const measureDelay = (tapTimesMs: readonly number[]): CalibrationResult =
     const medianMs = isTrulyEarly ? earlyMs : roundMs(centreMs);
     const uncertaintyMs =
         (2 * MEDIAN_ERROR_FACTOR * SPREAD_PER_WOBBLE * wobbleMs) / Math.sqrt(taps.length);
-    const savedMs = clamp(medianMs, CALIBRATION_LIMITS.min, CALIBRATION_LIMITS.max);
-    return { outcome: 'measured', medianMs, savedMs, wobbleMs, uncertaintyMs, deviationsMs };
+    return { outcome: 'measured', medianMs, wobbleMs, uncertaintyMs, deviationsMs };
 };

@@ -6,7 +6,8 @@ import { Stopped } from '@/components/output/Stopped';
 import { Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { ErrorText } from '@/components/ui/Typography';
-import { isSlowForSpeaker, isUnsure } from '@/core/calibration/tapAlong';
+import { isSlowForSpeaker } from '@/core/calibration/lead';
+import { isUnsure } from '@/core/calibration/tapAlong';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
 
@@ -99,7 +100,7 @@ export const Calibration = ({
             const isDoubtful =
                 !stage.namedRoute &&
                 route.kind === 'speaker' &&
-                isSlowForSpeaker(stage.measurement);
+                isSlowForSpeaker(stage.measurement.medianMs);
             const doubt = firstRoute ? 'stillOther' : 'isItBluetooth';
             const shouldRetry = isUnsure(stage.measurement) || (isDoubtful && firstRoute !== null);
             return (

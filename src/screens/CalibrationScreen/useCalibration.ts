@@ -1,16 +1,13 @@
 import { useState } from 'react';
 
 import type { CalibrationResult, Measurement, Refusal } from '@/core/calibration/tapAlong';
-import {
-    habitOf,
-    pickedRoute,
-    profileFor,
-    type OutputRoute,
-    type PickedKind,
-} from '@/core/calibration/latency';
+import { pickedRoute, type OutputRoute, type PickedKind } from '@/core/calibration/latency';
+import { leadOf } from '@/core/calibration/lead';
+import { tappedProfile } from '@/core/calibration/profiles';
 import { useOutput } from '@/hooks/useOutput';
 import { usePreference, useProfiles, useStores } from '@/hooks/useStores';
 import type { StopCause } from '@/services/playback';
+import { saveCalibration } from '@/state/calibrations';
 
 export type Stage =
     | { name: 'intro' }
@@ -43,9 +40,9 @@ export interface CalibrationFlow {
 
 /** Measures an output and saves it. If that is not the speaker, and the habit is unknown, the speaker follows. */
 export const useCalibration = (hasFoundDelay: boolean, onDone: () => void): CalibrationFlow => {
-    const { currentRoute } = useStores();
+    const { currentRoute, profiles: profileStore } = useStores();
     const profiles = useProfiles((state) => state.items);
-    const updateProfile = useProfiles((state) => state.update);
+    const [input] = usePreference('input');
     const [, pickOutput] = usePreference('pickedOutput');
     const output = useOutput();
     const [stage, setStage] = useState<Stage>({ name: 'intro' });
@@ -62,13 +59,14 @@ export const useCalibration = (hasFoundDelay: boolean, onDone: () => void): Cali
 
     const save = async (): Promise<void> => {
         if (stage.name !== 'measured') return;
-        const isSaved = await updateProfile(route.id, () =>
-            profileFor(route, stage.measurement.medianMs, 'calibration'),
+        const isSaved = await saveCalibration(
+            profileStore,
+            tappedProfile(profiles, { route, input }, stage.measurement.medianMs),
         );
         if (!isSaved) return setStage({ ...stage, didSaveFail: true });
         if (firstRoute) return setStage({ name: 'summary', route: firstRoute });
         if (suggested) pickOutput(suggested);
-        if (route.kind === 'speaker' || habitOf(profiles) !== null) return onDone();
+        if (route.kind === 'speaker' || leadOf(profiles, input) !== null) return onDone();
         setFirstRoute(route);
         setStage({ name: 'intro' });
     };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { calibrationOf, hidesHabit } from '@/core/calibration/latency';
+import { calibrationOf } from '@/core/calibration/latency';
+import { hidesLead } from '@/core/calibration/lead';
 import { rescored, type Run } from '@/core/runs/run';
 import { useOutput } from '@/hooks/useOutput';
 import { useProfiles, useProgress } from '@/hooks/useStores';
@@ -18,20 +19,21 @@ export const useRescore = (run: Run, onReplaced: (run: Run) => void): RescoreOff
     const { route, isPickedByHand } = useOutput();
     // The part of the latency that is the clock's own stays as it was.
     const [clockLatencyMs] = useState(
-        () => run.latencyMsUsed - (calibrationOf(profiles, run.routeId ?? route.id) ?? 0),
+        () =>
+            run.latencyMsUsed - (calibrationOf(profiles, run.routeId ?? route.id, run.input) ?? 0),
     );
 
     // An output that is picked by hand may have been picked wrongly for the run.
     const routeId = isPickedByHand ? route.id : (run.routeId ?? route.id);
-    const delayMs = calibrationOf(profiles, routeId) ?? 0;
+    const delayMs = calibrationOf(profiles, routeId, run.input) ?? 0;
     const extraMs = clockLatencyMs + delayMs - run.latencyMsUsed;
-    if (extraMs === 0) return null;
+    if (extraMs === 0 || run.isClickHeard) return null;
 
     const accept = async (): Promise<boolean> => {
         const again = {
             ...rescored(run, extraMs),
             routeId,
-            isDriftRelative: hidesHabit(profiles, routeId),
+            isDriftRelative: hidesLead(profiles, routeId, run.input),
         };
         const isReplaced = await replace(again);
         if (isReplaced) onReplaced(again);

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import { calibrationOf } from '@/core/calibration/latency';
+import { profilesToImport } from '@/core/calibration/profiles';
 import { isKeptRun } from '@/core/progress/summary';
 import type { CustomRoutine } from '@/core/routines/routines';
 import type { RunSetup } from '@/core/schedule/setup';
@@ -74,9 +74,7 @@ export const additionsFrom = (backup: PlayerData, device: PlayerData): Additions
     return {
         choices: unchosen(choices, device.choices, DEFAULT_PREFERENCES),
         setup: unchosen(setup, device.choices.setup, DEFAULT_PREFERENCES.setup),
-        calibrations: backup.calibrations.filter(
-            ({ routeId }) => calibrationOf(device.calibrations, routeId) === null,
-        ),
+        calibrations: profilesToImport(backup.calibrations, device.calibrations),
         routines: mergeRoutines(backup.routines, device.routines),
         entries: entriesNotIn(device.entries, backup.entries),
     };

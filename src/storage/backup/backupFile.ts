@@ -16,7 +16,7 @@ import {
     type StoredFormat,
 } from '../envelope';
 import { CHOICES_FORMAT, type Choices } from '../preferencesFormat';
-import { PROFILE_FORMAT } from '../profileFormat';
+import { PROFILE_FORMAT, withOwnDelays } from '../profileFormat';
 import { CHUNK_RUNS } from '../runPages';
 import { fromRow, ROWS_FORMAT, toRow } from '../runRows';
 
@@ -101,7 +101,9 @@ export const readBackup = async (text: string, onProgress?: OnProgress): Promise
     );
     return {
         choices: readPart(CHOICES_FORMAT, settings),
-        calibrations: calibrations.map((profile) => readPart(PROFILE_FORMAT, profile)),
+        calibrations: withOwnDelays(
+            calibrations.map((profile) => readPart(PROFILE_FORMAT, profile)),
+        ),
         routines: routines.map((routine) => readPart(ROUTINE_FORMAT, routine)),
         entries: (await inBatches(runs, (pages) => pages.flatMap(readEntries), onProgress)).flat(),
     };

@@ -2,15 +2,13 @@ import type { ReactElement } from 'react';
 
 import { Card, Wrap } from '@/components/ui/containers';
 import { Figure } from '@/components/ui/Figure';
-import { delayOf, habitOf, type LatencyProfile } from '@/core/calibration/latency';
+import type { LatencyProfile } from '@/core/calibration/latency';
 import { useI18n } from '@/hooks/useI18n';
-import { useProfiles } from '@/hooks/useStores';
 
 /** How the delay of an output other than the speaker is made up. */
 export const DelayParts = ({ profile }: { profile: LatencyProfile }): ReactElement => {
     const { t, format } = useI18n();
-    const profiles = useProfiles((state) => state.items);
-    const habitMs = habitOf(profiles);
+    const { leadMs } = profile;
     return (
         <Card>
             <Wrap>
@@ -21,11 +19,11 @@ export const DelayParts = ({ profile }: { profile: LatencyProfile }): ReactEleme
                 />
                 <Figure
                     label={t('calibration.partHabit')}
-                    value={format.ms(habitMs)}
+                    value={format.ms(leadMs)}
                     note={
-                        habitMs === null
+                        leadMs === null
                             ? t('calibration.habitUnknown')
-                            : habitMs > 0
+                            : leadMs > 0
                               ? t('results.driftEarly')
                               : undefined
                     }
@@ -33,7 +31,7 @@ export const DelayParts = ({ profile }: { profile: LatencyProfile }): ReactEleme
                 />
                 <Figure
                     label={t('calibration.partDelay')}
-                    value={format.ms(delayOf(profiles, profile))}
+                    value={format.ms(profile.offsetMs)}
                     testID="calibration-part-delay"
                 />
             </Wrap>

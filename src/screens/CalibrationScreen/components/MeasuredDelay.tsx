@@ -3,10 +3,11 @@ import { View } from 'react-native';
 
 import { Hint, Typography } from '@/components/ui/Typography';
 import { CALIBRATION_LIMITS, isUnsure, type Measurement } from '@/core/calibration/tapAlong';
-import { delayOf, habitOf, profileFor, type OutputRoute } from '@/core/calibration/latency';
+import type { OutputRoute } from '@/core/calibration/latency';
+import { tappedProfile } from '@/core/calibration/profiles';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useI18n } from '@/hooks/useI18n';
-import { useProfiles } from '@/hooks/useStores';
+import { usePreference, useProfiles } from '@/hooks/useStores';
 
 import { useCalibrationStyles } from '../styles';
 import { DelayParts } from './DelayParts';
@@ -35,10 +36,11 @@ export const MeasuredDelay = ({
     const st = useCalibrationStyles();
     const { t, format } = useI18n();
     const profiles = useProfiles((state) => state.items);
+    const [input] = usePreference('input');
     const { medianMs, uncertaintyMs } = measurement;
-    const profile = profileFor(route, medianMs, 'calibration');
+    const profile = tappedProfile(profiles, { route, input }, medianMs);
     const isSpeaker = route.kind === 'speaker';
-    const habitMs = isSpeaker ? 0 : (habitOf(profiles) ?? 0);
+    const leadMs = isSpeaker ? 0 : (profile.leadMs ?? 0);
     const figure = medianMs < 0 ? format.offset(medianMs) : format.ms(medianMs);
     useAnnouncement(`${t('calibration.measured')}: ${figure}`);
 
@@ -56,8 +58,8 @@ export const MeasuredDelay = ({
                 </Typography>
             )}
             <Typography isCentred testID="calibration-meaning">
-                {t(meaningKey(medianMs + habitMs), {
-                    offset: format.ms(delayOf(profiles, profile)),
+                {t(meaningKey(medianMs + leadMs), {
+                    offset: format.ms(profile.offsetMs),
                 })}
             </Typography>
             {doubt && (

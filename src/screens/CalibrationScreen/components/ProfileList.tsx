@@ -5,7 +5,7 @@ import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Card, Row } from '@/components/ui/containers';
 import { Captioned } from '@/components/ui/ListRow';
 import { useProfiles } from '@/hooks/useStores';
-import { delayOf } from '@/core/calibration/latency';
+import { profileIdOf } from '@/core/calibration/latency';
 import { useCalibrationAge } from '@/hooks/useCalibrationAge';
 import { useI18n } from '@/hooks/useI18n';
 
@@ -20,12 +20,12 @@ export const ProfileList = (): ReactElement | null => {
             {items.map((profile) => {
                 const name = format.route(profile);
                 return (
-                    <Row key={profile.routeId} testID="profile-item">
+                    <Row key={profileIdOf(profile)} testID="profile-item">
                         <Captioned
                             title={name}
                             detail={t(
                                 profile.source === 'auto' ? 'route.reported' : 'route.calibrated',
-                                { offset: format.ms(delayOf(items, profile)) },
+                                { offset: format.ms(profile.offsetMs) },
                             )}
                         >
                             <Hint>{`${format.date(new Date(profile.measuredAt))} · ${ageOf(profile)}`}</Hint>
@@ -35,7 +35,7 @@ export const ProfileList = (): ReactElement | null => {
                             question={t('calibration.removeTitle')}
                             consequence={t('calibration.removeBody', { name })}
                             testID="profile-remove"
-                            onDelete={() => remove(profile.routeId)}
+                            onDelete={() => remove(profileIdOf(profile))}
                         />
                     </Row>
                 );

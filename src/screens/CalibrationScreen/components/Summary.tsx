@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Message } from '@/components/layout/Message';
 import { ROUTE_ICONS } from '@/components/output/OutputRow';
 import { Hint, Typography } from '@/components/ui/Typography';
-import { calibratedProfile, calibrationOf, type OutputRoute } from '@/core/calibration/latency';
+import { calibratedProfile, type OutputRoute } from '@/core/calibration/latency';
 import { useI18n } from '@/hooks/useI18n';
-import { useProfiles } from '@/hooks/useStores';
+import { usePreference, useProfiles } from '@/hooks/useStores';
 
 import { DelayParts } from './DelayParts';
 
@@ -13,13 +13,14 @@ import { DelayParts } from './DelayParts';
 export const Summary = ({ route }: { route: OutputRoute }): ReactElement => {
     const { t, format } = useI18n();
     const profiles = useProfiles((state) => state.items);
-    const profile = calibratedProfile(profiles, route.id);
+    const [input] = usePreference('input');
+    const profile = calibratedProfile(profiles, route.id, input);
     const name = format.route(route);
     return (
         <>
             <Message icon={ROUTE_ICONS[route.kind]}>
                 <Hint isCentred>{`${name} · ${t('calibration.partDelay')}`}</Hint>
-                <Typography size="large">{format.ms(calibrationOf(profiles, route.id))}</Typography>
+                <Typography size="large">{format.ms(profile?.offsetMs ?? null)}</Typography>
                 <Typography size="strong" role="alert" isCentred>
                     {t('calibration.switchBack', { output: name })}
                 </Typography>
