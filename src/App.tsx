@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 
+import { PadShield } from '@/components/layout/PadShield';
 import { SnackbarProvider } from '@/components/layout/Snackbar';
 import { PressGuard } from '@/components/PressGuard/PressGuard';
 import { StoresContext } from '@/hooks/useStores';
@@ -23,7 +24,9 @@ export const RhythmTrainer = ({ services }: { services: Services }): ReactElemen
                             {/* Sheets and prompts render here, so that the boundary covers them too. */}
                             <SnackbarProvider>
                                 <Portal.Host>
-                                    <Screens />
+                                    <PadShield>
+                                        <Screens />
+                                    </PadShield>
                                 </Portal.Host>
                             </SnackbarProvider>
                         </CrashBoundary>

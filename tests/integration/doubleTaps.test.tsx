@@ -40,3 +40,19 @@ it('on a phone, shields Results for as long as a player at 40 BPM taps on', asyn
     }
     expect(shielded).toEqual([true, true, true, false]);
 });
+
+it.each([
+    ['start-run', 'pause-run'],
+    ['start-run', 'go-back'],
+    ['open-learn', 'go-back'],
+])('covers the pad’s place for a second after %s and %s', async (open, leave) => {
+    const app = await openApp();
+    await press(open);
+    await app.tapBeat(0, 0);
+    expect(isShown('pad-shield')).toBe(false);
+    await press(leave);
+    await wait(900);
+    expect(isShown('pad-shield')).toBe(true);
+    await wait(200);
+    expect(isShown('pad-shield')).toBe(false);
+});

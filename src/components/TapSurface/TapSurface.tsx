@@ -9,6 +9,7 @@ import { useI18n } from '@/hooks/useI18n';
 import { useIsLandscape } from '@/hooks/useIsShort';
 import { useServices } from '@/hooks/useStores';
 
+import { useShieldAfterwards } from '../layout/PadShield';
 import { Typography } from '../ui/Typography';
 import { usePadStyles } from './styles';
 import { useTapInput } from './useTapInput';
@@ -28,6 +29,7 @@ export const TapSurface = ({ children }: TapSurfaceProps): ReactElement => {
     const { touch } = useServices();
     const { top } = useSafeAreaInsets();
     const isLandscape = useIsLandscape();
+    useShieldAfterwards();
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
     const light = useSharedValue(0);

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { PadShield } from './PadShield';
 import { ScrollingContent } from './ScrollingContent';
 import { Snackbar } from './Snackbar';
 import { StorageNotice } from './StorageNotice';
@@ -17,8 +16,6 @@ interface ScreenLayoutProps {
     footer?: ReactNode;
     /** For content that scrolls by itself. */
     isList?: boolean;
-    /** For a screen that takes the place of the tap pad, under thumbs that are still keeping time. */
-    isAfterPad?: boolean;
     children: ReactNode;
 }
 
@@ -28,7 +25,6 @@ export const ScreenLayout = ({
     action,
     footer,
     isList,
-    isAfterPad = false,
     children,
 }: ScreenLayoutProps): ReactElement => {
     const st = useLayoutStyles();
@@ -42,7 +38,6 @@ export const ScreenLayout = ({
                 {isList ? children : <ScrollingContent>{children}</ScrollingContent>}
                 <Snackbar />
                 {footer ? <View style={st.footer}>{footer}</View> : null}
-                {isAfterPad && <PadShield />}
             </KeyboardAvoidingView>
         </SafeAreaView>
     );

@@ -80,7 +80,6 @@ export const Calibration = ({
             return (
                 <ScreenLayout
                     key="retry"
-                    isAfterPad
                     title={title}
                     footer={
                         <Wrap>
@@ -106,7 +105,6 @@ export const Calibration = ({
             return (
                 <ScreenLayout
                     key="measured"
-                    isAfterPad
                     title={title}
                     footer={
                         <>

@@ -72,7 +72,6 @@ export const Results = ({
     };
     return (
         <ScreenLayout
-            isAfterPad
             title={t('results.title')}
             footer={
                 <ReportActions

@@ -27,7 +27,6 @@ export const RoutineSummary = ({
     );
     return (
         <ScreenLayout
-            isAfterPad
             title={t('routines.summary')}
             footer={
                 <Wrap>
