@@ -15,13 +15,15 @@ import type { HeardTime } from '@/core/utils/time';
 /** What Play and Learn show. It changes on a tap or a beat, never with a frame, and not at all in a gap. */
 export interface LiveState {
     phase: 'waiting' | 'countIn' | 'playing' | 'gap';
+    /** Until the clock can be trusted after a change of tempo, taps are not rated. */
+    isSettling: boolean;
     /** 4, 3, 2, 1. */
     countIn: number;
     /** From 0. */
     bar: number;
     /** How many whole bars can no longer be hit. */
     closedBars: number;
-    /** An untapped beat is a miss from this one on. */
+    /** An untapped beat is a miss from this one on. Infinity while the player is waited for. */
     firstOwedBeat: number;
     /** How many beats there are up to the last miss, and with it. */
     beatsToLastMiss: number;
@@ -49,17 +51,28 @@ const KEPT_VERDICTS = 6;
 const FRESH_MISS_MS = 700;
 const COMEBACK_MS = 3000;
 
-/** With `waitsForPlayer`, no beat is missed before the first tap. */
-export const createLiveRun = (schedule: BeatSchedule, { waitsForPlayer = false } = {}): LiveRun => {
+interface LiveRunOptions {
+    /** No beat is missed before the first tap, nor once the player has only listened for a bar. */
+    waitsForPlayer?: boolean;
+    /** Earlier taps are not rated. */
+    ratedFromMs?: number;
+}
+
+export const createLiveRun = (
+    schedule: BeatSchedule,
+    { waitsForPlayer = false, ratedFromMs = -Infinity }: LiveRunOptions = {},
+): LiveRun => {
     const { beatTimesMs, barMs, quarterMs } = schedule;
     const judge = createJudge(schedule);
     const gapsToCome = gapsOf(schedule.setup);
     let closedBeats = 0;
     let missedAtMs = -Infinity;
+    let tappedAtMs = -Infinity;
     let reachedMs = -Infinity;
     // Runs ahead of the store through a gap.
     let state: LiveState = {
         phase: 'waiting',
+        isSettling: ratedFromMs > -Infinity,
         countIn: COUNT_IN_BEATS,
         bar: 0,
         closedBars: 0,
@@ -100,10 +113,19 @@ export const createLiveRun = (schedule: BeatSchedule, { waitsForPlayer = false }
         for (; closedBeats < closing; closedBeats++) {
             const { matched, firstOwedBeat, latest } = state;
             if (matched.offsets[closedBeats] !== null || closedBeats < firstOwedBeat) continue;
+            if (
+                waitsForPlayer &&
+                beatTimesMs[closedBeats] - tappedAtMs > barMs + MATCH_WINDOW_MS &&
+                latest === 'miss'
+            ) {
+                missedAtMs = -Infinity;
+                change({ firstOwedBeat: Infinity, latest: null });
+                continue;
+            }
             missedAtMs = reachedMs;
-            // A stray meant for this beat says more than "miss" would, so it stays on screen.
-            const wasTried = latest !== 'miss' && latest?.beat === closedBeats;
-            change({ beatsToLastMiss: closedBeats + 1, latest: wasTried ? latest : 'miss' });
+            // A stray meant for this beat says more than "miss" would, and a later tap is owed its rating.
+            const staysShown = latest !== null && latest !== 'miss' && latest.beat >= closedBeats;
+            change({ beatsToLastMiss: closedBeats + 1, latest: staysShown ? latest : 'miss' });
         }
     };
 
@@ -127,6 +149,7 @@ export const createLiveRun = (schedule: BeatSchedule, { waitsForPlayer = false }
         closeBeats();
         followGaps();
         change({
+            isSettling: reachedMs < ratedFromMs,
             bar: barAt(schedule, reachedMs),
             closedBars: schedule.notes.at(closedBeats)?.bar ?? schedule.bars,
             hasFreshMiss: reachedMs < missedAtMs + FRESH_MISS_MS,
@@ -140,8 +163,9 @@ export const createLiveRun = (schedule: BeatSchedule, { waitsForPlayer = false }
             publish();
         },
         tap: (timeMs) => {
-            const verdict = judge.tap(timeMs);
+            const verdict = timeMs < ratedFromMs ? null : judge.tap(timeMs);
             if (!verdict) return;
+            tappedAtMs = Math.max(tappedAtMs, timeMs);
             reach(timeMs);
             // A tap made in time can arrive after its beat has been called a miss.
             if (verdict.rating !== 'stray' && verdict.beat === state.beatsToLastMiss - 1)

@@ -81,3 +81,15 @@ it('calls nothing a miss until a player who is waited for joins in', () => {
     const shown = follow(classic, [3010], { waitsForPlayer: true });
     expect(shown.find(({ latest }) => latest === 'miss').beatsToLastMiss).toBe(7);
 });
+
+it('leaves a tap its rating when the note before it turns out missed', () => {
+    for (const bpm of [160, 200, 240]) {
+        const schedule = scheduleBeats({ patternId: 'gallop', bpm, bars: 1 });
+        const shown = follow(
+            schedule,
+            schedule.beatTimesMs.filter((_, beat) => beat !== 1),
+        );
+        const { latest, beatsToLastMiss } = shown.find(({ hasFreshMiss }) => hasFreshMiss);
+        expect([latest, beatsToLastMiss]).toEqual([{ rating: 'perfect', beat: 2, offsetMs: 0 }, 2]);
+    }
+});

@@ -15,7 +15,7 @@ import { useGapReturn } from './useGapReturn';
 interface FeedbackProps {
     live: LiveRun;
     schedule: BeatSchedule;
-    /** Stands in for the rating until there is one. */
+    /** Stands in for the rating while the player only listens. */
     invitation?: string;
 }
 
@@ -30,14 +30,24 @@ export const Feedback = ({ live, schedule, invitation }: FeedbackProps): ReactEl
     const isShort = useIsShort();
     const phase = useStore(live, (state) => state.phase);
     const countIn = useStore(live, (state) => state.countIn);
-    const isInvited = useStore(live, (state) => invitation !== undefined && state.tapCount === 0);
+    const isInvited = useStore(
+        live,
+        (state) => invitation !== undefined && state.firstOwedBeat === Infinity,
+    );
+    const isSettling = useStore(
+        live,
+        (state) => state.isSettling && state.phase !== 'countIn' && state.phase !== 'gap',
+    );
     const returnMs = useGapReturn(live, schedule);
 
     const isDense = schedule.spacingMs < DENSE_MS;
     const figure = FIGURE_SIZES[Number(isShort) + Number(isDense)];
     const word = isShort || isDense ? 'strong' : 'heading';
-    const hint =
-        phase === 'waiting' ? t('play.ready') : phase === 'playing' && isInvited && invitation;
+    const hint = isSettling
+        ? t('learn.settling')
+        : phase === 'waiting'
+          ? t('play.ready')
+          : phase === 'playing' && isInvited && invitation;
     return (
         <View style={st.feedback}>
             {hint ? (

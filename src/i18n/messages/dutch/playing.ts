@@ -25,6 +25,9 @@ export const playing = {
         drift: 'Afwijking',
         spread: 'Spreiding',
         timeUp: 'Dat waren tien minuten.',
+        unscored: 'Leren · zonder score',
+        streak: 'Alleen een ronde met score houdt je reeks.',
+        settling: 'Nieuw tempo',
     },
     stopped: {
         title: 'Gestopt',

@@ -31,6 +31,9 @@ export const playing = {
         drift: 'Bar drift',
         spread: 'Bar spread',
         timeUp: 'That was ten minutes.',
+        unscored: 'Learn · not scored',
+        streak: 'Only a scored run keeps your streak.',
+        settling: 'New tempo',
     },
     stopped: {
         title: 'Stopped',

@@ -25,6 +25,9 @@ export const playing = {
         drift: 'Poikkeama',
         spread: 'Hajonta',
         timeUp: 'Kymmenen minuuttia tuli täyteen.',
+        unscored: 'Opettele · ei pisteitä',
+        streak: 'Vain pisteytetty kierros jatkaa putkeasi.',
+        settling: 'Uusi tempo',
     },
     stopped: {
         title: 'Pysäytetty',

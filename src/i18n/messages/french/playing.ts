@@ -25,6 +25,9 @@ export const playing = {
         drift: 'Décalage',
         spread: 'Dispersion',
         timeUp: 'Cela fait dix minutes.',
+        unscored: 'Étudier · sans score',
+        streak: 'Seule une partie notée garde ta série.',
+        settling: 'Nouveau tempo',
     },
     stopped: {
         title: 'Partie arrêtée',

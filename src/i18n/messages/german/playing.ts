@@ -25,6 +25,9 @@ export const playing = {
         drift: 'Taktversatz',
         spread: 'Taktstreuung',
         timeUp: 'Das waren zehn Minuten.',
+        unscored: 'Lernen · ohne Wertung',
+        streak: 'Nur gewertete Durchläufe halten deine Serie.',
+        settling: 'Neues Tempo',
     },
     stopped: {
         title: 'Gestoppt',

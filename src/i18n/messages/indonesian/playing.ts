@@ -25,6 +25,9 @@ export const playing = {
         drift: 'Selisih bar',
         spread: 'Sebaran bar',
         timeUp: 'Sudah sepuluh menit.',
+        unscored: 'Belajar · tanpa skor',
+        streak: 'Hanya sesi berskor yang menjaga hari beruntun.',
+        settling: 'Tempo baru',
     },
     stopped: {
         title: 'Berhenti',

@@ -25,6 +25,9 @@ export const playing = {
         drift: 'Scarto',
         spread: 'Dispersione',
         timeUp: 'Sono passati dieci minuti.',
+        unscored: 'Impara · senza punteggio',
+        streak: 'Solo una prova valutata mantiene la serie.',
+        settling: 'Nuovo tempo',
     },
     stopped: {
         title: 'Prova interrotta',

@@ -25,6 +25,9 @@ export const playing = {
         drift: '小節のズレ',
         spread: '小節のばらつき',
         timeUp: '10分たちました。',
+        unscored: '覚える・採点なし',
+        streak: '連続記録は採点ありのプレイでのみ続きます。',
+        settling: '新しいテンポ',
     },
     stopped: {
         title: '停止しました',

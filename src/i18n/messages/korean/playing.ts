@@ -25,6 +25,9 @@ export const playing = {
         drift: '마디 평균 오차',
         spread: '마디 편차',
         timeUp: '10분이 지났어요.',
+        unscored: '익히기 · 채점 없음',
+        streak: '연속 기록은 채점된 연주으로만 이어져요.',
+        settling: '새 템포',
     },
     stopped: {
         title: '중지됨',

@@ -25,6 +25,9 @@ export const playing = {
         drift: 'Odch. taktu',
         spread: 'Rozrzut taktu',
         timeUp: 'Minęło dziesięć minut.',
+        unscored: 'Nauka · bez oceny',
+        streak: 'Serię podtrzymuje tylko ocenione podejście.',
+        settling: 'Nowe tempo',
     },
     stopped: {
         title: 'Zatrzymano',

@@ -25,6 +25,9 @@ export const playing = {
         drift: 'Desvio',
         spread: 'Variação',
         timeUp: 'Já se passaram dez minutos.',
+        unscored: 'Estudar · sem pontuação',
+        streak: 'Só uma rodada pontuada mantém a sequência.',
+        settling: 'Novo andamento',
     },
     stopped: {
         title: 'Interrompido',

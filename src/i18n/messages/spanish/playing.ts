@@ -25,6 +25,9 @@ export const playing = {
         drift: 'Desfase',
         spread: 'Dispersión',
         timeUp: 'Han pasado diez minutos.',
+        unscored: 'Ensayar · sin puntuación',
+        streak: 'Solo una ronda puntuada mantiene tu racha.',
+        settling: 'Nuevo tempo',
     },
     stopped: {
         title: 'Detenido',

@@ -25,6 +25,9 @@ export const playing = {
         drift: 'Ölçü kayması',
         spread: 'Ölçü dağılımı',
         timeUp: 'On dakika doldu.',
+        unscored: 'Öğren · puansız',
+        streak: 'Serini yalnızca puanlı bir tur sürdürür.',
+        settling: 'Yeni tempo',
     },
     stopped: {
         title: 'Durduruldu',
