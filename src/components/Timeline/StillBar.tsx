@@ -33,6 +33,9 @@ interface FollowerProps {
     geometry: Geometry;
 }
 
+/** Beat 1 lights up the most. */
+const OTHER_NOTES_LIGHT = 0.45;
+
 const Following = ({ schedule, bar, playback, geometry }: FollowerProps): ReactElement => {
     const st = useTimelineStyles();
     const { quarterMs, barMs } = schedule;
@@ -50,10 +53,11 @@ const Following = ({ schedule, bar, playback, geometry }: FollowerProps): ReactE
         notesPx.reduce((lit, at) => (at <= intoBarPx.get() ? at : lit), -1),
     );
     const playheadStyle = useAnimatedStyle(() => ({
+        opacity: nowMs.get() === -Infinity ? 0 : 1,
         transform: [{ translateX: LEAD_WIDTH + intoBarPx.get() }],
     }));
     const lightStyle = useAnimatedStyle(() => ({
-        opacity: litPx.get() < 0 ? 0 : 1,
+        opacity: litPx.get() < 0 ? 0 : litPx.get() === 0 ? 1 : OTHER_NOTES_LIGHT,
         transform: [{ translateX: LEAD_WIDTH + litPx.get() }],
     }));
 

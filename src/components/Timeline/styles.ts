@@ -20,7 +20,7 @@ export const useTimelineStyles = themedSheet((palette) => ({
         ...OWN_LAYER,
         position: 'absolute',
         borderRadius: ROUND,
-        backgroundColor: `${palette.sandStrong}59`,
+        backgroundColor: `${palette.sandStrong}A0`,
     },
     blankBar: {
         ...FULL_HEIGHT,
