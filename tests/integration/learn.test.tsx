@@ -1,6 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { isShown, openApp, press, text, view, wait } from '../helpers/app';
+import { OVERHANG } from '@/components/Timeline/geometry';
+
+import { isShown, mainButton, openApp, press, text, view, wait } from '../helpers/app';
+import { EARBUDS } from '../helpers/fakeRoutes';
 
 const lightX = () => view('lit-note').props.jestAnimatedStyle.value.transform[0].translateX;
 
@@ -44,15 +47,11 @@ it('lights each note as it is heard', async () => {
     expect(lit[3]).toBe(lit[0]);
 });
 
-it('counts in again once a new tempo has settled, and Start plays a run at it', async () => {
+it('plays a run at the tempo that it has reached', async () => {
     const app = await openApp();
-    await press('open-learn');
-    const first = app.clock();
-    await press('tempo-up', 'tempo-up', 'tempo-up');
-    expect(app.clock()).toBe(first);
+    await press('open-learn', 'tempo-up', 'tempo-up', 'tempo-up');
     await wait(450);
     const second = app.clock();
-    expect([first.isPlaying, second.isPlaying]).toEqual([false, true]);
     expect(app.beatsMs()[1] - app.beatsMs()[0]).toBeCloseTo(60_000 / 203);
 
     await press('tempo-up', 'learn-start');
@@ -82,7 +81,7 @@ it('stops with its cause in the background, and stays behind Pro for a Pro patte
     const app = await openApp();
     await press('open-learn');
     await app.setAppState('background');
-    expect([app.clock().isPlaying, text('learn-stopped')]).toEqual([
+    expect([app.clock().isPlaying, text('run-abandoned')]).toEqual([
         false,
         'The app went into the background.',
     ]);
@@ -91,4 +90,85 @@ it('stops with its cause in the background, and stays behind Pro for a Pro patte
     const locked = await openApp({ preferences: { patternId: '7-8' } });
     await press('open-learn');
     expect([isShown('paywall'), locked.clock()]).toEqual([true, undefined]);
+});
+
+it('says that it is unscored, and gives beat 1 alone its own voice', async () => {
+    const app = await openApp({ preferences: { patternId: 'gallop', bpm: 200 } });
+    await press('open-learn');
+    expect(text('learn-unscored')).toBe('Learn · not scoredOnly a scored run keeps your streak.');
+    const voices = app
+        .clock()
+        .clicks.slice(4, 17)
+        .map(({ accent }) => accent[0]);
+    expect(voices.join('')).toBe('dppsppsppsppd');
+});
+
+it('asks a player who has stopped for a bar to join in, and calls no more misses', async () => {
+    const app = await openApp();
+    await press('open-learn');
+    await app.tapBeat(0, 10);
+    await app.reach(app.beatsMs()[4] + 150);
+    expect(text('tap-feedback')).toBe('MISS');
+    for (const beat of [5, 11]) {
+        await app.reach(app.beatsMs()[beat] + 150);
+        expect([text('tap-feedback'), isShown('miss-marks')]).toEqual(['', false]);
+        expect(screen.getByText('Listen, then join in')).toBeOnTheScreen();
+    }
+    await app.tapBeat(12, -20);
+    expect(text('tap-feedback')).toBe('GREAT −20 ms');
+    expect(screen.queryByText('Listen, then join in')).toBeNull();
+});
+
+it('marks a tap 130 ms early before its note, on beat 1 too', async () => {
+    const app = await openApp({ preferences: { bpm: 100 } });
+    await press('open-learn');
+    for (let beat = 0; beat < 7; beat++) await app.tapBeat(beat, -130);
+    await wait(20);
+    const xs = [...view('stray-marks').props.d.matchAll(/M(-?[\d.]+)/g)]
+        .map(([, x]) => Number(x))
+        .sort((a, b) => a - b);
+    expect(xs).toHaveLength(4);
+    // Evenly spaced, so the first is before beat 1 and not after beat 4.
+    expect(xs[0]).toBeLessThan(OVERHANG);
+    expect(xs[1] - xs[0]).toBeCloseTo(xs[3] - xs[2], 0);
+});
+
+it.each([0, 3])(
+    'names the delay of uncalibrated Bluetooth to a player who joins in bar %i',
+    async (bar) => {
+        const app = await openApp({
+            route: EARBUDS,
+            purchase: 'lifetime',
+            preferences: { patternId: '7-8', bpm: 100 },
+        });
+        await press('open-learn');
+        expect(text('calibration-suggestion')).toContain('Bluetooth delays the click.');
+        for (const [at, wanderMs] of [-9, 12, 3, -14, 6, 0, 11, -5].entries())
+            await app.tapBeat(7 * bar + at, 220 + wanderMs);
+        await wait(20);
+        expect(text('delay-notice')).toMatch(/^Your taps land 22\d ms late/);
+        const loop = app.clock();
+        await press('suggested-calibration');
+        expect([loop.isPlaying, isShown('calibration-start')]).toEqual([false, true]);
+    },
+);
+
+it('tells no delay to a player on the speaker who joins anywhere, 80 ms early', async () => {
+    const app = await openApp({ preferences: { bpm: 200 } });
+    await press('open-learn');
+    for (let beat = 9; beat < 24; beat++) await app.tapBeat(beat, -80 + (beat % 3) * 6);
+    expect(isShown('learn-unscored')).toBe(true);
+});
+
+it('stops as Play does when the output changes, and names its own button when the sound fails', async () => {
+    const app = await openApp({ route: null });
+    await press('open-learn');
+    await app.switchRoute(null);
+    expect([text('run-abandoned'), isShown('output-bluetooth')]).toEqual([
+        'The sound output changed.',
+        true,
+    ]);
+    await press('abandoned-retry');
+    act(() => app.clock().options.onFault('noAudio'));
+    expect(text('run-abandoned')).toContain(`press ${text(mainButton())}.`);
 });

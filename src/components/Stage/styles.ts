@@ -1,4 +1,4 @@
-import { GAP, GUTTER, OWN_LAYER, ROUND } from '@/theme/metrics';
+import { CARD_RADIUS, GAP, GUTTER, OWN_LAYER, ROUND } from '@/theme/metrics';
 import { themedSheet } from '@/theme/paletteContext';
 
 export const STATUS_HEIGHT = 52;
@@ -22,6 +22,28 @@ export const useStageStyles = themedSheet((palette) => ({
     figures: { height: 112, alignItems: 'center', justifyContent: 'center' },
     shortFigures: { height: 72 },
     footnote: { height: 40, justifyContent: 'center' },
+
+    // It lies over its row, and grows downwards rather than push the pad.
+    notice: {
+        position: 'absolute',
+        top: 0,
+        left: 0,
+        right: 0,
+        minHeight: '100%',
+        pointerEvents: 'box-none',
+    },
+    noticeButton: { flexGrow: 1, borderRadius: CARD_RADIUS, backgroundColor: palette.sand },
+    noticeContent: {
+        flexGrow: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 6,
+        paddingLeft: 12,
+        paddingRight: 6,
+        paddingVertical: 2,
+    },
+    noticeAction: { fontWeight: '700' },
+    noticeText: { flex: 1 },
 
     feedback: {
         ...OWN_LAYER,

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Message } from '@/components/layout/Message';
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { Halted } from '@/components/Stage/Halted';
 import { OffsetMeter } from '@/components/Stage/OffsetMeter';
 import { StageLayout } from '@/components/Stage/StageLayout';
 import { TapSurface } from '@/components/TapSurface/TapSurface';
 import { Untouchable } from '@/components/TapSurface/Untouchable';
 import { noteRates } from '@/components/tempo/noteRates';
 import { TempoStepper } from '@/components/tempo/TempoStepper';
-import { Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { Hint, Typography } from '@/components/ui/Typography';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
@@ -20,6 +18,7 @@ import { usePreferences } from '@/hooks/useStores';
 
 import { LoopBar } from './components/LoopBar';
 import { LoopFigures } from './components/LoopFigures';
+import { LoopNote } from './components/LoopNote';
 import { useLearnStyles } from './styles';
 import { useLearnSession } from './useLearnSession';
 
@@ -34,9 +33,9 @@ export const Learn = ({ navigation }: ScreenProps<'Learn'>): ReactElement | null
     const { loop, cause, start, pause } = useLearnSession(setup, !isLocked(setup));
 
     const title = format.pattern(setup.patternId);
-    const startButton = (
+    const startButton = (look?: 'primary'): ReactElement => (
         <PillButton
-            look="primary"
+            look={look}
             label={t('common.start')}
             testID="learn-start"
             onPress={() =>
@@ -47,29 +46,25 @@ export const Learn = ({ navigation }: ScreenProps<'Learn'>): ReactElement | null
             }
         />
     );
+    const calibrate = (hasFoundDelay: boolean): void => {
+        pause();
+        navigation.navigate('Calibration', { hasFoundDelay });
+    };
 
     if (cause) {
+        const isFault = cause !== 'paused' && cause !== 'timeUp';
+        const heading = t(cause === 'timeUp' ? 'learn.timeUp' : 'play.paused');
         return (
-            <ScreenLayout
-                isAfterPad
+            <Halted
                 title={title}
-                footer={
-                    <Wrap>
-                        <PillButton
-                            label={t('play.continue')}
-                            testID="learn-continue"
-                            onPress={() => unlessLocked(setup, () => start(setup))}
-                        />
-                        {startButton}
-                    </Wrap>
+                reason={
+                    isFault
+                        ? cause
+                        : { heading, testID: 'learn-stopped', continueTestID: 'learn-continue' }
                 }
-            >
-                <Message icon="pause-circle-outline">
-                    <Typography size="heading" role="alert" testID="learn-stopped" isCentred>
-                        {cause === 'timeUp' ? t('learn.timeUp') : t(`stopped.${cause}`)}
-                    </Typography>
-                </Message>
-            </ScreenLayout>
+                leave={startButton()}
+                onResume={() => unlessLocked(setup, () => start(setup))}
+            />
         );
     }
     if (!loop || !isDrawable) return null;
@@ -80,17 +75,20 @@ export const Learn = ({ navigation }: ScreenProps<'Learn'>): ReactElement | null
             <StageLayout
                 title={title}
                 status={
-                    <View style={st.controls}>
-                        <TempoStepper>
-                            <Untouchable accessible style={st.tempo}>
-                                <Typography size="strong" testID="learn-tempo">
-                                    {quarters}
-                                </Typography>
-                                <Hint size="caption">{eighths.at(0) ?? t('unit.bpm')}</Hint>
-                            </Untouchable>
-                        </TempoStepper>
-                        <View style={st.start}>{startButton}</View>
-                    </View>
+                    <>
+                        <LoopNote key={loop.id} loop={loop} onCalibrate={calibrate} />
+                        <View style={st.controls}>
+                            <TempoStepper>
+                                <Untouchable accessible style={st.tempo}>
+                                    <Typography size="strong" testID="learn-tempo">
+                                        {quarters}
+                                    </Typography>
+                                    <Hint size="caption">{eighths.at(0) ?? t('unit.bpm')}</Hint>
+                                </Untouchable>
+                            </TempoStepper>
+                            <View style={st.start}>{startButton('primary')}</View>
+                        </View>
+                    </>
                 }
                 figures={<LoopFigures key={loop.id} loop={loop} />}
                 timeline={<LoopBar key={loop.id} loop={loop} />}

@@ -1,6 +1,13 @@
+import { TOUCH_TARGET } from '@/theme/metrics';
 import { themedSheet } from '@/theme/paletteContext';
 
 export const useLearnStyles = themedSheet(() => ({
+    note: {
+        minHeight: TOUCH_TARGET,
+        marginBottom: 6,
+        justifyContent: 'center',
+        pointerEvents: 'box-none',
+    },
     controls: {
         flexDirection: 'row',
         flexWrap: 'wrap',

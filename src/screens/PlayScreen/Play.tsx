@@ -1,6 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { Halted } from '@/components/Stage/Halted';
+import { PillButton } from '@/components/ui/PillButton';
 import { runAccuracy } from '@/core/runs/run';
 import { gradeOf } from '@/core/scoring/ratings';
 import { readShareCode } from '@/core/runs/shareCode';
@@ -10,7 +12,6 @@ import { useIsDrawable } from '@/hooks/useIsDrawable';
 import { useLocks } from '@/hooks/useLocks';
 import { useRoutine } from '@/hooks/useRoutine';
 
-import { Halted } from './components/Halted';
 import { RunStage } from './components/RunStage';
 import { useRunSession } from './useRunSession';
 
@@ -64,10 +65,32 @@ export const Play = ({
         return (
             <Halted
                 title={step?.label ?? t('stopped.title')}
-                cause={stage.name === 'stopped' ? stage.cause : null}
-                next={setup}
+                reason={
+                    stage.name === 'stopped'
+                        ? stage.cause
+                        : {
+                              heading: t('play.paused'),
+                              hint: t('play.nextStep', { setup: format.setup(setup) }),
+                              testID: 'routine-paused',
+                              continueTestID: 'routine-continue',
+                          }
+                }
                 onResume={() => unlessLocked(item, start)}
-                onEnd={lastRun && end}
+                leave={
+                    lastRun ? (
+                        <PillButton
+                            label={t('routines.finish')}
+                            testID="routine-end"
+                            onPress={end}
+                        />
+                    ) : (
+                        <PillButton
+                            label={t('common.home')}
+                            testID="abandoned-home"
+                            onPress={() => navigation.popToTop()}
+                        />
+                    )
+                }
             />
         );
     }

@@ -1,4 +1,4 @@
-import { CARD_RADIUS, ROUND } from '@/theme/metrics';
+import { ROUND } from '@/theme/metrics';
 import { themedSheet } from '@/theme/paletteContext';
 
 export const usePlayStyles = themedSheet((palette) => ({
@@ -16,25 +16,4 @@ export const usePlayStyles = themedSheet((palette) => ({
     },
     begun: { borderColor: palette.sandStrong, backgroundColor: palette.sandStrong },
     silent: { borderColor: palette.outline, backgroundColor: palette.ground },
-    // It lies over the status row, and grows downwards rather than push the pad.
-    notice: {
-        position: 'absolute',
-        top: 0,
-        left: 0,
-        right: 0,
-        minHeight: '100%',
-        pointerEvents: 'box-none',
-    },
-    noticeButton: { flexGrow: 1, borderRadius: CARD_RADIUS, backgroundColor: palette.sand },
-    noticeContent: {
-        flexGrow: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 6,
-        paddingLeft: 12,
-        paddingRight: 6,
-        paddingVertical: 2,
-    },
-    noticeAction: { fontWeight: '700' },
-    fill: { flex: 1 },
 }));
