@@ -9,6 +9,7 @@ import type { RunSetup } from '@/core/schedule/setup';
 import type { Run } from '@/core/runs/run';
 import type { FinishedRun } from '@/state/progress';
 
+// Parameters are plain data, since a browser's history keeps them.
 // An interface would lack the index signature that React Navigation asks for.
 export type StackParams = {
     Home: undefined;

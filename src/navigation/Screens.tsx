@@ -1,10 +1,8 @@
-import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { OVERLAY_LISTENERS } from '@/components/ui/openOverlays';
 import type { StackParams } from '@/hooks/useAppNavigation';
 import { usePro } from '@/hooks/useStores';
 import { Calibration } from '@/screens/CalibrationScreen/Calibration';
@@ -23,15 +21,9 @@ import { Stats } from '@/screens/StatsScreen/Stats';
 import { navigationThemeOf } from '@/theme/libraryThemes';
 import { usePalette } from '@/theme/paletteContext';
 
-const Stack = createNativeStackNavigator<StackParams>();
+import { followBrowserHistory } from './browserHistory';
 
-/** A browser's Back button steps back through the screens, while the address stays one that any static server has. */
-const BROWSER_HISTORY: LinkingOptions<StackParams> = {
-    enabled: Platform.OS === 'web',
-    prefixes: [],
-    getPathFromState: () => '/',
-    getStateFromPath: () => undefined,
-};
+const Stack = createNativeStackNavigator<StackParams>();
 
 /** A tap near the edge of the pad must not swipe the screen away. */
 const WITH_PAD = { gestureEnabled: false };
@@ -41,19 +33,18 @@ export const Screens = (): ReactElement => {
     const checkExpiry = usePro((state) => state.checkExpiry);
     const isPaywallOpen = usePro((state) => state.isPaywallOpen);
     const animation = useReducedMotion() ? 'none' : 'default';
+    const navigation = useNavigationContainerRef<StackParams>();
+    useEffect(() => followBrowserHistory(navigation), [navigation]);
     // After a crash the app restarts on Home, with nothing over it.
     useEffect(() => () => setPaywallOpen(false), [setPaywallOpen]);
     return (
         <NavigationContainer
+            ref={navigation}
             theme={navigationThemeOf(usePalette())}
-            linking={BROWSER_HISTORY}
             documentTitle={{ enabled: false }}
             onStateChange={checkExpiry}
         >
-            <Stack.Navigator
-                screenListeners={OVERLAY_LISTENERS}
-                screenOptions={{ headerShown: false, animation }}
-            >
+            <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
                 <Stack.Screen name="Home" component={Home} />
                 <Stack.Screen name="Play" component={Play} options={WITH_PAD} />
                 <Stack.Screen name="Learn" component={Learn} options={WITH_PAD} />

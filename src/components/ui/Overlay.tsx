@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useClosesOnBack } from './openOverlays';
+import { useListedAsOpen } from './openOverlays';
 
 export interface OverlayProps {
     label: string;
@@ -12,7 +12,7 @@ export interface OverlayProps {
 
 /** Covers the app. Paper's Portal alone would not hold the keyboard's focus, or close on Escape. */
 export const Overlay = ({ label, onClose, children }: OverlayProps): ReactElement => {
-    useClosesOnBack(onClose);
+    useListedAsOpen(onClose);
     return (
         <Modal
             transparent

@@ -11,7 +11,6 @@ import { Overlay } from './Overlay';
 import { RoundButton } from './RoundButton';
 import { Scrim } from './Scrim';
 import { useUiStyles } from './styles';
-import { useHistoryEntry } from './useHistoryEntry';
 
 interface SheetProps {
     title: string;
@@ -29,7 +28,6 @@ export const Sheet = ({ title, onClose, testID, children }: SheetProps): ReactEl
     const { t } = useI18n();
     const { height } = useWindowDimensions();
     const { bottom } = useSafeAreaInsets();
-    useHistoryEntry();
     return (
         <Overlay label={title} onClose={onClose}>
             <Scrim onPress={onClose} />

@@ -2,7 +2,6 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { isOverlayOpen } from '@/components/ui/openOverlays';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
 import { askBeforeLeaving } from '@/services/browser/page';
@@ -12,8 +11,7 @@ export const DiscardGuard = ({ isOn }: { isOn: boolean }): ReactElement | null =
     const { t } = useI18n();
     const navigation = useAppNavigation();
     const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-    // Back with a sheet or a dialog open only closes that.
-    usePreventRemove(isOn, ({ data }) => isOverlayOpen() || setLeaving(data.action));
+    usePreventRemove(isOn, ({ data }) => setLeaving(data.action));
     // Closing or reloading the tab leaves the screen too.
     useEffect(() => (isOn ? askBeforeLeaving(() => true) : undefined), [isOn]);
     if (!leaving) return null;
