@@ -4,3 +4,5 @@ export const EMBLEM = {
     beats: 'M24 58V76M50 47V76M76 58V76',
     tap: { cx: 50, cy: 27, r: 9 },
 };
+
+export const WORDMARK = 'Rhythm Trainer';

@@ -7,6 +7,7 @@ import { useI18n } from '@/hooks/useI18n';
 import { Typography } from '../ui/Typography';
 import { RoundButton } from '../ui/RoundButton';
 import { useLayoutStyles } from './styles';
+import { usePageHeading } from './usePageHeading';
 
 export const TitleBar = ({
     title,
@@ -18,6 +19,7 @@ export const TitleBar = ({
     const st = useLayoutStyles();
     const { t } = useI18n();
     const navigation = useAppNavigation();
+    const heading = usePageHeading(title);
     return (
         <View style={st.bar}>
             <RoundButton
@@ -27,7 +29,7 @@ export const TitleBar = ({
                 onPress={() => navigation.goBack()}
             />
             <View style={st.barMiddle}>
-                <View style={st.titleShape}>
+                <View ref={heading} style={st.titleShape}>
                     <Typography size="strong" tone="ink" role="heading" isCentred>
                         {title}
                     </Typography>

@@ -26,12 +26,14 @@ export const ChoiceChips = <Value extends string | number | null>({
     testID,
 }: ChoiceChipsProps<Value>): ReactElement => {
     const st = useUiStyles();
+    const tabStop = options.includes(chosen) ? chosen : options[0];
     return (
         <Wrap role="radiogroup" aria-label={label}>
             {options.map((value) => (
                 <Touchable
                     key={String(value)}
                     role="radio"
+                    chip={{ isTabStop: value === tabStop }}
                     aria-checked={value === chosen}
                     aria-label={nameOf(value)}
                     testID={`${testID}-${value ?? 'system'}`}

@@ -23,6 +23,8 @@ export const PillButton = ({
     const st = useUiStyles();
     return (
         <Touchable
+            // A button that takes another's place is another control, though React could reuse the view.
+            key={label}
             aria-label={label}
             style={[st.pill, look === 'primary' ? st.primary : st.plain]}
             contentStyle={st.pillContent}

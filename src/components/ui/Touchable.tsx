@@ -10,12 +10,15 @@ import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
 
 import { usePalette } from '@/theme/paletteContext';
 
+import { optionKeys } from './optionKeys';
 import { useUiStyles } from './styles';
 
 export interface TouchableProps extends AccessibilityProps {
     onPress: () => void;
     onPressIn?: () => void;
     isDisabled?: boolean;
+    /** For one of a row of options, which share a tab stop and are chosen with the arrow keys. */
+    chip?: { isTabStop: boolean };
     testID?: string;
 }
 
@@ -28,6 +31,7 @@ interface TouchableAreaProps extends TouchableProps {
 /** A control's props as Paper's ripple takes them. */
 export const usePressProps = ({
     isDisabled = false,
+    chip,
     ...rest
 }: TouchableProps): Omit<TouchableRippleProps, 'children' | 'style'> => {
     const { ripple } = usePalette();
@@ -37,6 +41,7 @@ export const usePressProps = ({
         disabled: isDisabled,
         // On a phone the PressGuard knows a control by the view that was touched, so that is never its label.
         pointerEvents: Platform.OS === 'web' ? undefined : 'box-only',
+        ...optionKeys({ ...rest, isDisabled, chip }),
         ...rest,
     };
 };
@@ -51,8 +56,6 @@ export const Touchable = ({
     const st = useUiStyles();
     return (
         <TouchableRipple
-            // A button that takes another's place is another control, though React could reuse the view.
-            key={rest.testID}
             role="button"
             borderless
             style={[style, rest.isDisabled && st.disabled]}

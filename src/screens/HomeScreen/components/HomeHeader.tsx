@@ -2,18 +2,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
+import { usePageHeading } from '@/components/layout/usePageHeading';
 import { Typography, Hint } from '@/components/ui/Typography';
 import { Row } from '@/components/ui/containers';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { useIsShort } from '@/hooks/useIsShort';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
-import { EMBLEM } from '@/theme/emblem';
+import { EMBLEM, WORDMARK } from '@/theme/emblem';
 import { usePalette } from '@/theme/paletteContext';
 
 import { useHomeStyles } from '../styles';
-
-const WORDMARK = 'Rhythm Trainer';
 
 export const HomeHeader = (): ReactElement => {
     const st = useHomeStyles();
@@ -21,6 +20,7 @@ export const HomeHeader = (): ReactElement => {
     const { t } = useI18n();
     const navigation = useAppNavigation();
     const isShort = useIsShort();
+    const heading = usePageHeading();
     return (
         <Row style={st.header}>
             <Svg width={44} height={44} viewBox="0 0 100 100" aria-hidden>
@@ -33,7 +33,7 @@ export const HomeHeader = (): ReactElement => {
                 />
                 <Circle {...EMBLEM.tap} fill={ink} />
             </Svg>
-            <View style={st.wordmark}>
+            <View ref={heading} style={st.wordmark}>
                 <Typography size="display" role="heading">
                     {WORDMARK}
                 </Typography>
