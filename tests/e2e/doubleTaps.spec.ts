@@ -63,6 +63,24 @@ for (const [name, input] of Object.entries(INPUTS)) {
             await expect(id('open-paywall')).toBeVisible();
         });
 
+        test('five taps on 7/8, 300 ms apart, buy nothing, and a press after them does', async ({
+            page,
+            app: { id, press },
+        }) => {
+            await press('pattern-picker');
+            const spot = await centreOf(id('pattern-7-8'));
+            await holdClock(page);
+            for (let steps = 0; steps < 30; steps++) {
+                if (steps % 6 === 0) await input(page, spot);
+                await sleep(30);
+                await page.clock.runFor(50);
+            }
+            await page.clock.runFor(500);
+            await expect(id('buy-lifetime')).toBeEnabled();
+            await input(page, await centreOf(id('buy-lifetime')));
+            await expect(id('pattern-picker')).toContainText('7/8');
+        });
+
         test('a double tap neither closes the sheet that it opens nor moves the slider behind it', async ({
             page,
             app: { id },
@@ -197,3 +215,31 @@ for (const [name, input] of Object.entries(INPUTS)) {
         }
     });
 }
+
+test('dragging a sheet with a mouse presses nothing in it', async ({
+    page,
+    app: { id, press },
+}) => {
+    const drag = async (testId, ...waysDown) => {
+        await page.clock.runFor(1000);
+        const { x, y } = await centreOf(id(testId));
+        await page.mouse.move(x, y);
+        await page.mouse.down();
+        for (const down of waysDown) {
+            await page.mouse.move(x, y + down, { steps: 12 });
+            await sleep(150);
+        }
+        await page.mouse.up();
+        await page.clock.runFor(1000);
+        await page.keyboard.press('Escape');
+        await expect(page.getByRole('dialog')).toBeHidden();
+    };
+    for (const waysDown of [[120], [20], [90, 0]]) {
+        await press('open-paywall');
+        await drag('buy-monthly', ...waysDown);
+        await expect(id('open-paywall')).toBeVisible();
+    }
+    await press('pattern-picker');
+    await drag('pattern-waltz', 120);
+    await expect(id('pattern-picker')).toContainText('Classic');
+});

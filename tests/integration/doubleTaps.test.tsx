@@ -9,12 +9,14 @@ const tapAt = (pageX, target, liftedX = pageX) => {
     return !isTaken;
 };
 
-it('on a phone, takes only the second tap on the same spot of another control', async () => {
+it('on a phone, takes only the taps of a burst that land on another control', async () => {
     await openApp();
     expect([tapAt(100, 'a'), tapAt(105, 'a'), tapAt(110, 'b')]).toEqual([true, true, false]);
     await wait(450);
     expect(tapAt(110, 'b')).toBe(false);
-    await wait(60);
+    await wait(450);
+    expect(tapAt(110, 'b')).toBe(false);
+    await wait(500);
     expect([tapAt(110, 'b'), tapAt(160, 'c')]).toEqual([true, true]);
     expect([tapAt(300, 'dragged', 200), tapAt(300, 'd')]).toEqual([true, true]);
 });

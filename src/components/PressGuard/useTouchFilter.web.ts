@@ -1,12 +1,22 @@
 import { useEffect } from 'react';
 import type { ViewProps } from 'react-native';
 
-import type { Contact, PressLog } from '@/core/input/presses';
+import { distance, type Contact, type PressLog } from '@/core/input/presses';
 import { eventNow, plausibleStamp } from '@/core/utils/time';
 
+import { SCRIM_ID } from '../ui/Scrim';
+
+const ROLES = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch'];
 /** The pad is not among them, so it hears every tap. */
-const CONTROL =
-    'button, input, textarea, [role="button"], [role="radio"], [role="slider"], [data-testid="scrim"]';
+const CONTROL = [
+    'button',
+    'input',
+    'textarea',
+    `#${SCRIM_ID}`,
+    ...ROLES.map((role) => `[role="${role}"]`),
+].join();
+/** In points. A sheet follows a mouse that has gone further. */
+const DRAG = 10;
 /** What a browser sends after `pointerdown`, for the same touch. */
 const FOLLOWING_EVENTS = ['touchstart', 'mousedown', 'click'] as const;
 
@@ -26,12 +36,22 @@ export const useTouchFilter = (log: PressLog): ViewProps => {
         const listening = new AbortController();
         const options = { capture: true, signal: listening.signal };
         let isIgnoring = false;
+        let heldInSheet: Contact | null = null;
 
         const down = (event: PointerEvent): void => {
             const contact = contactOf(event);
             isIgnoring = !log.down(contact) && contact.control !== null;
             if (contact.control === null) log.miss();
             if (isIgnoring) event.stopPropagation();
+            heldInSheet = around(event, '[aria-modal="true"]') && contact;
+        };
+        // The button moves with the sheet, so the browser sees a click at the end of the drag.
+        const move = (event: PointerEvent): void => {
+            if (heldInSheet && distance(heldInSheet, contactOf(event)) > DRAG) isIgnoring = true;
+        };
+        const up = (event: PointerEvent): void => {
+            heldInSheet = null;
+            log.up(contactOf(event));
         };
         const follow = (event: UIEvent): void => {
             // A click by a key or a screen reader has no count.
@@ -42,7 +62,8 @@ export const useTouchFilter = (log: PressLog): ViewProps => {
             if (event.type === 'click') isIgnoring = false;
         };
         window.addEventListener('pointerdown', down, options);
-        window.addEventListener('pointerup', (event) => log.up(contactOf(event)), options);
+        window.addEventListener('pointermove', move, options);
+        window.addEventListener('pointerup', up, options);
         FOLLOWING_EVENTS.forEach((type) => window.addEventListener(type, follow, options));
         return () => listening.abort();
     }, [log]);

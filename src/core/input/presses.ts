@@ -24,10 +24,11 @@ export const DOUBLE_TAP_MS = 500;
 export const SAME_SPOT = 30;
 const REMEMBERED_TOUCHES = 24;
 
-const isSameSpot = (a: Contact, b: Contact): boolean =>
-    Math.hypot(a.x - b.x, a.y - b.y) <= SAME_SPOT;
+export const distance = (a: Contact, b: Contact): number => Math.hypot(a.x - b.x, a.y - b.y);
 
-/** The second half of a double tap does not count when it lands on another control than the first. */
+const isSameSpot = (a: Contact, b: Contact): boolean => distance(a, b) <= SAME_SPOT;
+
+/** In a burst of taps on one spot, only those count that land on the same control as the first. */
 export const createPressLog = (): PressLog => {
     let timesMs: EventTime[] = [];
     let held: Contact | null = null;
@@ -35,13 +36,16 @@ export const createPressLog = (): PressLog => {
     return {
         down: (contact) => {
             timesMs = [...timesMs, contact.timeMs].slice(-REMEMBERED_TOUCHES);
-            const isAccident =
-                lastPress !== null &&
+            const burst =
+                lastPress &&
                 contact.timeMs - lastPress.timeMs < DOUBLE_TAP_MS &&
-                isSameSpot(contact, lastPress) &&
-                contact.control !== lastPress.control;
-            // An ignored touch starts no wait of its own, so pressing again and again gets through.
-            held = isAccident ? null : contact;
+                isSameSpot(contact, lastPress)
+                    ? lastPress
+                    : null;
+            const isAccident = burst !== null && contact.control !== burst.control;
+            // An ignored touch carries the burst on, or the third tap would press what the second did not.
+            if (isAccident) lastPress = { ...contact, control: burst.control };
+            held = isAccident ? lastPress : contact;
             return !isAccident;
         },
         miss: () => {
