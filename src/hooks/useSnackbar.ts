@@ -3,6 +3,8 @@ import { createContext, use } from 'react';
 export interface SnackbarMessage {
     text: string;
     action?: { label: string; onPress: () => void; testID: string };
+    /** Called when its time is up, or its action has been taken. */
+    onEnd?: () => void;
     testID: string;
 }
 

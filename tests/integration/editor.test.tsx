@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createCollection } from '@/storage/collection';
 import { ROUTINE_FORMAT } from '@/storage/collections';
 
-import { isShown, openApp, press, text, texts, type, view } from '../helpers/app';
+import { isShown, openApp, press, text, texts, type, view, wait } from '../helpers/app';
 
 const openEditor = async (purchase = 'lifetime') => {
     const app = await openApp({ purchase });
@@ -45,6 +45,31 @@ it('puts a deleted step back in its place, and keeps what was typed since', asyn
     expect([tempos(), isShown('step-undo')]).toEqual([['80', '90', '100', '110', '133'], false]);
     await press('step-delete', 'go-back', 'prompt-confirm');
     expect(isShown('step-undo')).toBe(false);
+});
+
+it('puts back every step that was deleted while the offer stood, and no earlier one', async () => {
+    await openEditor();
+    await press('ladder-open', 'ladder-apply', 'step-delete');
+    await wait(10_000);
+    await press(screen.getByLabelText('Delete step 2'));
+    await wait(9000);
+    await press(screen.getByLabelText('Delete step 1'));
+    await wait(9000);
+    expect([tempos(), text('step-deleted')]).toEqual([['100', '110'], 'Steps deleted: 2Undo']);
+    await press('step-undo');
+    expect([tempos(), isShown('step-undo')]).toEqual([['80', '90', '100', '110'], false]);
+});
+
+it('makes one copy for a double tap on Duplicate, and another for a later press', async () => {
+    await openEditor();
+    await press('step-add');
+    const counts = [];
+    for (const pauseMs of [0, 200, 500]) {
+        await wait(pauseMs);
+        await press(screen.getByLabelText('Duplicate step 1'));
+        counts.push(tempos().length);
+    }
+    expect(counts).toEqual([2, 2, 3]);
 });
 
 it('says that a new routine is unsaved when Pro lapses, and has it ready after a purchase', async () => {
@@ -110,6 +135,15 @@ describe('when another window', () => {
         expect([isShown('routine-conflict'), await app.names()]).toEqual([true, ['Theirs']]);
         await press(answer);
         expect(await app.names()).toEqual(names);
+    });
+
+    it('has saved the routine under the same name, Keep both tells the two apart', async () => {
+        const app = await editSaved();
+        type('routine-name', 'Theirs');
+        type('step-bpm', '77');
+        await app.rename();
+        await press('routine-save', 'routine-keep-both');
+        expect(await app.names()).toEqual(['Theirs', 'Theirs (2)']);
     });
 
     it('saves the routine, an untouched editor follows, and a touched one keeps its text', async () => {

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { grantsPro } from '@/core/pro/access';
 import { BPM_LIMITS } from '@/core/schedule/setup';
-import { readName, readWhole } from '@/core/routines/routineDraft';
+import { distinctName, readName, readWhole } from '@/core/routines/routineDraft';
 import { ladderTempos } from '@/core/routines/routines';
 
 it.each([
@@ -61,4 +61,13 @@ it('trusts a cached subscription until exactly three days after it expires', () 
         grantsPro({ pro: false, expiresAt: null }, 0),
         grantsPro(null, 0),
     ]).toEqual([true, false, false]);
+});
+
+it.each([
+    ['Up', ['Down'], 'Up'],
+    ['Up', ['Up', 'Up (2)'], 'Up (3)'],
+    ['Up (2)', ['Up (2)'], 'Up (3)'],
+    ['🥁'.repeat(40), ['🥁'.repeat(40)], `${'🥁'.repeat(36)} (2)`],
+])('a copy of %s beside %j is called %s', (name, taken, copy) => {
+    expect(distinctName(name, taken)).toBe(copy);
 });

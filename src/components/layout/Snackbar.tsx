@@ -3,6 +3,7 @@ import {
     createContext,
     use,
     useCallback,
+    useEffect,
     useState,
     type ReactElement,
     type ReactNode,
@@ -15,7 +16,9 @@ import { ShowSnackbarContext, type ShowSnackbar, type SnackbarMessage } from '@/
 import { useLayoutStyles } from './styles';
 
 interface Shown extends SnackbarMessage {
-    hide: () => void;
+    end: () => void;
+    /** Starts its time, the first time that it is called. */
+    markSeen: () => void;
 }
 
 const SHOWN_MS = 5000;
@@ -23,14 +26,24 @@ const SHOWN_WITH_ACTION_MS = 10_000;
 
 const ShownContext = createContext<Shown | null>(null);
 
-/** Holds the message and its time, so that both outlast a change of screen. */
+/** Holds the message and its time, so that both outlast a change of screen. It waits out one with no bar, such as Play. */
 export const SnackbarProvider = ({ children }: { children: ReactNode }): ReactElement => {
     const [shown, setShown] = useState<Shown | null>(null);
     const show = useCallback<ShowSnackbar>((message) => {
-        const hide = (): void => setShown((current) => (current?.hide === hide ? null : current));
-        setShown({ ...message, hide });
-        setTimeout(hide, message.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
-        return hide;
+        let timer: ReturnType<typeof setTimeout> | undefined;
+        const withdraw = (): void => {
+            clearTimeout(timer);
+            setShown((current) => (current?.end === end ? null : current));
+        };
+        const end = (): void => {
+            withdraw();
+            message.onEnd?.();
+        };
+        const markSeen = (): void => {
+            timer ??= setTimeout(end, message.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+        };
+        setShown({ ...message, end, markSeen });
+        return withdraw;
     }, []);
     return (
         <ShowSnackbarContext value={show}>
@@ -39,9 +52,10 @@ export const SnackbarProvider = ({ children }: { children: ReactNode }): ReactEl
     );
 };
 
-const Bar = ({ text, action, hide, testID }: Shown): ReactElement => {
+const Bar = ({ text, action, end, markSeen, testID }: Shown): ReactElement => {
     const st = useLayoutStyles();
     useAnnouncement(text);
+    useEffect(markSeen, [markSeen]);
     return (
         <PaperSnackbar
             visible
@@ -53,7 +67,7 @@ const Bar = ({ text, action, hide, testID }: Shown): ReactElement => {
             wrapperStyle={st.snackbarFrame}
             style={st.snackbar}
             testID={testID}
-            onDismiss={hide}
+            onDismiss={end}
         >
             {text}
         </PaperSnackbar>

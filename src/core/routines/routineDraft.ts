@@ -49,6 +49,17 @@ export const readName = (text: string): string | null => {
     return isWithin(length, NAME_LIMITS) ? name : null;
 };
 
+/** The name or, where that is taken, "Name (2)", cut to fit. */
+export const distinctName = (name: string, taken: readonly string[]): string => {
+    let candidate = name;
+    for (let number = 2; taken.includes(candidate); number++) {
+        const suffix = ` (${number})`;
+        const stem = [...name.replace(/ \(\d+\)$/, '')].slice(0, NAME_LIMITS.max - suffix.length);
+        candidate = stem.join('').trimEnd() + suffix;
+    }
+    return candidate;
+};
+
 export const draftOfStep = (step: RunSetup): StepDraft => ({
     ...step,
     bpm: String(step.bpm),

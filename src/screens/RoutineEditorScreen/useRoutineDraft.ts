@@ -64,6 +64,13 @@ const contentOf = ({ name, steps, ladder }: Form): RoutineContent | null => {
     return validName !== null && validSteps ? { name: validName, steps: validSteps } : null;
 };
 
+const spliced = (
+    steps: KeyedStep[],
+    index: number,
+    count: number,
+    added: KeyedStep[],
+): KeyedStep[] => [...steps.slice(0, index), ...added, ...steps.slice(index + count)];
+
 const firstMistakeIn = ({ name, steps, ladder }: Form): Part => {
     if (readName(name) === null) return 'name';
     return steps.find((step) => !readStep(step))?.key ?? (ladder ? 'ladder' : 'name');
@@ -83,7 +90,7 @@ export const useRoutineDraft = (saved: RoutineContent | undefined): RoutineDraft
 
     const update = (patch: Partial<Form>): void => setForm((current) => ({ ...current, ...patch }));
     const splice = (index: number, count: number, added: KeyedStep[]): void =>
-        update({ steps: [...steps.slice(0, index), ...added, ...steps.slice(index + count)] });
+        update({ steps: spliced(steps, index, count, added) });
     const scrollTo = (part: Part): void => setScroll({ part, request: scroll.request + 1 });
 
     return {
@@ -101,11 +108,18 @@ export const useRoutineDraft = (saved: RoutineContent | undefined): RoutineDraft
             update({ ladder: changed });
             if (!ladder) scrollTo('ladder');
         },
-        insert: (index, added) => {
-            const keyed = added.map((step, place) => ({ ...step, key: form.nextKey + place }));
-            update({ nextKey: form.nextKey + added.length });
-            splice(index, 0, keyed);
-        },
+        // From the latest form, since an undo inserts several at once.
+        insert: (index, added) =>
+            setForm((current) => ({
+                ...current,
+                steps: spliced(
+                    current.steps,
+                    index,
+                    0,
+                    added.map((step, place) => ({ ...step, key: current.nextKey + place })),
+                ),
+                nextKey: current.nextKey + added.length,
+            })),
         change: (index, patch) => splice(index, 1, [{ ...steps[index], ...patch }]),
         swapWithNext: (index) => splice(index, 2, [steps[index + 1], steps[index]]),
         remove: (index) => splice(index, 1, []),

@@ -11,29 +11,34 @@ interface Removal {
     step: StepDraft;
 }
 
-/** Deletes a step and offers it back, until the form is left or has no room for it. */
+/** Deletes a step and offers it back, with those deleted while the offer stood, as far as there is room. */
 export const useUndoableRemove = (draft: RoutineDraft): ((index: number) => void) => {
     const { t } = useI18n();
     const showSnackbar = useSnackbar();
-    const [removal, setRemoval] = useState<Removal | null>(null);
-    if (removal && draft.room === 0) setRemoval(null);
+    // The latest first, which is the order that puts each back in its place.
+    const [removals, setRemovals] = useState<Removal[]>([]);
+    if (removals.length > draft.room) setRemovals(removals.slice(0, draft.room));
 
     const putBack = useEffectEvent(({ index, step }: Removal) => draft.insert(index, [step]));
     useEffect(() => {
-        if (!removal) return;
+        if (removals.length === 0) return;
         return showSnackbar({
-            text: t('editor.removed', { step: removal.index + 1 }),
+            text:
+                removals.length === 1
+                    ? t('editor.removed', { step: removals[0].index + 1 })
+                    : t('editor.removedSeveral', { steps: removals.length }),
             action: {
                 label: t('editor.undo'),
-                onPress: () => putBack(removal),
+                onPress: () => removals.forEach((removal) => putBack(removal)),
                 testID: 'step-undo',
             },
+            onEnd: () => setRemovals((current) => (current === removals ? [] : current)),
             testID: 'step-deleted',
         });
-    }, [removal, showSnackbar, t]);
+    }, [removals, showSnackbar, t]);
 
     return (index) => {
-        setRemoval({ index, step: draft.steps[index] });
+        setRemovals([{ index, step: draft.steps[index] }, ...removals]);
         draft.remove(index);
     };
 };

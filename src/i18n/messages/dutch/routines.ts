@@ -57,5 +57,6 @@ export const routines = {
         discardTitle: 'Wijzigingen weggooien?',
         discardBody: 'De wijzigingen in deze routine zijn niet opgeslagen.',
         discard: 'Weggooien',
+        removedSeveral: 'Verwijderde stappen: {{steps}}',
     },
 };

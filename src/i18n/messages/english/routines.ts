@@ -56,5 +56,6 @@ export const routines = {
         discardTitle: 'Discard your changes?',
         discardBody: 'The changes to this routine are not saved.',
         discard: 'Discard',
+        removedSeveral: 'Steps deleted: {{steps}}',
     },
 };

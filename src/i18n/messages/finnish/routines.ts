@@ -56,5 +56,6 @@ export const routines = {
         discardTitle: 'Hylätäänkö muutokset?',
         discardBody: 'Tämän ohjelman muutoksia ei ole tallennettu.',
         discard: 'Hylkää',
+        removedSeveral: 'Poistettuja vaiheita: {{steps}}',
     },
 };

@@ -57,5 +57,6 @@ export const routines = {
         discardTitle: 'Abandonner les modifications ?',
         discardBody: 'Les modifications de cette routine ne sont pas enregistrées.',
         discard: 'Abandonner',
+        removedSeveral: 'Étapes supprimées : {{steps}}',
     },
 };

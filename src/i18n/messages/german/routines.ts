@@ -57,5 +57,6 @@ export const routines = {
         discardTitle: 'Änderungen verwerfen?',
         discardBody: 'Die Änderungen an dieser Routine sind nicht gespeichert.',
         discard: 'Verwerfen',
+        removedSeveral: 'Gelöschte Schritte: {{steps}}',
     },
 };

@@ -56,5 +56,6 @@ export const routines = {
         discardTitle: 'Buang perubahan?',
         discardBody: 'Perubahan pada rutinitas ini belum disimpan.',
         discard: 'Buang',
+        removedSeveral: '{{steps}} langkah dihapus',
     },
 };

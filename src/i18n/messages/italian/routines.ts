@@ -57,5 +57,6 @@ export const routines = {
         discardTitle: 'Scartare le modifiche?',
         discardBody: 'Le modifiche a questa routine non sono salvate.',
         discard: 'Scarta',
+        removedSeveral: 'Passi eliminati: {{steps}}',
     },
 };

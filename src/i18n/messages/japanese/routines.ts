@@ -55,5 +55,6 @@ export const routines = {
         discardTitle: '変更を破棄しますか？',
         discardBody: 'このメニューの変更は保存されていません。',
         discard: '破棄',
+        removedSeveral: '{{steps}}件のステップを削除しました',
     },
 };

@@ -56,5 +56,6 @@ export const routines = {
         discardTitle: '변경 사항을 버릴까요?',
         discardBody: '이 루틴의 변경 사항이 저장되지 않았어요.',
         discard: '버리기',
+        removedSeveral: '단계 {{steps}}개 삭제됨',
     },
 };

@@ -56,5 +56,6 @@ export const routines = {
         discardTitle: 'Odrzucić zmiany?',
         discardBody: 'Zmiany w tym treningu nie są zapisane.',
         discard: 'Odrzuć',
+        removedSeveral: 'Usunięte kroki: {{steps}}',
     },
 };

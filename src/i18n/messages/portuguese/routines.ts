@@ -55,5 +55,6 @@ export const routines = {
         discardTitle: 'Descartar as alterações?',
         discardBody: 'As alterações desta rotina não foram salvas.',
         discard: 'Descartar',
+        removedSeveral: 'Etapas excluídas: {{steps}}',
     },
 };

@@ -56,5 +56,6 @@ export const routines = {
         discardTitle: 'Сбросить изменения?',
         discardBody: 'Изменения в этой тренировке не сохранены.',
         discard: 'Сбросить',
+        removedSeveral: 'Удалено шагов: {{steps}}',
     },
 };

@@ -56,5 +56,6 @@ export const routines = {
         discardTitle: '¿Descartar los cambios?',
         discardBody: 'Los cambios de esta rutina no están guardados.',
         discard: 'Descartar',
+        removedSeveral: 'Pasos eliminados: {{steps}}',
     },
 };

@@ -55,5 +55,6 @@ export const routines = {
         discardTitle: 'Değişiklikler silinsin mi?',
         discardBody: 'Bu rutindeki değişiklikler kaydedilmedi.',
         discard: 'Kaydetme',
+        removedSeveral: '{{steps}} adım silindi',
     },
 };

@@ -6,6 +6,7 @@ import { Card, Wrap } from '@/components/ui/containers';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { BAR_LIMITS, BPM_LIMITS } from '@/core/schedule/setup';
 import { useI18n } from '@/hooks/useI18n';
+import { useSinglePress } from '@/hooks/useSinglePress';
 
 import { useEditorStyles } from '../styles';
 import type { RoutineDraft } from '../useRoutineDraft';
@@ -23,6 +24,7 @@ export const StepCard = ({ draft, index, onRemove }: StepCardProps): ReactElemen
     const { t } = useI18n();
     const step = draft.steps[index];
     const number = { step: index + 1 };
+    const duplicate = useSinglePress(() => draft.insert(index + 1, [step]));
     return (
         <Card testID="routine-step" style={st.step}>
             <Wrap style={st.stepHeader}>
@@ -46,7 +48,7 @@ export const StepCard = ({ draft, index, onRemove }: StepCardProps): ReactElemen
                         icon="copy-outline"
                         label={t('editor.duplicate', number)}
                         isDisabled={draft.room === 0}
-                        onPress={() => draft.insert(index + 1, [step])}
+                        onPress={duplicate}
                     />
                     <RoundButton
                         icon="trash-outline"
