@@ -15,7 +15,7 @@ test('a run is scored against the clicks in its track, and its headline needs no
         'count-miss',
         'drift',
     ];
-    for (const [index, value] of ['57.5%', 'F', '8', '8', '8', '8', '+14 ms late'].entries())
+    for (const [index, value] of ['57.5%', 'F', '8', '8', '8', '8', '+14 ms'].entries())
         await expect(app.id(`result-${ids[index]}`)).toHaveText(value);
     for (const testId of ['grade', 'accuracy', 'advice', 'retry'])
         await expect(app.id(`result-${testId}`)).toBeInViewport({ ratio: 1 });

@@ -102,7 +102,7 @@ it('times each finger of a phone’s touch events once, by its own stamp, and on
         ['result-count-perfect', 'result-count-great', 'result-count-stray', 'result-drift'].map(
             text,
         ),
-    ).toEqual(['2', '1', '0', '+6 ms late']);
+    ).toEqual(['2', '1', '0', '+6 ms']);
 });
 
 it.each(['pause-run', 'go-back'])(

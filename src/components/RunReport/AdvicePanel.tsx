@@ -14,8 +14,8 @@ import { useReportStyles } from './styles';
 interface AdvicePanelProps {
     run: Run;
     analysis: Analysis;
-    /** What to do next. */
-    children: ReactNode;
+    /** What earlier runs add, and what to do next. */
+    children?: ReactNode;
 }
 
 const iconOf = (finding: Finding): IconName => {
@@ -52,9 +52,9 @@ export const AdvicePanel = ({ run, analysis, children }: AdvicePanelProps): Reac
                             {t(`praise.${praise.kind}`, { size: format.ms(praise.ms) })}
                         </Typography>
                     )}
+                    {children}
                 </Column>
             </Row>
-            {children}
         </Card>
     );
 };

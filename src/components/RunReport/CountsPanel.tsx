@@ -7,7 +7,7 @@ import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
 import { Figure } from '../ui/Figure';
-import { Card, Wrap } from '../ui/containers';
+import { Wrap } from '../ui/containers';
 import { useReportStyles } from './styles';
 
 export const COUNTED = [...RATINGS, 'stray'] as const;
@@ -17,7 +17,7 @@ export const CountsPanel = ({ counts }: { counts: Score['counts'] }): ReactEleme
     const palette = usePalette();
     const { t } = useI18n();
     return (
-        <Card>
+        <>
             <View style={st.shares}>
                 {RATINGS.filter((rating) => counts[rating] > 0).map((rating) => (
                     <View
@@ -26,18 +26,18 @@ export const CountsPanel = ({ counts }: { counts: Score['counts'] }): ReactEleme
                     />
                 ))}
             </View>
-            <Wrap>
+            <Wrap style={st.counts}>
                 {COUNTED.map((rating) => (
                     <Figure
                         key={rating}
                         label={t(`rating.${rating}`)}
                         labelTone={rating}
                         value={counts[rating]}
-                        style={st.third}
+                        style={st.count}
                         testID={`result-count-${rating}`}
                     />
                 ))}
             </Wrap>
-        </Card>
+        </>
     );
 };

@@ -9,8 +9,6 @@ import type { FinishedRun } from '@/state/progress';
 import { usePalette } from '@/theme/paletteContext';
 import type { Tone } from '@/theme/palettes';
 
-import { Card, Wrap } from '../ui/containers';
-import { Figure } from '../ui/Figure';
 import { Icon } from '../ui/Icon';
 import { Hint, Typography } from '../ui/Typography';
 import { outcomeKey } from './Comparison';
@@ -18,7 +16,6 @@ import { useReportStyles } from './styles';
 
 interface HeadlineProps extends FinishedRun {
     score: Score;
-    maxCombo: number;
     /** In a challenge. */
     shadowScore: Score | null;
 }
@@ -37,19 +34,22 @@ export const Headline = ({
     run,
     previousBestPct,
     score,
-    maxCombo,
     shadowScore,
 }: HeadlineProps): ReactElement => {
     const st = useReportStyles();
     const palette = usePalette();
     const { t, format } = useI18n();
-    const { accuracyPct, grade, counts } = score;
+    const { accuracyPct, grade } = score;
     const next = nextGrade(accuracyPct);
     const isRecordKnown = previousBestPct !== undefined;
     const isFirstFail = previousBestPct === null && grade === 'F';
+    const options = format.clickOptions(run);
+    const firstRecord = options
+        ? t('results.firstRecordWith', { options })
+        : t('results.firstRecord');
     return (
-        <Card>
-            <Hint>{format.setup(run)}</Hint>
+        <>
+            <Hint testID="result-setup">{format.setup(run)}</Hint>
             {shadowScore && (
                 <Typography size="heading" testID="challenge-outcome">
                     {t('results.outcome', {
@@ -76,17 +76,21 @@ export const Headline = ({
                     </Typography>
                 </View>
                 <View style={st.headlineText}>
-                    {isRecordKnown && !isFirstFail && isNewBest(accuracyPct, previousBestPct) && (
-                        <View style={st.badge}>
-                            <Icon name="trophy" tone="ink" size={13} />
-                            <Typography size="caption" tone="ink" testID="result-new-best">
-                                {t('results.newBest')}
-                            </Typography>
-                        </View>
-                    )}
-                    <Typography size="result" testID="result-accuracy">
-                        {format.accuracy(accuracyPct)}
-                    </Typography>
+                    <View style={st.accuracy}>
+                        <Typography size="result" testID="result-accuracy">
+                            {format.accuracy(accuracyPct)}
+                        </Typography>
+                        {isRecordKnown &&
+                            !isFirstFail &&
+                            isNewBest(accuracyPct, previousBestPct) && (
+                                <View style={st.badge}>
+                                    <Icon name="trophy" tone="ink" size={13} />
+                                    <Typography size="caption" tone="ink" testID="result-new-best">
+                                        {t('results.newBest')}
+                                    </Typography>
+                                </View>
+                            )}
+                    </View>
                     <Typography size="small">
                         {next
                             ? t('results.toNextGrade', {
@@ -96,9 +100,9 @@ export const Headline = ({
                             : t('results.topGrade')}
                     </Typography>
                     {isRecordKnown && (
-                        <Hint>
+                        <Hint size="caption" testID="result-record">
                             {previousBestPct === null
-                                ? t('results.firstRecord')
+                                ? firstRecord
                                 : t('results.previousBest', {
                                       accuracy: format.accuracy(previousBestPct),
                                   })}
@@ -106,22 +110,6 @@ export const Headline = ({
                     )}
                 </View>
             </View>
-            <Wrap>
-                <Figure
-                    label={t('results.maxCombo')}
-                    value={maxCombo}
-                    style={st.half}
-                    testID="result-max-combo"
-                />
-                <Figure
-                    label={t('results.wentWell')}
-                    value={t('results.outOf', {
-                        part: counts.perfect + counts.great + counts.good,
-                        whole: run.offsets.length,
-                    })}
-                    style={st.half}
-                />
-            </Wrap>
-        </Card>
+        </>
     );
 };

@@ -8,18 +8,16 @@ import { copyText } from '@/services/clipboard';
 
 import { Typography } from '../ui/Typography';
 import { Row, Wrap } from '../ui/containers';
-import { PillButton } from '../ui/PillButton';
 import { RoundButton } from '../ui/RoundButton';
 import { useReportStyles } from './styles';
 
 interface ReportActionsProps {
     run: Run;
-    before: ReactNode;
-    after?: ReactNode;
+    children: ReactNode;
 }
 
-/** The footer of a report: Share code between the screen's own actions, and the code once it is asked for. */
-export const ReportActions = ({ run, before, after }: ReportActionsProps): ReactElement => {
+/** The footer of a report: Share code before the screen's own actions, and the code once it is asked for. */
+export const ReportActions = ({ run, children }: ReportActionsProps): ReactElement => {
     const st = useReportStyles();
     const { t } = useI18n();
     const [shared, setShared] = useState<{ code: string; isCopied: boolean } | null>(null);
@@ -66,14 +64,14 @@ export const ReportActions = ({ run, before, after }: ReportActionsProps): React
                     </ScrollView>
                 </>
             )}
-            <Wrap>
-                {before}
-                <PillButton
+            <Wrap style={st.actions}>
+                <RoundButton
+                    icon="share-social-outline"
                     label={t('share.action')}
                     testID="result-share"
                     onPress={() => void share()}
                 />
-                {after}
+                {children}
             </Wrap>
         </>
     );

@@ -1,13 +1,13 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { Analysis } from '@/core/analysis/analysis';
 import { spreadWord } from '@/core/analysis/breakdown';
-import { roundMs } from '@/core/utils/numbers';
 import type { Run } from '@/core/runs/run';
 import type { Tendency } from '@/core/scoring/score';
 import { useI18n } from '@/hooks/useI18n';
 
-import { Card, Wrap } from '../ui/containers';
+import { Column, Wrap } from '../ui/containers';
 import { Figure } from '../ui/Figure';
 import { Hint } from '../ui/Typography';
 import { useReportStyles } from './styles';
@@ -17,6 +17,8 @@ interface TendencyPanelProps {
     /** Of the taps that the score matched. */
     scored: Tendency;
     analysis: Analysis;
+    /** A third figure for the score's row. */
+    children: ReactNode;
 }
 
 const LEAN_KEYS = {
@@ -38,6 +40,7 @@ export const TendencyPanel = ({
     run,
     scored,
     analysis: { tendency, lean },
+    children,
 }: TendencyPanelProps): ReactElement => {
     const st = useReportStyles();
     const { t, format } = useI18n();
@@ -54,7 +57,6 @@ export const TendencyPanel = ({
             : undefined;
 
     const figures = ({ driftMs, spreadMs }: Tendency, isReading: boolean): ReactElement => {
-        const side = Math.sign(roundMs(driftMs ?? 0));
         const hasNotes = isReading || !hasBoth;
         const prefix = isReading ? 'reading' : 'result';
         return (
@@ -62,31 +64,27 @@ export const TendencyPanel = ({
                 <Figure
                     label={t(isReading ? 'results.allTapsDrift' : 'results.drift')}
                     value={format.offset(driftMs)}
-                    suffix={
-                        side === 0
-                            ? undefined
-                            : t(side < 0 ? 'results.driftEarly' : 'results.driftLate')
-                    }
                     note={hasNotes ? driftNote : undefined}
-                    style={st.half}
+                    style={st.third}
                     testID={`${prefix}-drift`}
                 />
                 <Figure
                     label={t(isReading ? 'results.allTapsSpread' : 'results.spread')}
                     value={format.ms(spreadMs)}
                     note={hasNotes ? spreadNote : undefined}
-                    style={st.half}
+                    style={st.third}
                     testID={`${prefix}-spread`}
                 />
+                {isReading ? <View style={st.third} /> : children}
             </Wrap>
         );
     };
 
     return (
-        <Card testID="result-tendency">
+        <Column testID="result-tendency" style={st.score}>
             {figures(scored, false)}
             {hasBoth && figures(tendency, true)}
-            <Hint size="caption">{t(hasBoth ? 'results.whyTwo' : 'results.explain')}</Hint>
+            {hasBoth && <Hint size="caption">{t('results.whyTwo')}</Hint>}
             {run.isDriftRelative && (
                 <Hint size="caption" testID="result-relative">
                     {t('results.relativeDrift')}
@@ -97,6 +95,6 @@ export const TendencyPanel = ({
                     {t('results.clockError', { size: format.ms(Math.ceil(run.clockErrorMs)) })}
                 </Hint>
             )}
-        </Card>
+        </Column>
     );
 };

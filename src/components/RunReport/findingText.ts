@@ -1,7 +1,7 @@
 import type { Finding } from '@/core/analysis/findings';
 import type { NoteName } from '@/core/analysis/noteGroups';
 import { patternOf } from '@/core/patterns/patterns';
-import { BPM_LIMITS, type RunSetup } from '@/core/schedule/setup';
+import type { RunSetup } from '@/core/schedule/setup';
 import type { I18n } from '@/hooks/useI18n';
 
 const GROUP_KEYS = {
@@ -27,8 +27,7 @@ export const fineTempo = ({ t }: I18n, bpm: number): string =>
         formatParams: { bpm: { minimumFractionDigits: 1, maximumFractionDigits: 1 } },
     });
 
-const keyOf = (finding: Finding, { bpm }: RunSetup) => {
-    if (finding.kind === 'clean' && bpm === BPM_LIMITS.max) return 'cleanAtTop';
+const keyOf = (finding: Finding) => {
     if ('isStraight' in finding && finding.isStraight) return 'straight';
     return 'isAlone' in finding && finding.isAlone
         ? (`${finding.kind}Alone` as const)
@@ -36,7 +35,7 @@ const keyOf = (finding: Finding, { bpm }: RunSetup) => {
 };
 
 export const findingText = (i18n: I18n, setup: RunSetup, finding: Finding): string =>
-    i18n.t(`advice.${keyOf(finding, setup)}`, {
+    i18n.t(`advice.${keyOf(finding)}`, {
         size: 'ms' in finding ? i18n.format.ms(finding.ms) : '',
         note: 'note' in finding ? noteText(i18n, setup, finding.note) : '',
         tempo: 'bpm' in finding ? `${i18n.format.number(finding.bpm)} ${i18n.t('unit.bpm')}` : '',

@@ -2,16 +2,18 @@ import { CARD_RADIUS, GAP, OWN_LAYER, ROUND, TILE_RADIUS } from '@/theme/metrics
 import { themedSheet } from '@/theme/paletteContext';
 
 export const useReportStyles = themedSheet((palette) => ({
+    score: { gap: 8 },
     headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 14 },
     gradeTile: {
-        minWidth: 100,
-        minHeight: 100,
+        minWidth: 88,
+        minHeight: 80,
         paddingHorizontal: 8,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: TILE_RADIUS,
     },
     headlineText: { flexGrow: 1, flexBasis: 130, gap: 2, alignItems: 'flex-start' },
+    accuracy: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
     badge: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -24,11 +26,15 @@ export const useReportStyles = themedSheet((palette) => ({
     advice: { borderWidth: 1, borderColor: palette.sandStrong },
     adviceRow: { alignItems: 'flex-start' },
     findings: { flex: 1, gap: 8 },
-    third: { flexBasis: '30%' },
+    counts: { columnGap: 6 },
+    count: { minWidth: 0 },
+    third: { flexGrow: 1, flexBasis: '30%' },
     half: { flexBasis: '45%', paddingRight: 4 },
     shares: { flexDirection: 'row', height: 8, gap: 2, borderRadius: ROUND, overflow: 'hidden' },
     rowGrade: { minWidth: 34, flexShrink: 0 },
     grow: { flex: 1 },
+    actions: { alignItems: 'center' },
+    mainAction: { flexGrow: 100, flexShrink: 1, flexBasis: 104, gap: 4 },
     cursor: {
         ...OWN_LAYER,
         position: 'absolute',

@@ -7,8 +7,8 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocks } from '@/hooks/useLocks';
 import { usePreferences } from '@/hooks/useStores';
 
-/** Plays the run again. With a change it is another run, so a challenge's shadow stays behind. */
-export const usePlayAgain = (run: Run): ((change?: Partial<RunSetup>) => void) => {
+/** Plays the run again. In another setup it is another run, so a challenge's shadow stays behind. */
+export const usePlayAgain = (run: Run): ((other?: RunSetup) => void) => {
     const navigation = useAppNavigation();
     const { unlessLocked } = useLocks();
     const home = usePreferences((state) => state.setup);
@@ -16,13 +16,18 @@ export const usePlayAgain = (run: Run): ((change?: Partial<RunSetup>) => void) =
     const isHomeChoice =
         !run.challengeOfRunCode && !run.routineId && isEqual(asSounded(home), setupOf(run));
 
-    return (change) =>
+    return (other) =>
         unlessLocked(run, () => {
             // Home moves on with the player only if this run was Home's own choice.
-            if (change && isHomeChoice) changeSetup(change);
+            if (other && isHomeChoice)
+                changeSetup({
+                    bpm: other.bpm,
+                    clickOn: other.clickOn,
+                    silentBars: other.silentBars,
+                });
             navigation.replace('Play', {
-                setup: setupOf({ ...run, ...change }),
-                shadowCode: change ? null : run.challengeOfRunCode,
+                setup: setupOf(other ?? run),
+                shadowCode: other ? null : run.challengeOfRunCode,
             });
         });
 };

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { AdvicePanel } from '@/components/RunReport/AdvicePanel';
 import { ReportActions } from '@/components/RunReport/ReportActions';
 import { RunReport } from '@/components/RunReport/RunReport';
 import { Hint } from '@/components/ui/Typography';
@@ -24,23 +25,24 @@ export const RunDetail = ({ navigation, route }: ScreenProps<'RunDetail'>): Reac
         <ScreenLayout
             title={t('results.detailTitle')}
             footer={
-                <ReportActions
-                    run={run}
-                    before={
-                        canDelete && (
-                            <DeleteButton
-                                question={t('results.deleteTitle')}
-                                consequence={t('results.deleteBody')}
-                                testID="result-delete"
-                                onDelete={remove}
-                            />
-                        )
-                    }
-                />
+                <ReportActions run={run}>
+                    {canDelete && (
+                        <DeleteButton
+                            question={t('results.deleteTitle')}
+                            consequence={t('results.deleteBody')}
+                            testID="result-delete"
+                            onDelete={remove}
+                        />
+                    )}
+                </ReportActions>
             }
         >
             <Hint isCentred>{format.dateTime(new Date(run.startedAt))}</Hint>
-            <RunReport run={run} analysis={analysis} />
+            <RunReport
+                run={run}
+                analysis={analysis}
+                advice={<AdvicePanel run={run} analysis={analysis} />}
+            />
         </ScreenLayout>
     );
 };

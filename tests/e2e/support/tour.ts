@@ -104,6 +104,8 @@ export const tour = async (page, app, look) => {
         });
         await look(name);
     };
+    await press('result-detail');
+    await lookDown('detail', 'histogram');
     await lookDown('charts', 'replay-chart');
     await press('result-share');
     await lookAt('shared', 'share-code');

@@ -31,10 +31,8 @@ export const advice = {
         slowingAlone:
             'Zonder click zakte je naar {{tempo}}: blijf in de stilte meebewegen met de puls.',
         uneven: 'Je tikken variëren {{size}} naar beide kanten: tel de onderverdeling en houd de beweging klein.',
-        clean: 'Foutloos en stabiel: je bent klaar voor een hoger tempo.',
-        cleanAtTop: 'Foutloos en stabiel in het hoogste tempo: probeer een moeilijker patroon.',
-        'no-habit':
-            'Er springt geen gewoonte uit: speel opnieuw en laat de click onder je tik verdwijnen.',
+        clean: 'Foutloos en stabiel.',
+        'no-habit': 'In deze ronde valt geen gewoonte op.',
         either: 'De tikken passen ongeveer even goed bij {{first}} als bij {{second}}. Begin op de eerste noot en stop op de laatste, dan wordt het duidelijk.',
     },
     innerClock: {

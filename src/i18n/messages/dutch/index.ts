@@ -7,6 +7,7 @@ import { home } from './home';
 import { patterns } from './patterns';
 import { paywall } from './paywall';
 import { playing } from './playing';
+import { progress } from './progress';
 import { results } from './results';
 import { routines } from './routines';
 import { settings } from './settings';
@@ -23,6 +24,7 @@ export const dutch: Messages = {
     ...patterns,
     ...paywall,
     ...playing,
+    ...progress,
     ...results,
     ...routines,
     ...settings,

@@ -8,13 +8,10 @@ export const results = {
         topGrade: 'Topniveau',
         previousBest: 'Vorig record: {{accuracy}}',
         firstRecord: 'Geen eerder record in dit tempo',
-        wentWell: 'GOED of beter',
-        outOf: '{{part}} van {{whole}}',
         maxCombo: 'Max. combo',
         drift: 'Afwijking',
         spread: 'Spreiding',
         driftEarly: 'te vroeg',
-        driftLate: 'te laat',
         centred: 'Op de tel',
         rushing: 'Jagen',
         dragging: 'Slepen',
@@ -45,6 +42,8 @@ export const results = {
         deleteBody:
             'De ronde verdwijnt uit je geschiedenis en records, maar telt nog mee voor je reeks en oefentijd.',
         deleteFailed: 'Verwijderen is niet gelukt. Probeer het opnieuw.',
+        detail: 'Details',
+        firstRecordWith: 'Geen eerder record in dit tempo met ‘{{options}}’',
     },
     memory: {
         title: 'Je laatste rondes met dit patroon',

@@ -29,10 +29,8 @@ export const advice = {
         slowingAlone:
             'Without the click you slowed to {{tempo}}: keep moving with the pulse through the silence.',
         uneven: 'Your taps vary by {{size}} either way: count the subdivisions and keep the movement small.',
-        clean: 'Clean and steady: you are ready for a faster tempo.',
-        cleanAtTop: 'Clean and steady at the top tempo: try a harder pattern.',
-        'no-habit':
-            'No single habit stands out: play again and aim to hide the click under your tap.',
+        clean: 'Clean and steady.',
+        'no-habit': 'No single habit stands out in this run.',
         // {{first}} and {{second}} are signed offsets, such as "−130 ms" and "+370 ms".
         either: 'The taps fit {{first}} and {{second}} about equally. Start on the first note and stop on the last to tell which.',
     },

@@ -6,6 +6,7 @@ import { home } from './home';
 import { patterns } from './patterns';
 import { paywall } from './paywall';
 import { playing } from './playing';
+import { progress } from './progress';
 import { results } from './results';
 import { routines } from './routines';
 import { settings } from './settings';
@@ -22,6 +23,7 @@ export const english = {
     ...patterns,
     ...paywall,
     ...playing,
+    ...progress,
     ...results,
     ...routines,
     ...settings,

@@ -9,16 +9,12 @@ export const results = {
         topGrade: 'Top grade',
         previousBest: 'Previous best: {{accuracy}}',
         firstRecord: 'No earlier record at this tempo',
-        // The beats that were rated GOOD, GREAT or PERFECT.
-        wentWell: 'GOOD or better',
-        outOf: '{{part}} of {{whole}}',
         maxCombo: 'Max combo',
         // How early or late the taps were on average.
         drift: 'Drift',
         // How much the taps varied.
         spread: 'Spread',
         driftEarly: 'early',
-        driftLate: 'late',
         centred: 'Centred',
         rushing: 'Rushing',
         dragging: 'Dragging',
@@ -56,6 +52,8 @@ export const results = {
         deleteBody:
             'It will be removed from your history and records. It still counts for your streak and practice time.',
         deleteFailed: 'It could not be deleted. Try again.',
+        detail: 'Details',
+        firstRecordWith: 'No earlier record at this tempo with “{{options}}”',
     },
     // The last runs of this pattern.
     memory: {

@@ -31,10 +31,8 @@ export const advice = {
         slowingAlone:
             'Ilman klikkiä hidastit tempoon {{tempo}}: liiku sykkeen mukana myös hiljaisuudessa.',
         uneven: 'Napautuksesi heittelevät {{size}} kumpaankin suuntaan: laske alijaot ja pidä liike pienenä.',
-        clean: 'Puhdasta ja tasaista: olet valmis nopeampaan tempoon.',
-        cleanAtTop: 'Puhdasta ja tasaista huipputempossa: kokeile vaikeampaa rytmiä.',
-        'no-habit':
-            'Mikään yksittäinen tapa ei erotu: soita uudelleen ja yritä peittää klikki napautuksellasi.',
+        clean: 'Puhdasta ja tasaista.',
+        'no-habit': 'Tällä kierroksella ei erotu mitään tapaa.',
         either: 'Poikkeama voi olla yhtä hyvin {{first}} tai {{second}}. Aloita ensimmäisestä nuotista ja lopeta viimeiseen, niin asia selviää.',
     },
     innerClock: {

@@ -8,13 +8,10 @@ export const results = {
         topGrade: 'Paras arvosana',
         previousBest: 'Edellinen ennätys: {{accuracy}}',
         firstRecord: 'Ei aiempaa ennätystä tässä tempossa',
-        wentWell: 'Vähintään HYVÄ',
-        outOf: '{{part}}/{{whole}}',
         maxCombo: 'Pisin kombo',
         drift: 'Poikkeama',
         spread: 'Hajonta',
         driftEarly: 'edellä',
-        driftLate: 'jäljessä',
         centred: 'Keskellä',
         rushing: 'Kiilaa',
         dragging: 'Laahaa',
@@ -45,6 +42,8 @@ export const results = {
         deleteBody:
             'Se poistuu historiasta ja ennätyksistä, mutta säilyy päiväputkessa ja harjoitusajassa.',
         deleteFailed: 'Poisto ei onnistunut. Yritä uudelleen.',
+        detail: 'Tiedot',
+        firstRecordWith: 'Ei aiempaa ennätystä tässä tempossa valinnalla ”{{options}}”',
     },
     memory: {
         title: 'Viime kierroksesi tällä rytmillä',

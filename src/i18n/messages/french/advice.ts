@@ -31,10 +31,8 @@ export const advice = {
         slowingAlone:
             'Sans le clic, tu as ralenti à {{tempo}} : continue de bouger avec la pulsation pendant le silence.',
         uneven: 'Tes frappes varient de {{size}} dans les deux sens : compte les subdivisions et garde un petit geste.',
-        clean: 'Propre et régulier : tu peux monter le tempo.',
-        cleanAtTop: 'Propre et régulier au tempo maximal : essaie un rythme plus difficile.',
-        'no-habit':
-            'Aucune habitude ne ressort : rejoue en cherchant à masquer le clic sous ta frappe.',
+        clean: 'Propre et régulier.',
+        'no-habit': 'Aucune habitude ne ressort dans cette partie.',
         either: 'Tes frappes collent autant à {{first}} qu’à {{second}}. Commence sur la première note et arrête-toi sur la dernière pour trancher.',
     },
     innerClock: {

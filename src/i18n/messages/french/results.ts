@@ -8,13 +8,10 @@ export const results = {
         topGrade: 'Note maximale',
         previousBest: 'Record précédent : {{accuracy}}',
         firstRecord: 'Aucun record précédent à ce tempo',
-        wentWell: 'BIEN ou mieux',
-        outOf: '{{part}} sur {{whole}}',
         maxCombo: 'Combo max',
         drift: 'Décalage',
         spread: 'Dispersion',
         driftEarly: 'd’avance',
-        driftLate: 'de retard',
         centred: 'Centré',
         rushing: 'Tu presses',
         dragging: 'Tu traînes',
@@ -45,6 +42,8 @@ export const results = {
         deleteBody:
             'Elle disparaît de l’historique et des records, mais compte toujours pour ta série et ton temps de pratique.',
         deleteFailed: 'La suppression a échoué. Réessaie.',
+        detail: 'Détails',
+        firstRecordWith: 'Aucun record précédent à ce tempo avec « {{options}} »',
     },
     memory: {
         title: 'Tes dernières parties sur ce rythme',

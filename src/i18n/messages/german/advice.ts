@@ -29,10 +29,8 @@ export const advice = {
         slowingAlone:
             'Ohne Klick bist du auf {{tempo}} zurückgefallen: Beweg dich in der Stille weiter mit dem Puls.',
         uneven: 'Deine Taps schwanken um {{size}} in beide Richtungen: Zähl die Unterteilungen mit und halte die Bewegung klein.',
-        clean: 'Sauber und stabil: Du bist bereit für ein höheres Tempo.',
-        cleanAtTop: 'Sauber und stabil im höchsten Tempo: Probier einen schwereren Rhythmus.',
-        'no-habit':
-            'Keine Angewohnheit fällt besonders auf: Spiel noch einmal und lass den Klick unter deinem Tap verschwinden.',
+        clean: 'Sauber und stabil.',
+        'no-habit': 'In diesem Durchlauf fällt keine Gewohnheit auf.',
         either: 'Die Taps passen etwa gleich gut zu {{first}} und {{second}}. Beginne auf der ersten Note und hör auf der letzten auf, dann wird es eindeutig.',
     },
     innerClock: {

@@ -8,13 +8,10 @@ export const results = {
         topGrade: 'Bestnote',
         previousBest: 'Bisheriger Rekord: {{accuracy}}',
         firstRecord: 'Kein früherer Rekord in diesem Tempo',
-        wentWell: 'GUT oder besser',
-        outOf: '{{part}} von {{whole}}',
         maxCombo: 'Max. Combo',
         drift: 'Versatz',
         spread: 'Streuung',
         driftEarly: 'zu früh',
-        driftLate: 'zu spät',
         centred: 'Mittig',
         rushing: 'Eilend',
         dragging: 'Schleppend',
@@ -45,6 +42,8 @@ export const results = {
         deleteBody:
             'Er verschwindet aus Verlauf und Rekorden. Für deine Serie und Übezeit zählt er weiter.',
         deleteFailed: 'Das Löschen hat nicht geklappt. Versuch es noch einmal.',
+        detail: 'Details',
+        firstRecordWith: 'Kein früherer Rekord in diesem Tempo mit „{{options}}“',
     },
     memory: {
         title: 'Deine letzten Durchläufe in diesem Rhythmus',

@@ -31,10 +31,8 @@ export const advice = {
         slowingAlone:
             'Tanpa klik, tempomu turun ke {{tempo}}: terus bergerak bersama irama selama senyap.',
         uneven: 'Tap kamu maju mundur {{size}}: hitung subdivisinya dan perkecil gerakan.',
-        clean: 'Bersih dan stabil: kamu siap untuk tempo yang lebih cepat.',
-        cleanAtTop: 'Bersih dan stabil di tempo tertinggi: coba pola yang lebih sulit.',
-        'no-habit':
-            'Tidak ada kebiasaan yang menonjol: main lagi dan usahakan bunyi klik tertutup oleh tap kamu.',
+        clean: 'Bersih dan stabil.',
+        'no-habit': 'Tidak ada kebiasaan yang menonjol di sesi ini.',
         either: 'Tap kamu sama cocoknya dengan {{first}} dan {{second}}. Mulai di not pertama dan berhenti di not terakhir untuk memastikannya.',
     },
     innerClock: {

@@ -8,13 +8,10 @@ export const results = {
         topGrade: 'Nilai tertinggi',
         previousBest: 'Rekor sebelumnya: {{accuracy}}',
         firstRecord: 'Belum ada rekor sebelumnya di tempo ini',
-        wentWell: 'BAGUS ke atas',
-        outOf: '{{part}} dari {{whole}}',
         maxCombo: 'Kombo maks.',
         drift: 'Selisih',
         spread: 'Sebaran',
         driftEarly: 'lebih awal',
-        driftLate: 'telat',
         centred: 'Pas',
         rushing: 'Mendahului',
         dragging: 'Tertinggal',
@@ -45,6 +42,8 @@ export const results = {
         deleteBody:
             'Sesi ini hilang dari riwayat dan rekor. Hari beruntun dan waktu latihan tidak berubah.',
         deleteFailed: 'Gagal menghapus. Coba lagi.',
+        detail: 'Detail',
+        firstRecordWith: 'Belum ada rekor di tempo ini dengan “{{options}}”',
     },
     memory: {
         title: 'Sesi-sesi terakhirmu di pola ini',

@@ -28,10 +28,8 @@ export const advice = {
         slowingAlone:
             'Senza il click hai rallentato a {{tempo}}: continua a muoverti con la pulsazione durante il silenzio.',
         uneven: 'I tuoi tocchi variano di {{size}} in entrambi i sensi: conta le suddivisioni e mantieni piccolo il gesto.',
-        clean: 'Pulito e stabile: puoi passare a un tempo più veloce.',
-        cleanAtTop: 'Pulito e stabile al tempo massimo: passa a un ritmo più difficile.',
-        'no-habit':
-            'Non emerge nessuna abitudine: suona di nuovo e cerca di coprire il click con il tuo tocco.',
+        clean: 'Pulito e stabile.',
+        'no-habit': 'In questa prova non spicca nessuna abitudine.',
         either: 'I tocchi corrispondono sia a {{first}} sia a {{second}}. Parti dalla prima nota e fermati sull’ultima per capire quale vale.',
     },
     innerClock: {

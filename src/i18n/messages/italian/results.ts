@@ -8,13 +8,10 @@ export const results = {
         topGrade: 'Voto massimo',
         previousBest: 'Record precedente: {{accuracy}}',
         firstRecord: 'Nessun record precedente a questo tempo',
-        wentWell: 'BUONO o meglio',
-        outOf: '{{part}} su {{whole}}',
         maxCombo: 'Combo max',
         drift: 'Scarto',
         spread: 'Dispersione',
         driftEarly: 'in anticipo',
-        driftLate: 'in ritardo',
         centred: 'Centrato',
         rushing: 'Corri',
         dragging: 'Resti indietro',
@@ -46,6 +43,8 @@ export const results = {
         deleteBody:
             'Sparisce da cronologia e record, ma conta ancora per la serie e il tempo di studio.',
         deleteFailed: 'Impossibile eliminarla. Riprova.',
+        detail: 'Dettagli',
+        firstRecordWith: 'Nessun record precedente a questo tempo con «{{options}}»',
     },
     memory: {
         title: 'Le tue ultime prove di questo ritmo',

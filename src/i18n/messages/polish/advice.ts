@@ -29,10 +29,8 @@ export const advice = {
         speedingAlone: 'Bez kliku przyspieszasz do {{tempo}}: w ciszy licz drobniejsze wartości.',
         slowingAlone: 'Bez kliku zwalniasz do {{tempo}}: w ciszy dalej ruszaj się z pulsem.',
         uneven: 'Stuknięcia wahają się o {{size}} w obie strony: licz drobniejsze wartości i ogranicz ruch.',
-        clean: 'Czysto i równo: czas na szybsze tempo.',
-        cleanAtTop: 'Czysto i równo w najwyższym tempie: spróbuj trudniejszego rytmu.',
-        'no-habit':
-            'Żaden nawyk się nie wyróżnia: zagraj jeszcze raz i spróbuj schować klik pod stuknięciem.',
+        clean: 'Czysto i równo.',
+        'no-habit': 'W tym podejściu nie wyróżnia się żaden nawyk.',
         either: 'Stuknięcia pasują niemal tak samo do {{first}} i {{second}}. Aby to rozstrzygnąć, zacznij na pierwszej nucie i skończ na ostatniej.',
     },
     innerClock: {

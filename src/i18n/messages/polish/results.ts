@@ -8,13 +8,10 @@ export const results = {
         topGrade: 'Najwyższa ocena',
         previousBest: 'Poprzedni rekord: {{accuracy}}',
         firstRecord: 'Brak wcześniejszego rekordu w tym tempie',
-        wentWell: 'DOBRZE lub lepiej',
-        outOf: '{{part}} z {{whole}}',
         maxCombo: 'Maks. combo',
         drift: 'Odchyłka',
         spread: 'Rozrzut',
         driftEarly: 'za wcześnie',
-        driftLate: 'za późno',
         centred: 'W punkt',
         rushing: 'Gonisz',
         dragging: 'Ciągniesz',
@@ -45,6 +42,8 @@ export const results = {
         deleteBody:
             'Zniknie z historii i rekordów. Nadal będzie się liczyć do serii i czasu ćwiczeń.',
         deleteFailed: 'Nie udało się usunąć. Spróbuj ponownie.',
+        detail: 'Szczegóły',
+        firstRecordWith: 'Brak wcześniejszego rekordu w tym tempie z opcją „{{options}}”',
     },
     memory: {
         title: 'Ostatnie podejścia do tego rytmu',

@@ -30,10 +30,8 @@ export const advice = {
         slowingAlone:
             'Sem o clique, você caiu para {{tempo}}: continue se movendo com a pulsação durante o silêncio.',
         uneven: 'Os seus toques variam {{size}} para mais ou para menos: conte as subdivisões e faça movimentos curtos.',
-        clean: 'Ritmo limpo e estável: já pode aumentar o andamento.',
-        cleanAtTop: 'Ritmo limpo e estável no andamento máximo: tente um padrão mais difícil.',
-        'no-habit':
-            'Nenhum hábito se destaca: toque de novo e tente esconder o clique sob o seu toque.',
+        clean: 'Ritmo limpo e estável.',
+        'no-habit': 'Nenhum hábito se destaca nesta rodada.',
         either: 'Os toques combinam tanto com {{first}} quanto com {{second}}. Comece na primeira nota e pare na última para saber qual é.',
     },
     innerClock: {

@@ -8,13 +8,10 @@ export const results = {
         topGrade: 'Nota máxima',
         previousBest: 'Recorde anterior: {{accuracy}}',
         firstRecord: 'Sem recorde anterior neste andamento',
-        wentWell: 'BOM ou melhor',
-        outOf: '{{part}} de {{whole}}',
         maxCombo: 'Combo máx.',
         drift: 'Desvio',
         spread: 'Variação',
         driftEarly: 'antes',
-        driftLate: 'depois',
         centred: 'No tempo',
         rushing: 'Adiantando',
         dragging: 'Atrasando',
@@ -45,6 +42,8 @@ export const results = {
         deleteBody:
             'Ela sai do histórico e dos recordes, mas ainda conta para os dias seguidos e o tempo de prática.',
         deleteFailed: 'Não foi possível excluir. Tente de novo.',
+        detail: 'Detalhes',
+        firstRecordWith: 'Sem recorde anterior neste andamento com “{{options}}”',
     },
     memory: {
         title: 'As suas últimas rodadas deste padrão',

@@ -28,9 +28,8 @@ export const advice = {
         slowingAlone:
             'Sin el clic bajaste a {{tempo}}: sigue moviéndote con el pulso durante el silencio.',
         uneven: 'Tus toques varían {{size}} hacia ambos lados: cuenta las subdivisiones y haz movimientos pequeños.',
-        clean: 'Limpio y estable: ya puedes subir el tempo.',
-        cleanAtTop: 'Limpio y estable al tempo máximo: prueba un patrón más difícil.',
-        'no-habit': 'No destaca ningún hábito: toca otra vez e intenta tapar el clic con tu toque.',
+        clean: 'Limpio y estable.',
+        'no-habit': 'En esta ronda no destaca ningún hábito.',
         either: 'Los toques encajan casi igual con {{first}} que con {{second}}. Empieza en la primera nota y para en la última para saber cuál es.',
     },
     innerClock: {

@@ -8,13 +8,10 @@ export const results = {
         topGrade: 'Nota máxima',
         previousBest: 'Récord anterior: {{accuracy}}',
         firstRecord: 'Sin récord anterior a este tempo',
-        wentWell: 'BIEN o mejor',
-        outOf: '{{part}} de {{whole}}',
         maxCombo: 'Combo máx.',
         drift: 'Desfase',
         spread: 'Dispersión',
         driftEarly: 'antes',
-        driftLate: 'tarde',
         centred: 'Centrado',
         rushing: 'Adelantado',
         dragging: 'Atrasado',
@@ -45,6 +42,8 @@ export const results = {
         deleteBody:
             'Desaparece del historial y los récords, pero sigue contando en tu racha y tu tiempo de práctica.',
         deleteFailed: 'No se ha podido eliminar. Inténtalo de nuevo.',
+        detail: 'Detalles',
+        firstRecordWith: 'Sin récord anterior a este tempo con «{{options}}»',
     },
     memory: {
         title: 'Tus últimas rondas de este patrón',

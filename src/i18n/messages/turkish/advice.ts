@@ -29,10 +29,8 @@ export const advice = {
         slowingAlone:
             'Klik yokken tempon {{tempo}} değerine düştü: sessizlikte de ritimle birlikte hareket et.',
         uneven: 'Dokunuşların iki yönde de {{size}} oynuyor: alt bölünmeleri say ve hareketini küçük tut.',
-        clean: 'Temiz ve dengeli: daha hızlı bir tempoya hazırsın.',
-        cleanAtTop: 'En yüksek tempoda temiz ve dengeli: daha zor bir kalıp dene.',
-        'no-habit':
-            'Öne çıkan bir alışkanlık yok: tekrar çal ve kliği dokunuşunun altında gizlemeye çalış.',
+        clean: 'Temiz ve dengeli.',
+        'no-habit': 'Bu turda öne çıkan bir alışkanlık yok.',
         either: 'Dokunuşlar {{first}} ve {{second}} değerlerine hemen hemen eşit uyuyor. Hangisi olduğunu anlamak için ilk notada başla, son notada dur.',
     },
     innerClock: {

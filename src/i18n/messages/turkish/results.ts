@@ -8,13 +8,10 @@ export const results = {
         topGrade: 'En yüksek not',
         previousBest: 'Önceki rekor: {{accuracy}}',
         firstRecord: 'Bu tempoda önceki rekor yok',
-        wentWell: 'İYİ veya üstü',
-        outOf: '{{part}}/{{whole}}',
         maxCombo: 'Maks. kombo',
         drift: 'Kayma',
         spread: 'Dağılım',
         driftEarly: 'erken',
-        driftLate: 'geç',
         centred: 'Ortada',
         rushing: 'Koşuyor',
         dragging: 'Çekiyor',
@@ -45,6 +42,8 @@ export const results = {
         deleteBody:
             'Geçmişinden ve rekorlarından çıkar. Serinde ve çalışma sürende sayılmaya devam eder.',
         deleteFailed: 'Silinemedi. Tekrar dene.',
+        detail: 'Ayrıntı',
+        firstRecordWith: 'Bu tempoda “{{options}}” ile önceki rekor yok',
     },
     memory: {
         title: 'Bu kalıptaki son turların',

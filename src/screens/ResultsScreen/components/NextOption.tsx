@@ -23,7 +23,7 @@ export const NextOption = ({ run }: { run: Run }): ReactElement | null => {
                 options: format.clickOptions({ ...run, ...options }) || t('click.note'),
             })}
             testID={`result-${way}`}
-            onPress={() => playAgain(options)}
+            onPress={() => playAgain({ ...run, ...options })}
         />
     );
 };

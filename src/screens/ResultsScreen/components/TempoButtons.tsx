@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { PillButton } from '@/components/ui/PillButton';
+import { atTempo, TEMPO_STEP_BPM } from '@/core/progress/nextStep';
+import type { Run } from '@/core/runs/run';
+import { useI18n } from '@/hooks/useI18n';
+
+import { usePlayAgain } from '../usePlayAgain';
+
+/** Retry a step slower, or a step faster. */
+export const TempoButtons = ({ run }: { run: Run }): ReactElement => {
+    const { t, format } = useI18n();
+    const playAgain = usePlayAgain(run);
+
+    const stepButton = (byBpm: number, testID: string): ReactElement | null => {
+        const setup = atTempo(run, run.bpm + byBpm);
+        const { bpm } = setup;
+        if (bpm === run.bpm) return null;
+        const step = `${format.signed(bpm - run.bpm)} ${t('unit.bpm')}`;
+        return (
+            <PillButton
+                label={step}
+                aria-label={`${step}: ${t('results.retryAt', { tempo: format.tempo(bpm) })}`}
+                testID={testID}
+                onPress={() => playAgain(setup)}
+            />
+        );
+    };
+
+    return (
+        <>
+            {stepButton(-TEMPO_STEP_BPM, 'result-slower')}
+            {stepButton(TEMPO_STEP_BPM, 'result-faster')}
+        </>
+    );
+};
