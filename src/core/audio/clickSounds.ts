@@ -1,5 +1,10 @@
+import { narrowClick } from './narrowClick';
+
+/** Those that the player chooses from. */
 export const CLICK_SOUNDS = ['wood', 'beep', 'rim'] as const;
-export type ClickSound = (typeof CLICK_SOUNDS)[number];
+type ChosenSound = (typeof CLICK_SOUNDS)[number];
+/** `narrow` is played while the microphone listens. */
+export type ClickSound = ChosenSound | 'narrow';
 
 /**
  * `downbeat` is beat 1 in Learn, `tick` marks a pulse that has no note, and `tap` is the player's own
@@ -22,7 +27,7 @@ interface Timbre {
     partials: readonly (readonly [ratio: number, share: number])[];
 }
 
-const TIMBRES: Record<ClickSound, Timbre> = {
+const TIMBRES: Record<ChosenSound, Timbre> = {
     wood: {
         hertz: 1200,
         decayMs: 4,
@@ -59,6 +64,10 @@ export const synthesiseClick = (
     accent: Accent,
     sampleRate: number,
 ): Int16Array<ArrayBuffer> => {
+    if (sound === 'narrow')
+        return Int16Array.from(narrowClick(accent, sampleRate), (sample) =>
+            Math.round(32767 * sample),
+        );
     const { hertz, decayMs, partials } = TIMBRES[sound];
     const { pitch, level } = VOICES[accent];
     const length = Math.floor((CLICK_MS * sampleRate) / 1000);

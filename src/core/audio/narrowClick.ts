@@ -5,20 +5,23 @@ const LENGTH_MS = 25;
 const EDGE_MS = 3;
 const DECAY_MS = 12;
 
-/** The pitches lie close together, where small speakers are strong. Other voices are a quiet plain click. */
-const VOICES: Partial<Record<Accent, NarrowVoice>> = {
-    countIn: { hertz: 2093, level: 0.8 },
-    plain: { hertz: 2349, level: 0.7 },
-    strong: { hertz: 2794, level: 0.95 },
-};
-const QUIET: NarrowVoice = { hertz: 2349, level: 0.25 };
-
 export interface NarrowVoice {
     hertz: number;
     level: number;
 }
 
-export const narrowVoice = (accent: Accent): NarrowVoice => VOICES[accent] ?? QUIET;
+/** Three pitches, close together where small speakers are strong. The sound check plays each. */
+const [LOW, MIDDLE, HIGH] = [2093, 2349, 2794];
+const VOICES: Record<Accent, NarrowVoice> = {
+    countIn: { hertz: LOW, level: 0.8 },
+    downbeat: { hertz: LOW, level: 0.95 },
+    plain: { hertz: MIDDLE, level: 0.7 },
+    strong: { hertz: HIGH, level: 0.95 },
+    tick: { hertz: MIDDLE, level: 0.25 },
+    tap: { hertz: LOW, level: 0.25 },
+};
+
+export const narrowVoice = (accent: Accent): NarrowVoice => VOICES[accent];
 
 /** The click of a microphone run: one tone with soft ends, which leaves the rest of the spectrum to the player. */
 export const narrowClick = (accent: Accent, sampleRate: number): Float32Array => {
