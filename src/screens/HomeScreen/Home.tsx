@@ -6,6 +6,7 @@ import { OutputRow } from '@/components/output/OutputRow';
 import { ClickOptionsPicker } from '@/components/patterns/ClickOptionsPicker';
 import { PatternPicker } from '@/components/patterns/PatternPicker';
 import { PracticeFigures } from '@/components/PracticeFigures';
+import { RunLengthChips } from '@/components/tempo/RunLengthChips';
 import { Wrap } from '@/components/ui/containers';
 import { useIsSideBySide } from '@/hooks/useIsShort';
 import { useLocks } from '@/hooks/useLocks';
@@ -54,6 +55,7 @@ export const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
                         onChange={changeSetup}
                         testID="click-options"
                     />
+                    <RunLengthChips testID="home-bars" />
                 </View>
             </View>
             <OutputRow testID="current-output" />

@@ -4,8 +4,7 @@ import { themedSheet } from '@/theme/paletteContext';
 export const useHomeStyles = themedSheet((palette) => ({
     header: { paddingTop: 6 },
     wordmark: { flex: 1, gap: 2 },
-    tempo: { borderRadius: TILE_RADIUS, gap: 0, paddingBottom: 4 },
-    tempoFigure: { flex: 1, alignItems: 'center' },
+    tempo: { borderRadius: TILE_RADIUS, gap: 2, paddingVertical: 10 },
     slider: { height: TOUCH_TARGET },
     tile: {
         flexGrow: 1,

@@ -2,15 +2,16 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { OutputRow } from '@/components/output/OutputRow';
+import { RunLengthChips } from '@/components/tempo/RunLengthChips';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Column } from '@/components/ui/containers';
 import { CLICK_SOUNDS } from '@/core/audio/clickSounds';
 import { clicksOf, COUNT_IN_BEATS, scheduleBeats } from '@/core/schedule/schedule';
 import { usePlayback } from '@/hooks/usePlayback';
-import { usePreference, usePreferences } from '@/hooks/useStores';
+import { usePreference } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 import { LANGUAGE_CODES, LANGUAGE_NAMES } from '@/i18n/languages';
-import { APPEARANCES, RUN_BAR_CHOICES, type Preferences } from '@/storage/preferencesFormat';
+import { APPEARANCES, type Preferences } from '@/storage/preferencesFormat';
 
 import { AboutSection } from './components/AboutSection';
 import { BackupSection } from './components/BackupSection';
@@ -54,20 +55,11 @@ export const Settings = (): ReactElement => {
     const st = useSectionStyles();
     const { t } = useI18n();
     const { start } = usePlayback();
-    const bars = usePreferences((state) => state.setup.bars);
-    const changeSetup = usePreferences((state) => state.changeSetup);
     return (
         <ScreenLayout title={t('settings.title')}>
             <Column style={st.sections}>
                 <Column title={t('settings.runLength')}>
-                    <ChoiceChips<number>
-                        label={t('settings.runLength')}
-                        options={RUN_BAR_CHOICES}
-                        chosen={bars}
-                        nameOf={(count) => t('unit.bars', { count })}
-                        onChoose={(count) => changeSetup({ bars: count })}
-                        testID="run-bars"
-                    />
+                    <RunLengthChips testID="run-bars" />
                 </Column>
                 <PreferenceChoice
                     preference="clickSound"

@@ -9,4 +9,11 @@ export const home = {
         runs: 'Rondes',
         getPro: 'Neem Pro',
     },
+    tempo: {
+        tap: 'Tik',
+        tapHint: 'Druk in de maat om het tempo in te stellen',
+        type: '{{tempo}}. Tempo typen',
+        notNumber: 'Vul één getal in, zoals 120.',
+        outOfRange: 'Het tempo loopt van {{min}} tot {{max}}.',
+    },
 };

@@ -12,4 +12,11 @@ export const home = {
         runs: 'Runs',
         getPro: 'Get Pro',
     },
+    tempo: {
+        tap: 'Tap',
+        tapHint: 'Press it in time to set the tempo',
+        type: '{{tempo}}. Type a tempo',
+        notNumber: 'Enter one number, such as 120.',
+        outOfRange: 'The tempo goes from {{min}} to {{max}}.',
+    },
 };

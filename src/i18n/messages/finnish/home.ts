@@ -9,4 +9,11 @@ export const home = {
         runs: 'Kierrokset',
         getPro: 'Hanki Pro',
     },
+    tempo: {
+        tap: 'Naputa',
+        tapHint: 'Aseta tempo painamalla tahdissa',
+        type: '{{tempo}}. Kirjoita tempo',
+        notNumber: 'Anna yksi luku, esimerkiksi 120.',
+        outOfRange: 'Tempo voi olla {{min}}–{{max}}.',
+    },
 };

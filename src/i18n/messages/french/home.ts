@@ -9,4 +9,11 @@ export const home = {
         runs: 'Parties',
         getPro: 'Passer à Pro',
     },
+    tempo: {
+        tap: 'Tap',
+        tapHint: 'Appuie en rythme pour régler le tempo',
+        type: '{{tempo}}. Saisir un tempo',
+        notNumber: 'Saisis un seul nombre, par exemple 120.',
+        outOfRange: 'Le tempo va de {{min}} à {{max}}.',
+    },
 };

@@ -9,4 +9,11 @@ export const home = {
         runs: 'Durchläufe',
         getPro: 'Pro holen',
     },
+    tempo: {
+        tap: 'Tap',
+        tapHint: 'Im Takt drücken, um das Tempo einzustellen',
+        type: '{{tempo}}. Tempo eingeben',
+        notNumber: 'Gib eine Zahl ein, etwa 120.',
+        outOfRange: 'Das Tempo reicht von {{min}} bis {{max}}.',
+    },
 };

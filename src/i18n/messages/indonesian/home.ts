@@ -9,4 +9,11 @@ export const home = {
         runs: 'Sesi',
         getPro: 'Beli Pro',
     },
+    tempo: {
+        tap: 'Tap',
+        tapHint: 'Tekan seirama untuk mengatur tempo',
+        type: '{{tempo}}. Ketik tempo',
+        notNumber: 'Masukkan satu angka, misalnya 120.',
+        outOfRange: 'Tempo berkisar dari {{min}} sampai {{max}}.',
+    },
 };

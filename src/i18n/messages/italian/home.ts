@@ -9,4 +9,11 @@ export const home = {
         runs: 'Prove',
         getPro: 'Passa a Pro',
     },
+    tempo: {
+        tap: 'Tap',
+        tapHint: 'Premi a tempo per impostare il tempo',
+        type: '{{tempo}}. Scrivi un tempo',
+        notNumber: 'Inserisci un solo numero, come 120.',
+        outOfRange: 'Il tempo va da {{min}} a {{max}}.',
+    },
 };

@@ -9,4 +9,11 @@ export const home = {
         runs: 'プレイ回数',
         getPro: 'Proを入手',
     },
+    tempo: {
+        tap: 'タップ',
+        tapHint: '拍に合わせて押すとテンポを設定します',
+        type: '{{tempo}}。テンポを入力',
+        notNumber: '120のように数字を1つ入力してください。',
+        outOfRange: 'テンポは{{min}}～{{max}}です。',
+    },
 };

@@ -9,4 +9,11 @@ export const home = {
         runs: '연주 횟수',
         getPro: 'Pro 구매',
     },
+    tempo: {
+        tap: '탭',
+        tapHint: '박자에 맞춰 누르면 템포가 설정돼요',
+        type: '{{tempo}}. 템포 입력',
+        notNumber: '120처럼 숫자 하나를 입력하세요.',
+        outOfRange: '템포 범위는 {{min}}~{{max}}이에요.',
+    },
 };

@@ -9,4 +9,11 @@ export const home = {
         runs: 'Podejścia',
         getPro: 'Kup Pro',
     },
+    tempo: {
+        tap: 'Stukaj',
+        tapHint: 'Stukaj w rytmie, aby ustawić tempo',
+        type: '{{tempo}}. Wpisz tempo',
+        notNumber: 'Wpisz jedną liczbę, np. 120.',
+        outOfRange: 'Tempo wynosi od {{min}} do {{max}}.',
+    },
 };

@@ -9,4 +9,11 @@ export const home = {
         runs: 'Rodadas',
         getPro: 'Obter o Pro',
     },
+    tempo: {
+        tap: 'Tap',
+        tapHint: 'Toque no ritmo para definir o andamento',
+        type: '{{tempo}}. Digitar um andamento',
+        notNumber: 'Digite um só número, como 120.',
+        outOfRange: 'O andamento vai de {{min}} a {{max}}.',
+    },
 };

@@ -9,4 +9,11 @@ export const home = {
         runs: 'Попытки',
         getPro: 'Купить Pro',
     },
+    tempo: {
+        tap: 'Тап',
+        tapHint: 'Нажимайте в такт, чтобы задать темп',
+        type: '{{tempo}}. Ввести темп',
+        notNumber: 'Введите одно число, например 120.',
+        outOfRange: 'Темп может быть от {{min}} до {{max}}.',
+    },
 };

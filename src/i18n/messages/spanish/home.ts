@@ -9,4 +9,11 @@ export const home = {
         runs: 'Rondas',
         getPro: 'Obtener Pro',
     },
+    tempo: {
+        tap: 'Tap',
+        tapHint: 'Púlsalo a tiempo para fijar el tempo',
+        type: '{{tempo}}. Escribir un tempo',
+        notNumber: 'Escribe un solo número, como 120.',
+        outOfRange: 'El tempo va de {{min}} a {{max}}.',
+    },
 };

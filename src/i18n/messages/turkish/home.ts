@@ -9,4 +9,11 @@ export const home = {
         runs: 'Turlar',
         getPro: 'Pro’ya geç',
     },
+    tempo: {
+        tap: 'Dokun',
+        tapHint: 'Tempoyu ayarlamak için ritimle bas',
+        type: '{{tempo}}. Tempo yaz',
+        notNumber: '120 gibi tek bir sayı gir.',
+        outOfRange: 'Tempo {{min}} ile {{max}} arasında olmalı.',
+    },
 };

@@ -3,9 +3,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { EIGHTH_NOTE, eighthsPerMinute, QUARTER_NOTE } from '@/components/tempo/noteRates';
+import { TapTempoButton } from '@/components/tempo/TapTempoButton';
+import { TempoFigure } from '@/components/tempo/TempoFigure';
 import { TempoStepper } from '@/components/tempo/TempoStepper';
+import { useTypedTempo } from '@/components/tempo/useTypedTempo';
 import { adjustable } from '@/components/ui/adjustable';
-import { Typography, Hint } from '@/components/ui/Typography';
+import { ErrorText, Hint } from '@/components/ui/Typography';
 import { Card, Row } from '@/components/ui/containers';
 import { clamp } from '@/core/utils/numbers';
 import { BPM_LIMITS } from '@/core/schedule/setup';
@@ -26,50 +29,61 @@ export const TempoDial = (): ReactElement => {
     const changeSetup = usePreferences((state) => state.changeSetup);
     const choose = (value: number): void =>
         changeSetup({ bpm: clamp(Math.round(value), BPM_LIMITS.min, BPM_LIMITS.max) });
+    const typing = useTypedTempo(bpm, choose);
     return (
         <Card style={st.tempo}>
             <Row>
                 <TempoStepper>
-                    <View accessible style={st.tempoFigure}>
-                        <Typography size="large" testID="tempo-value">
-                            {bpm}
-                        </Typography>
-                    </View>
+                    <TempoFigure bpm={bpm} typing={typing} />
                 </TempoStepper>
             </Row>
+            {typing.mistake && (
+                <ErrorText testID="tempo-error" isCentred>
+                    {t(`tempo.${typing.mistake}`, {
+                        min: BPM_LIMITS.min,
+                        max: format.tempo(BPM_LIMITS.max),
+                    })}
+                </ErrorText>
+            )}
             <Hint testID="tempo-unit" isCentred>
                 {`${QUARTER_NOTE} ${t('home.quarters')}`}
                 {eighths !== null && `\n${EIGHTH_NOTE} ${t('home.eighths', { rate: eighths })}`}
             </Hint>
-            <View
-                testID="tempo-slider"
-                {...adjustable({
-                    label: t('common.tempo'),
-                    value: bpm,
-                    valueText: format.tempo(bpm),
-                    limits: BPM_LIMITS,
-                    onChange: choose,
-                })}
-            >
-                <SliderTouch
-                    onSlide={(share) =>
-                        choose(BPM_LIMITS.min + share * (BPM_LIMITS.max - BPM_LIMITS.min))
-                    }
+            <Row>
+                <View
+                    style={st.half}
+                    testID="tempo-slider"
+                    {...adjustable({
+                        label: t('common.tempo'),
+                        value: bpm,
+                        valueText: format.tempo(bpm),
+                        limits: BPM_LIMITS,
+                        onChange: choose,
+                    })}
                 >
-                    <Slider
-                        style={st.slider}
-                        value={bpm}
-                        minimumValue={BPM_LIMITS.min}
-                        maximumValue={BPM_LIMITS.max}
-                        step={1}
-                        tapToSeek
-                        onValueChange={choose}
-                        minimumTrackTintColor={palette.sandStrong}
-                        maximumTrackTintColor={palette.outline}
-                        thumbTintColor={palette.accent}
-                    />
-                </SliderTouch>
-            </View>
+                    <SliderTouch
+                        onSlide={(share) =>
+                            choose(BPM_LIMITS.min + share * (BPM_LIMITS.max - BPM_LIMITS.min))
+                        }
+                    >
+                        <Slider
+                            style={st.slider}
+                            value={bpm}
+                            minimumValue={BPM_LIMITS.min}
+                            maximumValue={BPM_LIMITS.max}
+                            step={1}
+                            tapToSeek
+                            onValueChange={choose}
+                            minimumTrackTintColor={palette.sandStrong}
+                            maximumTrackTintColor={palette.outline}
+                            thumbTintColor={palette.accent}
+                        />
+                    </SliderTouch>
+                </View>
+                <View>
+                    <TapTempoButton onTempo={choose} />
+                </View>
+            </Row>
         </Card>
     );
 };
