@@ -15,7 +15,7 @@ it('gives the tempo held in the gaps, and offers an easier option after an F', a
         text('result-alone-spread'),
         text('result-paced-spread'),
     ]).toEqual(['220.0 BPM', ['−327 ms', '−327 ms'], '0 ms', '0 ms']);
-    expect(text('advice-speeding')).toMatch(/^Without the click you sped up to 220 BPM/);
+    expect(text('advice-speeding')).toMatch(/^Without the click you sped up to 220\.0 BPM/);
     expect(screen.getAllByTestId('chart-gap')).toHaveLength(2);
     await press('result-detail');
     expect(text('result-easier')).toBe('Next, easier: 2 silent bars in 4');

@@ -7,7 +7,7 @@ import { useI18n } from '@/hooks/useI18n';
 import { Card, Wrap } from '../ui/containers';
 import { Figure } from '../ui/Figure';
 import { Hint, Typography } from '../ui/Typography';
-import { fineTempo } from './findingText';
+import { heldTempoText } from './findingText';
 import { useReportStyles } from './styles';
 
 /** What happened in the silent bars, which the score says little of. */
@@ -26,12 +26,12 @@ export const InnerClockPanel = ({
             </Card>
         );
     }
-    const { heldBpm, hasTenths, aloneSpreadMs, pacedSpreadMs } = innerClock;
+    const { heldBpm, aloneSpreadMs, pacedSpreadMs } = innerClock;
     return (
         <Card title={t('innerClock.title')}>
             <View accessible>
                 <Typography size="result" testID="result-held-tempo">
-                    {hasTenths ? fineTempo(i18n, heldBpm) : format.tempo(Math.round(heldBpm))}
+                    {heldTempoText(i18n, schedule.setup, heldBpm)}
                 </Typography>
                 <Hint>{t('innerClock.set', { tempo: format.tempo(schedule.setup.bpm) })}</Hint>
             </View>

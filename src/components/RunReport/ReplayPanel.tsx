@@ -19,7 +19,7 @@ import { adjustable } from '../ui/adjustable';
 import { Typography, Heading, Hint, ErrorText } from '../ui/Typography';
 import { Card, Row } from '../ui/containers';
 import { RoundButton } from '../ui/RoundButton';
-import { noteText } from './findingText';
+import { countText } from './findingText';
 import { OffsetChart } from './OffsetChart';
 import { useReportStyles } from './styles';
 
@@ -76,7 +76,7 @@ export const ReplayPanel = ({
                 : ` (${t('chart.meant', { offset: format.offset(meantMs) })})`;
         return t('chart.beatReading', {
             bar: schedule.notes[index].bar + 1,
-            note: noteText(i18n, schedule.setup, { position: schedule.notes[index].position }),
+            note: countText(i18n, schedule.setup, schedule.notes[index].position),
             result: resultOf(scoredMs) + meant,
         });
     };

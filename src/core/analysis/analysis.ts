@@ -31,7 +31,7 @@ export interface Analysis {
     praise: { kind: 'tight' | 'steady' | 'centred'; ms: number } | null;
 }
 
-const FEWEST_TAPS = 8;
+export const FEWEST_TAPS = 8;
 export const TOLD_FINDINGS = 2;
 /** Taps that scatter by more than this share of the time between notes follow no pulse. */
 const LOST_SHARE = 0.16;

@@ -1,3 +1,6 @@
+import { patternOf } from '../patterns/patterns';
+import { notesBeforeBar } from '../patterns/rhythm';
+import type { RunSetup } from '../schedule/setup';
 import { PHRASE_BARS } from '../schedule/clickOptions';
 import { range, scatter, sum } from '../utils/numbers';
 import type { BeatSchedule } from '../schedule/schedule';
@@ -10,14 +13,19 @@ export interface InnerClock {
     heldBpm: number;
     /** The standard error of that. Null where the taps cannot give one. */
     heldErrorBpm: number | null;
-    /** Whether the gaps held enough taps for a figure to 0.1 BPM. */
-    hasTenths: boolean;
     /** The spread about a line through each stretch's taps, so that a tempo of one's own is not counted. */
     aloneSpreadMs: number | null;
     pacedSpreadMs: number | null;
 }
 
-const FINE_FROM_TAPS = 6;
+const TENTHS_FROM_NOTES = 6;
+
+/** A gap of a few notes cannot give a tempo to 0.1 BPM. */
+export const heldTempoDecimals = (setup: RunSetup): number => {
+    const notesBefore = (bar: number): number => notesBeforeBar(patternOf(setup), bar);
+    const gapNotes = notesBefore(PHRASE_BARS) - notesBefore(PHRASE_BARS - (setup.silentBars ?? 0));
+    return gapNotes >= TENTHS_FROM_NOTES ? 1 : 0;
+};
 
 const spreadAboutLines = (stretches: readonly MeantTap[][]): number | null => {
     const missesMs = stretches
@@ -49,7 +57,6 @@ export const innerClockOf = (
         heldBpm: setup.bpm / (1 + slope),
         heldErrorBpm:
             aloneSpreadMs === null ? null : (setup.bpm * aloneSpreadMs) / Math.sqrt(totalWeight),
-        hasTenths: tapped.some(({ taps }) => taps.length >= FINE_FROM_TAPS),
         aloneSpreadMs,
         pacedSpreadMs: spreadAboutLines(stretches),
     };

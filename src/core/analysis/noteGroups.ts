@@ -12,6 +12,12 @@ export interface NoteGroup {
     members: boolean[];
 }
 
+/** The last of a triplet is a swung note unless the pattern has whole triplets. */
+export const isSwung = ({ notes }: Pattern, name: NoteName): boolean =>
+    'subdivision' in name &&
+    name.subdivision === 'let' &&
+    notes.every(({ subdivision }) => subdivision !== 'trip');
+
 export const noteGroupsOf = (pattern: Pattern): NoteGroup[] => {
     const positions = range(pattern.notes.length);
     const subdivisions = pattern.notes.map(({ subdivision }) => subdivision);
@@ -31,5 +37,6 @@ export const noteGroupsOf = (pattern: Pattern): NoteGroup[] => {
             name: { position },
             members: positions.map((other) => other === position),
         })),
-    ];
+        // A group of all the notes stands apart from nothing.
+    ].filter(({ members }) => members.includes(false));
 };

@@ -7,7 +7,7 @@ import type { Column, Evidence } from './evidence';
 import type { Finding } from './findings';
 import { lineThrough } from './gaps';
 import type { InnerClock } from './innerClock';
-import { noteGroupsOf, type NoteGroup } from './noteGroups';
+import { isSwung, noteGroupsOf } from './noteGroups';
 import { beatTimesOf, LONGEST_DELAY_MS, type MeantTap } from './pacedTaps';
 
 /** About 1% by chance. */
@@ -27,9 +27,7 @@ const ONE_SIDED_Z = 1.65;
 const ALONE_ERROR_FACTOR = 1.6;
 
 /** A straight eighth comes a sixth of a beat before a swung one. */
-const isPlayedStraight = ({ name }: NoteGroup, sizeMs: number, quarterMs: number): boolean =>
-    'subdivision' in name &&
-    name.subdivision === 'let' &&
+const isPlayedStraight = (sizeMs: number, quarterMs: number): boolean =>
     Math.abs(sizeMs / (quarterMs / 6) + 1) < 0.4;
 
 /** The notes that stand apart from the rest, the clearest first, each tested with the earlier ones taken out. */
@@ -70,7 +68,7 @@ const noteHabits = (
                 kind: sizeMs < 0 ? 'note-early' : 'note-late',
                 ms: Math.abs(sizeMs),
                 note: group.name,
-                isStraight: isPlayedStraight(group, sizeMs, quarterMs),
+                isStraight: isSwung(pattern, group.name) && isPlayedStraight(sizeMs, quarterMs),
             },
         });
     }

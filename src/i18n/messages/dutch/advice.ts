@@ -5,9 +5,9 @@ export const advice = {
             'Er waren veel meer tikken dan noten, dus je timing is niet te beoordelen: tik één keer op elke noot.',
         'off-beat':
             'Je tikken volgden het patroon niet: beluister het bij Leren of speel langzamer.',
-        delay: 'Je tikken zijn stabiel maar ongeveer {{size}} te laat, wat eerder op vertraging van je koptelefoon wijst dan op je spel.',
+        delay: 'Je tikken zijn ongeveer {{size}} te laat, wat eerder op vertraging van je koptelefoon wijst dan op je spel.',
         'over-calibrated':
-            'Je tikken zijn stabiel maar ongeveer {{size}} te vroeg, dus de kalibratie klopt niet meer: controleer de uitgang of kalibreer opnieuw.',
+            'Je tikken zijn ongeveer {{size}} te vroeg, dus de kalibratie klopt niet meer: controleer de uitgang of kalibreer opnieuw.',
         rushing: 'Je jaagt {{size}}: ontspan en laat de click naar je toe komen.',
         dragging:
             'Je sleept {{size}}: beweeg mee met de puls in plaats van op de click te reageren.',
@@ -34,6 +34,11 @@ export const advice = {
         clean: 'Foutloos en stabiel.',
         'no-habit': 'In deze ronde valt geen gewoonte op.',
         either: 'De tikken passen ongeveer even goed bij {{first}} als bij {{second}}. Begin op de eerste noot en stop op de laatste, dan wordt het duidelijk.',
+        'maybe-delay': 'Je zette te laat in, of je koptelefoon heeft ongeveer {{size}} vertraging.',
+        tooShort: 'Te weinig noten om je timing te beoordelen: speel meer maten.',
+        stopping: 'Je stopte toen de click stopte: tik door in de stille maten.',
+        wavering:
+            'Zonder click hield je het tempo niet vast ({{tempo}}): blijf in de stilte de onderverdeling tellen.',
     },
     innerClock: {
         title: 'Je tempo in de stille maten',
@@ -55,6 +60,8 @@ export const advice = {
         'note-early': '{{note}} te vroeg',
         'note-late': '{{note}} te laat',
         'note-missed': '{{note}} overgeslagen',
+        stopping: 'Stoppen in stille maten',
+        wavering: 'Wisselend tempo',
     },
     praise: {
         tight: 'Goed gedaan: je tikken zijn strak, met maar {{size}} spreiding.',
@@ -75,5 +82,7 @@ export const advice = {
         everyTrip: 'De ‘o’ van elke triool',
         everyLet: 'Elke swingnoot',
         between: 'Elke noot tussen de tellen',
+        inBar: '{{note}} in maat {{bar}}',
+        everyLastTriplet: 'De ‘le’ van elke triool',
     },
 };

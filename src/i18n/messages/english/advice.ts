@@ -5,9 +5,9 @@ export const advice = {
         'too-many':
             'There were far more taps than notes, so your timing cannot be read: tap once on each note.',
         'off-beat': 'Your taps did not follow the pattern: listen to it under Learn, or slow down.',
-        delay: 'Your taps are steady but about {{size}} late, which looks like headphone delay rather than your playing.',
+        delay: 'Your taps are about {{size}} late, which looks like headphone delay rather than your playing.',
         'over-calibrated':
-            'Your taps are steady but about {{size}} early, so the calibration no longer fits: check the output, or calibrate again.',
+            'Your taps are about {{size}} early, so the calibration no longer fits: check the output, or calibrate again.',
         rushing: 'You are rushing by {{size}}: relax and let the click come to you.',
         dragging:
             'You are dragging by {{size}}: move with the pulse instead of reacting to the click.',
@@ -33,6 +33,12 @@ export const advice = {
         'no-habit': 'No single habit stands out in this run.',
         // {{first}} and {{second}} are signed offsets, such as "−130 ms" and "+370 ms".
         either: 'The taps fit {{first}} and {{second}} about equally. Start on the first note and stop on the last to tell which.',
+        'maybe-delay': 'Either you came in late, or there is about {{size}} of headphone delay.',
+        tooShort: 'This run has too few notes to read your timing: play more bars.',
+        stopping: 'You stopped when the click did: keep tapping through the silent bars.',
+        // {{tempo}} is a range, such as "96–104 BPM".
+        wavering:
+            'Without the click the tempo was not held ({{tempo}}): count the subdivisions through the silence.',
     },
     // How the player kept time through the silent bars.
     innerClock: {
@@ -57,6 +63,8 @@ export const advice = {
         'note-early': '{{note}}, early',
         'note-late': '{{note}}, late',
         'note-missed': '{{note}}, missing',
+        stopping: 'Stopping in silent bars',
+        wavering: 'Wavering tempo',
     },
     praise: {
         tight: 'Well done: your taps are tight, with a spread of only {{size}}.',
@@ -81,5 +89,9 @@ export const advice = {
         everyTrip: 'The “trip” of each beat',
         everyLet: 'Each swung note',
         between: 'Every note between the beats',
+        // In a pattern of several bars. {{note}} is one of the single notes above.
+        inBar: '{{note}} in bar {{bar}}',
+        // In a pattern of whole triplets, where it is not swung.
+        everyLastTriplet: 'The “let” of each beat',
     },
 };

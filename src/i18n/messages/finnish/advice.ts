@@ -6,9 +6,9 @@ export const advice = {
             'Napautuksia oli paljon enemmän kuin nuotteja, joten ajoitusta ei voi arvioida: napauta vain kerran jokaisella nuotilla.',
         'off-beat':
             'Napautuksesi eivät seuranneet rytmiä: kuuntele se kohdassa Opettele tai hidasta tempoa.',
-        delay: 'Napautuksesi ovat tasaisia mutta noin {{size}} jäljessä, mikä viittaa ennemmin kuulokkeiden viiveeseen kuin soittoosi.',
+        delay: 'Napautuksesi ovat noin {{size}} jäljessä, mikä viittaa ennemmin kuulokkeiden viiveeseen kuin soittoosi.',
         'over-calibrated':
-            'Napautuksesi ovat tasaisia mutta noin {{size}} edellä, joten kalibrointi ei enää päde: tarkista äänilähtö tai kalibroi uudelleen.',
+            'Napautuksesi ovat noin {{size}} edellä, joten kalibrointi ei enää päde: tarkista äänilähtö tai kalibroi uudelleen.',
         rushing: 'Kiilaat {{size}}: rentoudu ja anna klikin tulla luoksesi.',
         dragging: 'Laahaat {{size}}: liiku sykkeen mukana sen sijaan, että reagoisit klikkiin.',
         'note-early': '{{note}} tulee {{size}} muita aiemmin: malta odottaa sitä loppuun asti.',
@@ -34,6 +34,10 @@ export const advice = {
         clean: 'Puhdasta ja tasaista.',
         'no-habit': 'Tällä kierroksella ei erotu mitään tapaa.',
         either: 'Poikkeama voi olla yhtä hyvin {{first}} tai {{second}}. Aloita ensimmäisestä nuotista ja lopeta viimeiseen, niin asia selviää.',
+        'maybe-delay': 'Joko tulit mukaan myöhässä tai kuulokkeissa on noin {{size}} viivettä.',
+        tooShort: 'Nuotteja oli liian vähän ajoituksen arviointiin: soita useampia tahteja.',
+        stopping: 'Lopetit, kun klikki vaikeni: napauta myös hiljaisissa tahdeissa.',
+        wavering: 'Ilman klikkiä tempo ei pysynyt ({{tempo}}): laske alijakoja hiljaisuuden yli.',
     },
     innerClock: {
         title: 'Temposi hiljaisissa tahdeissa',
@@ -55,6 +59,8 @@ export const advice = {
         'note-early': '{{note}} edellä',
         'note-late': '{{note}} jäljessä',
         'note-missed': '{{note}} puuttuu',
+        stopping: 'Pysähtyminen hiljaisissa tahdeissa',
+        wavering: 'Horjuva tempo',
     },
     praise: {
         tight: 'Hienoa: ajoituksesi on tiukka, ja hajonta on vain {{size}}.',
@@ -75,5 +81,7 @@ export const advice = {
         everyTrip: 'Joka iskun toinen triolinuotti',
         everyLet: 'Jokainen swing-nuotti',
         between: 'Jokainen iskujen välinen nuotti',
+        inBar: '{{note}} tahdissa {{bar}}',
+        everyLastTriplet: 'Joka iskun viimeinen triolinuotti',
     },
 };

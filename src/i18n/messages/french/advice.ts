@@ -5,9 +5,9 @@ export const advice = {
         'too-many':
             'Bien plus de frappes que de notes, impossible d’évaluer ta mise en place : tape une fois sur chaque note.',
         'off-beat': 'Tes frappes n’ont pas suivi le rythme : écoute-le dans Étudier, ou ralentis.',
-        delay: 'Tes frappes sont régulières mais en retard d’environ {{size}}, ce qui semble venir de la latence du casque plutôt que de ton jeu.',
+        delay: 'Tes frappes sont en retard d’environ {{size}}, ce qui semble venir de la latence du casque plutôt que de ton jeu.',
         'over-calibrated':
-            'Tes frappes sont régulières mais en avance d’environ {{size}}, le calibrage ne convient donc plus : vérifie la sortie ou recalibre.',
+            'Tes frappes sont en avance d’environ {{size}}, le calibrage ne convient donc plus : vérifie la sortie ou recalibre.',
         rushing: 'Tu presses de {{size}} : détends-toi et laisse le clic venir à toi.',
         dragging: 'Tu traînes de {{size}} : bouge avec la pulsation au lieu de réagir au clic.',
         'note-early': '{{note}} arrive {{size}} plus tôt que le reste : attends jusqu’au bout.',
@@ -34,6 +34,13 @@ export const advice = {
         clean: 'Propre et régulier.',
         'no-habit': 'Aucune habitude ne ressort dans cette partie.',
         either: 'Tes frappes collent autant à {{first}} qu’à {{second}}. Commence sur la première note et arrête-toi sur la dernière pour trancher.',
+        'maybe-delay':
+            'Soit tu as démarré en retard, soit le casque a environ {{size}} de latence.',
+        tooShort: 'Trop peu de notes pour évaluer ta mise en place : joue plus de mesures.',
+        stopping:
+            'Tes frappes se sont arrêtées avec le clic : continue de taper pendant les mesures muettes.',
+        wavering:
+            'Sans le clic, le tempo n’a pas tenu ({{tempo}}) : compte les subdivisions pendant le silence.',
     },
     innerClock: {
         title: 'Ton tempo dans les mesures muettes',
@@ -56,6 +63,8 @@ export const advice = {
         'note-early': '{{note}}, en avance',
         'note-late': '{{note}}, en retard',
         'note-missed': '{{note}}, sans frappe',
+        stopping: 'Arrêt dans les mesures muettes',
+        wavering: 'Tempo instable',
     },
     praise: {
         tight: 'Bravo : tes frappes sont en place, avec seulement {{size}} de dispersion.',
@@ -76,5 +85,7 @@ export const advice = {
         everyTrip: 'Le « o » de chaque triolet',
         everyLet: 'Chaque note swinguée',
         between: 'Chaque note entre les temps',
+        inBar: '{{note}} de la mesure {{bar}}',
+        everyLastTriplet: 'Le « let » de chaque triolet',
     },
 };

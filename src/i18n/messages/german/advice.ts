@@ -5,9 +5,9 @@ export const advice = {
             'Es gab viel mehr Taps als Noten, daher lässt sich dein Timing nicht beurteilen: Tippe bei jeder Note nur einmal.',
         'off-beat':
             'Deine Taps folgten nicht dem Rhythmus: Hör ihn dir unter „Lernen“ an oder spiel langsamer.',
-        delay: 'Deine Taps sind stabil, aber etwa {{size}} zu spät, was eher an der Latenz der Kopfhörer als an deinem Spiel liegen dürfte.',
+        delay: 'Deine Taps sind etwa {{size}} zu spät, was eher an der Latenz der Kopfhörer als an deinem Spiel liegen dürfte.',
         'over-calibrated':
-            'Deine Taps sind stabil, aber etwa {{size}} zu früh, also passt die Kalibrierung nicht mehr: Prüfe den Ausgang oder kalibriere neu.',
+            'Deine Taps sind etwa {{size}} zu früh, also passt die Kalibrierung nicht mehr: Prüfe den Ausgang oder kalibriere neu.',
         rushing: 'Du eilst um {{size}}: Bleib locker und lass den Klick auf dich zukommen.',
         dragging: 'Du schleppst um {{size}}: Geh mit dem Puls, statt auf den Klick zu reagieren.',
         'note-early': '{{note}} kommt {{size}} früher als der Rest: Warte die Note ganz ab.',
@@ -32,6 +32,13 @@ export const advice = {
         clean: 'Sauber und stabil.',
         'no-habit': 'In diesem Durchlauf fällt keine Gewohnheit auf.',
         either: 'Die Taps passen etwa gleich gut zu {{first}} und {{second}}. Beginne auf der ersten Note und hör auf der letzten auf, dann wird es eindeutig.',
+        'maybe-delay':
+            'Entweder hast du zu spät eingesetzt, oder die Kopfhörer haben etwa {{size}} Latenz.',
+        tooShort:
+            'Dieser Durchgang hat zu wenige Noten, um dein Timing zu beurteilen: Spiel mehr Takte.',
+        stopping: 'Du hast mit dem Klick aufgehört: Tippe in den stummen Takten weiter.',
+        wavering:
+            'Ohne Klick hast du das Tempo nicht gehalten ({{tempo}}): Zähl in der Stille die Unterteilungen mit.',
     },
     innerClock: {
         title: 'Dein Tempo in den stummen Takten',
@@ -54,6 +61,8 @@ export const advice = {
         'note-early': '{{note}} zu früh',
         'note-late': '{{note}} zu spät',
         'note-missed': '{{note}} ausgelassen',
+        stopping: 'Aufhören in stummen Takten',
+        wavering: 'Schwankendes Tempo',
     },
     praise: {
         tight: 'Gut gemacht: Deine Taps sind tight, mit nur {{size}} Streuung.',
@@ -74,5 +83,7 @@ export const advice = {
         everyTrip: 'Das „er“ jeder Triole',
         everyLet: 'Jede Swing-Note',
         between: 'Jede Note zwischen den Schlägen',
+        inBar: '{{note}} in Takt {{bar}}',
+        everyLastTriplet: 'Das „lei“ jeder Triole',
     },
 };

@@ -5,9 +5,9 @@ export const advice = {
             'Tap jauh lebih banyak daripada not, jadi timing kamu tidak bisa dinilai: tap sekali di setiap not.',
         'off-beat':
             'Tap kamu tidak mengikuti pola: dengarkan polanya di Belajar, atau perlambat tempo.',
-        delay: 'Tap kamu stabil tetapi telat sekitar {{size}}, tampaknya karena latensi headphone, bukan permainanmu.',
+        delay: 'Tap kamu telat sekitar {{size}}, tampaknya karena latensi headphone, bukan permainanmu.',
         'over-calibrated':
-            'Tap kamu stabil tetapi lebih awal sekitar {{size}}, jadi kalibrasinya tidak cocok lagi: periksa output atau kalibrasi ulang.',
+            'Tap kamu lebih awal sekitar {{size}}, jadi kalibrasinya tidak cocok lagi: periksa output atau kalibrasi ulang.',
         rushing: 'Kamu mendahului {{size}}: rileks dan biarkan klik datang sendiri.',
         dragging: 'Kamu tertinggal {{size}}: bergeraklah bersama irama, bukan bereaksi pada klik.',
         'note-early':
@@ -34,6 +34,11 @@ export const advice = {
         clean: 'Bersih dan stabil.',
         'no-habit': 'Tidak ada kebiasaan yang menonjol di sesi ini.',
         either: 'Tap kamu sama cocoknya dengan {{first}} dan {{second}}. Mulai di not pertama dan berhenti di not terakhir untuk memastikannya.',
+        'maybe-delay': 'Entah kamu telat masuk, atau ada latensi headphone sekitar {{size}}.',
+        tooShort: 'Not terlalu sedikit untuk menilai timing kamu: mainkan lebih banyak bar.',
+        stopping: 'Kamu berhenti saat kliknya berhenti: terus tap selama bar senyap.',
+        wavering:
+            'Tanpa klik, tempomu tidak terjaga ({{tempo}}): hitung subdivisinya selama senyap.',
     },
     innerClock: {
         title: 'Tempomu di bar senyap',
@@ -55,6 +60,8 @@ export const advice = {
         'note-early': '{{note}}, terlalu awal',
         'note-late': '{{note}}, telat',
         'note-missed': '{{note}}, terlewat',
+        stopping: 'Berhenti di bar senyap',
+        wavering: 'Tempo naik turun',
     },
     praise: {
         tight: 'Bagus: tap kamu rapat, dengan sebaran hanya {{size}}.',
@@ -75,5 +82,7 @@ export const advice = {
         everyTrip: 'Not “trip” di tiap ketukan',
         everyLet: 'Tiap not swing',
         between: 'Tiap not di antara ketukan',
+        inBar: '{{note}} di bar {{bar}}',
+        everyLastTriplet: 'Not “let” di tiap ketukan',
     },
 };

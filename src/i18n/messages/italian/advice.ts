@@ -4,9 +4,9 @@ export const advice = {
         'too-many':
             'C’erano molti più tocchi che note, quindi non si può valutare il tuo timing: tocca una volta a ogni nota.',
         'off-beat': 'I tuoi tocchi non seguivano il ritmo: ascoltalo in Impara o rallenta.',
-        delay: 'I tuoi tocchi sono stabili ma in ritardo di circa {{size}}, il che sembra dipendere dalla latenza delle cuffie più che da come suoni.',
+        delay: 'I tuoi tocchi sono in ritardo di circa {{size}}, il che sembra dipendere dalla latenza delle cuffie più che da come suoni.',
         'over-calibrated':
-            'I tuoi tocchi sono stabili ma in anticipo di circa {{size}}, quindi la calibrazione non vale più: controlla l’uscita o ricalibra.',
+            'I tuoi tocchi sono in anticipo di circa {{size}}, quindi la calibrazione non vale più: controlla l’uscita o ricalibra.',
         rushing: 'Corri e anticipi di {{size}}: rilassati e lascia che il click venga da te.',
         dragging:
             'Resti indietro di {{size}}: muoviti con la pulsazione invece di reagire al click.',
@@ -31,6 +31,11 @@ export const advice = {
         clean: 'Pulito e stabile.',
         'no-habit': 'In questa prova non spicca nessuna abitudine.',
         either: 'I tocchi corrispondono sia a {{first}} sia a {{second}}. Parti dalla prima nota e fermati sull’ultima per capire quale vale.',
+        'maybe-delay': 'O hai attaccato in ritardo, o le cuffie hanno circa {{size}} di latenza.',
+        tooShort: 'Troppo poche note per valutare il tuo timing: suona più battute.',
+        stopping: 'Hai smesso insieme al click: continua a battere nelle battute mute.',
+        wavering:
+            'Senza il click non hai tenuto il tempo ({{tempo}}): conta le suddivisioni durante il silenzio.',
     },
     innerClock: {
         title: 'Tempo tenuto nelle battute mute',
@@ -52,6 +57,8 @@ export const advice = {
         'note-early': '{{note}}, in anticipo',
         'note-late': '{{note}}, in ritardo',
         'note-missed': '{{note}}, mancante',
+        stopping: 'Fermarsi nelle battute mute',
+        wavering: 'Tempo instabile',
     },
     praise: {
         tight: 'Ben fatto: i tuoi tocchi sono precisi, con appena {{size}} di dispersione.',
@@ -72,5 +79,7 @@ export const advice = {
         everyTrip: 'La «zi» di ogni terzina',
         everyLet: 'Ogni nota swingata',
         between: 'Ogni nota tra i movimenti',
+        inBar: '{{note}} della battuta {{bar}}',
+        everyLastTriplet: 'La «na» di ogni terzina',
     },
 };

@@ -3,9 +3,9 @@ export const advice = {
         'too-few': '탭이 너무 적어 타이밍을 알 수 없어요. 음마다 한 번씩 탭하세요.',
         'too-many': '음보다 탭이 훨씬 많아 타이밍을 알 수 없어요. 음마다 한 번씩 탭하세요.',
         'off-beat': '탭이 패턴과 맞지 않았어요. ‘익히기’에서 들어 보거나 템포를 낮춰 보세요.',
-        delay: '탭은 안정적이지만 약 {{size}} 늦는데, 연주보다는 헤드폰 지연 때문인 것 같아요.',
+        delay: '탭이 약 {{size}} 늦는데, 연주보다는 헤드폰 지연 때문인 것 같아요.',
         'over-calibrated':
-            '탭은 안정적이지만 약 {{size}} 빨라서 보정이 더는 맞지 않아요. 출력을 확인하거나 다시 보정하세요.',
+            '탭이 약 {{size}} 빨라서 보정이 더는 맞지 않아요. 출력을 확인하거나 다시 보정하세요.',
         rushing: '{{size}} 앞서가고 있으니 힘을 빼고 클릭이 올 때까지 기다리세요.',
         dragging: '{{size}} 처지고 있으니 클릭을 듣고 반응하기보다 박의 흐름을 타세요.',
         'note-early': '{{note}}에서 다른 음보다 {{size}} 빨라요. 끝까지 기다렸다가 치세요.',
@@ -32,6 +32,11 @@ export const advice = {
         clean: '깔끔하고 안정적이에요.',
         'no-habit': '이번 연주에는 눈에 띄는 습관이 없어요.',
         either: '오차가 {{first}}일 수도, {{second}}일 수도 있어요. 구별할 수 있게 첫 음에서 시작해 마지막 음에서 멈추세요.',
+        'maybe-delay': '늦게 들어왔거나, 헤드폰 지연이 약 {{size}} 있어요.',
+        tooShort: '음이 너무 적어 타이밍을 알 수 없어요. 마디 수를 늘려 보세요.',
+        stopping: '클릭이 멈출 때 탭도 멈췄어요. 무음 마디에서도 계속 탭하세요.',
+        wavering:
+            '클릭이 없을 때 템포가 {{tempo}} 사이에서 흔들렸어요. 무음에서도 박을 잘게 쪼개 세어 보세요.',
     },
     innerClock: {
         title: '무음 마디에서 유지한 템포',
@@ -53,6 +58,8 @@ export const advice = {
         'note-early': '{{note}}에서 빠름',
         'note-late': '{{note}}에서 늦음',
         'note-missed': '{{note}} 놓침',
+        stopping: '무음 마디에서 멈춤',
+        wavering: '흔들리는 템포',
     },
     praise: {
         tight: '잘했어요. 편차가 {{size}}밖에 안 되는 칼박이에요.',
@@ -73,5 +80,7 @@ export const advice = {
         everyTrip: '각 셋잇단음표의 둘째 음',
         everyLet: '모든 스윙 음',
         between: '박 사이의 모든 음',
+        inBar: '{{bar}}마디의 {{note}}',
+        everyLastTriplet: '각 셋잇단음표의 셋째 음',
     },
 };

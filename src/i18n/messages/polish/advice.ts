@@ -5,9 +5,9 @@ export const advice = {
             'Stuknięć było dużo więcej niż nut, więc nie da się ocenić timingu: stukaj raz na każdą nutę.',
         'off-beat':
             'Stuknięcia nie trzymały się rytmu: posłuchaj go na ekranie „Nauka” lub zwolnij.',
-        delay: 'Stukasz równo, ale około {{size}} za późno, co wygląda na opóźnienie słuchawek, a nie na Twoją grę.',
+        delay: 'Stukasz około {{size}} za późno, co wygląda na opóźnienie słuchawek, a nie na Twoją grę.',
         'over-calibrated':
-            'Stukasz równo, ale około {{size}} za wcześnie, więc kalibracja już nie pasuje: sprawdź wyjście lub skalibruj ponownie.',
+            'Stukasz około {{size}} za wcześnie, więc kalibracja już nie pasuje: sprawdź wyjście lub skalibruj ponownie.',
         rushing: 'Gonisz o {{size}}: rozluźnij się i poczekaj, aż klik sam przyjdzie.',
         dragging:
             'Ciągniesz o {{size}} za klikiem: ruszaj się z pulsem, zamiast reagować na dźwięk.',
@@ -32,6 +32,10 @@ export const advice = {
         clean: 'Czysto i równo.',
         'no-habit': 'W tym podejściu nie wyróżnia się żaden nawyk.',
         either: 'Stuknięcia pasują niemal tak samo do {{first}} i {{second}}. Aby to rozstrzygnąć, zacznij na pierwszej nucie i skończ na ostatniej.',
+        'maybe-delay': 'Albo wchodzisz za późno, albo słuchawki mają około {{size}} opóźnienia.',
+        tooShort: 'Za mało nut, by ocenić timing: zagraj więcej taktów.',
+        stopping: 'Przerywasz razem z klikiem: stukaj dalej w taktach ciszy.',
+        wavering: 'Bez kliku nie trzymasz tempa ({{tempo}}): w ciszy licz drobniejsze wartości.',
     },
     innerClock: {
         title: 'Tempo w taktach ciszy',
@@ -53,6 +57,8 @@ export const advice = {
         'note-early': '{{note}}, za wcześnie',
         'note-late': '{{note}}, za późno',
         'note-missed': '{{note}}, pominięta',
+        stopping: 'Przerywanie w taktach ciszy',
+        wavering: 'Chwiejne tempo',
     },
     praise: {
         tight: 'Brawo: stukasz precyzyjnie, rozrzut to tylko {{size}}.',
@@ -73,5 +79,7 @@ export const advice = {
         everyTrip: 'Druga nuta każdej trioli',
         everyLet: 'Każda swingowana nuta',
         between: 'Każda nuta między miarami',
+        inBar: '{{note}} w takcie {{bar}}',
+        everyLastTriplet: 'Trzecia nuta każdej trioli',
     },
 };

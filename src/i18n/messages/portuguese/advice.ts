@@ -5,9 +5,9 @@ export const advice = {
             'Houve muito mais toques do que notas, por isso não dá para avaliar o seu ritmo: toque uma vez em cada nota.',
         'off-beat':
             'Os seus toques não seguiram o padrão: ouça-o em Estudar ou reduza o andamento.',
-        delay: 'Os seus toques são estáveis, mas chegam cerca de {{size}} depois, o que parece ser atraso dos fones, e não seu.',
+        delay: 'Os seus toques chegam cerca de {{size}} depois, o que parece ser atraso dos fones, e não seu.',
         'over-calibrated':
-            'Os seus toques são estáveis, mas chegam cerca de {{size}} antes, por isso a calibração já não serve: verifique a saída ou calibre de novo.',
+            'Os seus toques chegam cerca de {{size}} antes, por isso a calibração já não serve: verifique a saída ou calibre de novo.',
         rushing: 'Você está adiantando {{size}}: relaxe e deixe o clique chegar.',
         dragging: 'Você está atrasando {{size}}: acompanhe a pulsação em vez de reagir ao clique.',
         'note-early':
@@ -33,6 +33,11 @@ export const advice = {
         clean: 'Ritmo limpo e estável.',
         'no-habit': 'Nenhum hábito se destaca nesta rodada.',
         either: 'Os toques combinam tanto com {{first}} quanto com {{second}}. Comece na primeira nota e pare na última para saber qual é.',
+        'maybe-delay': 'Ou você entrou depois, ou os fones têm cerca de {{size}} de atraso.',
+        tooShort: 'Poucas notas para avaliar o seu ritmo: toque mais compassos.',
+        stopping: 'Você parou junto com o clique: continue tocando nos compassos mudos.',
+        wavering:
+            'Sem o clique, você não manteve o andamento ({{tempo}}): conte as subdivisões durante o silêncio.',
     },
     innerClock: {
         title: 'Andamento nos compassos mudos',
@@ -55,6 +60,8 @@ export const advice = {
         'note-early': '{{note}}, adiantando',
         'note-late': '{{note}}, atrasando',
         'note-missed': '{{note}}, faltando',
+        stopping: 'Parar nos compassos mudos',
+        wavering: 'Andamento instável',
     },
     praise: {
         tight: 'Muito bem: os seus toques são precisos, com apenas {{size}} de variação.',
@@ -75,5 +82,7 @@ export const advice = {
         everyTrip: 'O “e” de cada tercina',
         everyLet: 'Cada nota com swing',
         between: 'Cada nota entre os tempos',
+        inBar: '{{note}} do compasso {{bar}}',
+        everyLastTriplet: 'O “a” de cada tercina',
     },
 };

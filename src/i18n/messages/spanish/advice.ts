@@ -4,9 +4,9 @@ export const advice = {
         'too-many':
             'Hubo muchos más toques que notas y no se puede evaluar tu precisión: toca una vez en cada nota.',
         'off-beat': 'Tus toques no siguieron el patrón: escúchalo en Ensayar o baja el tempo.',
-        delay: 'Tus toques son estables pero llegan unos {{size}} tarde, lo que parece deberse a la latencia de los auriculares y no a ti.',
+        delay: 'Tus toques llegan unos {{size}} tarde, lo que parece deberse a la latencia de los auriculares y no a ti.',
         'over-calibrated':
-            'Tus toques son estables pero llegan unos {{size}} antes, así que la calibración ya no sirve: revisa la salida o vuelve a calibrar.',
+            'Tus toques llegan unos {{size}} antes, así que la calibración ya no sirve: revisa la salida o vuelve a calibrar.',
         rushing: 'Te adelantas {{size}}: relájate y deja que el clic venga a ti.',
         dragging: 'Te atrasas {{size}}: muévete con el pulso en vez de reaccionar al clic.',
         'note-early': '{{note}} llega {{size}} antes que el resto: espera a su momento, sin prisa.',
@@ -31,6 +31,11 @@ export const advice = {
         clean: 'Limpio y estable.',
         'no-habit': 'En esta ronda no destaca ningún hábito.',
         either: 'Los toques encajan casi igual con {{first}} que con {{second}}. Empieza en la primera nota y para en la última para saber cuál es.',
+        'maybe-delay': 'O entraste tarde, o los auriculares tienen unos {{size}} de latencia.',
+        tooShort: 'Hay muy pocas notas para evaluar tu precisión: toca más compases.',
+        stopping: 'Paraste al callar el clic: sigue tocando en los compases mudos.',
+        wavering:
+            'Sin el clic no mantuviste el tempo ({{tempo}}): cuenta las subdivisiones durante el silencio.',
     },
     innerClock: {
         title: 'Tu tempo en los compases mudos',
@@ -52,6 +57,8 @@ export const advice = {
         'note-early': '{{note}}, con adelanto',
         'note-late': '{{note}}, con retraso',
         'note-missed': '{{note}}, sin tocar',
+        stopping: 'Parar en los compases mudos',
+        wavering: 'Tempo inestable',
     },
     praise: {
         tight: 'Muy bien: tus toques son precisos, con solo {{size}} de dispersión.',
@@ -72,5 +79,7 @@ export const advice = {
         everyTrip: 'La «y» de cada tresillo',
         everyLet: 'Cada nota con swing',
         between: 'Cada nota entre los tiempos',
+        inBar: '{{note}} del compás {{bar}}',
+        everyLastTriplet: 'La «a» de cada tresillo',
     },
 };

@@ -4,9 +4,9 @@ export const advice = {
         'too-many':
             'Dokunuşlar notalardan çok daha fazla olduğu için zamanlaman değerlendirilemiyor: her notada yalnızca bir kez dokun.',
         'off-beat': 'Dokunuşların kalıba uymadı: kalıbı Öğren bölümünde dinle veya yavaşla.',
-        delay: 'Dokunuşların dengeli ama yaklaşık {{size}} geç geliyor, bu da çalışından çok kulaklık gecikmesine işaret ediyor.',
+        delay: 'Dokunuşların yaklaşık {{size}} geç geliyor, bu da çalışından çok kulaklık gecikmesine işaret ediyor.',
         'over-calibrated':
-            'Dokunuşların dengeli ama yaklaşık {{size}} erken geliyor, yani kalibrasyon artık uymuyor: çıkışı kontrol et veya yeniden kalibre et.',
+            'Dokunuşların yaklaşık {{size}} erken geliyor, yani kalibrasyon artık uymuyor: çıkışı kontrol et veya yeniden kalibre et.',
         rushing: '{{size}} önden koşuyorsun: rahatla ve kliğin sana gelmesini bekle.',
         dragging:
             '{{size}} geriden geliyorsun: kliğe tepki vermek yerine ritimle birlikte hareket et.',
@@ -32,6 +32,10 @@ export const advice = {
         clean: 'Temiz ve dengeli.',
         'no-habit': 'Bu turda öne çıkan bir alışkanlık yok.',
         either: 'Dokunuşlar {{first}} ve {{second}} değerlerine hemen hemen eşit uyuyor. Hangisi olduğunu anlamak için ilk notada başla, son notada dur.',
+        'maybe-delay': 'Ya geç girdin ya da yaklaşık {{size}} kulaklık gecikmesi var.',
+        tooShort: 'Zamanlamanı değerlendirmek için çok az nota var: daha fazla ölçü çal.',
+        stopping: 'Klik susunca sen de durdun: sessiz ölçülerde de dokunmayı sürdür.',
+        wavering: 'Klik yokken tempoyu koruyamadın ({{tempo}}): sessizlikte alt bölünmeleri say.',
     },
     innerClock: {
         title: 'Sessiz ölçülerde tuttuğun tempo',
@@ -53,6 +57,8 @@ export const advice = {
         'note-early': '{{note}} erken',
         'note-late': '{{note}} geç',
         'note-missed': '{{note}} eksik',
+        stopping: 'Sessiz ölçülerde durma',
+        wavering: 'Dalgalanan tempo',
     },
     praise: {
         tight: 'Tebrikler: zamanlaman sıkı, dağılım yalnızca {{size}}.',
@@ -73,5 +79,7 @@ export const advice = {
         everyTrip: 'Her vuruşun ikinci üçleme notası',
         everyLet: 'Her swing notası',
         between: 'Vuruşlar arasındaki her nota',
+        inBar: '{{note}} ({{bar}}. ölçü)',
+        everyLastTriplet: 'Her vuruşun son üçleme notası',
     },
 };
