@@ -31,7 +31,8 @@ export interface ProgressState {
     remove: (run: Run) => Promise<boolean>;
     /** The runs to give up when the store is full, oldest first. None of them holds a record. */
     oldest: () => Promise<Run[] | undefined>;
-    removeAll: (runs: readonly Run[]) => Promise<boolean>;
+    /** Unlike a run that is deleted, these come back with a backup. */
+    makeRoom: (runs: readonly Run[]) => Promise<boolean>;
 }
 
 const OLDEST_SHARE = 1 / 4;
@@ -55,8 +56,8 @@ export const createProgressStore = (log: RunLog, health: HealthStore): StoreApi<
             return saved;
         };
 
-        const removeAll = async (runs: readonly Run[]): Promise<boolean> => {
-            const isRemoved = await succeeds(log.remove(runs));
+        const removeBy = async (remove: RunLog['remove'], runs: readonly Run[]): Promise<boolean> => {
+            const isRemoved = await succeeds(remove(runs));
             const isHeld = ({ id }: Run): boolean => !runs.some((run) => run.id === id);
             if (isRemoved) set({ unsaved: get().unsaved.filter(isHeld) });
             await load();
@@ -103,7 +104,7 @@ export const createProgressStore = (log: RunLog, health: HealthStore): StoreApi<
                 await load();
                 return isReplaced;
             },
-            remove: (run) => removeAll([run]),
+            remove: (run) => removeBy(log.remove, [run]),
             oldest: async () => {
                 const stored = await watchRead(health, log.all());
                 const bests = (await readSummary())?.bests;
@@ -114,6 +115,6 @@ export const createProgressStore = (log: RunLog, health: HealthStore): StoreApi<
                     .filter(({ id }) => !recordIds.has(id));
                 return spare.slice(0, Math.ceil(spare.length * OLDEST_SHARE));
             },
-            removeAll,
+            makeRoom: (runs) => removeBy(log.makeRoom, runs),
         };
     });

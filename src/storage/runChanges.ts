@@ -20,8 +20,10 @@ import { toRow } from './runRows';
  * its old copy back. So each deletion leaves a note, by which any reader deletes the run again.
  */
 export interface RunChanges {
-    replace: (entry: LogEntry) => Promise<void>;
+    replace: (entries: readonly LogEntry[]) => Promise<void>;
     remove: (entries: readonly LogEntry[]) => Promise<void>;
+    /** Leaves no note: that would take up the room again, and a run that comes back does no harm. */
+    makeRoom: (entries: readonly LogEntry[]) => Promise<void>;
     /** Deletes again whatever the notes name, and then clears the old ones. */
     enforce: (notes: readonly string[]) => Promise<void>;
 }
@@ -30,8 +32,8 @@ export interface RunChanges {
 const NOTE_LIFE_MS = 60_000;
 
 export const createRunChanges = (store: KeyValueStore, cache: IndexCache): RunChanges => {
-    /** Gives the pages that held them. */
-    const overwrite = async (entries: readonly LogEntry[]): Promise<RunPage[]> => {
+    const overwrite = async (entries: readonly LogEntry[]): Promise<void> => {
+        if (entries.length === 0) return;
         const byId = new Map(entries.map((entry) => [entry.id, entry]));
         const pages = await pagesWith(store, entries);
         const packedIds = new Set(
@@ -46,20 +48,16 @@ export const createRunChanges = (store: KeyValueStore, cache: IndexCache): RunCh
         // The next read rebuilds the index, which finds the best runs afresh and removes loose copies.
         if (canMoveRecord || pages.some(isCopy)) await cache.drop();
         for (const page of pages) await rewritePage(store, page, byId);
-        return pages;
     };
 
     return {
-        replace: async (entry) => void (await overwrite([entry])),
+        replace: overwrite,
+ makeRoom: (entries) => overwrite(entries.map((entry) => ({ ...asDeleted(entry), isForRoom: true }))),
         remove: async (entries) => {
             const deleted = entries.map(asDeleted);
-            const pages = await overwrite(deleted);
-            // Many go at once to make room, which a note of them all would take up again.
-            const noted =
-                deleted.length === 1 ? deleted : entriesOf(pages.filter(isLoose)).map(asDeleted);
-            if (noted.length === 0) return;
+            await overwrite(deleted);
             // Without its note, the deletion is still done.
-            await writeRows(store, noteKey(Date.now(), noted[0]), noted.map(toRow)).catch(
+            await writeRows(store, noteKey(Date.now(), deleted[0]), deleted.map(toRow)).catch(
                 () => undefined,
             );
         },

@@ -23,6 +23,7 @@ import {
     pagesWith,
     reaches,
     readPages,
+    standsOver,
     writeRows,
     type RunPage,
 } from './runPages';
@@ -52,7 +53,10 @@ export interface RunLog {
     overview: () => Promise<LogOverview>;
     /** Changes nothing if the run is there already, or was there and has been deleted. */
     add: (run: Run) => Promise<void>;
-    /** The same for many, written as chunks, newest first. What was added before a failure stays. */
+    /**
+     * The same for many, written as chunks, newest first. Runs that were removed for room return to
+     * their places. What was added before a failure stays.
+     */
     addAll: (entries: readonly LogEntry[], onProgress?: OnProgress) => Promise<void>;
     /** Packs loose runs into a chunk, if enough have gathered. */
     pack: () => Promise<void>;
@@ -63,15 +67,20 @@ export interface RunLog {
     replace: (run: Run) => Promise<void>;
     /** The practice log keeps them. */
     remove: (runs: readonly Run[]) => Promise<void>;
+    /** The same, but `addAll` brings them back. */
+    makeRoom: (runs: readonly Run[]) => Promise<void>;
 }
 
-/** The entries, each once, that are in `known` neither as runs nor as deleted runs. */
+/** The entries, each once, that `known` lacks, and the runs that it has only removed for room. */
 export const entriesNotIn = (
     known: readonly LogEntry[],
     entries: readonly LogEntry[],
 ): LogEntry[] => {
-    const knownIds = new Set(known.map(({ id }) => id));
-    return distinctEntries(entries).filter(({ id }) => !knownIds.has(id));
+    const byId = new Map(known.map((entry) => [entry.id, entry]));
+    return distinctEntries(entries).filter((entry) => {
+        const own = byId.get(entry.id);
+        return !own || (isKeptRun(entry) && standsOver(entry, own));
+    });
 };
 
 export const createRunLog = (store: KeyValueStore): RunLog => {
@@ -156,8 +165,12 @@ export const createRunLog = (store: KeyValueStore): RunLog => {
         // The index does not name the new chunks, so the next read rebuilds it.
         addAll: (entries, onProgress) =>
             inTurn(async () => {
-                const missing = entriesNotIn((await readAll()).entries, entries);
-                await inBatches(asChunks(missing).reverse(), writeChunks, onProgress);
+                const known = (await readAll()).entries;
+                const knownIds = new Set(known.map(({ id }) => id));
+                const missing = entriesNotIn(known, entries);
+                const unseen = missing.filter(({ id }) => !knownIds.has(id));
+                await inBatches(asChunks(unseen).reverse(), writeChunks, onProgress);
+                await changes.replace(missing.filter(({ id }) => knownIds.has(id)));
             }),
 
         pack: () =>
@@ -207,8 +220,10 @@ export const createRunLog = (store: KeyValueStore): RunLog => {
 
         all: (onProgress) => inTurn(() => readAll(onProgress)),
 
-        replace: (run) => inTurn(() => changes.replace(run)),
+        replace: (run) => inTurn(() => changes.replace([run])),
 
         remove: (runs) => inTurn(() => changes.remove(runs)),
+
+        makeRoom: (runs) => inTurn(() => changes.makeRoom(runs)),
     };
 };

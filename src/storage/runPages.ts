@@ -114,6 +114,12 @@ export const pagesWith = async (
 export const writeRows = (store: KeyValueStore, key: string, rows: unknown[]): Promise<void> =>
     store.setItem(key, serialize(ROWS_FORMAT, rows));
 
+const isDeleted = (entry: LogEntry): boolean => !isKeptRun(entry) && !entry.isForRoom;
+
+/** Of two entries for one run, a deletion stands over the run, and the run over its removal for room. */
+export const standsOver = (entry: LogEntry, other: LogEntry): boolean =>
+    isDeleted(entry) ? !isDeleted(other) : isKeptRun(entry) && !isKeptRun(other) && !isDeleted(other);
+
 /** Puts the entries in the places of the runs with their ids. A deleted run stays deleted. */
 export const rewritePage = async (
     store: KeyValueStore,
@@ -121,7 +127,7 @@ export const rewritePage = async (
     entries: ReadonlyMap<string, LogEntry>,
 ): Promise<void> => {
     const before = rows.map(fromRow);
-    const changes = before.map((run) => (run && isKeptRun(run) ? entries.get(run.id) : undefined));
+    const changes = before.map((run) => (run && !isDeleted(run) ? entries.get(run.id) : undefined));
     if (!stored || changes.every((entry) => !entry)) return;
     // A deleted run's row is the same in every version. So deleting leaves a page in its own version,
     // where it can only shrink, and works in a full store.
@@ -150,11 +156,12 @@ export const asChunks = <Item>(items: readonly Item[]): Item[][] => {
     return chunks;
 };
 
-/** Oldest first. An interrupted packing can leave a run in two pages; deleted in either is deleted. */
+/** Oldest first. An interrupted packing can leave a run in two pages. */
 export const distinctEntries = (entries: readonly LogEntry[]): LogEntry[] => {
     const byId = new Map<string, LogEntry>();
     for (const entry of entries) {
-        if (!byId.has(entry.id) || !isKeptRun(entry)) byId.set(entry.id, entry);
+        const other = byId.get(entry.id);
+        if (!other || standsOver(entry, other)) byId.set(entry.id, entry);
     }
     return [...byId.values()].sort((a, b) => a.startedAt - b.startedAt);
 };

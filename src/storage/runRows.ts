@@ -37,11 +37,15 @@ const withoutDefaults = (details: object): object =>
 
 const head = [v.string(), wholeSchema, v.pipe(v.string(), v.isoDate())] as const;
 const runRowSchema = v.strictTuple([...head, offsetsSchema, detailsSchema]);
-const deletedRowSchema = v.strictTuple([...head, wholeSchema]);
+const FOR_ROOM = 1;
+const deletedRowSchema = v.strictTuple([...head, wholeSchema, v.optional(v.literal(FOR_ROOM))]);
 
 /** What every run has goes by position, which saves a tenth of the store. The rest goes by name. */
 export const toRow = (entry: LogEntry): unknown[] => {
-    if (!isKeptRun(entry)) return [entry.id, entry.startedAt, entry.day, entry.durationMs];
+    if (!isKeptRun(entry)) {
+ const { id, startedAt, day, durationMs, isForRoom } = entry;
+ return [id, startedAt, day, durationMs, ...(isForRoom ? [FOR_ROOM] : [])];
+}
     const { id, startedAt, day, offsets, ...details } = entry;
     return [id, startedAt, day, offsets, withoutDefaults(details)];
 };
@@ -63,8 +67,8 @@ export const fromRow = (row: unknown): LogEntry | undefined => {
     }
     const deleted = parseAs(deletedRowSchema, row);
     if (!deleted) return undefined;
-    const [id, startedAt, day, durationMs] = deleted;
-    return { id, startedAt, day, durationMs };
+    const [id, startedAt, day, durationMs, isForRoom] = deleted;
+    return { id, startedAt, day, durationMs, ...(isForRoom && { isForRoom: true }) };
 };
 
 const VERSION_1_FIELDS = [

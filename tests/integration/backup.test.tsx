@@ -157,7 +157,7 @@ it('says so when the file cannot be handed over, or lacks damaged data', async (
     expect(text('backup-result')).toMatch(/holds 40 runs.*could not be read/);
 });
 
-it('gives a free player a way out of a full store, which keeps records and streak', async () => {
+it('gives a free player a way out of a full store, which keeps records and streak and which a backup undoes', async () => {
     const storage = createFaultyStore();
     const dayMs = 86_400_000;
     // The oldest holds the record.
@@ -194,6 +194,14 @@ it('gives a free player a way out of a full store, which keeps records and strea
     expect(kept.slice(1).reverse()).toEqual([runs[0], ...runs.slice(11)]);
     const { bests } = (await createRunLog(storage).overview()).summary;
     expect(bests['classic@100'].accuracyPct).toBe(100);
+
+    storage.capacity = Infinity;
+    await press('open-settings');
+    await pick(backup);
+    expect(texts('backup-addition')).toEqual(['Runs10']);
+    await press('backup-confirm', 'go-back');
+    expect(text('run-count-value')).toBe('42');
+    expect((await createRunLog(storage).all()).entries.slice(0, -1)).toEqual(runs);
 });
 
 it('shows the version', async () => {

@@ -11,12 +11,12 @@ import { PillButton } from '../ui/PillButton';
 export const RemoveOldestButton = ({ onRemoved }: { onRemoved: () => void }): ReactElement => {
     const { t, format } = useI18n();
     const oldest = useProgress((state) => state.oldest);
-    const removeAll = useProgress((state) => state.removeAll);
+    const makeRoom = useProgress((state) => state.makeRoom);
     const [offer, setOffer] = useState<Run[] | 'failed' | null>(null);
 
     const remove = async (runs: Run[]): Promise<void> => {
         setOffer(null);
-        if (await removeAll(runs)) onRemoved();
+        if (await makeRoom(runs)) onRemoved();
         else setOffer('failed');
     };
     const dialogFor = (

@@ -9,6 +9,8 @@ export interface DeletedRun {
     startedAt: number;
     day: string;
     durationMs: number;
+    /** It was only removed to make room, so a backup may bring it back. */
+    isForRoom?: true;
 }
 
 export type LogEntry = Run | DeletedRun;
