@@ -12,19 +12,19 @@ import {
     type Additions,
 } from '@/storage/backup/additions';
 import {
-    BackupFileError,
     readBackup,
     writeBackup,
-    type FileFault,
+    type BackupContents,
     type PlayerData,
 } from '@/storage/backup/backupFile';
+import { BackupFileError, type FileFault } from '@/storage/backup/backupParts';
 import type { OnProgress } from '@/storage/batches';
 import { SINGLETON_ID, type Collections } from '@/storage/collections';
 import { choicesOf, DEFAULT_PREFERENCES } from '@/storage/preferencesFormat';
 import type { RunLog } from '@/storage/runLog';
 import { distinctEntries } from '@/storage/runPages';
 
-import { succeeds, watchRead, watchWrite, type HealthStore } from './health';
+import { watchRead, watchWrite, type HealthStore } from './health';
 import type { PreferenceState } from './preferences';
 import type { ProgressState } from './progress';
 
@@ -35,18 +35,22 @@ export interface BackupPreview {
     name: 'preview';
     counts: AdditionCounts;
     hasFork: boolean;
+    /** How many of the file's items are damaged. */
+    leftOut: number;
     confirm: (onProgress: OnProgress) => Promise<BackupOutcome>;
 }
 
 export type BackupOutcome =
     | BackupPreview
-    | { name: 'exported'; runs: number; isWhole: boolean }
-    | { name: 'imported' | 'nothingNew' }
+    | { name: 'exported'; runs: number; isWhole: boolean; isConfirmed: boolean }
+    | { name: 'needsPress'; offer: () => Promise<BackupOutcome | null> }
+    | { name: 'imported' | 'nothingNew'; leftOut: number }
     | { name: 'failed'; fault: BackupFault };
 
 /** Neither rejects. */
 export interface Backups {
-    exportFile: (onProgress: OnProgress) => Promise<BackupOutcome>;
+    /** Null when the player is known to have cancelled. */
+    exportFile: (onProgress: OnProgress) => Promise<BackupOutcome | null>;
     /** Changes nothing until the preview is confirmed. Null when no file is picked. */
     previewFile: (onProgress: OnProgress) => Promise<BackupOutcome | null>;
 }
@@ -69,6 +73,19 @@ const halves = (onProgress: OnProgress): [OnProgress, OnProgress] => [
     (share) => onProgress((1 + share) / 2),
 ];
 
+/** Hands the file over, and says how that went. */
+const offerFile = async (
+    text: string,
+    contents: { runs: number; isWhole: boolean },
+): Promise<BackupOutcome | null> => {
+    const name = `rhythm-trainer-${localDay(Date.now())}.json`;
+    const offer = await offerJsonFile(name, text).catch(() => null);
+    if (offer === null) return failed('notExported');
+    if (offer === 'cancelled') return null;
+    if (offer === 'needsPress') return { name: offer, offer: () => offerFile(text, contents) };
+    return { name: 'exported', ...contents, isConfirmed: offer === 'taken' };
+};
+
 export const createBackups = ({
     log,
     collections,
@@ -80,7 +97,12 @@ export const createBackups = ({
     /** As much as can be read, with what is still waiting to be saved. */
     const readDevice = async (
         onProgress: OnProgress,
-    ): Promise<{ data: PlayerData; didFail: boolean; hasUnreadable: boolean }> => {
+    ): Promise<{
+        data: PlayerData;
+        chosenFields: string[];
+        didFail: boolean;
+        hasUnreadable: boolean;
+    }> => {
         const { unsaved } = progress.getState();
         const reads = await Promise.all([
             watchRead(health, log.all(onProgress)),
@@ -97,6 +119,7 @@ export const createBackups = ({
                 routines: routines?.items ?? [],
                 entries: distinctEntries([...(runs?.entries ?? []), ...unsaved]),
             },
+            chosenFields: preferences.getState().chosenFields,
             didFail: reads.includes(undefined),
             hasUnreadable: reads.some((read) => read?.hasUnreadable),
         };
@@ -121,7 +144,7 @@ export const createBackups = ({
     };
 
     const importData = async (
-        backup: PlayerData,
+        { data: backup, leftOut }: BackupContents,
         onProgress: OnProgress,
     ): Promise<BackupOutcome> => {
         onProgress(0);
@@ -131,12 +154,12 @@ export const createBackups = ({
         if (device.didFail) return failed('storeUnread');
         const isAdded = await watchWrite(
             health,
-            add(additionsFrom(backup, device.data), onWritten),
+            add(additionsFrom(backup, device.data, device.chosenFields), onWritten),
         );
         await reload();
         askToKeepData();
         health.setState({ didWriteFail: !isAdded });
-        return isAdded ? { name: 'imported' } : failed('storeFull');
+        return isAdded ? { name: 'imported', leftOut } : failed('storeFull');
     };
 
     const preview = async (text: string, onProgress: OnProgress): Promise<BackupOutcome> => {
@@ -144,12 +167,15 @@ export const createBackups = ({
         const backup = await readBackup(text, onParsed);
         const device = await readDevice(onRead);
         if (device.didFail) return failed('storeUnread');
-        const additions = additionsFrom(backup, device.data);
+        const additions = additionsFrom(backup.data, device.data, device.chosenFields);
+        const { leftOut } = backup;
         const counts = countAdditions(additions);
-        if (Object.values(counts).every((count) => count === 0)) return { name: 'nothingNew' };
+        if (Object.values(counts).every((count) => count === 0))
+            return { name: 'nothingNew', leftOut };
         return {
             name: 'preview',
             counts,
+            leftOut,
             hasFork: additions.routines.forked.length > 0,
             confirm: (onImported) => importData(backup, onImported),
         };
@@ -160,28 +186,20 @@ export const createBackups = ({
             onProgress(0);
             const [onRead, onWritten] = halves(onProgress);
             const { data, didFail, hasUnreadable } = await readDevice(onRead);
-            const name = `rhythm-trainer-${localDay(Date.now())}.json`;
-            const isOffered = await succeeds(
-                writeBackup(data, onWritten).then((text) => offerJsonFile(name, text)),
-            );
-            if (!isOffered) return failed('notExported');
-            return {
-                name: 'exported',
+            const text = await writeBackup(data, onWritten).catch(() => null);
+            if (text === null) return failed('notExported');
+            return offerFile(text, {
                 runs: data.entries.filter(isKeptRun).length,
                 isWhole: !didFail && !hasUnreadable,
-            };
+            });
         },
         previewFile: async (onProgress) => {
             try {
                 const file = await pickFile();
                 if (!file) return null;
-                try {
-                    if (file.bytes > LARGEST_FILE_BYTES) return failed('tooLarge');
-                    onProgress(0);
-                    return await preview(await file.readText(), onProgress);
-                } finally {
-                    file.release();
-                }
+                if (file.bytes > LARGEST_FILE_BYTES) return failed('tooLarge');
+                onProgress(0);
+                return await preview(await file.readText(), onProgress);
             } catch (error) {
                 return failed(error instanceof BackupFileError ? error.fault : 'fileUnread');
             }

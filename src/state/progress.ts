@@ -56,7 +56,10 @@ export const createProgressStore = (log: RunLog, health: HealthStore): StoreApi<
             return saved;
         };
 
-        const removeBy = async (remove: RunLog['remove'], runs: readonly Run[]): Promise<boolean> => {
+        const removeBy = async (
+            remove: RunLog['remove'],
+            runs: readonly Run[],
+        ): Promise<boolean> => {
             const isRemoved = await succeeds(remove(runs));
             const isHeld = ({ id }: Run): boolean => !runs.some((run) => run.id === id);
             if (isRemoved) set({ unsaved: get().unsaved.filter(isHeld) });

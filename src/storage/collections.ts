@@ -30,6 +30,8 @@ export const ROUTINE_FORMAT: StoredFormat<CustomRoutine> = {
         ),
         createdAt: isoTimeSchema,
         updatedAt: isoTimeSchema,
+        earlierVersions: v.optional(v.array(v.string())),
+        isImported: v.optional(v.literal(true)),
     }),
     migrations: [],
 };

@@ -32,6 +32,9 @@ const deviceEntries = eachOrDefault({
     /** The routes on which calibrating has been suggested. */
     suggestedRouteIds: v.optional(v.array(v.string()), []),
     runsSinceInterstitial: v.optional(wholeSchema, 0),
+    /** The choices and setup fields that the player has set, if only to their defaults. */
+    chosenFields: v.optional(v.array(v.string()), []),
+    isBackupOfferAnswered: v.optional(v.boolean(), false),
 });
 
 const choicesSchema = v.object(choiceEntries);
@@ -65,10 +68,16 @@ export const choicesOf = (preferences: Preferences): Choices => v.parse(choicesS
 
 export type PreferencePatch = Partial<Omit<Preferences, 'setup'>> & { setup?: Partial<RunSetup> };
 
+const choicesIn = ({ setup, ...others }: PreferencePatch): string[] => [
+    ...Object.keys(others).filter((field) => field in choiceEntries),
+    ...Object.keys(setup ?? {}),
+];
+
 export const patched = (preferences: Preferences, patch: PreferencePatch | null): Preferences => ({
     ...preferences,
     ...patch,
     setup: setupOf({ ...preferences.setup, ...patch?.setup }),
+    chosenFields: [...new Set([...preferences.chosenFields, ...choicesIn(patch ?? {})])],
 });
 
 const unlike = <Fields extends object>(fields: Fields, defaults: Fields): Partial<Fields> =>

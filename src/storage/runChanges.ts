@@ -52,7 +52,8 @@ export const createRunChanges = (store: KeyValueStore, cache: IndexCache): RunCh
 
     return {
         replace: overwrite,
- makeRoom: (entries) => overwrite(entries.map((entry) => ({ ...asDeleted(entry), isForRoom: true }))),
+        makeRoom: (entries) =>
+            overwrite(entries.map((entry) => ({ ...asDeleted(entry), isForRoom: true }))),
         remove: async (entries) => {
             const deleted = entries.map(asDeleted);
             await overwrite(deleted);

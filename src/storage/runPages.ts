@@ -118,7 +118,9 @@ const isDeleted = (entry: LogEntry): boolean => !isKeptRun(entry) && !entry.isFo
 
 /** Of two entries for one run, a deletion stands over the run, and the run over its removal for room. */
 export const standsOver = (entry: LogEntry, other: LogEntry): boolean =>
-    isDeleted(entry) ? !isDeleted(other) : isKeptRun(entry) && !isKeptRun(other) && !isDeleted(other);
+    isDeleted(entry)
+        ? !isDeleted(other)
+        : isKeptRun(entry) && !isKeptRun(other) && !isDeleted(other);
 
 /** Puts the entries in the places of the runs with their ids. A deleted run stays deleted. */
 export const rewritePage = async (

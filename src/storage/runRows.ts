@@ -43,9 +43,9 @@ const deletedRowSchema = v.strictTuple([...head, wholeSchema, v.optional(v.liter
 /** What every run has goes by position, which saves a tenth of the store. The rest goes by name. */
 export const toRow = (entry: LogEntry): unknown[] => {
     if (!isKeptRun(entry)) {
- const { id, startedAt, day, durationMs, isForRoom } = entry;
- return [id, startedAt, day, durationMs, ...(isForRoom ? [FOR_ROOM] : [])];
-}
+        const { id, startedAt, day, durationMs, isForRoom } = entry;
+        return [id, startedAt, day, durationMs, ...(isForRoom ? [FOR_ROOM] : [])];
+    }
     const { id, startedAt, day, offsets, ...details } = entry;
     return [id, startedAt, day, offsets, withoutDefaults(details)];
 };

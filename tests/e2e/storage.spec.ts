@@ -177,3 +177,25 @@ test('the app installs, opens offline, and takes a new release at the next start
         'loaded',
     ]);
 });
+
+for (const isKept of [false, true])
+    test(`a browser that ${isKept ? 'keeps' : 'may erase'} data gets ${isKept ? 'no' : 'one'} offer of a backup`, async ({
+        page,
+        url,
+    }) => {
+        await page.addInitScript((answer) => {
+            navigator.storage.persist = navigator.storage.persisted = async () => answer;
+        }, isKept);
+        const app = await openApp(page, url);
+        const offer = page.getByTestId('backup-offer');
+        await expect(offer).toHaveCount(0);
+        await app.play('start-run', [0]);
+        await app.press('result-home');
+        await expect(offer).toHaveCount(isKept ? 0 : 1);
+        if (isKept) return;
+        expect(await exportFile(page, app, 'backup-offer-export')).toContain('[0,0,0,0');
+        await expect(offer).toContainText('holds 1 run');
+        await page.reload();
+        await expect(app.id('run-count-value')).toHaveText('1');
+        await expect(offer).toHaveCount(0);
+    });

@@ -44,7 +44,10 @@ const exported = async (button = 'backup-export') => {
 };
 const pick = async (contents) => {
     disk.set('picked', contents);
-    getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'picked' }] });
+    // As in Expo Go on Android, where the picker's copy cannot be read.
+    getDocumentAsync.mockImplementationOnce(async ({ copyToCacheDirectory }) => ({
+        assets: [{ uri: copyToCacheDirectory ? 'forbidden' : 'picked' }],
+    }));
     await press('backup-import');
 };
 const format1Store = () => createFaultyStore(new Map(Object.entries(format1)));
@@ -88,7 +91,7 @@ it('brings a store of format 1 back whole on a fresh install, without Pro, and o
         expect.stringMatching(/nothing to add/),
         false,
     ]);
-    expect([storage.values, disk.has('picked')]).toEqual([before, false]);
+    expect([storage.values, disk.has('picked')]).toEqual([before, true]);
 
     await press('go-back');
     expect([text('run-count-value'), isShown('open-paywall')]).toEqual(['41', true]);
@@ -105,8 +108,9 @@ it('names the cause of each refusal, and changes nothing until it is confirmed',
     for (const [contents, cause] of [
         ['{"name":"something else"}', /not a Rhythm Trainer backup/],
         [file.slice(0, -200), /cut short/],
-        [file.replace('"v":1', '"v":2'), /newer version/],
-        [file.replace('"7-8","bpm":101,"bars":4,"str', '"7-8","bpm":1,"bars":4,"str'), /damaged/],
+        ['', /not a Rhythm Trainer backup/],
+        [file.replace('"v":1', '"v":99'), /newer version/],
+        [JSON.stringify({ ...backup1, data: 7 }), /damaged/],
         [{ length: 50_000_001, toString: unread }, /over 50 MB/],
         [{ length: 1, toString: unread }, /could not be opened/],
     ]) {
@@ -123,6 +127,29 @@ it('names the cause of each refusal, and changes nothing until it is confirmed',
     await pick(file);
     expect(text('backup-result')).toMatch(/saved data could not be loaded/);
     expect(storage.values).toEqual(before);
+});
+
+it('imports the rest of a backup with a damaged run, and says how many it left out', async () => {
+    await openSettings();
+    await pick(file.replace('"7-8","bpm":101,"bars":4,"str', '"7-8","bpm":1,"bars":4,"str'));
+    expect([texts('backup-addition')[0], text('backup-left-out')]).toEqual([
+        'Runs39',
+        'Damaged items left out: 1.',
+    ]);
+    await press('backup-confirm');
+    expect(text('backup-result')).toBe('The backup has been added. Damaged items left out: 1.');
+});
+
+it('leaves a choice that equals the default as it is, also after a restart', async () => {
+    const app = await openSettings();
+    const choices = ['run-bars-8', 'click-sound-wood', 'appearance-system'];
+    await press(...choices);
+    await app.restart();
+    await press('open-settings');
+    await pick(file);
+    expect(texts('backup-addition')).toContain('Settings3');
+    await press('backup-confirm');
+    for (const choice of choices) expect(screen.getByTestId(choice)).toBeChecked();
 });
 
 it('says so when the store fills part-way, and adds the rest at the next import', async () => {
@@ -154,7 +181,9 @@ it('says so when the file cannot be handed over, or lacks damaged data', async (
     await exported();
     expect(text('backup-result')).toMatch(/could not be made/);
     await exported();
-    expect(text('backup-result')).toMatch(/holds 40 runs.*could not be read/);
+    expect(text('backup-result')).toMatch(
+        /^If you saved or sent the file.*: 40.*could not be read/,
+    );
 });
 
 it('gives a free player a way out of a full store, which keeps records and streak and which a backup undoes', async () => {
@@ -177,7 +206,7 @@ it('gives a free player a way out of a full store, which keeps records and strea
 
     const backup = await exported('export-unsaved');
     expect([text('backup-result'), backup]).toEqual([
-        expect.stringMatching(/holds 42 runs/),
+        expect.stringMatching(/Runs in it: 42/),
         expect.stringContaining('"bpm":200'),
     ]);
 

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import type { BackupOutcome } from '@/state/backups';
 import type { OnProgress } from '@/storage/batches';
 
-export type BackupStage = BackupOutcome | { name: 'working'; share: number } | null;
+type BackupStage = BackupOutcome | { name: 'working'; share: number } | null;
 
-interface BackupJob {
+export interface BackupJob {
     stage: BackupStage;
     isBusy: boolean;
     start: (job: (onProgress: OnProgress) => Promise<BackupOutcome | null>) => void;

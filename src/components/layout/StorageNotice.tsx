@@ -43,14 +43,14 @@ const Notice = ({ message, testID, status, children, ...action }: NoticeProps): 
 const FullStoreNotice = (notice: NoticeProps): ReactElement => {
     const { t } = useI18n();
     const { backups } = useStores();
-    const { stage, isBusy, start } = useBackupJob();
+    const job = useBackupJob();
     return (
-        <Notice {...notice} status={<BackupStatus stage={stage} />}>
+        <Notice {...notice} status={<BackupStatus job={job} />}>
             <PillButton
                 label={t('backup.export')}
-                isDisabled={isBusy}
+                isDisabled={job.isBusy}
                 testID="export-unsaved"
-                onPress={() => start(backups.exportFile)}
+                onPress={() => job.start(backups.exportFile)}
             />
             <RemoveOldestButton onRemoved={notice.onPress} />
         </Notice>

@@ -24,7 +24,24 @@ export interface CustomRoutine {
     steps: RunSetup[];
     createdAt: string;
     updatedAt: string;
+    /** The `updatedAt` of the versions that it was edited from, by which an import knows the newest. */
+    earlierVersions?: string[];
+    /** An import brought it without `earlierVersions`, and it has not been edited since. */
+    isImported?: true;
 }
+
+const VERSIONS_NOTED = 100;
+
+/** The dates of a routine that is saved `now` in the place of `stored`. */
+export const datesAfter = (
+    stored: CustomRoutine | undefined,
+    now: string,
+): Pick<CustomRoutine, 'createdAt' | 'updatedAt' | 'earlierVersions'> => ({
+    createdAt: stored?.createdAt ?? now,
+    updatedAt: now,
+    earlierVersions:
+        stored && [...(stored.earlierVersions ?? []), stored.updatedAt].slice(-VERSIONS_NOTED),
+});
 
 export type Routine = BuiltInRoutine | CustomRoutine;
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BackupOffer } from '@/components/backup/BackupOffer';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { OutputRow } from '@/components/output/OutputRow';
 import { ClickOptionsPicker } from '@/components/patterns/ClickOptionsPicker';
@@ -88,6 +89,7 @@ export const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
                     />
                 )}
             </Wrap>
+            <BackupOffer />
             {!hasPro && <Interstitial />}
         </ScreenLayout>
     );

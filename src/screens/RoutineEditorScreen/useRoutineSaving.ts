@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { distinctName, isSameContent, type RoutineContent } from '@/core/routines/routineDraft';
+import { datesAfter } from '@/core/routines/routines';
 import { useRoutines, useServices } from '@/hooks/useStores';
 
 import type { RoutineDraft } from './useRoutineDraft';
@@ -54,8 +55,7 @@ export const useRoutineSaving = (
                 id: toId,
                 builtIn: false,
                 pro: true,
-                createdAt: stored?.createdAt ?? now,
-                updatedAt: now,
+                ...datesAfter(stored, now),
             };
         });
         setStatus(isWritten ? outcome : 'failed');

@@ -3,6 +3,9 @@
 /** Asks the browser not to clear the site's data when the disk runs low. */
 export const askToKeepData = (): void => undefined;
 
+/** Whether the browser has not agreed to that, and the app is not installed. */
+export const mayEraseData = (): Promise<boolean> => Promise.resolve(false);
+
 /** Has the browser ask before the page is left while `hasUnsaved`. Returns the way to stop. */
 export const askBeforeLeaving: (hasUnsaved: () => boolean) => () => void = () => () => undefined;
 

@@ -3,14 +3,24 @@ const listen = (type: keyof WindowEventMap, listener: (event: Event) => void): (
     return () => window.removeEventListener(type, listener);
 };
 
-let hasAsked = false;
+/** Plain HTTP, WebKitGTK and older Safari lack it. */
+const storageManager = (): Partial<StorageManager> | undefined => navigator.storage;
+
+let answer: Promise<unknown> | undefined;
 
 export const askToKeepData = (): void => {
     // Firefox puts the question to the player, so it is asked once.
-    if (hasAsked) return;
-    hasAsked = true;
-    // Plain HTTP, WebKitGTK and older Safari lack it.
-    (navigator.storage as Partial<StorageManager> | undefined)?.persist?.().catch(() => undefined);
+    answer ??= storageManager()
+        ?.persist?.()
+        .catch(() => undefined);
+};
+
+export const mayEraseData = async (): Promise<boolean> => {
+    if (matchMedia('(display-mode: standalone)').matches) return false;
+    await answer;
+    return !(await storageManager()
+        ?.persisted?.()
+        .catch(() => false));
 };
 
 export const askBeforeLeaving = (hasUnsaved: () => boolean): (() => void) =>

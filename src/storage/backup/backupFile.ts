@@ -1,24 +1,18 @@
 import * as v from 'valibot';
 
 import type { LatencyProfile } from '@/core/calibration/latency';
-import { parseAs, parseJsonAs } from '@/core/utils/parsing';
+import { parseJsonAs } from '@/core/utils/parsing';
 import type { LogEntry } from '@/core/progress/summary';
 import type { CustomRoutine } from '@/core/routines/routines';
 
 import { groupsOf, inBatches, type OnProgress } from '../batches';
 import { ROUTINE_FORMAT } from '../collections';
-import {
-    envelopeSchema,
-    fromEnvelope,
-    isNewer,
-    toEnvelope,
-    type Envelope,
-    type StoredFormat,
-} from '../envelope';
-import { CHOICES_FORMAT, type Choices } from '../preferencesFormat';
+import { toEnvelope, unchanged, type StoredFormat } from '../envelope';
+import { CHOICES_FORMAT, choicesOf, DEFAULT_PREFERENCES, type Choices } from '../preferencesFormat';
 import { PROFILE_FORMAT, withOwnDelays } from '../profileFormat';
 import { CHUNK_RUNS } from '../runPages';
 import { fromRow, ROWS_FORMAT, toRow } from '../runRows';
+import { createItemReader, readPart, refuse } from './backupParts';
 
 /** All that is the player's own. Pro is not: it comes from the app store. */
 export interface PlayerData {
@@ -28,28 +22,29 @@ export interface PlayerData {
     entries: LogEntry[];
 }
 
-export type FileFault = 'notBackup' | 'cut' | 'damaged' | 'newer';
-
-export class BackupFileError extends Error {
-    constructor(readonly fault: FileFault) {
-        super(`The backup cannot be read: ${fault}`);
-    }
+/** What could be read of a file, and how many items could not. */
+export interface BackupContents {
+    data: PlayerData;
+    leftOut: number;
 }
 
 const KIND = 'rhythm-timing-trainer/backup';
 const OPENING = `{"kind":"${KIND}"`;
 
+/** Each part is checked by itself, so that a damaged one costs none of the others. */
+const partsSchema = v.array(v.unknown());
+
 const contentsSchema = v.object({
-    settings: envelopeSchema,
-    calibrations: v.array(envelopeSchema),
-    routines: v.array(envelopeSchema),
-    runs: v.array(envelopeSchema),
+    settings: v.optional(v.unknown()),
+    calibrations: partsSchema,
+    routines: partsSchema,
+    runs: partsSchema,
 });
 
 /** Each part is as it is stored, with its own version, so the store's migrations serve old files too. */
 const BACKUP_FORMAT: StoredFormat<v.InferOutput<typeof contentsSchema>> = {
     schema: contentsSchema,
-    migrations: [],
+    migrations: [unchanged],
 };
 
 /** In ASCII alone, names survive an editor that saves in another encoding. */
@@ -76,35 +71,35 @@ export const writeBackup = async (
     );
 };
 
-const refuse = (fault: FileFault): never => {
-    throw new BackupFileError(fault);
-};
+/** A page that cannot be read counts as one entry. */
+const readEntries = (page: unknown): (LogEntry | undefined)[] =>
+    readPart(ROWS_FORMAT, page)?.data.map(fromRow) ?? [undefined];
 
-const readPart = <Data>(format: StoredFormat<Data>, envelope: Envelope): Data =>
-    fromEnvelope(format, envelope) ?? refuse(isNewer(format, envelope) ? 'newer' : 'damaged');
-
-const readEntries = (page: Envelope): LogEntry[] =>
-    readPart(ROWS_FORMAT, page).map((row) => fromRow(row) ?? refuse('damaged'));
-
-/** All of the file or none of it: rejects with a `BackupFileError`. */
-export const readBackup = async (text: string, onProgress?: OnProgress): Promise<PlayerData> => {
+/** Rejects with a `BackupFileError` when the file as a whole cannot be used. */
+export const readBackup = async (
+    text: string,
+    onProgress?: OnProgress,
+): Promise<BackupContents> => {
     // Trimming also takes a byte-order mark off.
     const json = text.trim();
     const file = parseJsonAs(v.unknown(), json);
     if (file === undefined)
-        refuse(json.includes(KIND) || OPENING.startsWith(json) ? 'cut' : 'notBackup');
+        refuse(json.includes(KIND) || (json && OPENING.startsWith(json)) ? 'cut' : 'notBackup');
     if (!v.is(v.object({ kind: v.literal(KIND) }), file)) refuse('notBackup');
 
-    const { settings, calibrations, routines, runs } = readPart(
-        BACKUP_FORMAT,
-        parseAs(envelopeSchema, file) ?? refuse('damaged'),
+    const contents = readPart(BACKUP_FORMAT, file)?.data ?? refuse('damaged');
+    const reader = createItemReader();
+    const settings = readPart(CHOICES_FORMAT, contents.settings);
+    const entries = await inBatches(
+        contents.runs,
+        (pages) => pages.flatMap(readEntries),
+        onProgress,
     );
-    return {
-        choices: readPart(CHOICES_FORMAT, settings),
-        calibrations: withOwnDelays(
-            calibrations.map((profile) => readPart(PROFILE_FORMAT, profile)),
-        ),
-        routines: routines.map((routine) => readPart(ROUTINE_FORMAT, routine)),
-        entries: (await inBatches(runs, (pages) => pages.flatMap(readEntries), onProgress)).flat(),
+    const data = {
+        choices: settings?.data ?? choicesOf(DEFAULT_PREFERENCES),
+        calibrations: withOwnDelays(reader.items(PROFILE_FORMAT, contents.calibrations)),
+        routines: reader.items(ROUTINE_FORMAT, contents.routines),
+        entries: reader.readable(entries.flat()),
     };
+    return { data, leftOut: reader.leftOut + (settings?.unknownValues ?? 1) };
 };

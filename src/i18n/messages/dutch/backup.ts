@@ -22,6 +22,11 @@ export const backup = {
         confirm: 'Toevoegen',
         imported: 'De back-up is toegevoegd.',
         nothingNew: 'Deze back-up bevat niets nieuws. Er is niets gewijzigd.',
+        offered:
+            'Heb je het bestand opgeslagen of verstuurd, bewaar het dan op een veilige plek. Rondes erin: {{runs}}.',
+        share: 'Bestand opslaan of versturen',
+        damagedItems: 'Overgeslagen beschadigde items: {{items}}.',
+        offer: 'Deze browser kan je gegevens wissen, bijvoorbeeld na een week zonder bezoek. Bewaar een back-up of installeer de app via het browsermenu. Importeer op een iPhone of iPad de back-up na het installeren.',
     },
     backupFault: {
         notBackup: 'Dit bestand is geen back-up van Rhythm Trainer. Er is niets gewijzigd.',

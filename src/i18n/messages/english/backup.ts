@@ -23,6 +23,10 @@ export const backup = {
         confirm: 'Add',
         imported: 'The backup has been added.',
         nothingNew: 'This backup has nothing to add. Nothing was changed.',
+        offered: 'If you saved or sent the file, keep it somewhere safe. Runs in it: {{runs}}.',
+        share: 'Save or send the file',
+        damagedItems: 'Damaged items left out: {{items}}.',
+        offer: 'This browser may erase your data, for example after a week without a visit. Keep a backup, or install the app from the browser’s menu. On an iPhone or iPad, import the backup after installing.',
     },
     backupFault: {
         notBackup: 'This file is not a Rhythm Trainer backup. Nothing was changed.',

@@ -21,6 +21,11 @@ export const backup = {
         confirm: 'Lisää',
         imported: 'Varmuuskopio on lisätty.',
         nothingNew: 'Varmuuskopiossa ei ole mitään lisättävää. Mikään ei muuttunut.',
+        offered:
+            'Jos tallensit tai lähetit tiedoston, pidä se hyvässä tallessa. Kierroksia siinä: {{runs}}.',
+        share: 'Tallenna tai lähetä tiedosto',
+        damagedItems: 'Pois jätettyjä vioittuneita kohteita: {{items}}.',
+        offer: 'Tämä selain voi poistaa tietosi, esimerkiksi jos et käy sivulla viikkoon. Ota varmuuskopio tai asenna sovellus selaimen valikosta. Tuo iPhonessa tai iPadissa varmuuskopio asennuksen jälkeen.',
     },
     backupFault: {
         notBackup: 'Tiedosto ei ole Rhythm Trainerin varmuuskopio. Mikään ei muuttunut.',

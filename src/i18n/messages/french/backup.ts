@@ -22,6 +22,11 @@ export const backup = {
         confirm: 'Ajouter',
         imported: 'La sauvegarde a été ajoutée.',
         nothingNew: 'Cette sauvegarde n’a rien à ajouter. Rien n’a changé.',
+        offered:
+            'Si tu as enregistré ou envoyé le fichier, garde-le en lieu sûr. Parties incluses : {{runs}}.',
+        share: 'Enregistrer ou envoyer le fichier',
+        damagedItems: 'Éléments endommagés ignorés : {{items}}.',
+        offer: 'Ce navigateur peut effacer tes données, par exemple après une semaine sans visite. Garde une sauvegarde, ou installe l’app depuis le menu du navigateur. Sur iPhone ou iPad, importe la sauvegarde après l’installation.',
     },
     backupFault: {
         notBackup: 'Ce fichier n’est pas une sauvegarde de Rhythm Trainer. Rien n’a changé.',

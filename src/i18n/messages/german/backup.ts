@@ -22,6 +22,11 @@ export const backup = {
         confirm: 'Hinzufügen',
         imported: 'Das Backup wurde hinzugefügt.',
         nothingNew: 'Dieses Backup enthält nichts Neues. Nichts wurde geändert.',
+        offered:
+            'Falls du die Datei gespeichert oder gesendet hast, bewahre sie gut auf. Enthaltene Durchläufe: {{runs}}.',
+        share: 'Datei speichern oder senden',
+        damagedItems: 'Ausgelassene beschädigte Einträge: {{items}}.',
+        offer: 'Dieser Browser kann deine Daten löschen, etwa nach einer Woche ohne Besuch. Sichere ein Backup oder installiere die App über das Browsermenü. Auf iPhone und iPad importierst du das Backup nach der Installation.',
     },
     backupFault: {
         notBackup: 'Diese Datei ist kein Backup von Rhythm Trainer. Nichts wurde geändert.',

@@ -19,6 +19,11 @@ export const backup = {
         confirm: 'Tambahkan',
         imported: 'Cadangan sudah ditambahkan.',
         nothingNew: 'Tidak ada yang baru di cadangan ini. Tidak ada yang berubah.',
+        offered:
+            'Jika file sudah kamu simpan atau kirim, jaga di tempat yang aman. Sesi di dalamnya: {{runs}}.',
+        share: 'Simpan atau kirim file',
+        damagedItems: 'Item rusak yang dilewati: {{items}}.',
+        offer: 'Browser ini bisa menghapus datamu, misalnya setelah seminggu tidak dikunjungi. Simpan cadangan, atau instal aplikasi dari menu browser. Di iPhone atau iPad, impor cadangan setelah menginstal.',
     },
     backupFault: {
         notBackup: 'File ini bukan cadangan Rhythm Trainer. Tidak ada yang berubah.',

@@ -21,6 +21,10 @@ export const backup = {
         confirm: 'Aggiungi',
         imported: 'Il backup è stato aggiunto.',
         nothingNew: 'Questo backup non ha nulla da aggiungere. Non è cambiato nulla.',
+        offered: 'Se hai salvato o inviato il file, conservalo al sicuro. Prove incluse: {{runs}}.',
+        share: 'Salva o invia il file',
+        damagedItems: 'Elementi danneggiati esclusi: {{items}}.',
+        offer: 'Questo browser può cancellare i tuoi dati, ad esempio dopo una settimana senza visite. Conserva un backup o installa l’app dal menu del browser. Su iPhone o iPad, importa il backup dopo l’installazione.',
     },
     backupFault: {
         notBackup: 'Questo file non è un backup di Rhythm Trainer. Non è cambiato nulla.',

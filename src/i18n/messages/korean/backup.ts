@@ -19,6 +19,10 @@ export const backup = {
         confirm: '추가',
         imported: '백업 내용을 추가했어요.',
         nothingNew: '이 백업에는 추가할 내용이 없어요. 바뀐 것은 없어요.',
+        offered: '파일을 저장하거나 보냈다면 안전한 곳에 보관하세요. 담긴 연주: {{runs}}개.',
+        share: '파일 저장 또는 보내기',
+        damagedItems: '손상되어 제외된 항목: {{items}}개.',
+        offer: '이 브라우저는 일주일 동안 방문하지 않는 경우 등에 데이터를 지울 수 있어요. 백업을 보관하거나 브라우저 메뉴에서 앱을 설치하세요. iPhone이나 iPad에서는 설치한 뒤 백업을 가져오세요.',
     },
     backupFault: {
         notBackup: 'Rhythm Trainer 백업 파일이 아니에요. 바뀐 것은 없어요.',

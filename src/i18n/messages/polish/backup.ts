@@ -22,6 +22,11 @@ export const backup = {
         confirm: 'Dodaj',
         imported: 'Dodano dane z kopii.',
         nothingNew: 'W tej kopii nie ma nic nowego. Niczego nie zmieniono.',
+        offered:
+            'Jeśli plik został zapisany lub wysłany, trzymaj go w bezpiecznym miejscu. Podejścia w pliku: {{runs}}.',
+        share: 'Zapisz lub wyślij plik',
+        damagedItems: 'Pominięte uszkodzone elementy: {{items}}.',
+        offer: 'Ta przeglądarka może usunąć Twoje dane, na przykład po tygodniu bez wizyty. Zachowaj kopię lub zainstaluj aplikację z menu przeglądarki. Na iPhonie lub iPadzie zaimportuj kopię po instalacji.',
     },
     backupFault: {
         notBackup: 'Ten plik nie jest kopią zapasową Rhythm Trainer. Niczego nie zmieniono.',

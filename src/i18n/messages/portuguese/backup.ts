@@ -21,6 +21,11 @@ export const backup = {
         confirm: 'Adicionar',
         imported: 'O backup foi adicionado.',
         nothingNew: 'Este backup não tem nada a adicionar. Nada mudou.',
+        offered:
+            'Se você salvou ou enviou o arquivo, guarde-o em um lugar seguro. Rodadas incluídas: {{runs}}.',
+        share: 'Salvar ou enviar o arquivo',
+        damagedItems: 'Itens danificados deixados de fora: {{items}}.',
+        offer: 'Este navegador pode apagar os seus dados, por exemplo após uma semana sem visitas. Guarde um backup ou instale o app pelo menu do navegador. No iPhone ou iPad, importe o backup depois de instalar.',
     },
     backupFault: {
         notBackup: 'Este arquivo não é um backup do Rhythm Trainer. Nada mudou.',

@@ -21,6 +21,11 @@ export const backup = {
         confirm: 'Añadir',
         imported: 'Se ha añadido la copia.',
         nothingNew: 'Esta copia no tiene nada que añadir. No ha cambiado nada.',
+        offered:
+            'Si has guardado o enviado el archivo, consérvalo en un lugar seguro. Rondas que contiene: {{runs}}.',
+        share: 'Guardar o enviar el archivo',
+        damagedItems: 'Elementos dañados omitidos: {{items}}.',
+        offer: 'Este navegador puede borrar tus datos, por ejemplo tras una semana sin visitas. Guarda una copia o instala la app desde el menú del navegador. En un iPhone o iPad, importa la copia después de instalarla.',
     },
     backupFault: {
         notBackup: 'Este archivo no es una copia de Rhythm Trainer. No ha cambiado nada.',

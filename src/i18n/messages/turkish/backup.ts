@@ -20,6 +20,11 @@ export const backup = {
         confirm: 'Ekle',
         imported: 'Yedek eklendi.',
         nothingNew: 'Bu yedekte eklenecek bir şey yok. Hiçbir şey değişmedi.',
+        offered:
+            'Dosyayı kaydettiysen veya gönderdiysen güvenli bir yerde sakla. İçindeki tur sayısı: {{runs}}.',
+        share: 'Dosyayı kaydet veya gönder',
+        damagedItems: 'Dışarıda bırakılan hasarlı öğe sayısı: {{items}}.',
+        offer: 'Bu tarayıcı verilerini silebilir, örneğin bir hafta ziyaret etmezsen. Bir yedek sakla veya uygulamayı tarayıcı menüsünden yükle. iPhone veya iPad’de yükledikten sonra yedeği içe aktar.',
     },
     backupFault: {
         notBackup: 'Bu dosya bir Rhythm Trainer yedeği değil. Hiçbir şey değişmedi.',

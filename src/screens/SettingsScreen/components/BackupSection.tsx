@@ -5,7 +5,7 @@ import { useBackupJob } from '@/components/backup/useBackupJob';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Column, Row } from '@/components/ui/containers';
 import { ListRow } from '@/components/ui/ListRow';
-import { Hint, Typography } from '@/components/ui/Typography';
+import { ErrorText, Hint, Typography } from '@/components/ui/Typography';
 import { useI18n } from '@/hooks/useI18n';
 import { useStores } from '@/hooks/useStores';
 import type { BackupPreview } from '@/state/backups';
@@ -20,7 +20,7 @@ interface ImportQuestionProps {
 }
 
 const ImportQuestion = ({
-    preview: { counts, hasFork },
+    preview: { counts, hasFork, leftOut },
     onConfirm,
     onClose,
 }: ImportQuestionProps): ReactElement => {
@@ -47,6 +47,11 @@ const ImportQuestion = ({
                     </Typography>
                 </Row>
             ))}
+            {leftOut > 0 && (
+                <ErrorText testID="backup-left-out">
+                    {t('backup.damagedItems', { items: format.number(leftOut) })}
+                </ErrorText>
+            )}
             {hasFork && <Hint>{t('backup.keepsBoth')}</Hint>}
             <Hint>{t('backup.keepsYours')}</Hint>
         </ConfirmDialog>
@@ -56,12 +61,13 @@ const ImportQuestion = ({
 export const BackupSection = (): ReactElement => {
     const { t } = useI18n();
     const { backups } = useStores();
-    const { stage, isBusy, start, dismiss } = useBackupJob();
+    const job = useBackupJob();
+    const { stage, isBusy, start, dismiss } = job;
     return (
         <Column title={t('backup.title')}>
             <Hint>{t('backup.hint')}</Hint>
             {/* Under the rows, it could appear below the screen's edge. */}
-            <BackupStatus stage={stage} />
+            <BackupStatus job={job} />
             <ListRow
                 title={t('backup.export')}
                 icon="share-outline"
