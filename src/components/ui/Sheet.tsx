@@ -1,5 +1,8 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import BottomSheet, {
+    BottomSheetScrollView,
+    type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,19 +18,30 @@ import { useUiStyles } from './styles';
 interface SheetProps {
     title: string;
     onClose: () => void;
+    /** A part of the content to have in view as the sheet opens. */
+    opensAt?: RefObject<View | null>;
     testID?: string;
     children: ReactNode;
 }
 
 const TALLEST_SHARE = 0.9;
+const ABOVE_START_SHARE = 0.3;
 const SLIDE = { duration: 200 };
 
-/** A bottom sheet, open for as long as it is mounted. */
-export const Sheet = ({ title, onClose, testID, children }: SheetProps): ReactElement => {
+/** A bottom sheet, open for as long as it is mounted. Its title and Close stay in view. */
+export const Sheet = ({ title, onClose, opensAt, testID, children }: SheetProps): ReactElement => {
     const st = useUiStyles();
     const { t } = useI18n();
     const { height } = useWindowDimensions();
     const { bottom } = useSafeAreaInsets();
+    const scroller = useRef<BottomSheetScrollViewMethods>(null);
+    const content = useRef<View>(null);
+    const scrollToStart = (): void => {
+        if (!content.current) return;
+        opensAt?.current?.measureLayout(content.current, (_, top) =>
+            scroller.current?.scrollTo({ y: top - height * ABOVE_START_SHARE, animated: false }),
+        );
+    };
     return (
         <Overlay label={title} onClose={onClose}>
             <Scrim onPress={onClose} />
@@ -36,6 +50,8 @@ export const Sheet = ({ title, onClose, testID, children }: SheetProps): ReactEl
                 enableOverDrag={false}
                 overDragResistanceFactor={0}
                 onClose={onClose}
+                // The library holds the content at its top until the sheet is fully open.
+                onChange={scrollToStart}
                 maxDynamicContentSize={height * TALLEST_SHARE}
                 animationConfigs={SLIDE}
                 // The library's own background and handle carry English screen-reader labels.
@@ -46,8 +62,13 @@ export const Sheet = ({ title, onClose, testID, children }: SheetProps): ReactEl
                 accessibilityRole="none"
                 accessibilityLabel={null}
             >
-                <BottomSheetScrollView style={st.sheetGround}>
-                    <View testID={testID} style={{ paddingBottom: bottom + GUTTER }}>
+                <BottomSheetScrollView
+                    ref={scroller}
+                    testID={testID}
+                    stickyHeaderIndices={[0]}
+                    style={st.sheetGround}
+                >
+                    <View>
                         <View style={st.sheetHeader}>
                             <View style={st.fill}>
                                 <Heading>{title}</Heading>
@@ -59,7 +80,13 @@ export const Sheet = ({ title, onClose, testID, children }: SheetProps): ReactEl
                                 onPress={onClose}
                             />
                         </View>
-                        <View style={st.sheetContent}>{children}</View>
+                    </View>
+                    <View
+                        ref={content}
+                        collapsable={false}
+                        style={[st.sheetContent, { paddingBottom: bottom + GUTTER }]}
+                    >
+                        {children}
                     </View>
                 </BottomSheetScrollView>
             </BottomSheet>

@@ -97,6 +97,7 @@ export const useUiStyles = themedSheet((palette) => ({
         gap: GAP,
         paddingHorizontal: GUTTER,
         paddingVertical: 10,
+        backgroundColor: palette.ground,
     },
     sheetContent: { paddingHorizontal: GUTTER, gap: 8 },
     dialogFrame: { alignItems: 'center', padding: GUTTER },
