@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 
+import { DiscardGuard } from '@/components/layout/DiscardGuard';
 import { Message } from '@/components/layout/Message';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { Typography, ErrorText } from '@/components/ui/Typography';
@@ -12,7 +13,6 @@ import { useRoutines } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { ConflictDialog } from './components/ConflictDialog';
-import { DiscardGuard } from './components/DiscardGuard';
 import { DraftForm } from './components/DraftForm';
 import { LockedDraft } from './components/LockedDraft';
 import { useRoutineDraft } from './useRoutineDraft';
@@ -97,7 +97,10 @@ export const RoutineEditor = ({
                 <LockedDraft draft={draft} isSaved={saved !== undefined && !draft.hasChanges} />
             )}
             {status === 'conflict' && <ConflictDialog saving={saving} />}
-            <DiscardGuard isOn={draft.hasChanges && status !== 'done'} />
+            <DiscardGuard
+                consequence={t('editor.discardBody')}
+                isOn={draft.hasChanges && status !== 'done'}
+            />
         </ScreenLayout>
     );
 };

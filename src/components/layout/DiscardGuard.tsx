@@ -6,8 +6,13 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
 import { askBeforeLeaving } from '@/services/browser/page';
 
+interface DiscardGuardProps {
+    isOn: boolean;
+    consequence: string;
+}
+
 /** While `isOn`, asks before the screen is left. */
-export const DiscardGuard = ({ isOn }: { isOn: boolean }): ReactElement | null => {
+export const DiscardGuard = ({ isOn, consequence }: DiscardGuardProps): ReactElement | null => {
     const { t } = useI18n();
     const navigation = useAppNavigation();
     const [leaving, setLeaving] = useState<NavigationAction | null>(null);
@@ -18,7 +23,7 @@ export const DiscardGuard = ({ isOn }: { isOn: boolean }): ReactElement | null =
     return (
         <ConfirmDialog
             title={t('editor.discardTitle')}
-            body={t('editor.discardBody')}
+            body={consequence}
             confirm={{ label: t('editor.discard'), onPress: () => navigation.dispatch(leaving) }}
             onClose={() => setLeaving(null)}
         />
