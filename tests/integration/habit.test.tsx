@@ -172,7 +172,7 @@ it('says that the calibration no longer fits when the headphones come off', asyn
     await app.playRun(0);
     expect([text('advice-over-calibrated'), mainButton()]).toEqual([
         expect.stringMatching(/150 ms early.*no longer fits/),
-        'result-calibrate',
+        'result-switch-output',
     ]);
     await press('result-calibrate', 'output-speaker', 'go-back', 'result-rescore');
     expect(text('result-accuracy')).toBe('100%');

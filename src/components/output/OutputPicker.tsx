@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { PICKED_KINDS, type PickedKind } from '@/core/calibration/latency';
+import { PICKED_KINDS } from '@/core/calibration/latency';
 import { useI18n } from '@/hooks/useI18n';
 import { useOutput } from '@/hooks/useOutput';
 import { usePreference } from '@/hooks/useStores';
@@ -12,33 +12,22 @@ import { Hint } from '../ui/Typography';
 interface OutputPickerProps {
     /** Whether it is put as a question. */
     isAsked?: boolean;
-    /** Shown as chosen in place of the picked output, until the player picks one. */
-    suggested?: PickedKind;
-    onPick?: (kind: PickedKind) => void;
 }
 
 /** Shown only where the system cannot name its output. */
-export const OutputPicker = ({
-    isAsked,
-    suggested,
-    onPick,
-}: OutputPickerProps): ReactElement | null => {
+export const OutputPicker = ({ isAsked }: OutputPickerProps): ReactElement | null => {
     const { t } = useI18n();
     const [picked, pick] = usePreference('pickedOutput');
     if (!useOutput().isPickedByHand) return null;
-    const choose = (kind: PickedKind): void => {
-        pick(kind);
-        onPick?.(kind);
-    };
     return (
         <Column title={isAsked ? t('calibration.whichOutput') : undefined}>
             <Hint>{t('route.pick')}</Hint>
             <ChoiceChips
                 label={t('route.title')}
                 options={PICKED_KINDS}
-                chosen={suggested ?? picked}
+                chosen={picked}
                 nameOf={(kind) => t(`route.${kind}`)}
-                onChoose={choose}
+                onChoose={pick}
                 testID="output"
             />
         </Column>

@@ -28,12 +28,12 @@ export const Calibration = ({
     const leave = (): void => {
         if (navigation.isFocused()) navigation.goBack();
     };
-    const { stage, route, firstRoute, suggested, dropSuggestion, listen, abandon, finish, save } =
-        useCalibration(hasFoundDelay, leave);
-    const title = t('calibration.title');
-    const picker = !firstRoute && (
-        <OutputPicker isAsked={hasFoundDelay} suggested={suggested} onPick={dropSuggestion} />
+    const { stage, route, firstRoute, listen, abandon, finish, save } = useCalibration(
+        hasFoundDelay,
+        leave,
     );
+    const title = t('calibration.title');
+    const picker = !firstRoute && <OutputPicker isAsked={hasFoundDelay} />;
     const skip = firstRoute && (
         <PillButton label={t('calibration.skip')} testID="calibration-done" onPress={leave} />
     );

@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import type { CalibrationResult, Measurement, Refusal } from '@/core/calibration/tapAlong';
-import { pickedRoute, type OutputRoute, type PickedKind } from '@/core/calibration/latency';
+import { pickedRoute, type OutputRoute } from '@/core/calibration/latency';
 import { leadOf } from '@/core/calibration/lead';
 import { tappedProfile } from '@/core/calibration/profiles';
 import { useOutput } from '@/hooks/useOutput';
@@ -29,9 +29,6 @@ export interface CalibrationFlow {
     route: OutputRoute;
     /** During the speaker step, the output that was saved before it. */
     firstRoute: OutputRoute | null;
-    /** The output to show as chosen, where it is a guess that the player has not confirmed yet. */
-    suggested: PickedKind | undefined;
-    dropSuggestion: () => void;
     listen: () => void;
     abandon: (cause: StopCause) => void;
     finish: (result: CalibrationResult) => void;
@@ -48,13 +45,14 @@ export const useCalibration = (hasFoundDelay: boolean, onDone: () => void): Cali
     const [stage, setStage] = useState<Stage>({ name: 'intro' });
     const [firstRoute, setFirstRoute] = useState<OutputRoute | null>(null);
     // Nothing else that is picked by hand delays the sound this much.
-    const [suggested, setSuggested] = useState<PickedKind | undefined>(
-        hasFoundDelay && output.isPickedByHand ? 'bluetooth' : undefined,
-    );
+    const isBluetoothLikely = hasFoundDelay && output.isPickedByHand;
+    const pickBluetooth = useEffectEvent(() => pickOutput('bluetooth'));
+    useLayoutEffect(() => {
+        if (isBluetoothLikely) pickBluetooth();
+    }, [isBluetoothLikely]);
 
     // The speaker step leaves the picked output alone, so that the player comes back to it.
-    const assumed = firstRoute ? 'speaker' : suggested;
-    const liveRoute = output.isPickedByHand && assumed ? pickedRoute(assumed) : output.route;
+    const liveRoute = output.isPickedByHand && firstRoute ? pickedRoute('speaker') : output.route;
     const route = (stage.name === 'measured' ? stage.namedRoute : null) ?? liveRoute;
 
     const save = async (): Promise<void> => {
@@ -65,7 +63,6 @@ export const useCalibration = (hasFoundDelay: boolean, onDone: () => void): Cali
         );
         if (!isSaved) return setStage({ ...stage, didSaveFail: true });
         if (firstRoute) return setStage({ name: 'summary', route: firstRoute });
-        if (suggested) pickOutput(suggested);
         if (route.kind === 'speaker' || leadOf(profiles, input) !== null) return onDone();
         setFirstRoute(route);
         setStage({ name: 'intro' });
@@ -75,8 +72,6 @@ export const useCalibration = (hasFoundDelay: boolean, onDone: () => void): Cali
         stage,
         route,
         firstRoute,
-        suggested,
-        dropSuggestion: () => setSuggested(undefined),
         listen: () => setStage({ name: 'listening' }),
         abandon: (cause) => setStage({ name: 'stopped', cause }),
         finish: (result) =>

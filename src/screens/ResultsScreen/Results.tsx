@@ -6,10 +6,7 @@ import { HomeButton, RetryAndMain } from '@/components/RunReport/AfterRunParts';
 import { NextButton, NextTip } from '@/components/RunReport/NextStep';
 import { ReportActions } from '@/components/RunReport/ReportActions';
 import { RunReport } from '@/components/RunReport/RunReport';
-import { PillButton } from '@/components/ui/PillButton';
-import { Typography } from '@/components/ui/Typography';
 import { analysisOf } from '@/core/analysis/analysis';
-import { isOutputFault } from '@/core/analysis/findings';
 import { nextStepAfter } from '@/core/progress/nextStep';
 import { runAccuracy } from '@/core/runs/run';
 
@@ -19,13 +16,13 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
 
+import { CureButton, DelayAdvice } from './components/DelayCure';
 import { MemoryPanel } from './components/MemoryPanel';
 import { NextOption } from './components/NextOption';
-import { RescoreButton } from './components/RescoreButton';
 import { TempoButtons } from './components/TempoButtons';
+import { useDelayCure } from './useDelayCure';
 import { useEarlierRuns } from './useEarlierRuns';
 import { usePlayAgain } from './usePlayAgain';
-import { useRescore } from './useRescore';
 import { useStaleShift } from './useStaleShift';
 
 export const Results = ({
@@ -44,35 +41,25 @@ export const Results = ({
     );
     const analysis = analysisOf(run);
     const earlierRuns = useEarlierRuns(run);
-    const fault = analysis.findings.find(isOutputFault);
     const staleShiftMs = useStaleShift(run, earlierRuns);
-    const rescore = useRescore(run, (again) => navigation.setParams({ run: again }));
-    const calibrate = (): void =>
-        navigation.navigate('Calibration', { hasFoundDelay: fault?.kind === 'delay' });
+    const cure = useDelayCure(run, (again) => navigation.setParams({ run: again }));
 
     const playAgain = usePlayAgain(run);
     const step = nextStepAfter(run, analysis, analysis.findings[0]);
 
-    const mainButton = (): ReactElement => {
-        if (rescore) return <RescoreButton offer={rescore} />;
-        if (!fault) return <NextButton step={step} onPlay={playAgain} />;
-        return (
-            <PillButton
-                look="primary"
-                label={t('common.calibrate')}
-                testID="result-calibrate"
-                onPress={calibrate}
-            />
-        );
-    };
-    const isSpoiled = Boolean(rescore ?? fault);
     return (
         <ScreenLayout
             title={t('results.title')}
             action={<HomeButton />}
             footer={
                 <ReportActions run={run}>
-                    <RetryAndMain onRetry={() => playAgain()}>{mainButton()}</RetryAndMain>
+                    <RetryAndMain onRetry={() => playAgain()}>
+                        {cure ? (
+                            <CureButton cure={cure} />
+                        ) : (
+                            <NextButton step={step} onPlay={playAgain} />
+                        )}
+                    </RetryAndMain>
                 </ReportActions>
             }
         >
@@ -81,19 +68,8 @@ export const Results = ({
                 analysis={analysis}
                 advice={
                     <AdvicePanel run={run} analysis={analysis}>
-                        {!isSpoiled && <NextTip step={step} />}
-                        {!isSpoiled && staleShiftMs !== null && (
-                            <>
-                                <Typography size="small" testID="result-stale">
-                                    {t('results.stale', { shift: format.offset(staleShiftMs) })}
-                                </Typography>
-                                <PillButton
-                                    label={t('results.calibrateAgain')}
-                                    testID="result-calibrate"
-                                    onPress={calibrate}
-                                />
-                            </>
-                        )}
+                        {!cure && <NextTip step={step} />}
+                        <DelayAdvice cure={cure} staleShiftMs={staleShiftMs} />
                     </AdvicePanel>
                 }
                 fold={{

@@ -44,6 +44,9 @@ export const results = {
         deleteFailed: 'Verwijderen is niet gelukt. Probeer het opnieuw.',
         detail: 'Details',
         firstRecordWith: 'Geen eerder record in dit tempo met ‘{{options}}’',
+        switchOutput: 'Wissel naar {{output}}',
+        fitsOutput:
+            'Je tikken passen bij een andere uitgang: {{output}}. Bij het wisselen wordt de score herberekend.',
     },
     memory: {
         title: 'Je laatste rondes met dit patroon',

@@ -54,6 +54,8 @@ export const results = {
         deleteFailed: 'It could not be deleted. Try again.',
         detail: 'Details',
         firstRecordWith: 'No earlier record at this tempo with “{{options}}”',
+        switchOutput: 'Switch to {{output}}',
+        fitsOutput: 'Your taps fit another output: {{output}}. Switching scores this run again.',
     },
     // The last runs of this pattern.
     memory: {

@@ -44,6 +44,9 @@ export const results = {
         deleteFailed: 'Poisto ei onnistunut. Yritä uudelleen.',
         detail: 'Tiedot',
         firstRecordWith: 'Ei aiempaa ennätystä tässä tempossa valinnalla ”{{options}}”',
+        switchOutput: 'Vaihda: {{output}}',
+        fitsOutput:
+            'Napautuksesi sopivat toiseen lähtöön: {{output}}. Kun vaihdat, tulos pisteytetään uudelleen.',
     },
     memory: {
         title: 'Viime kierroksesi tällä rytmillä',

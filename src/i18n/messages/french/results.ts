@@ -44,6 +44,9 @@ export const results = {
         deleteFailed: 'La suppression a échoué. Réessaie.',
         detail: 'Détails',
         firstRecordWith: 'Aucun record précédent à ce tempo avec « {{options}} »',
+        switchOutput: 'Passer à {{output}}',
+        fitsOutput:
+            'Tes frappes correspondent à une autre sortie : {{output}}. En changer recalcule le score.',
     },
     memory: {
         title: 'Tes dernières parties sur ce rythme',

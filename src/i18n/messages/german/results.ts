@@ -44,6 +44,9 @@ export const results = {
         deleteFailed: 'Das Löschen hat nicht geklappt. Versuch es noch einmal.',
         detail: 'Details',
         firstRecordWith: 'Kein früherer Rekord in diesem Tempo mit „{{options}}“',
+        switchOutput: 'Zu {{output}} wechseln',
+        fitsOutput:
+            'Deine Taps passen zu einem anderen Ausgang: {{output}}. Beim Wechseln wird neu gewertet.',
     },
     memory: {
         title: 'Deine letzten Durchläufe in diesem Rhythmus',

@@ -44,6 +44,9 @@ export const results = {
         deleteFailed: 'Gagal menghapus. Coba lagi.',
         detail: 'Detail',
         firstRecordWith: 'Belum ada rekor di tempo ini dengan “{{options}}”',
+        switchOutput: 'Ganti ke {{output}}',
+        fitsOutput:
+            'Tap kamu cocok dengan output lain: {{output}}. Jika diganti, hasilnya dinilai ulang.',
     },
     memory: {
         title: 'Sesi-sesi terakhirmu di pola ini',

@@ -45,6 +45,9 @@ export const results = {
         deleteFailed: 'Impossibile eliminarla. Riprova.',
         detail: 'Dettagli',
         firstRecordWith: 'Nessun record precedente a questo tempo con «{{options}}»',
+        switchOutput: 'Passa a {{output}}',
+        fitsOutput:
+            'I tuoi tocchi corrispondono a un’altra uscita: {{output}}. Cambiando, il punteggio viene ricalcolato.',
     },
     memory: {
         title: 'Le tue ultime prove di questo ritmo',

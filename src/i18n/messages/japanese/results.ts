@@ -42,6 +42,8 @@ export const results = {
         deleteFailed: '削除できませんでした。もう一度お試しください。',
         detail: '詳細',
         firstRecordWith: 'このテンポの「{{options}}」での過去の記録はありません',
+        switchOutput: '{{output}}に切り替え',
+        fitsOutput: 'タップは別の出力（{{output}}）に合っています。切り替えると再採点します。',
     },
     memory: {
         title: 'このパターンの最近のプレイ',

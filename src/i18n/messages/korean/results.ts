@@ -43,6 +43,8 @@ export const results = {
         deleteFailed: '삭제하지 못했어요. 다시 시도하세요.',
         detail: '자세히',
         firstRecordWith: '이 템포의 ‘{{options}}’ 이전 기록 없음',
+        switchOutput: '{{output}}(으)로 전환',
+        fitsOutput: '탭이 다른 출력({{output}})에 맞아요. 전환하면 다시 채점해요.',
     },
     memory: {
         title: '이 패턴의 최근 연주',

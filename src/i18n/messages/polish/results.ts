@@ -44,6 +44,9 @@ export const results = {
         deleteFailed: 'Nie udało się usunąć. Spróbuj ponownie.',
         detail: 'Szczegóły',
         firstRecordWith: 'Brak wcześniejszego rekordu w tym tempie z opcją „{{options}}”',
+        switchOutput: 'Przełącz: {{output}}',
+        fitsOutput:
+            'Stuknięcia pasują do innego wyjścia: {{output}}. Po przełączeniu wynik zostanie przeliczony.',
     },
     memory: {
         title: 'Ostatnie podejścia do tego rytmu',

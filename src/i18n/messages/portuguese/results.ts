@@ -44,6 +44,9 @@ export const results = {
         deleteFailed: 'Não foi possível excluir. Tente de novo.',
         detail: 'Detalhes',
         firstRecordWith: 'Sem recorde anterior neste andamento com “{{options}}”',
+        switchOutput: 'Mudar para {{output}}',
+        fitsOutput:
+            'Os seus toques combinam com outra saída: {{output}}. Ao mudar, a pontuação é recalculada.',
     },
     memory: {
         title: 'As suas últimas rodadas deste padrão',

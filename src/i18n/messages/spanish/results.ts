@@ -44,6 +44,9 @@ export const results = {
         deleteFailed: 'No se ha podido eliminar. Inténtalo de nuevo.',
         detail: 'Detalles',
         firstRecordWith: 'Sin récord anterior a este tempo con «{{options}}»',
+        switchOutput: 'Cambiar a {{output}}',
+        fitsOutput:
+            'Tus toques encajan con otra salida: {{output}}. Al cambiar se recalcula la puntuación.',
     },
     memory: {
         title: 'Tus últimas rondas de este patrón',

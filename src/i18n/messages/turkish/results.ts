@@ -44,6 +44,8 @@ export const results = {
         deleteFailed: 'Silinemedi. Tekrar dene.',
         detail: 'Ayrıntı',
         firstRecordWith: 'Bu tempoda “{{options}}” ile önceki rekor yok',
+        switchOutput: 'Geç: {{output}}',
+        fitsOutput: 'Dokunuşların başka bir çıkışa uyuyor: {{output}}. Geçersen yeniden puanlanır.',
     },
     memory: {
         title: 'Bu kalıptaki son turların',
