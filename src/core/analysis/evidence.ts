@@ -5,6 +5,8 @@ import { beatTimesOf, type MeantTap } from './pacedTaps';
 /** A size, and how many standard normal deviations it stands from chance. */
 export interface Effect {
     sizeMs: number;
+    /** The standard error of the size. Infinite where the taps cannot give one. */
+    errorMs: number;
     z: number;
 }
 
@@ -112,12 +114,10 @@ export const evidenceIn = (
             return (column) => {
                 const own = without(bases, whiten(column));
                 const weight = dot(own, own);
-                if (weight < 1e-6) return { sizeMs: 0, z: 0 };
+                if (weight < 1e-6) return { sizeMs: 0, errorMs: Infinity, z: 0 };
                 const sizeMs = dot(own, whiteOffsets) / weight;
-                return {
-                    sizeMs,
-                    z: zOfT((sizeMs * Math.sqrt(weight)) / Math.sqrt(variance), freedom),
-                };
+                const errorMs = Math.sqrt(variance / weight);
+                return { sizeMs, errorMs, z: zOfT(sizeMs / errorMs, freedom) };
             };
         },
     };
