@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { createStampCheck, isIosBrowser } from './fingerStamps';
 import type { TapInput, TapListeners } from './useTapInput';
 
 const CHARACTER_PLACES =
@@ -36,14 +37,20 @@ export const useTapInput = ({ onTap, onKey }: TapListeners): TapInput => {
         onKey(event.type === 'keydown');
     });
 
-    const handlePointer = useEffectEvent((event: PointerEvent) => {
-        if (isOnPad(event)) onTap(event.timeStamp);
-    });
+    const tap = useEffectEvent(onTap);
 
     useEffect(() => {
         const listening = new AbortController();
         const options = { capture: true, signal: listening.signal };
-        window.addEventListener('pointerdown', (event) => handlePointer(event), options);
+        const checkStamp = isIosBrowser(navigator) ? createStampCheck() : null;
+        const down = (event: PointerEvent): void => {
+            const stampMs = checkStamp?.(event) ?? event.timeStamp;
+            if (isOnPad(event)) tap(stampMs);
+        };
+        window.addEventListener('pointerdown', down, options);
+        if (checkStamp)
+            for (const type of ['pointermove', 'pointerup'] as const)
+                window.addEventListener(type, checkStamp, options);
         for (const type of IDLE_EVENTS) window.addEventListener(type, drop, options);
         window.addEventListener('keydown', (event) => handleKey(event), options);
         window.addEventListener('keyup', (event) => handleKey(event), options);
