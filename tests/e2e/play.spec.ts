@@ -22,7 +22,9 @@ test('a run is scored against the clicks in its track, and its headline needs no
 
     await app.id('replay-chart').hover({ position: { x: 37, y: 60 } });
     await page.mouse.down();
+    await page.mouse.up();
     await expect(app.id('replay-reading')).toHaveText('Bar 1 · Beat 1: PERFECT +12 ms');
+    await page.mouse.down();
     await page.mouse.move(380, (await app.id('replay-chart').boundingBox()).y + 60, { steps: 8 });
     await expect(app.id('replay-reading')).toHaveText('Bar 8 · Beat 4: MISS');
 });

@@ -1,19 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Reading } from '@/core/analysis/reading';
 import { replayOf } from '@/core/runs/replay';
 import { nearestBeat, type BeatSchedule } from '@/core/schedule/schedule';
 import type { MatchedTaps } from '@/core/scoring/judge';
 import { rate, type Offset } from '@/core/scoring/ratings';
-import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { usePlayback } from '@/hooks/usePlayback';
 import { usePlaybackTicks } from '@/hooks/usePlaybackTicks';
 import { useI18n } from '@/hooks/useI18n';
 import type { StopCause } from '@/services/playback';
 
-import { PLOT_INSET, PLOT_MARGIN } from '../charts/Plot';
+import { Scrubber } from '../charts/Scrubber';
 import { Timeline } from '../Timeline/Timeline';
 import { adjustable } from '../ui/adjustable';
 import { Typography, Heading, Hint, ErrorText } from '../ui/Typography';
@@ -53,22 +51,9 @@ export const ReplayPanel = ({
             start({ ...replay, onEnd: () => setBeat(null), onAbandon: setCause });
     };
 
-    const [width, onLayout] = useMeasuredWidth(PLOT_INSET);
-    const plotWidth = width - PLOT_MARGIN.left - PLOT_MARGIN.right;
-    const chooseAt = ({ x }: { x: number }): void => {
-        const share = (x - PLOT_MARGIN.left) / plotWidth;
-        setBeat(nearestBeat(schedule, share * schedule.durationMs));
-    };
-    const scrub = Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX([-4, 4])
-        .failOffsetY([-12, 12])
-        .onBegin(chooseAt)
-        .onUpdate(chooseAt);
-
     const resultOf = (offset: Offset): string =>
         `${t(`rating.${rate(offset)}`)}${offset === null ? '' : ` ${format.offset(offset)}`}`;
-    const readingOf = (index: number): string => {
+    const labelOf = (index: number): string => {
         const [scoredMs, meantMs] = [matched.offsets[index], reading.offsets[index]];
         const meant =
             meantMs === null || meantMs === scoredMs
@@ -105,45 +90,28 @@ export const ReplayPanel = ({
                     shadow={shadow}
                 />
             )}
-            <GestureDetector gesture={scrub} touchAction="pan-y">
-                <View
-                    testID="replay-chart"
-                    collapsable={false}
-                    onLayout={onLayout}
-                    {...adjustable({
-                        label: t('chart.replayLabel'),
-                        value: beat ?? 0,
-                        valueText: readingOf(beat ?? 0),
-                        limits: { min: 0, max: matched.offsets.length - 1 },
-                        onChange: setBeat,
-                    })}
-                >
-                    <OffsetChart schedule={schedule} reading={reading} shadow={shadow} />
-                    {beat !== null && (
-                        <View
-                            style={[
-                                st.cursor,
-                                {
-                                    transform: [
-                                        {
-                                            translateX:
-                                                PLOT_MARGIN.left +
-                                                (plotWidth * schedule.beatTimesMs[beat]) /
-                                                    schedule.durationMs,
-                                        },
-                                    ],
-                                },
-                            ]}
-                        />
-                    )}
-                </View>
-            </GestureDetector>
+            <Scrubber
+                testID="replay-chart"
+                onScrub={(share) => setBeat(nearestBeat(schedule, share * schedule.durationMs))}
+                cursor={
+                    beat === null ? undefined : schedule.beatTimesMs[beat] / schedule.durationMs
+                }
+                {...adjustable({
+                    label: t('chart.replayLabel'),
+                    value: beat ?? 0,
+                    valueText: labelOf(beat ?? 0),
+                    limits: { min: 0, max: matched.offsets.length - 1 },
+                    onChange: setBeat,
+                })}
+            >
+                <OffsetChart schedule={schedule} reading={reading} shadow={shadow} />
+            </Scrubber>
             <Typography
                 size="small"
                 tone={beat === null ? 'secondary' : 'text'}
                 testID="replay-reading"
             >
-                {beat === null ? t('chart.replayHint') : readingOf(beat)}
+                {beat === null ? t('chart.replayHint') : labelOf(beat)}
             </Typography>
             {(reading.offsets.includes(null) || reading.extraTimesMs.length > 0) && (
                 <Hint size="caption">{t('chart.legend')}</Hint>

@@ -1,4 +1,4 @@
-import { CARD_RADIUS, GAP, OWN_LAYER, ROUND, TILE_RADIUS } from '@/theme/metrics';
+import { CARD_RADIUS, GAP, ROUND, TILE_RADIUS } from '@/theme/metrics';
 import { themedSheet } from '@/theme/paletteContext';
 
 export const useReportStyles = themedSheet((palette) => ({
@@ -35,16 +35,6 @@ export const useReportStyles = themedSheet((palette) => ({
     grow: { flex: 1 },
     actions: { alignItems: 'center' },
     mainAction: { flexGrow: 100, flexShrink: 1, flexBasis: 104, gap: 4 },
-    cursor: {
-        ...OWN_LAYER,
-        position: 'absolute',
-        left: 0,
-        top: 22,
-        bottom: 36,
-        width: 1,
-        backgroundColor: palette.text,
-        pointerEvents: 'none',
-    },
     code: { maxHeight: 76, flexGrow: 0, borderRadius: CARD_RADIUS, backgroundColor: palette.card },
     codeText: { padding: GAP },
     position: { flexDirection: 'row', alignItems: 'center', gap: 8 },

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
@@ -30,8 +30,6 @@ export interface PlotProps {
     x: Axis;
     y: Axis;
     testID?: string;
-    /** Gets the x value under a finger that touches or drags. */
-    onTouch?: (xValue: number) => void;
     children: (scales: Scales) => ReactNode;
 }
 
@@ -59,24 +57,12 @@ export const countAxis = (largest: number, title?: string): Axis => {
 };
 
 /** Labelled axes around a drawing. */
-export const Plot = ({
-    description,
-    height,
-    x,
-    y,
-    testID,
-    onTouch,
-    children,
-}: PlotProps): ReactElement => {
+export const Plot = ({ description, height, x, y, testID, children }: PlotProps): ReactElement => {
     const st = useChartStyles();
     const palette = usePalette();
     const [width, onLayout] = useMeasuredWidth(PLOT_INSET);
     const { left, right, top, bottom } = PLOT_MARGIN;
     const scales = { x: scale(x, left, width - right), y: scale(y, height - bottom, top) };
-    const valueAt = (at: number): number =>
-        x.from + ((at - left) / (width - right - left)) * (x.to - x.from);
-    const touch = ({ nativeEvent }: GestureResponderEvent): void =>
-        onTouch?.(valueAt(nativeEvent.locationX));
     const access =
         description === undefined
             ? {}
@@ -126,15 +112,6 @@ export const Plot = ({
                 <Typography size="caption" tone="secondary" isCentred>
                     {x.title}
                 </Typography>
-            )}
-            {onTouch && (
-                <View
-                    testID={testID && `${testID}-touch`}
-                    style={StyleSheet.absoluteFill}
-                    onStartShouldSetResponder={() => true}
-                    onResponderGrant={touch}
-                    onResponderMove={touch}
-                />
             )}
         </View>
     );

@@ -3,13 +3,14 @@ import { Path } from 'react-native-svg';
 
 import { dot } from '@/components/charts/marks';
 import { Plot, type PlotProps } from '@/components/charts/Plot';
+import { Scrubber } from '@/components/charts/Scrubber';
 import { Card } from '@/components/ui/containers';
 import { Typography } from '@/components/ui/Typography';
 import { clamp } from '@/core/utils/numbers';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
-interface ReadableChartProps extends Omit<PlotProps, 'onTouch' | 'height'> {
+interface ReadableChartProps extends Omit<PlotProps, 'height'> {
     title: string;
     /** The y of each whole x, from 0. */
     values: readonly number[];
@@ -31,21 +32,27 @@ export const ReadableChart = ({
     const index = touched === null ? null : clamp(touched, 0, values.length - 1);
     return (
         <Card title={title}>
-            <Plot height={140} onTouch={(xValue) => setTouched(Math.round(xValue))} {...plot}>
-                {(scales) => (
-                    <>
-                        {children(scales)}
-                        {index !== null && (
-                            <Path
-                                d={dot(scales.x(index), scales.y(values[index]), 5)}
-                                fill={palette.text}
-                                stroke={palette.card}
-                                strokeWidth={2}
-                            />
-                        )}
-                    </>
-                )}
-            </Plot>
+            <Scrubber
+                onScrub={(share) =>
+                    setTouched(Math.round(plot.x.from + share * (plot.x.to - plot.x.from)))
+                }
+            >
+                <Plot height={140} {...plot}>
+                    {(scales) => (
+                        <>
+                            {children(scales)}
+                            {index !== null && (
+                                <Path
+                                    d={dot(scales.x(index), scales.y(values[index]), 5)}
+                                    fill={palette.text}
+                                    stroke={palette.card}
+                                    strokeWidth={2}
+                                />
+                            )}
+                        </>
+                    )}
+                </Plot>
+            </Scrubber>
             <Typography
                 size="small"
                 tone={index === null ? 'secondary' : 'text'}
