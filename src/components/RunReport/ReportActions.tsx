@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, ScrollView, Share } from 'react-native';
 
 import type { Run } from '@/core/runs/run';
@@ -22,10 +22,13 @@ export const ReportActions = ({ run, children }: ReportActionsProps): ReactEleme
     const { t } = useI18n();
     const [shared, setShared] = useState<{ code: string; isCopied: boolean } | null>(null);
 
-    const share = async (): Promise<void> => {
+    const share = (): void => {
         const code = writeShareCode({ ...run, strayCount: run.strayTimesMs.length });
-        setShared({ code, isCopied: await copyText(code) });
+        void copyText(code).then((isCopied) => setShared({ code, isCopied }));
     };
+    // Scoring again makes another run of it, with another code.
+    const shareAfresh = useEffectEvent(() => shared && share());
+    useEffect(() => void shareAfresh(), [run]);
 
     return (
         <>
@@ -69,7 +72,7 @@ export const ReportActions = ({ run, children }: ReportActionsProps): ReactEleme
                     icon="share-social-outline"
                     label={t('share.action')}
                     testID="result-share"
-                    onPress={() => void share()}
+                    onPress={share}
                 />
                 {children}
             </Wrap>
