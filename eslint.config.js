@@ -33,6 +33,8 @@ const MISSING_INTL = [
     'Segmenter',
 ];
 
+const VIEWS = 'View|ScrollView|Row|Column|Wrap|Card|Untouchable|Touchable|ScreenLayout';
+
 module.exports = defineConfig([
     { ignores: ['dist', 'build', '.expo', 'ios', 'android', 'test-results'] },
     expo,
@@ -88,6 +90,13 @@ module.exports = defineConfig([
                     selector: 'MemberExpression[property.name="getState"]',
                     message: 'Read a store through its hook in src/hooks/useStores.ts.',
                 },
+                ...[
+                    `:matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[raw=/^['"]/]`,
+                    `JSXElement[openingElement.name.name=/^(${VIEWS})$/] > JSXExpressionContainer > :matches(TemplateLiteral, [callee.name="t"], [callee.object.name="format"])`,
+                ].map((selector) => ({
+                    selector,
+                    message: 'Raw text crashes a phone. Put it in a Typography.',
+                })),
             ],
         },
     },
