@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
+import { useKey } from '@/hooks/useKey';
 
 import { PillButton } from '../ui/PillButton';
 import { RoundButton } from '../ui/RoundButton';
@@ -31,6 +32,7 @@ export const RetryAndMain = ({
 }): ReactElement => {
     const st = useReportStyles();
     const { t } = useI18n();
+    useKey('Enter', () => onRetry?.());
     return (
         <>
             {onRetry && (

@@ -13,6 +13,7 @@ import { Hint, Typography } from '@/components/ui/Typography';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
 import { useIsDrawable } from '@/hooks/useIsDrawable';
+import { useKey } from '@/hooks/useKey';
 import { useLocks } from '@/hooks/useLocks';
 import { usePreferences } from '@/hooks/useStores';
 
@@ -31,6 +32,7 @@ export const Learn = ({ navigation }: ScreenProps<'Learn'>): ReactElement | null
     const setup = usePreferences((state) => state.setup);
     // A browser's Forward button can reopen this screen after Pro has lapsed.
     const { loop, cause, start, pause } = useLearnSession(setup, !isLocked(setup));
+    useKey('Escape', pause);
 
     const title = format.pattern(setup.patternId);
     const startButton = (look?: 'primary'): ReactElement => (
