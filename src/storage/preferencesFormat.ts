@@ -21,6 +21,8 @@ const choiceEntries = eachOrDefault({
     /** Null follows the system. */
     language: v.optional(v.nullable(v.picklist(LANGUAGE_CODES)), null),
     clickSound: v.optional(v.picklist(CLICK_SOUNDS), 'wood'),
+    /** Play shows no time and no ratings until the run ends. */
+    isEarsOnly: v.optional(v.boolean(), false),
     appearance: v.optional(v.picklist(APPEARANCES), 'system'),
     pickedOutput: v.optional(v.picklist(PICKED_KINDS), 'speaker'),
 });

@@ -8,6 +8,7 @@ import { useIsShort } from '@/hooks/useIsShort';
 import type { LiveRun } from '@/state/liveRun';
 
 import { Typography } from '../ui/Typography';
+import { CountIn } from './CountIn';
 import { Rating } from './Rating';
 import { useStageStyles } from './styles';
 import { useGapReturn } from './useGapReturn';
@@ -29,7 +30,6 @@ export const Feedback = ({ live, schedule, invitation }: FeedbackProps): ReactEl
     const { t, format } = useI18n();
     const isShort = useIsShort();
     const phase = useStore(live, (state) => state.phase);
-    const countIn = useStore(live, (state) => state.countIn);
     const isInvited = useStore(
         live,
         (state) => invitation !== undefined && state.firstOwedBeat === Infinity,
@@ -61,15 +61,7 @@ export const Feedback = ({ live, schedule, invitation }: FeedbackProps): ReactEl
                     {hint}
                 </Typography>
             ) : null}
-            {phase === 'countIn' && (
-                <Typography
-                    size={isShort ? 'large' : 'huge'}
-                    allowFontScaling={false}
-                    testID="count-in"
-                >
-                    {countIn}
-                </Typography>
-            )}
+            <CountIn live={live} />
             {returnMs !== null && (
                 <View accessible style={st.centred}>
                     <Typography size="caption" tone="accent" allowFontScaling={false}>

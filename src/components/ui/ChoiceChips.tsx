@@ -17,7 +17,7 @@ interface ChoiceChipsProps<Value> {
 }
 
 /** Paper's Chip cuts its label at one line, and on the web cannot tell a screen reader that it is chosen. */
-export const ChoiceChips = <Value extends string | number | null>({
+export const ChoiceChips = <Value extends string | number | boolean | null>({
     label,
     options,
     chosen,

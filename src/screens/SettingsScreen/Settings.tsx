@@ -5,6 +5,7 @@ import { OutputRow } from '@/components/output/OutputRow';
 import { RunLengthChips } from '@/components/tempo/RunLengthChips';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Column } from '@/components/ui/containers';
+import { Hint } from '@/components/ui/Typography';
 import { CLICK_SOUNDS } from '@/core/audio/clickSounds';
 import { clicksOf, COUNT_IN_BEATS, scheduleBeats } from '@/core/schedule/schedule';
 import { usePlayback } from '@/hooks/usePlayback';
@@ -18,18 +19,20 @@ import { BackupSection } from './components/BackupSection';
 import { ProSection } from './components/ProSection';
 import { useSectionStyles } from './styles';
 
-type ChoiceKey = 'clickSound' | 'appearance' | 'language';
+type ChoiceKey = 'clickSound' | 'isEarsOnly' | 'appearance' | 'language';
 
 interface PreferenceChoiceProps<Key extends ChoiceKey> extends Omit<
     ComponentProps<typeof ChoiceChips<Preferences[Key]>>,
     'chosen' | 'onChoose'
 > {
     preference: Key;
+    hint?: string;
     onChosen?: () => void;
 }
 
 const PreferenceChoice = <Key extends ChoiceKey>({
     preference,
+    hint,
     onChosen,
     ...chips
 }: PreferenceChoiceProps<Key>): ReactElement => {
@@ -41,6 +44,7 @@ const PreferenceChoice = <Key extends ChoiceKey>({
     return (
         <Column title={chips.label}>
             <ChoiceChips chosen={chosen} onChoose={choose} {...chips} />
+            {hint !== undefined && <Hint>{hint}</Hint>}
         </Column>
     );
 };
@@ -68,6 +72,14 @@ export const Settings = (): ReactElement => {
                     nameOf={(sound) => t(`settings.${sound}`)}
                     onChosen={() => start(PREVIEW)}
                     testID="click-sound"
+                />
+                <PreferenceChoice
+                    preference="isEarsOnly"
+                    label={t('settings.earsOnly')}
+                    hint={t('settings.earsOnlyHint')}
+                    options={[false, true]}
+                    nameOf={(isOn) => t(isOn ? 'settings.on' : 'settings.off')}
+                    testID="ears-only"
                 />
                 <Column title={t('calibration.title')}>
                     <OutputRow testID="open-calibration" />

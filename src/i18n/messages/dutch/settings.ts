@@ -21,5 +21,10 @@ export const settings = {
         timedPlan: 'Je abonnement ({{plan}}) loopt tot {{date}}.',
         about: 'Over de app',
         version: 'Versie {{version}}',
+        earsOnly: 'Alleen op gehoor',
+        earsOnlyHint:
+            'Verbergt de bewegende tijdlijn en de beoordelingen tot de ronde eindigt. De score blijft gelijk.',
+        on: 'Aan',
+        off: 'Uit',
     },
 };

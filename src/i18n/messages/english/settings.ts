@@ -22,5 +22,10 @@ export const settings = {
         timedPlan: 'Your plan ({{plan}}) runs until {{date}}.',
         about: 'About',
         version: 'Version {{version}}',
+        earsOnly: 'Ears only',
+        earsOnlyHint:
+            'Hides the moving timeline and the ratings until a run ends. Scores stay the same.',
+        on: 'On',
+        off: 'Off',
     },
 };

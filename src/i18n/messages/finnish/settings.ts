@@ -21,5 +21,10 @@ export const settings = {
         timedPlan: 'Tilauksesi ({{plan}}) on voimassa {{date}} asti.',
         about: 'Tietoja',
         version: 'Versio {{version}}',
+        earsOnly: 'Vain korvalla',
+        earsOnlyHint:
+            'Piilottaa liikkuvan aikajanan ja arviot kierroksen loppuun asti. Tulos ei muutu.',
+        on: 'Päällä',
+        off: 'Pois',
     },
 };

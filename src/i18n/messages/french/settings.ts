@@ -21,5 +21,10 @@ export const settings = {
         timedPlan: 'Ton abonnement ({{plan}}) court jusqu’au {{date}}.',
         about: 'À propos',
         version: 'Version {{version}}',
+        earsOnly: 'À l’oreille',
+        earsOnlyHint:
+            'Masque la frise animée et les notes jusqu’à la fin de la partie. Le score ne change pas.',
+        on: 'Oui',
+        off: 'Non',
     },
 };

@@ -21,5 +21,10 @@ export const settings = {
         timedPlan: 'Dein Abo ({{plan}}) läuft bis {{date}}.',
         about: 'Über die App',
         version: 'Version {{version}}',
+        earsOnly: 'Nur nach Gehör',
+        earsOnlyHint:
+            'Blendet die laufende Zeitleiste und die Wertungen bis zum Ende aus. Das Ergebnis bleibt gleich.',
+        on: 'An',
+        off: 'Aus',
     },
 };

@@ -22,5 +22,10 @@ export const settings = {
         timedPlan: 'Paket kamu ({{plan}}) berlaku sampai {{date}}.',
         about: 'Tentang',
         version: 'Versi {{version}}',
+        earsOnly: 'Telinga saja',
+        earsOnlyHint:
+            'Menyembunyikan linimasa bergerak dan nilai sampai sesi selesai. Skor tidak berubah.',
+        on: 'Aktif',
+        off: 'Nonaktif',
     },
 };

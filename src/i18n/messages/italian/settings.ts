@@ -21,5 +21,10 @@ export const settings = {
         timedPlan: 'Scadenza del tuo piano ({{plan}}): {{date}}.',
         about: 'Informazioni',
         version: 'Versione {{version}}',
+        earsOnly: 'Solo a orecchio',
+        earsOnlyHint:
+            'Nasconde la linea del tempo e i giudizi fino alla fine della prova. Il punteggio non cambia.',
+        on: 'Sì',
+        off: 'No',
     },
 };

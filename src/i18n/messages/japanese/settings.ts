@@ -21,5 +21,10 @@ export const settings = {
         timedPlan: 'ご利用のプラン（{{plan}}）は{{date}}まで有効です。',
         about: 'このアプリについて',
         version: 'バージョン {{version}}',
+        earsOnly: '耳だけ',
+        earsOnlyHint:
+            'プレイが終わるまで、動くタイムラインと判定を隠します。スコアは変わりません。',
+        on: 'オン',
+        off: 'オフ',
     },
 };

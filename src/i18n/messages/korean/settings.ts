@@ -21,5 +21,9 @@ export const settings = {
         timedPlan: '현재 요금제({{plan}})는 {{date}}까지 이용할 수 있어요.',
         about: '앱 정보',
         version: '버전 {{version}}',
+        earsOnly: '귀로만',
+        earsOnlyHint: '연주가 끝날 때까지 움직이는 타임라인과 판정을 숨겨요. 점수는 그대로예요.',
+        on: '켬',
+        off: '끔',
     },
 };

@@ -21,5 +21,9 @@ export const settings = {
         timedPlan: 'Twój plan ({{plan}}) jest ważny do {{date}}.',
         about: 'O aplikacji',
         version: 'Wersja {{version}}',
+        earsOnly: 'Tylko ze słuchu',
+        earsOnlyHint: 'Ukrywa ruchomą oś czasu i oceny do końca podejścia. Wynik się nie zmienia.',
+        on: 'Wł.',
+        off: 'Wył.',
     },
 };

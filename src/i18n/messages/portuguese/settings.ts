@@ -21,5 +21,10 @@ export const settings = {
         timedPlan: 'O seu plano ({{plan}}) é válido até {{date}}.',
         about: 'Sobre',
         version: 'Versão {{version}}',
+        earsOnly: 'Só de ouvido',
+        earsOnlyHint:
+            'Oculta a linha do tempo e as avaliações até o fim da rodada. A pontuação não muda.',
+        on: 'Sim',
+        off: 'Não',
     },
 };

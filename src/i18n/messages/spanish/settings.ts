@@ -21,5 +21,10 @@ export const settings = {
         timedPlan: 'Tu plan ({{plan}}) dura hasta el {{date}}.',
         about: 'Acerca de',
         version: 'Versión {{version}}',
+        earsOnly: 'Solo de oído',
+        earsOnlyHint:
+            'Oculta la línea de tiempo y las valoraciones hasta que acaba la ronda. La puntuación no cambia.',
+        on: 'Sí',
+        off: 'No',
     },
 };

@@ -21,5 +21,10 @@ export const settings = {
         timedPlan: 'Planın ({{plan}}) {{date}} tarihine kadar geçerli.',
         about: 'Hakkında',
         version: 'Sürüm {{version}}',
+        earsOnly: 'Yalnızca kulak',
+        earsOnlyHint:
+            'Tur bitene kadar hareketli zaman çizgisini ve dereceleri gizler. Puanlar değişmez.',
+        on: 'Açık',
+        off: 'Kapalı',
     },
 };

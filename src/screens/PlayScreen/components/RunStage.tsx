@@ -10,9 +10,12 @@ import { scheduleBeats } from '@/core/schedule/schedule';
 import type { Offset } from '@/core/scoring/ratings';
 import type { RunSetup } from '@/core/schedule/setup';
 import { useI18n } from '@/hooks/useI18n';
+import { useKey } from '@/hooks/useKey';
+import { usePreference } from '@/hooks/useStores';
 import type { Stage } from '@/state/runSession';
 
 import { BreakCountdown } from './BreakCountdown';
+import { EarsOnlyBar, EarsOnlyFigure } from './EarsOnly';
 import { Progress, type StepPlace } from './Progress';
 import { RunFigures } from './RunFigures';
 import { RunStatus } from './RunStatus';
@@ -43,6 +46,8 @@ export const RunStage = ({
     onCalibrate,
 }: RunStageProps): ReactElement => {
     const { t, format } = useI18n();
+    const [isEarsOnly] = usePreference('isEarsOnly');
+    useKey('Escape', onPause);
     const parts =
         stage.name === 'playing'
             ? {
@@ -58,6 +63,11 @@ export const RunStage = ({
                       />
                   ),
                   footnote: <OffsetMeter live={stage.attempt.live} />,
+                  ...(isEarsOnly && {
+                      figures: <EarsOnlyFigure attempt={stage.attempt} />,
+                      timeline: <EarsOnlyBar attempt={stage.attempt} />,
+                      footnote: null,
+                  }),
               }
             : {
                   status: (
