@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
+import microphoneReasons from './assets/microphone-reason.json';
 import { version } from './package.json';
 
 const VARIANTS = {
@@ -48,19 +49,24 @@ const config: ExpoConfig = {
             backgroundColor: '#D7C19A',
         },
         blockedPermissions: [
-            'RECORD_AUDIO',
             'READ_EXTERNAL_STORAGE',
             'WRITE_EXTERNAL_STORAGE',
             'SYSTEM_ALERT_WINDOW',
         ].map((name) => `android.permission.${name}`),
     },
+    // What iOS shows when it asks for the microphone. A test keeps it equal to the app's own words.
+    locales: Object.fromEntries(
+        Object.entries(microphoneReasons).map(([language, reason]) => [
+            language,
+            { ios: { NSMicrophoneUsageDescription: reason } },
+        ]),
+    ),
     web: { favicon: './assets/favicon.png', output: 'single' },
     plugins: [
         [
             'expo-audio',
             {
-                microphonePermission: false,
-                recordAudioAndroid: false,
+                microphonePermission: microphoneReasons.en,
                 enableBackgroundPlayback: false,
             },
         ],

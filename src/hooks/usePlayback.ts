@@ -1,8 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
-import type { Playback } from '@/services/playback';
-import type { PlayRequest } from '@/state/appStores';
+import type { Playback, PlayRequest } from '@/services/playback';
 
 import { useStores } from './useStores';
 

@@ -6,16 +6,24 @@ import { createLocalAds } from '@/services/ads/localAds';
 import { createLocalBilling } from '@/services/billing/localBilling';
 import { playWithExpoAudio } from '@/services/clock/expoPlayer';
 import { createTrackClock } from '@/services/clock/trackClock';
+import { createSystemMidi } from '@/services/input/midiSource';
 import { createTouchSource } from '@/services/input/touchSource';
+import { createMicrophone } from '@/services/microphone/microphone';
+import { createSystemCapture } from '@/services/microphone/systemCapture';
 import { createSystemRoute } from '@/services/route/systemRoute';
 import type { Services } from '@/state/appStores';
 import { createPurchaseLedger } from '@/storage/collections';
 
-export const createDeviceServices = (): Services => ({
+export const createDeviceServices = (routes = createSystemRoute()): Services => ({
     storage: AsyncStorage,
     createClock: () => createTrackClock(playWithExpoAudio),
-    routes: createSystemRoute(),
+    routes,
     touch: createTouchSource(),
+    microphone: createMicrophone(
+        createSystemCapture(routes),
+        () => import('@/services/microphone/listening'),
+    ),
+    midi: createSystemMidi(),
     billing: createLocalBilling(createPurchaseLedger(AsyncStorage)),
     ads: createLocalAds(),
     // Not randomUUID, which a page served over plain HTTP lacks.

@@ -10,7 +10,7 @@ import {
 } from '@/core/utils/time';
 
 import type { Clock, ClockFault } from './clock/clock';
-import type { InputFault } from './input/tapSource';
+import type { InputFault } from './input/inputFaults';
 import type { RouteSource } from './route/routeSource';
 
 type OutsideCause = 'background' | 'routeChanged';
@@ -36,6 +36,12 @@ export interface PlaybackOptions extends Programme {
     onEnd: () => void;
     onAbandon: (cause: StopCause) => void;
 }
+
+/** Without `sound` and `calibrationMs`, the player's own apply. */
+export type PlayRequest = Omit<PlaybackOptions, 'sound' | 'calibrationMs'> & {
+    sound?: ClickSound;
+    calibrationMs?: number;
+};
 
 /** Times are as heard: the latency is taken off here, once, for scoring and drawing alike. */
 export interface Playback {

@@ -6,13 +6,14 @@ import {
     type LatencyProfile,
     type OutputRoute,
 } from '@/core/calibration/latency';
+import type { Input } from '@/core/input/inputs';
 import type { CustomRoutine } from '@/core/routines/routines';
 import type { AdSlot } from '@/services/ads/adSlot';
 import type { Billing } from '@/services/billing/billing';
 import type { Clock } from '@/services/clock/clock';
 import type { TapSource } from '@/services/input/tapSource';
 import type { TouchSource } from '@/services/input/touchSource';
-import { startPlayback, type Playback, type PlaybackOptions } from '@/services/playback';
+import { startPlayback, type Playback, type PlayRequest } from '@/services/playback';
 import type { RouteSource } from '@/services/route/routeSource';
 import type { KeyValueStore } from '@/storage/keyValue';
 import { createCollections } from '@/storage/collections';
@@ -33,15 +34,13 @@ export interface Services {
     createClock: () => Clock;
     routes: RouteSource;
     touch: TouchSource;
+    microphone: TapSource;
+    /** Null where there is no Web MIDI. */
+    midi: TapSource | null;
     billing: Billing;
     ads: AdSlot;
     newId: () => string;
 }
-
-/** Without `calibrationMs`, the current route's calibration applies. */
-export type PlayRequest = Omit<PlaybackOptions, 'sound' | 'calibrationMs'> & {
-    calibrationMs?: number;
-};
 
 /** The app's state, wired to its services. */
 export interface AppStores {
@@ -59,8 +58,8 @@ export interface AppStores {
     /** Keeps up with what other windows store, until the returned function is called. */
     followOtherWindows: () => () => void;
     currentRoute: () => OutputRoute;
-    /** The input that the player has chosen. */
-    tapSource: () => TapSource;
+    /** The input that the player has chosen, or `input` in its place. */
+    tapSource: (input?: Input) => TapSource;
     play: (request: PlayRequest) => Playback;
 }
 
@@ -113,7 +112,7 @@ export const createAppStores = (services: Services): AppStores => {
         },
         followOtherWindows: otherWindows.follow,
         currentRoute,
-        tapSource: () => services.touch,
+        tapSource: (input = preferences.getState().input) => services[input] ?? services.touch,
         play: (request) => {
             const resume = otherWindows.suspend();
             const playback = startPlayback(services.createClock(), services.routes, {

@@ -60,6 +60,7 @@ export const startAttempt = (
     const finish = (timesMs: HeardTime[]): void => {
         // Read now, since iOS names the output rightly only while it plays. A change abandons a run.
         const route = stores.currentRoute();
+        const isClickHeard = take.isClickHeard();
         onEnd({
             ...schedule.setup,
             ...matchTaps(schedule, timesMs),
@@ -68,11 +69,12 @@ export const startAttempt = (
             startedAt,
             day: localDay(startedAt),
             input: take.input,
-            isClickHeard: false,
-            latencyMsUsed: take.playback.latencyMs,
+            isClickHeard,
+            latencyMsUsed: isClickHeard ? 0 : take.playback.latencyMs,
             clockErrorMs: take.playback.clockErrorMs(),
             routeId: route.id,
-            isDriftRelative: hidesLead(stores.profiles.getState().items, route.id, take.input),
+            isDriftRelative:
+                !isClickHeard && hidesLead(stores.profiles.getState().items, route.id, take.input),
         });
     };
     const take = startTake(stores, {

@@ -43,7 +43,8 @@ export interface LiveState {
 
 /** Follows one run. */
 export interface LiveRun extends StoreApi<LiveState> {
-    advance: (nowMs: HeardTime) => void;
+    /** Taps of the last `lagMs` may still be on their way, so their beats are not missed yet. */
+    advance: (nowMs: HeardTime, lagMs?: number) => void;
     tap: (timeMs: HeardTime) => void;
 }
 
@@ -69,6 +70,7 @@ export const createLiveRun = (
     let missedAtMs = -Infinity;
     let tappedAtMs = -Infinity;
     let reachedMs = -Infinity;
+    let tapLagMs = 0;
     // Runs ahead of the store through a gap.
     let state: LiveState = {
         phase: 'waiting',
@@ -109,7 +111,7 @@ export const createLiveRun = (
     };
 
     const closeBeats = (): void => {
-        const closing = beatsUpTo(schedule, reachedMs - MATCH_WINDOW_MS - 1);
+        const closing = beatsUpTo(schedule, reachedMs - tapLagMs - MATCH_WINDOW_MS - 1);
         for (; closedBeats < closing; closedBeats++) {
             const { matched, firstOwedBeat, latest } = state;
             if (matched.offsets[closedBeats] !== null || closedBeats < firstOwedBeat) continue;
@@ -158,7 +160,8 @@ export const createLiveRun = (
 
     return {
         ...store,
-        advance: (nowMs) => {
+        advance: (nowMs, lagMs = 0) => {
+            tapLagMs = lagMs;
             reach(nowMs);
             publish();
         },

@@ -9,6 +9,7 @@ import { createPurchaseLedger } from '@/storage/collections';
 
 import { controlAppState } from './appState';
 import { createFakeClock } from './fakeClock';
+import { createFakeRoom, microphoneOn } from './fakeRoom';
 import { createFakeRoutes, SPEAKER } from './fakeRoutes';
 import { createFaultyStore } from './faultyStore';
 
@@ -78,11 +79,14 @@ export const openApp = async ({
         );
     }
     const clocks = [];
+    const room = createFakeRoom(clocks);
     const services = {
         storage,
         createClock: () => clocks[clocks.push(createFakeClock(outputLatencyMs, clockErrorMs)) - 1],
         routes: createFakeRoutes(route),
         touch: createTouchSource(),
+        microphone: microphoneOn(room.open),
+        midi: null,
         billing: createLocalBilling(createPurchaseLedger(storage)),
         ads: createLocalAds(),
         newId: () => `id-${++lastId}`,
@@ -115,6 +119,8 @@ export const openApp = async ({
 
     return {
         ...services,
+        room,
+        clocks,
         clock,
         beatsMs,
         reach,

@@ -6,6 +6,7 @@ export const createFakeClock = (outputLatencyMs = 0, errorMs = 0) => {
         clicks: [],
         options: null,
         isPlaying: false,
+        stoppedAt: Infinity,
         scheduleClick: (timeMs, accent) => clock.clicks.push({ timeMs, accent }),
         open: (onOpen) => onOpen(),
         start: (options) => {
@@ -15,6 +16,7 @@ export const createFakeClock = (outputLatencyMs = 0, errorMs = 0) => {
         },
         stop: () => {
             clock.isPlaying = false;
+            clock.stoppedAt = Math.min(clock.stoppedAt, performance.now());
             clearTimeout(endTimer);
         },
         timeOfEvent: (stampMs) => (startedAt === null ? null : stampMs - startedAt),

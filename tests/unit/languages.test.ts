@@ -56,6 +56,17 @@ it('declares the same languages to iOS and Android', () => {
     expect(supportedLocales).toEqual(LANGUAGE_CODES);
 });
 
+it('gives iOS the app’s own reason for the microphone, in every language', () => {
+    expect(appConfig.locales).toEqual(
+        Object.fromEntries(
+            LANGUAGE_CODES.map((code) => [
+                code,
+                { ios: { NSMicrophoneUsageDescription: MESSAGES[code].input.microphoneHint } },
+            ]),
+        ),
+    );
+});
+
 describe('without the built-in Intl.PluralRules, as on Hermes', () => {
     const builtIn = Intl.PluralRules;
     beforeAll(() => {

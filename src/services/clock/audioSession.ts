@@ -1,4 +1,4 @@
-import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { setAudioModeAsync, setIsAudioActiveAsync, type AudioMode } from 'expo-audio';
 import { Platform } from 'react-native';
 
 import { renderTrack } from '@/core/audio/clickTrack';
@@ -46,19 +46,26 @@ const loopSilence = (): void => {
     silence = startPlayer(storeTrack(pieces, 'silence'), { loop: true });
 };
 
+/** Once before the first playback, and again as the microphone opens and closes. */
+export const setAudioMode = async (
+    recording?: Pick<AudioMode, 'allowsRecording'>,
+): Promise<void> => {
+    isModeSet = false;
+    // Without doNotMix, Android takes no audio focus and a phone call raises nothing.
+    await setAudioModeAsync({
+        playsInSilentMode: true,
+        interruptionMode: 'doNotMix',
+        shouldPlayInBackground: false,
+        ...recording,
+    });
+    isModeSet = true;
+};
+
 /** Takes the audio session for one playback, and gives the way to let go of it. */
 export const takeAudioSession = async (): Promise<() => void> => {
     const letGo = holdAudioSession();
     try {
-        if (!isModeSet) {
-            // Without doNotMix, Android takes no audio focus and a phone call raises nothing.
-            await setAudioModeAsync({
-                playsInSilentMode: true,
-                interruptionMode: 'doNotMix',
-                shouldPlayInBackground: false,
-            });
-            isModeSet = true;
-        }
+        if (!isModeSet) await setAudioMode();
         // Each time, since a call takes the session away. While it is off, play() does nothing.
         await setIsAudioActiveAsync(true);
         isActive = true;

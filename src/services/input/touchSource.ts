@@ -1,6 +1,6 @@
 import { eventNow, plausibleStamp } from '@/core/utils/time';
 
-import type { TapListener, TapSource } from './tapSource';
+import { createInputStatus, playAsItIs, type TapListener, type TapSource } from './tapSource';
 
 export interface TouchSource extends TapSource {
     /** The pad calls this with the time stamp of each touch, click or key. */
@@ -11,13 +11,16 @@ export const createTouchSource = (): TouchSource => {
     const listeners = new Set<TapListener>();
     return {
         input: 'touch',
+        status: createInputStatus(),
         start: (listener) => {
             listeners.add(listener);
+            listener.onReady?.();
             return () => listeners.delete(listener);
         },
+        accompany: playAsItIs,
         press: (stampMs) => {
             const trustedMs = plausibleStamp(stampMs, eventNow());
-            listeners.forEach(({ onTap }) => onTap(trustedMs));
+            listeners.forEach(({ onTap }) => onTap?.(trustedMs));
         },
     };
 };

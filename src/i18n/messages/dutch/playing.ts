@@ -43,6 +43,29 @@ export const playing = {
         blurredTimer:
             'Deze browser maakt zijn klok onnauwkeurig voor je privacy, dus tikken zijn niet te meten. Zet de bescherming tegen fingerprinting uit voor deze site of gebruik een andere browser.',
         needsCalibration: '{{output}} is nog niet gekalibreerd. Kalibreer voor juiste scores.',
-        inputLost: 'Je invoer is losgekoppeld.',
+        insecure:
+            'De microfoon werkt alleen op een beveiligde pagina. Open de app via een https://-adres.',
+        notLoaded:
+            'Het deel van de app dat luistert is niet geladen. Ga online en herlaad de pagina.',
+        microphoneDenied:
+            'De microfoon is niet toegestaan. Geef deze app of site toestemming in je instellingen.',
+        microphoneMissing: 'Geen microfoon gevonden. Sluit er een aan.',
+        microphoneLost: 'De microfoon is losgekoppeld. Sluit hem weer aan.',
+        silence:
+            'De microfoon geeft alleen stilte. Hef het dempen op, sluit apps die hem gebruiken of ontkoppel een Bluetooth-headset.',
+        streamGap:
+            'Het microfoongeluid viel weg, dus je slagen konden niet worden gemeten. Sluit andere apps en probeer het opnieuw.',
+        tooNoisy:
+            'De ruimte is te rumoerig. Zoek een stillere plek en wees stil tijdens de soundcheck.',
+        clickTooLoud:
+            'De click overstemt je slagen. Zet het volume lager of gebruik een koptelefoon.',
+        clickLost:
+            'De microfoon is de click kwijt. Houd het volume hoog en het apparaat stil en onbedekt.',
+        processed:
+            'Dit apparaat filtert het microfoongeluid. Zet ruisonderdrukking of stemisolatie uit in de instellingen, of gebruik een andere microfoon.',
+        midiDenied:
+            'MIDI is niet toegestaan. Sluit je apparaat aan en geef deze site toestemming in de browserinstellingen.',
+        midiMissing: 'Geen MIDI-apparaat gevonden. Sluit er een aan.',
+        midiLost: 'Het MIDI-apparaat is losgekoppeld. Sluit het weer aan.',
     },
 };

@@ -3,6 +3,7 @@ import { backup } from './backup';
 import { calibration } from './calibration';
 import { general } from './general';
 import { home } from './home';
+import { input } from './input';
 import { patterns } from './patterns';
 import { paywall } from './paywall';
 import { playing } from './playing';
@@ -20,6 +21,7 @@ export const english = {
     ...calibration,
     ...general,
     ...home,
+    ...input,
     ...patterns,
     ...paywall,
     ...playing,

@@ -49,6 +49,27 @@ export const playing = {
         blurredTimer:
             'This browser blurs its timer for privacy, so taps cannot be timed. Turn off its fingerprinting protection for this site, or use another browser.',
         needsCalibration: '{{output}} is not calibrated yet. Calibrate it for true scores.',
-        inputLost: 'Your input was disconnected.',
+        insecure:
+            'The microphone works only on a secure page. Open the app at an https:// address.',
+        notLoaded: 'The part of the app that listens did not load. Go online and reload the page.',
+        microphoneDenied:
+            'The microphone is not allowed. Give this app or site permission in your settings.',
+        microphoneMissing: 'No microphone was found. Connect one.',
+        microphoneLost: 'The microphone was disconnected. Connect it again.',
+        silence:
+            'The microphone gives only silence. Unmute it, close any app that uses it, or disconnect a Bluetooth headset.',
+        streamGap:
+            'The microphone’s sound broke off, so your strokes could not be timed. Close other apps, and try again.',
+        tooNoisy:
+            'The room is too loud. Find a quieter place, and keep still during the sound check.',
+        clickTooLoud: 'The click drowns your strokes. Turn the volume down, or use headphones.',
+        clickLost:
+            'The microphone lost the click. Keep the volume up, and the device still and uncovered.',
+        processed:
+            'This device filters the microphone’s sound. Turn off noise suppression or voice isolation in its settings, or use another microphone.',
+        midiDenied:
+            'MIDI is not allowed. Plug your device in, and give this site permission in the browser’s settings.',
+        midiMissing: 'No MIDI device was found. Plug one in.',
+        midiLost: 'The MIDI device was unplugged. Plug it in again.',
     },
 };

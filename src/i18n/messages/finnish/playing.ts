@@ -43,6 +43,27 @@ export const playing = {
         blurredTimer:
             'Tämä selain sumentaa kellonsa yksityisyyden vuoksi, joten napautusten ajoitusta ei voi mitata. Poista sormenjälkisuojaus käytöstä tällä sivustolla tai käytä toista selainta.',
         needsCalibration: '{{output}}: ei vielä kalibroitu. Kalibroi, niin saat oikeat tulokset.',
-        inputLost: 'Syötteen yhteys katkesi.',
+        insecure: 'Mikrofoni toimii vain suojatulla sivulla. Avaa sovellus https://-osoitteesta.',
+        notLoaded:
+            'Sovelluksen kuunteleva osa ei latautunut. Yhdistä verkkoon ja lataa sivu uudelleen.',
+        microphoneDenied:
+            'Mikrofonia ei ole sallittu. Anna tälle sovellukselle tai sivustolle lupa asetuksissa.',
+        microphoneMissing: 'Mikrofonia ei löytynyt. Liitä mikrofoni.',
+        microphoneLost: 'Mikrofonin yhteys katkesi. Liitä se uudelleen.',
+        silence:
+            'Mikrofonista tulee vain hiljaisuutta. Poista mykistys, sulje sitä käyttävät sovellukset tai irrota Bluetooth-kuulokkeet.',
+        streamGap:
+            'Mikrofonin ääni katkesi, joten lyöntejäsi ei voitu mitata. Sulje muut sovellukset ja yritä uudelleen.',
+        tooNoisy:
+            'Huoneessa on liikaa melua. Etsi hiljaisempi paikka ja ole hiljaa äänen tarkistuksen ajan.',
+        clickTooLoud: 'Klikki peittää lyöntisi. Pienennä äänenvoimakkuutta tai käytä kuulokkeita.',
+        clickLost:
+            'Mikrofoni kadotti klikin. Pidä ääni kuuluvalla ja laite paikallaan ja peittämättä.',
+        processed:
+            'Tämä laite suodattaa mikrofonin ääntä. Poista melunvaimennus tai puheen eristys käytöstä asetuksissa tai käytä toista mikrofonia.',
+        midiDenied:
+            'MIDIä ei ole sallittu. Liitä laitteesi ja anna tälle sivustolle lupa selaimen asetuksissa.',
+        midiMissing: 'MIDI-laitetta ei löytynyt. Liitä laite.',
+        midiLost: 'MIDI-laite irrotettiin. Liitä se uudelleen.',
     },
 };

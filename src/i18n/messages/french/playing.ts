@@ -43,6 +43,28 @@ export const playing = {
         blurredTimer:
             'Ce navigateur brouille son horloge pour protéger ta vie privée : les frappes ne peuvent pas être mesurées. Désactive sa protection contre les empreintes numériques pour ce site, ou change de navigateur.',
         needsCalibration: '{{output}} : pas encore de calibrage. Calibre pour des scores justes.',
-        inputLost: 'Ton entrée a été déconnectée.',
+        insecure:
+            'Le micro ne fonctionne que sur une page sécurisée. Ouvre l’appli à une adresse https://.',
+        notLoaded:
+            'La partie de l’appli qui écoute n’a pas été chargée. Connecte-toi et recharge la page.',
+        microphoneDenied:
+            'Le micro n’est pas autorisé. Autorise cette appli ou ce site dans tes réglages.',
+        microphoneMissing: 'Aucun micro trouvé. Branches-en un.',
+        microphoneLost: 'Le micro a été déconnecté. Rebranche-le.',
+        silence:
+            'Le micro ne donne que du silence. Réactive-le, ferme les applis qui l’utilisent ou déconnecte ton casque Bluetooth.',
+        streamGap:
+            'Le son du micro s’est coupé, tes frappes n’ont pas pu être mesurées. Ferme les autres applis et réessaie.',
+        tooNoisy:
+            'La pièce est trop bruyante. Trouve un endroit plus calme et ne fais pas de bruit pendant le test du son.',
+        clickTooLoud: 'Le clic couvre tes frappes. Baisse le volume ou mets un casque.',
+        clickLost:
+            'Le micro a perdu le clic. Garde le volume haut, et l’appareil immobile et dégagé.',
+        processed:
+            'Cet appareil filtre le son du micro. Désactive la réduction de bruit ou l’isolement de la voix dans ses réglages, ou change de micro.',
+        midiDenied:
+            'Le MIDI n’est pas autorisé. Branche ton appareil et autorise ce site dans les réglages du navigateur.',
+        midiMissing: 'Aucun appareil MIDI trouvé. Branches-en un.',
+        midiLost: 'L’appareil MIDI a été débranché. Rebranche-le.',
     },
 };

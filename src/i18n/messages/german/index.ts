@@ -4,6 +4,7 @@ import { backup } from './backup';
 import { calibration } from './calibration';
 import { general } from './general';
 import { home } from './home';
+import { input } from './input';
 import { patterns } from './patterns';
 import { paywall } from './paywall';
 import { playing } from './playing';
@@ -21,6 +22,7 @@ export const german: Messages = {
     ...calibration,
     ...general,
     ...home,
+    ...input,
     ...patterns,
     ...paywall,
     ...playing,

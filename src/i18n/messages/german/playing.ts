@@ -43,6 +43,28 @@ export const playing = {
         blurredTimer:
             'Dieser Browser misst die Zeit zum Datenschutz nur grob, daher lassen sich Taps nicht messen. Schalte seinen Fingerprinting-Schutz für diese Seite aus oder nimm einen anderen Browser.',
         needsCalibration: '{{output}}: noch nicht kalibriert. Kalibriere für genaue Ergebnisse.',
-        inputLost: 'Deine Eingabe wurde getrennt.',
+        insecure:
+            'Das Mikrofon funktioniert nur auf einer sicheren Seite. Öffne die App über eine https://-Adresse.',
+        notLoaded:
+            'Der Teil der App, der zuhört, wurde nicht geladen. Geh online und lade die Seite neu.',
+        microphoneDenied:
+            'Das Mikrofon ist nicht erlaubt. Gib dieser App oder Seite in den Einstellungen die Berechtigung.',
+        microphoneMissing: 'Kein Mikrofon gefunden. Schließe eines an.',
+        microphoneLost: 'Das Mikrofon wurde getrennt. Schließe es wieder an.',
+        silence:
+            'Das Mikrofon liefert nur Stille. Hebe die Stummschaltung auf, schließe Apps, die es nutzen, oder trenne ein Bluetooth-Headset.',
+        streamGap:
+            'Der Mikrofonton ist abgerissen, daher ließen sich deine Schläge nicht messen. Schließe andere Apps und versuch es nochmal.',
+        tooNoisy:
+            'Der Raum ist zu laut. Such dir einen ruhigeren Ort und sei beim Soundcheck still.',
+        clickTooLoud: 'Der Klick übertönt deine Schläge. Stell leiser oder nimm Kopfhörer.',
+        clickLost:
+            'Das Mikrofon hat den Klick verloren. Lass die Lautstärke oben und das Gerät ruhig und frei liegen.',
+        processed:
+            'Dieses Gerät filtert den Mikrofonton. Schalte Rauschunterdrückung oder Stimmisolation in den Einstellungen aus oder nimm ein anderes Mikrofon.',
+        midiDenied:
+            'MIDI ist nicht erlaubt. Schließe dein Gerät an und gib dieser Seite in den Browsereinstellungen die Berechtigung.',
+        midiMissing: 'Kein MIDI-Gerät gefunden. Schließe eines an.',
+        midiLost: 'Das MIDI-Gerät wurde getrennt. Schließe es wieder an.',
     },
 };

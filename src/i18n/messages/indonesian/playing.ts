@@ -42,6 +42,27 @@ export const playing = {
         blurredTimer:
             'Browser ini mengaburkan pewaktunya demi privasi, jadi tap tidak bisa diukur. Matikan perlindungan fingerprinting untuk situs ini, atau pakai browser lain.',
         needsCalibration: '{{output}} belum dikalibrasi. Kalibrasi agar skor akurat.',
-        inputLost: 'Input kamu terputus.',
+        insecure: 'Mikrofon hanya berfungsi di halaman aman. Buka aplikasi lewat alamat https://.',
+        notLoaded:
+            'Bagian aplikasi yang mendengarkan gagal dimuat. Sambungkan internet dan muat ulang halaman.',
+        microphoneDenied:
+            'Mikrofon tidak diizinkan. Beri izin untuk aplikasi atau situs ini di pengaturan.',
+        microphoneMissing: 'Mikrofon tidak ditemukan. Sambungkan mikrofon.',
+        microphoneLost: 'Mikrofon terputus. Sambungkan lagi.',
+        silence:
+            'Mikrofon hanya hening. Aktifkan suaranya, tutup aplikasi yang memakainya, atau putuskan headset Bluetooth.',
+        streamGap:
+            'Suara mikrofon terputus, jadi pukulanmu tidak bisa diukur. Tutup aplikasi lain, lalu ulangi.',
+        tooNoisy:
+            'Ruangan terlalu bising. Cari tempat yang lebih tenang, dan diam saat suara diperiksa.',
+        clickTooLoud: 'Klik menenggelamkan pukulanmu. Kecilkan volume atau pakai headphone.',
+        clickLost:
+            'Mikrofon kehilangan klik. Jaga volume tetap keras, dan perangkat diam serta tidak tertutup.',
+        processed:
+            'Perangkat ini menyaring suara mikrofon. Matikan peredam bising atau isolasi suara di pengaturan, atau pakai mikrofon lain.',
+        midiDenied:
+            'MIDI tidak diizinkan. Sambungkan perangkatmu dan beri izin untuk situs ini di pengaturan browser.',
+        midiMissing: 'Perangkat MIDI tidak ditemukan. Sambungkan perangkat.',
+        midiLost: 'Perangkat MIDI tercabut. Sambungkan lagi.',
     },
 };

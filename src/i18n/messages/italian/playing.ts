@@ -44,6 +44,28 @@ export const playing = {
             'Questo browser rende impreciso il suo timer per la privacy, quindi non è possibile misurare i tocchi. Disattiva la protezione dal fingerprinting per questo sito o usa un altro browser.',
         needsCalibration:
             '{{output}}: manca ancora la calibrazione. Calibra per avere punteggi corretti.',
-        inputLost: 'Il tuo ingresso è stato scollegato.',
+        insecure:
+            'Il microfono funziona solo su una pagina sicura. Apri l’app da un indirizzo https://.',
+        notLoaded:
+            'La parte dell’app che ascolta non è stata caricata. Connettiti e ricarica la pagina.',
+        microphoneDenied:
+            'Il microfono non è consentito. Dai il permesso a questa app o sito nelle impostazioni.',
+        microphoneMissing: 'Nessun microfono trovato. Collegane uno.',
+        microphoneLost: 'Il microfono è stato scollegato. Ricollegalo.',
+        silence:
+            'Il microfono dà solo silenzio. Riattivalo, chiudi le app che lo usano o scollega le cuffie Bluetooth.',
+        streamGap:
+            'Il suono del microfono si è interrotto e i colpi non si sono potuti misurare. Chiudi le altre app e riprova.',
+        tooNoisy:
+            'La stanza è troppo rumorosa. Trova un posto più tranquillo e fai silenzio durante la prova del suono.',
+        clickTooLoud: 'Il click copre i tuoi colpi. Abbassa il volume o usa le cuffie.',
+        clickLost:
+            'Il microfono ha perso il click. Tieni alto il volume e il dispositivo fermo e scoperto.',
+        processed:
+            'Questo dispositivo filtra il suono del microfono. Disattiva la riduzione del rumore o l’isolamento vocale nelle impostazioni, o usa un altro microfono.',
+        midiDenied:
+            'Il MIDI non è consentito. Collega il dispositivo e dai il permesso a questo sito nelle impostazioni del browser.',
+        midiMissing: 'Nessun dispositivo MIDI trovato. Collegane uno.',
+        midiLost: 'Il dispositivo MIDI è stato scollegato. Ricollegalo.',
     },
 };

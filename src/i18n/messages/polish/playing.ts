@@ -43,6 +43,28 @@ export const playing = {
         blurredTimer:
             'Ta przeglądarka dla ochrony prywatności zaokrągla czas, więc nie da się zmierzyć stuknięć. Wyłącz dla tej strony ochronę przed fingerprintingiem lub użyj innej przeglądarki.',
         needsCalibration: '{{output}}: brak kalibracji. Skalibruj, aby wyniki były rzetelne.',
-        inputLost: 'Wejście zostało odłączone.',
+        insecure:
+            'Mikrofon działa tylko na bezpiecznej stronie. Otwórz aplikację pod adresem https://.',
+        notLoaded:
+            'Nie wczytano części aplikacji, która słucha. Połącz się z siecią i odśwież stronę.',
+        microphoneDenied:
+            'Brak zgody na mikrofon. Udziel jej tej aplikacji lub stronie w ustawieniach.',
+        microphoneMissing: 'Nie znaleziono mikrofonu. Podłącz go.',
+        microphoneLost: 'Mikrofon został odłączony. Podłącz go ponownie.',
+        silence:
+            'Mikrofon daje tylko ciszę. Wyłącz wyciszenie, zamknij aplikacje, które go używają, lub odłącz słuchawki Bluetooth.',
+        streamGap:
+            'Dźwięk z mikrofonu się urwał, więc nie udało się zmierzyć uderzeń. Zamknij inne aplikacje i spróbuj ponownie.',
+        tooNoisy:
+            'W pomieszczeniu jest za głośno. Znajdź cichsze miejsce i zachowaj ciszę podczas próby dźwięku.',
+        clickTooLoud: 'Klik zagłusza Twoje uderzenia. Zmniejsz głośność lub użyj słuchawek.',
+        clickLost:
+            'Mikrofon zgubił klik. Nie ściszaj dźwięku, nie ruszaj i nie zakrywaj urządzenia.',
+        processed:
+            'To urządzenie filtruje dźwięk z mikrofonu. Wyłącz redukcję szumów lub izolację głosu w ustawieniach albo użyj innego mikrofonu.',
+        midiDenied:
+            'Brak zgody na MIDI. Podłącz urządzenie i udziel zgody tej stronie w ustawieniach przeglądarki.',
+        midiMissing: 'Nie znaleziono urządzenia MIDI. Podłącz je.',
+        midiLost: 'Urządzenie MIDI zostało odłączone. Podłącz je ponownie.',
     },
 };

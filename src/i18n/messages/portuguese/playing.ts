@@ -43,6 +43,27 @@ export const playing = {
         blurredTimer:
             'Este navegador reduz a precisão do relógio por privacidade, por isso não é possível medir os toques. Desative a proteção contra impressão digital neste site ou use outro navegador.',
         needsCalibration: '{{output}}: ainda sem calibração. Calibre para ter resultados exatos.',
-        inputLost: 'Sua entrada foi desconectada.',
+        insecure:
+            'O microfone só funciona em uma página segura. Abra o app em um endereço https://.',
+        notLoaded: 'A parte do app que ouve não carregou. Conecte-se e recarregue a página.',
+        microphoneDenied:
+            'O microfone não está permitido. Dê permissão a este app ou site nos ajustes.',
+        microphoneMissing: 'Nenhum microfone encontrado. Conecte um.',
+        microphoneLost: 'O microfone foi desconectado. Conecte-o de novo.',
+        silence:
+            'O microfone só dá silêncio. Tire-o do mudo, feche os apps que o usam ou desconecte o fone Bluetooth.',
+        streamGap:
+            'O som do microfone falhou e não foi possível medir suas batidas. Feche outros apps e repita.',
+        tooNoisy:
+            'O ambiente está barulhento demais. Procure um lugar mais calmo e faça silêncio no teste de som.',
+        clickTooLoud: 'O clique encobre suas batidas. Abaixe o volume ou use fones.',
+        clickLost:
+            'O microfone perdeu o clique. Mantenha o volume alto e o aparelho parado e descoberto.',
+        processed:
+            'Este aparelho filtra o som do microfone. Desative a supressão de ruído ou o isolamento de voz nos ajustes, ou use outro microfone.',
+        midiDenied:
+            'O MIDI não está permitido. Conecte seu dispositivo e dê permissão a este site nos ajustes do navegador.',
+        midiMissing: 'Nenhum dispositivo MIDI encontrado. Conecte um.',
+        midiLost: 'O dispositivo MIDI foi desconectado. Conecte-o de novo.',
     },
 };

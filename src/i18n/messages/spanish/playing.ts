@@ -43,6 +43,27 @@ export const playing = {
         blurredTimer:
             'Este navegador resta precisión a su reloj por privacidad y no se pueden medir los toques. Desactiva su protección contra huellas digitales en este sitio o usa otro navegador.',
         needsCalibration: '{{output}}: aún sin calibrar. Calibra para obtener resultados fiables.',
-        inputLost: 'Se desconectó tu entrada.',
+        insecure:
+            'El micrófono solo funciona en una página segura. Abre la app en una dirección https://.',
+        notLoaded: 'No se cargó la parte de la app que escucha. Conéctate y recarga la página.',
+        microphoneDenied:
+            'El micrófono no está permitido. Da permiso a esta app o sitio en los ajustes.',
+        microphoneMissing: 'No se encontró ningún micrófono. Conecta uno.',
+        microphoneLost: 'Se desconectó el micrófono. Vuelve a conectarlo.',
+        silence:
+            'El micrófono solo da silencio. Actívalo, cierra las apps que lo usen o desconecta los auriculares Bluetooth.',
+        streamGap:
+            'El sonido del micrófono se cortó y no se pudieron medir tus golpes. Cierra otras apps y repite.',
+        tooNoisy:
+            'Hay demasiado ruido. Busca un lugar más tranquilo y guarda silencio durante la prueba de sonido.',
+        clickTooLoud: 'El clic tapa tus golpes. Baja el volumen o usa auriculares.',
+        clickLost:
+            'El micrófono perdió el clic. Mantén el volumen alto y el dispositivo quieto y descubierto.',
+        processed:
+            'Este dispositivo filtra el sonido del micrófono. Desactiva la supresión de ruido o el aislamiento de voz en sus ajustes, o usa otro micrófono.',
+        midiDenied:
+            'MIDI no está permitido. Conecta tu dispositivo y da permiso a este sitio en los ajustes del navegador.',
+        midiMissing: 'No se encontró ningún dispositivo MIDI. Conecta uno.',
+        midiLost: 'Se desconectó el dispositivo MIDI. Vuelve a conectarlo.',
     },
 };

@@ -42,6 +42,24 @@ export const playing = {
         blurredTimer:
             'Bu tarayıcı gizlilik için saatinin hassasiyetini düşürdüğünden dokunuşlar ölçülemiyor. Bu site için parmak izi korumasını kapat veya başka bir tarayıcı kullan.',
         needsCalibration: '{{output}} henüz kalibre edilmedi. Doğru puanlar için kalibre et.',
-        inputLost: 'Girişin bağlantısı kesildi.',
+        insecure: 'Mikrofon yalnızca güvenli sayfada çalışır. Uygulamayı https:// adresinden aç.',
+        notLoaded: 'Uygulamanın dinleyen kısmı yüklenmedi. İnternete bağlan ve sayfayı yenile.',
+        microphoneDenied:
+            'Mikrofona izin verilmedi. Ayarlardan bu uygulamaya veya siteye izin ver.',
+        microphoneMissing: 'Mikrofon bulunamadı. Bir mikrofon bağla.',
+        microphoneLost: 'Mikrofonun bağlantısı kesildi. Yeniden bağla.',
+        silence:
+            'Mikrofondan ses gelmiyor. Sesini aç, onu kullanan uygulamaları kapat veya Bluetooth kulaklığı ayır.',
+        streamGap:
+            'Mikrofonun sesi kesildi, vuruşların ölçülemedi. Diğer uygulamaları kapatıp tekrar dene.',
+        tooNoisy: 'Ortam çok gürültülü. Daha sessiz bir yer bul ve ses kontrolünde sessiz kal.',
+        clickTooLoud: 'Klik vuruşlarını bastırıyor. Sesi kıs veya kulaklık kullan.',
+        clickLost: 'Mikrofon kliği kaybetti. Sesi açık, cihazı sabit ve üstü açık tut.',
+        processed:
+            'Bu cihaz mikrofonun sesini filtreliyor. Ayarlardan gürültü bastırmayı veya ses yalıtımını kapat ya da başka mikrofon kullan.',
+        midiDenied:
+            'MIDI’ye izin verilmedi. Cihazını tak ve tarayıcı ayarlarından bu siteye izin ver.',
+        midiMissing: 'MIDI cihazı bulunamadı. Bir cihaz tak.',
+        midiLost: 'MIDI cihazı çıkarıldı. Yeniden tak.',
     },
 };

@@ -1,0 +1,27 @@
+export const input = {
+    input: {
+        title: 'Invoer',
+        row: 'Invoer: {{name}}',
+        touch: 'Aanraken',
+        microphone: 'Microfoon',
+        midi: 'MIDI',
+        touchHint: 'Tik op het scherm of druk op een toets.',
+        microphoneHint:
+            'De microfoon meet je klappen, stokken of trommel. Het geluid wordt nooit bewaard of verstuurd.',
+        midiHint: 'Speel op toetsen of drumpads. Elke noot is een tik.',
+        opening: 'Verbinden…',
+        tryMicrophone: 'Houd het apparaat binnen handbereik en probeer een paar slagen.',
+        tryMidi: 'Probeer een paar noten.',
+        count: 'Gehoord: {{number}}',
+        level: 'Microfoonniveau',
+        checking: 'Soundcheck',
+        keepStill: 'Wees even stil',
+        checkingAgain: 'Er klonk een geluid. Wees even stil',
+        listening: 'Luistert',
+        heard: 'Gemeten aan de gehoorde click, zonder kalibratie',
+        unheard: 'De click is niet te horen, dus je kalibratie geldt',
+        playMidi: 'Bespeel je instrument',
+        useTouch: 'Aanraken gebruiken',
+        openSettings: 'Instellingen openen',
+    },
+};

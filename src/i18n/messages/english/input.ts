@@ -1,0 +1,27 @@
+export const input = {
+    input: {
+        title: 'Input',
+        row: 'Input: {{name}}',
+        touch: 'Touch',
+        microphone: 'Microphone',
+        midi: 'MIDI',
+        touchHint: 'Tap the screen, or press a key.',
+        microphoneHint:
+            'The microphone times your claps, sticks or drum. Its sound is never stored or sent.',
+        midiHint: 'Play keys or drum pads. Any note is a tap.',
+        opening: 'Connecting…',
+        tryMicrophone: 'Keep the device within arm’s reach, and try a few strokes.',
+        tryMidi: 'Try a few notes.',
+        count: 'Heard: {{number}}',
+        level: 'Microphone level',
+        checking: 'Checking the sound',
+        keepStill: 'Keep still for a moment',
+        checkingAgain: 'Something made a sound. Keep still for a moment',
+        listening: 'Listening',
+        heard: 'Timed against the click as heard, with no calibration',
+        unheard: 'The click is not heard, so your calibration applies',
+        playMidi: 'Play your instrument',
+        useTouch: 'Use Touch',
+        openSettings: 'Open settings',
+    },
+};

@@ -1,0 +1,27 @@
+export const input = {
+    input: {
+        title: 'Syöte',
+        row: 'Syöte: {{name}}',
+        touch: 'Kosketus',
+        microphone: 'Mikrofoni',
+        midi: 'MIDI',
+        touchHint: 'Napauta näyttöä tai paina näppäintä.',
+        microphoneHint:
+            'Mikrofoni mittaa taputuksesi, kapulasi tai rumpusi. Ääntä ei koskaan tallenneta eikä lähetetä.',
+        midiHint: 'Soita koskettimia tai rumpupadeja. Jokainen nuotti on napautus.',
+        opening: 'Yhdistetään…',
+        tryMicrophone: 'Pidä laite käden ulottuvilla ja kokeile muutamaa lyöntiä.',
+        tryMidi: 'Kokeile muutamaa nuottia.',
+        count: 'Kuultu: {{number}}',
+        level: 'Mikrofonin taso',
+        checking: 'Äänen tarkistus',
+        keepStill: 'Ole hetki hiljaa',
+        checkingAgain: 'Jokin ääni häiritsi. Ole hetki hiljaa',
+        listening: 'Kuunnellaan',
+        heard: 'Mitataan kuullusta klikistä, ilman kalibrointia',
+        unheard: 'Klikki ei kuulu, joten kalibrointisi on käytössä',
+        playMidi: 'Soita soitintasi',
+        useTouch: 'Käytä kosketusta',
+        openSettings: 'Avaa asetukset',
+    },
+};

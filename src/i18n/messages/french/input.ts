@@ -1,0 +1,27 @@
+export const input = {
+    input: {
+        title: 'Entrée',
+        row: 'Entrée : {{name}}',
+        touch: 'Tactile',
+        microphone: 'Micro',
+        midi: 'MIDI',
+        touchHint: 'Tape sur l’écran ou appuie sur une touche.',
+        microphoneHint:
+            'Le micro mesure tes frappes de mains, de baguettes ou de tambour. Le son n’est jamais enregistré ni envoyé.',
+        midiHint: 'Joue sur un clavier ou des pads. Chaque note est une frappe.',
+        opening: 'Connexion…',
+        tryMicrophone: 'Garde l’appareil à portée de main et essaie quelques frappes.',
+        tryMidi: 'Essaie quelques notes.',
+        count: 'Entendues : {{number}}',
+        level: 'Niveau du micro',
+        checking: 'Test du son',
+        keepStill: 'Ne fais pas de bruit un instant',
+        checkingAgain: 'Il y a eu un bruit. Reste en silence un instant',
+        listening: 'À l’écoute',
+        heard: 'Mesuré sur le clic entendu, sans calibrage',
+        unheard: 'Le clic n’est pas entendu, ton calibrage s’applique',
+        playMidi: 'Joue de ton instrument',
+        useTouch: 'Passer au tactile',
+        openSettings: 'Ouvrir les réglages',
+    },
+};

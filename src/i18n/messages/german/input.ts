@@ -1,0 +1,27 @@
+export const input = {
+    input: {
+        title: 'Eingabe',
+        row: 'Eingabe: {{name}}',
+        touch: 'Touch',
+        microphone: 'Mikrofon',
+        midi: 'MIDI',
+        touchHint: 'Tippe auf den Bildschirm oder drücke eine Taste.',
+        microphoneHint:
+            'Das Mikrofon misst dein Klatschen, deine Sticks oder deine Trommel. Der Ton wird nie gespeichert oder gesendet.',
+        midiHint: 'Spiele Tasten oder Drumpads. Jede Note ist ein Tap.',
+        opening: 'Verbinden…',
+        tryMicrophone: 'Lass das Gerät in Reichweite und probiere ein paar Schläge.',
+        tryMidi: 'Probiere ein paar Noten.',
+        count: 'Gehört: {{number}}',
+        level: 'Mikrofonpegel',
+        checking: 'Soundcheck',
+        keepStill: 'Sei einen Moment still',
+        checkingAgain: 'Da war ein Geräusch. Sei einen Moment still',
+        listening: 'Hört zu',
+        heard: 'Am gehörten Klick gemessen, ohne Kalibrierung',
+        unheard: 'Der Klick ist nicht zu hören, daher gilt deine Kalibrierung',
+        playMidi: 'Spiel dein Instrument',
+        useTouch: 'Touch verwenden',
+        openSettings: 'Einstellungen öffnen',
+    },
+};

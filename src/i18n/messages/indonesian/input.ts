@@ -1,0 +1,27 @@
+export const input = {
+    input: {
+        title: 'Input',
+        row: 'Input: {{name}}',
+        touch: 'Sentuh',
+        microphone: 'Mikrofon',
+        midi: 'MIDI',
+        touchHint: 'Tap layar atau tekan tombol.',
+        microphoneHint:
+            'Mikrofon mengukur tepukan, stik, atau drum kamu. Suaranya tidak pernah disimpan atau dikirim.',
+        midiHint: 'Mainkan kibor atau pad drum. Setiap not adalah tap.',
+        opening: 'Menghubungkan…',
+        tryMicrophone: 'Letakkan perangkat dalam jangkauan tangan, lalu coba beberapa pukulan.',
+        tryMidi: 'Coba beberapa not.',
+        count: 'Terdengar: {{number}}',
+        level: 'Level mikrofon',
+        checking: 'Memeriksa suara',
+        keepStill: 'Diam sebentar',
+        checkingAgain: 'Ada bunyi lain. Diam sebentar',
+        listening: 'Mendengarkan',
+        heard: 'Diukur dari klik yang terdengar, tanpa kalibrasi',
+        unheard: 'Klik tidak terdengar, jadi kalibrasi kamu dipakai',
+        playMidi: 'Mainkan instrumenmu',
+        useTouch: 'Pakai Sentuh',
+        openSettings: 'Buka pengaturan',
+    },
+};

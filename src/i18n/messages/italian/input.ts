@@ -1,0 +1,27 @@
+export const input = {
+    input: {
+        title: 'Ingresso',
+        row: 'Ingresso: {{name}}',
+        touch: 'Tocco',
+        microphone: 'Microfono',
+        midi: 'MIDI',
+        touchHint: 'Tocca lo schermo o premi un tasto.',
+        microphoneHint:
+            'Il microfono misura i tuoi colpi di mani, bacchette o tamburo. Il suono non viene mai salvato né inviato.',
+        midiHint: 'Suona tasti o pad. Ogni nota è un tocco.',
+        opening: 'Connessione…',
+        tryMicrophone: 'Tieni il dispositivo a portata di mano e prova qualche colpo.',
+        tryMidi: 'Prova qualche nota.',
+        count: 'Rilevati: {{number}}',
+        level: 'Livello del microfono',
+        checking: 'Prova del suono',
+        keepStill: 'Fai silenzio un momento',
+        checkingAgain: 'C’è stato un rumore. Fai silenzio un momento',
+        listening: 'In ascolto',
+        heard: 'Misurato sul click udito, senza calibrazione',
+        unheard: 'Il click non si sente, quindi vale la tua calibrazione',
+        playMidi: 'Suona il tuo strumento',
+        useTouch: 'Usa il tocco',
+        openSettings: 'Apri le impostazioni',
+    },
+};

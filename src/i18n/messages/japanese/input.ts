@@ -1,0 +1,27 @@
+export const input = {
+    input: {
+        title: '入力',
+        row: '入力：{{name}}',
+        touch: 'タッチ',
+        microphone: 'マイク',
+        midi: 'MIDI',
+        touchHint: '画面をタップするか、キーを押します。',
+        microphoneHint:
+            'マイクで手拍子、スティック、ドラムのタイミングを測ります。音声は保存も送信もされません。',
+        midiHint: '鍵盤やドラムパッドを演奏します。どの音もタップになります。',
+        opening: '接続中…',
+        tryMicrophone: '端末を手の届く所に置いて、何回か叩いてみてください。',
+        tryMidi: '何音か弾いてみてください。',
+        count: '検出：{{number}}',
+        level: 'マイクの音量',
+        checking: 'サウンドチェック中',
+        keepStill: '少しの間、静かにしてください',
+        checkingAgain: '物音がしました。少しの間、静かにしてください',
+        listening: '聞き取り中',
+        heard: '聞こえたクリックを基準に測定（補正なし）',
+        unheard: 'クリックが聞こえないため、補正値を使います',
+        playMidi: '楽器を演奏しよう',
+        useTouch: 'タッチを使う',
+        openSettings: '設定を開く',
+    },
+};

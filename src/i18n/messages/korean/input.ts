@@ -1,0 +1,27 @@
+export const input = {
+    input: {
+        title: '입력',
+        row: '입력: {{name}}',
+        touch: '터치',
+        microphone: '마이크',
+        midi: 'MIDI',
+        touchHint: '화면을 탭하거나 키를 누르세요.',
+        microphoneHint:
+            '마이크로 박수, 스틱, 드럼의 타이밍을 재요. 소리는 저장되거나 전송되지 않아요.',
+        midiHint: '건반이나 드럼 패드를 연주하세요. 어떤 음이든 탭이 돼요.',
+        opening: '연결 중…',
+        tryMicrophone: '기기를 손 닿는 곳에 두고 몇 번 쳐 보세요.',
+        tryMidi: '몇 음 연주해 보세요.',
+        count: '감지: {{number}}',
+        level: '마이크 음량',
+        checking: '소리 확인 중',
+        keepStill: '잠시 조용히 해 주세요',
+        checkingAgain: '다른 소리가 났어요. 잠시 조용히 해 주세요',
+        listening: '듣는 중',
+        heard: '들린 클릭을 기준으로 측정, 보정 없음',
+        unheard: '클릭이 들리지 않아 보정값을 적용해요',
+        playMidi: '악기를 연주하세요',
+        useTouch: '터치 사용',
+        openSettings: '설정 열기',
+    },
+};

@@ -1,0 +1,27 @@
+export const input = {
+    input: {
+        title: 'Wejście',
+        row: 'Wejście: {{name}}',
+        touch: 'Dotyk',
+        microphone: 'Mikrofon',
+        midi: 'MIDI',
+        touchHint: 'Stukaj w ekran lub naciskaj klawisz.',
+        microphoneHint:
+            'Mikrofon mierzy Twoje klaśnięcia, pałki lub bęben. Dźwięk nigdy nie jest zapisywany ani wysyłany.',
+        midiHint: 'Graj na klawiszach lub padach. Każda nuta to stuknięcie.',
+        opening: 'Łączenie…',
+        tryMicrophone: 'Trzymaj urządzenie w zasięgu ręki i spróbuj kilku uderzeń.',
+        tryMidi: 'Zagraj kilka nut.',
+        count: 'Usłyszano: {{number}}',
+        level: 'Poziom mikrofonu',
+        checking: 'Próba dźwięku',
+        keepStill: 'Zachowaj chwilę ciszy',
+        checkingAgain: 'Coś było słychać. Zachowaj chwilę ciszy',
+        listening: 'Słucham',
+        heard: 'Pomiar względem usłyszanego kliku, bez kalibracji',
+        unheard: 'Kliku nie słychać, więc działa Twoja kalibracja',
+        playMidi: 'Graj na instrumencie',
+        useTouch: 'Użyj dotyku',
+        openSettings: 'Otwórz ustawienia',
+    },
+};

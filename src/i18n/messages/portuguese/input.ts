@@ -1,0 +1,27 @@
+export const input = {
+    input: {
+        title: 'Entrada',
+        row: 'Entrada: {{name}}',
+        touch: 'Toque',
+        microphone: 'Microfone',
+        midi: 'MIDI',
+        touchHint: 'Toque na tela ou aperte uma tecla.',
+        microphoneHint:
+            'O microfone mede suas palmas, baquetas ou tambor. O som nunca é salvo nem enviado.',
+        midiHint: 'Toque teclas ou pads. Cada nota é um toque.',
+        opening: 'Conectando…',
+        tryMicrophone: 'Deixe o aparelho ao alcance da mão e teste algumas batidas.',
+        tryMidi: 'Teste algumas notas.',
+        count: 'Ouvidos: {{number}}',
+        level: 'Nível do microfone',
+        checking: 'Testando o som',
+        keepStill: 'Faça silêncio por um momento',
+        checkingAgain: 'Houve um ruído. Faça silêncio por um momento',
+        listening: 'Ouvindo',
+        heard: 'Medido pelo clique ouvido, sem calibração',
+        unheard: 'O clique não é ouvido, então vale sua calibração',
+        playMidi: 'Toque seu instrumento',
+        useTouch: 'Usar o toque',
+        openSettings: 'Abrir ajustes',
+    },
+};

@@ -1,0 +1,27 @@
+export const input = {
+    input: {
+        title: 'Entrada',
+        row: 'Entrada: {{name}}',
+        touch: 'Táctil',
+        microphone: 'Micrófono',
+        midi: 'MIDI',
+        touchHint: 'Toca la pantalla o pulsa una tecla.',
+        microphoneHint:
+            'El micrófono mide tus palmadas, baquetas o tambor. El sonido nunca se guarda ni se envía.',
+        midiHint: 'Toca teclas o pads. Cada nota es un toque.',
+        opening: 'Conectando…',
+        tryMicrophone: 'Deja el dispositivo al alcance de la mano y prueba unos golpes.',
+        tryMidi: 'Prueba unas notas.',
+        count: 'Detectados: {{number}}',
+        level: 'Nivel del micrófono',
+        checking: 'Prueba de sonido',
+        keepStill: 'Guarda silencio un momento',
+        checkingAgain: 'Se oyó un ruido. Guarda silencio un momento',
+        listening: 'Escuchando',
+        heard: 'Medido con el clic tal como se oye, sin calibración',
+        unheard: 'No se oye el clic, así que se aplica tu calibración',
+        playMidi: 'Toca tu instrumento',
+        useTouch: 'Usar la entrada táctil',
+        openSettings: 'Abrir ajustes',
+    },
+};

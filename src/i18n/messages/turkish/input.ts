@@ -1,0 +1,27 @@
+export const input = {
+    input: {
+        title: 'Giriş',
+        row: 'Giriş: {{name}}',
+        touch: 'Dokunma',
+        microphone: 'Mikrofon',
+        midi: 'MIDI',
+        touchHint: 'Ekrana dokun veya bir tuşa bas.',
+        microphoneHint:
+            'Mikrofon el çırpmanı, bagetini veya davulunu ölçer. Ses asla kaydedilmez veya gönderilmez.',
+        midiHint: 'Klavye veya davul pedi çal. Her nota bir dokunuştur.',
+        opening: 'Bağlanıyor…',
+        tryMicrophone: 'Cihazı kol mesafesinde tut ve birkaç vuruş dene.',
+        tryMidi: 'Birkaç nota dene.',
+        count: 'Duyulan: {{number}}',
+        level: 'Mikrofon seviyesi',
+        checking: 'Ses kontrolü',
+        keepStill: 'Bir an sessiz kal',
+        checkingAgain: 'Bir ses duyuldu. Bir an sessiz kal',
+        listening: 'Dinleniyor',
+        heard: 'Duyulan kliğe göre ölçülür, kalibrasyon gerekmez',
+        unheard: 'Klik duyulmuyor, bu yüzden kalibrasyonun geçerli',
+        playMidi: 'Enstrümanını çal',
+        useTouch: 'Dokunmayı kullan',
+        openSettings: 'Ayarları aç',
+    },
+};

@@ -1,0 +1,88 @@
+import { AppState } from 'react-native';
+
+import { shareInput, type Connect } from '../input/sharedInput';
+import { createInputStatus, type TapSource } from '../input/tapSource';
+import type { OpenCapture } from './capture';
+import type { Listening, StartListening } from './listening';
+
+/** A microphone opens with silence or a thump, and its first blocks come unevenly. */
+const SETTLE_MS = 300;
+const WATCH_EVERY_MS = 250;
+/** Counted in ticks, not by the time, so that a busy app is not taken for a dead stream. */
+const MOST_SILENT_TICKS = 10;
+
+/**
+ * The microphone as a source of taps. It is open only while something listens, and never in the
+ * background. Its sound goes to the detector and nowhere else.
+ */
+export const createMicrophone = (
+    openCapture: OpenCapture,
+    loadListening: () => Promise<{ startListening: StartListening }>,
+): TapSource => {
+    const status = createInputStatus();
+    let listening: Listening | null = null;
+    /** One opening at a time, or closing an abandoned one would undo the audio session of the next. */
+    let lastOpening: Promise<void> = Promise.resolve();
+
+    const open = async (...[everyone, closing]: Parameters<Connect>): Promise<void> => {
+        const { onReady, onFault } = everyone;
+        let start: ((sampleRate: number) => Listening) | null = null;
+        let settledMs = 0;
+        let silentTicks = 0;
+
+        const onSound = (samples: Float32Array, sampleRate: number): void => {
+            silentTicks = 0;
+            if (closing.aborted) return;
+            if (listening) return listening.push(samples, sampleRate);
+            settledMs += (samples.length * 1000) / sampleRate;
+            if (!start || settledMs <= SETTLE_MS) return;
+            listening = start(sampleRate);
+            listening.push(samples, sampleRate);
+            onReady();
+        };
+        if (closing.aborted) return;
+        const [capture, loaded] = await Promise.all([
+            openCapture({ onSound, onFault }),
+            loadListening().catch(() => null),
+        ]);
+        if (typeof capture === 'string') return onFault(capture);
+        if (closing.aborted || !loaded) {
+            capture.close();
+            return onFault('notLoaded');
+        }
+
+        // Only from now on, since Android counts its permission prompt as the background.
+        const leaveIfHidden = (): void => {
+            if (AppState.currentState === 'background') onFault('background');
+        };
+        const appState = AppState.addEventListener('change', leaveIfHidden);
+        // iOS stops the stream without a word when the session's rate changes.
+        const watch = setInterval(() => {
+            leaveIfHidden();
+            if (++silentTicks > MOST_SILENT_TICKS) onFault(listening ? 'streamGap' : 'silence');
+        }, WATCH_EVERY_MS);
+        closing.addEventListener('abort', () => {
+            listening = null;
+            appState.remove();
+            clearInterval(watch);
+            capture.close();
+        });
+
+        const { name, isCallMode, delayDoubtMs } = capture;
+        status.setState({ devices: name ? [name] : [], isCallMode });
+        start = (sampleRate) =>
+            loaded.startListening({ ...everyone, sampleRate, delayDoubtMs, status });
+    };
+
+    return {
+        input: 'microphone',
+        status,
+        start: shareInput(status, (everyone, closing) => {
+            lastOpening = lastOpening.then(() => open(everyone, closing));
+        }),
+        accompany: (cue) => {
+            if (!listening) throw new Error('The microphone is not ready');
+            return listening.accompany(cue);
+        },
+    };
+};
