@@ -10,9 +10,9 @@ import { evidenceIn } from './evidence';
 import { isHabit, isOutputFault, isUnreadable, type Finding } from './findings';
 import { innerClockOf, type InnerClock } from './innerClock';
 import { readTaps, type Reading } from './reading';
-import { aloneHabits, timingHabits } from './timingHabits';
+import { aloneHabits, timingHabits, type Timing } from './timingHabits';
 
-export type PlayedRun = RunSetup & MatchedTaps & Pick<Run, 'latencyMsUsed' | 'clockErrorMs'>;
+export type PlayedRun = RunSetup & MatchedTaps & Timing & Pick<Run, 'clockErrorMs'>;
 
 /** All that is said about a run. The words come from the reading, and none of them changes the score. */
 export interface Analysis {

@@ -75,9 +75,13 @@ const noteHabits = (
     return found;
 };
 
+/** How a run's taps were timed. Against the heard click, no delay is left in them. */
+export type Timing = Pick<Run, 'latencyMsUsed'> & Partial<Pick<Run, 'isClickHeard'>>;
+
 /** A steady offset is the player's, unless it is what a wrong calibration would give. */
-const leanFinding = (leanMs: number, latencyMsUsed: number): Finding => {
+const leanFinding = (leanMs: number, { latencyMsUsed, isClickHeard }: Timing): Finding => {
     const ms = Math.abs(leanMs);
+    if (isClickHeard) return { kind: leanMs > 0 ? 'dragging' : 'rushing', ms };
     if (leanMs > 0)
         return {
             kind: leanMs > HUMAN_LATE_MS && leanMs < LONGEST_DELAY_MS ? 'delay' : 'dragging',
@@ -95,7 +99,7 @@ export const timingHabits = (
     schedule: BeatSchedule,
     taps: readonly MeantTap[],
     evidence: Evidence,
-    { latencyMsUsed }: Pick<Run, 'latencyMsUsed'>,
+    timing: Timing,
 ): Finding[] => {
     const timesMs = beatTimesOf(taps);
     const [firstMs, lastMs] = [timesMs[0], timesMs[timesMs.length - 1]];
@@ -126,7 +130,7 @@ export const timingHabits = (
     const isFromTrend = hasTrend && line.at(firstMs) / leanMs < 0.5;
     const lean = evidence.given([rise, ...noteColumns])(level);
     if (lean.z >= SURE_Z && Math.round(Math.abs(leanMs)) >= CENTRED_WITHIN_MS && !isFromTrend)
-        findings.push(leanFinding(leanMs, latencyMsUsed));
+        findings.push(leanFinding(leanMs, timing));
 
     const { noiseMs, freedom } = evidence;
     if (

@@ -12,8 +12,12 @@ export const useStaleShift = (run: Run, earlierRuns: readonly Run[]): number | n
     );
     return useMemo(() => {
         const since = [run, ...earlierRuns].filter(
-            ({ startedAt }) => measuredAt && startedAt >= Date.parse(measuredAt),
+            ({ startedAt, input, isClickHeard }) =>
+                input === run.input &&
+                !isClickHeard &&
+                measuredAt &&
+                startedAt >= Date.parse(measuredAt),
         );
-        return since.length > 0 ? sharedShiftOf(since) : null;
+        return since.includes(run) ? sharedShiftOf(since) : null;
     }, [run, earlierRuns, measuredAt]);
 };
