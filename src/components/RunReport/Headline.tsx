@@ -49,7 +49,11 @@ export const Headline = ({
         : t('results.firstRecord');
     return (
         <>
-            <Hint testID="result-setup">{format.setup(run)}</Hint>
+            <Hint>
+                <Hint testID="result-setup">{format.setup(run)}</Hint>
+                {` · `}
+                <Hint testID="result-input">{t(`input.${run.input}`)}</Hint>
+            </Hint>
             {shadowScore && (
                 <Typography size="heading" testID="challenge-outcome">
                     {t('results.outcome', {

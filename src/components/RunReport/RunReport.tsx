@@ -101,7 +101,9 @@ export const RunReport = ({
                 shadow={shadow?.offsets}
             />
             <Hint isCentred testID="result-latency">
-                {t('results.latency', { offset: format.ms(run.latencyMsUsed) })}
+                {run.isClickHeard
+                    ? t('input.heard')
+                    : t('results.latency', { offset: format.ms(run.latencyMsUsed) })}
             </Hint>
         </>
     );

@@ -16,12 +16,12 @@ export const RunRow = ({
     ...rest
 }: TouchableProps & { run: Run; note: string }): ReactElement => {
     const st = useReportStyles();
-    const { format } = useI18n();
+    const { t, format } = useI18n();
     const accuracyPct = runAccuracy(run);
     return (
         <ListRow
             title={`${format.accuracy(accuracyPct)} · ${format.pattern(run.patternId)}`}
-            detail={format.length(run)}
+            detail={`${format.length(run)} · ${t(`input.${run.input}`)}`}
             leading={
                 <Typography size="display" tone="accent" style={st.rowGrade}>
                     {gradeOf(accuracyPct)}

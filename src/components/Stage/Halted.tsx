@@ -64,7 +64,7 @@ export const Halted = ({ title, reason, leave, onResume }: HaltedProps): ReactEl
                     {reason.hint !== undefined && <Hint isCentred>{reason.hint}</Hint>}
                 </Message>
             ) : (
-                <Stopped cause={reason} />
+                <Stopped cause={reason} onRetry={onResume} />
             )}
         </ScreenLayout>
     );

@@ -5,6 +5,7 @@ import { useDeferredStore } from '@/hooks/useDeferredStore';
 import { useI18n } from '@/hooks/useI18n';
 import { useOutput } from '@/hooks/useOutput';
 import { usePreferences } from '@/hooks/useStores';
+import { useInputStatus, useTapSource } from '@/hooks/useTapSource';
 import type { Attempt } from '@/state/attempt';
 
 export interface Notice {
@@ -49,10 +50,14 @@ export const useCalibrationNotice = (
 ): Notice | null => {
     const { t, format } = useI18n();
     const { route, isCalibrated } = useOutput();
-    const isDelayLikely = route.kind === 'bluetooth' && !isCalibrated;
+    const source = useTapSource(attempt.input);
+    const { phase } = useInputStatus(source);
+    // A microphone needs a calibration only once it has found that it cannot hear the click.
+    const isStamped = source.input !== 'microphone' || phase === 'unheard';
+    const isDelayLikely = isStamped && route.kind === 'bluetooth' && !isCalibrated;
     const isFirst = useIsFirstSuggestion(isDelayLikely && suggests === 'once');
     const delayMs = useSteadyDelay(attempt, isDelayLikely);
-    if (delayMs !== null)
+    if (delayMs !== null && isStamped)
         return { text: t('play.delay', { delay: format.ms(delayMs) }), hasFoundDelay: true };
     return isFirst || (isDelayLikely && suggests === 'always')
         ? { text: t('play.suggestion'), hasFoundDelay: false }

@@ -5,10 +5,13 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Input } from '@/core/input/inputs';
 import { useI18n } from '@/hooks/useI18n';
 import { useIsLandscape } from '@/hooks/useIsShort';
 import { useServices } from '@/hooks/useStores';
+import { useTapSource } from '@/hooks/useTapSource';
 
+import { ListeningPad } from '../input/ListeningPad';
 import { useShieldAfterwards } from '../layout/PadShield';
 import { Typography } from '../ui/Typography';
 import { usePadStyles } from './styles';
@@ -17,16 +20,19 @@ import { useTapInput } from './useTapInput';
 interface TapSurfaceProps {
     /** Whatever is not a button belongs in an `Untouchable`. */
     children: ReactNode;
+    /** In place of the one that the player has chosen. */
+    input?: Input;
 }
 
 const LIGHT_FADE = { duration: 120 };
 const WORDS_FADE = { duration: 260 };
 
 /** A whole screen, kept awake, with `children` on top and the tap pad in all the space below. */
-export const TapSurface = ({ children }: TapSurfaceProps): ReactElement => {
+export const TapSurface = ({ children, input }: TapSurfaceProps): ReactElement => {
     const st = usePadStyles();
     const { t } = useI18n();
     const { touch } = useServices();
+    const source = useTapSource(input);
     const { top } = useSafeAreaInsets();
     const isLandscape = useIsLandscape();
     useShieldAfterwards();
@@ -56,7 +62,7 @@ export const TapSurface = ({ children }: TapSurfaceProps): ReactElement => {
     const wordsStyle = useAnimatedStyle(() => ({ opacity: words.get() }));
     const ringStyle = useAnimatedStyle(() => ({ opacity: 1 - words.get() }));
     const hasTapped = useRef(false);
-    const input = useTapInput({
+    const touches = useTapInput({
         onTap: (stampMs) => {
             touch.press(stampMs);
             if (!hasTapped.current) words.set(withTiming(0, WORDS_FADE));
@@ -66,34 +72,38 @@ export const TapSurface = ({ children }: TapSurfaceProps): ReactElement => {
     });
 
     return (
-        <View role="main" testID="tap-surface" style={st.surface} {...input.surface}>
+        <View role="main" testID="tap-surface" style={st.surface} {...touches.surface}>
             <View style={[st.above, isLandscape && st.wide, { paddingTop: top }]}>{children}</View>
-            <GestureDetector gesture={gesture}>
-                <View
-                    accessible
-                    role="group"
-                    aria-label={t('play.pad')}
-                    testID="tap-pad"
-                    collapsable={false}
-                    style={st.pad}
-                    {...input.pad}
-                >
-                    <Animated.View style={[st.light, lightStyle]} />
-                    <Animated.View style={[st.ring, ringStyle]}>
-                        <View style={st.ringCentre} />
-                    </Animated.View>
-                    <Animated.View testID="pad-words" style={[st.words, wordsStyle]}>
-                        <Typography size="title" tone="ink" isCentred>
-                            {t('play.pad')}
-                        </Typography>
-                        {input.hasKeyboard && (
-                            <Typography size="small" tone="ink" isCentred>
-                                {t('play.keys')}
+            {source.input !== 'touch' ? (
+                <ListeningPad source={source} />
+            ) : (
+                <GestureDetector gesture={gesture}>
+                    <View
+                        accessible
+                        role="group"
+                        aria-label={t('play.pad')}
+                        testID="tap-pad"
+                        collapsable={false}
+                        style={st.pad}
+                        {...touches.pad}
+                    >
+                        <Animated.View style={[st.light, lightStyle]} />
+                        <Animated.View style={[st.ring, ringStyle]}>
+                            <View style={st.ringCentre} />
+                        </Animated.View>
+                        <Animated.View testID="pad-words" style={[st.words, wordsStyle]}>
+                            <Typography size="title" tone="ink" isCentred>
+                                {t('play.pad')}
                             </Typography>
-                        )}
-                    </Animated.View>
-                </View>
-            </GestureDetector>
+                            {touches.hasKeyboard && (
+                                <Typography size="small" tone="ink" isCentred>
+                                    {t('play.keys')}
+                                </Typography>
+                            )}
+                        </Animated.View>
+                    </View>
+                </GestureDetector>
+            )}
         </View>
     );
 };

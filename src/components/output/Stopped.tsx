@@ -2,14 +2,23 @@ import type { ReactElement } from 'react';
 
 import { useOutput } from '@/hooks/useOutput';
 import { useI18n } from '@/hooks/useI18n';
+import { isInputFault } from '@/services/input/inputFaults';
 import type { StopCause } from '@/services/playback';
 
+import { TouchOffer } from '../input/TouchOffer';
 import { Message } from '../layout/Message';
+import { Wrap } from '../ui/containers';
 import { Typography, Hint } from '../ui/Typography';
 import { OutputPicker } from './OutputPicker';
 
+interface StoppedProps {
+    cause: StopCause;
+    /** Starts again, once the player has taken the offer of Touch. */
+    onRetry?: () => void;
+}
+
 /** Why a run or a calibration was abandoned. */
-export const Stopped = ({ cause }: { cause: StopCause }): ReactElement => {
+export const Stopped = ({ cause, onRetry }: StoppedProps): ReactElement => {
     const { t } = useI18n();
     const { name, isCalibrated } = useOutput();
     const didRouteChange = cause === 'routeChanged';
@@ -26,6 +35,11 @@ export const Stopped = ({ cause }: { cause: StopCause }): ReactElement => {
                     </Typography>
                 )}
             </Message>
+            {isInputFault(cause) && (
+                <Wrap>
+                    <TouchOffer onChosen={onRetry} />
+                </Wrap>
+            )}
             {didRouteChange && <OutputPicker />}
         </>
     );

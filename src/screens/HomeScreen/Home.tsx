@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BackupOffer } from '@/components/backup/BackupOffer';
+import { InputPicker } from '@/components/input/InputPicker';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { OutputRow } from '@/components/output/OutputRow';
 import { ClickOptionsPicker } from '@/components/patterns/ClickOptionsPicker';
@@ -59,6 +60,7 @@ export const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
                     <RunLengthChips testID="home-bars" />
                 </View>
             </View>
+            <InputPicker />
             <OutputRow testID="current-output" />
             <PracticeFigures />
             <Wrap style={st.tiles}>
