@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
 const folder = mkdtempSync(join(tmpdir(), 'rhythm-native-'));
-const env = { ...process.env, APP_VARIANT: 'production' };
+const env = { ...process.env, APP_VARIANT: 'production', BILLING: 'local' };
 const run = (command: string): string => execSync(command, { cwd: folder, env, encoding: 'utf8' });
 const read = (path: string): string => readFileSync(join(folder, path), 'utf8');
 
@@ -36,6 +36,17 @@ try {
     const infoPlist = read('ios/RhythmTrainer/Info.plist');
     assert.doesNotMatch(infoPlist, /Microphone|Bluetooth|UIBackgroundModes/);
     assert.match(infoPlist, /CFBundleLocalizations/);
+
+    const leavesOutBilling = (): boolean[] =>
+        ['android/settings.gradle', 'ios/Podfile'].map((path) =>
+            /exclude.*expo-iap/.test(read(path)),
+        );
+    assert.deepEqual(leavesOutBilling(), [true, true]);
+    env.BILLING = 'store';
+    run('npx expo prebuild --no-install --clean');
+    assert.deepEqual(leavesOutBilling(), [false, false]);
+    assert.match(read('android/app/src/main/AndroidManifest.xml'), /vending\.BILLING/);
+
     console.log(
         'Both native projects link the route module, and ask for no microphone, Bluetooth or background audio.',
     );

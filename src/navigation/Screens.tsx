@@ -22,6 +22,7 @@ import { navigationThemeOf } from '@/theme/libraryThemes';
 import { usePalette } from '@/theme/paletteContext';
 
 import { followBrowserHistory } from './browserHistory';
+import { usePurchaseNews } from './usePurchaseNews';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -35,6 +36,7 @@ export const Screens = (): ReactElement => {
     const animation = useReducedMotion() ? 'none' : 'default';
     const navigation = useNavigationContainerRef<StackParams>();
     useEffect(() => followBrowserHistory(navigation), [navigation]);
+    usePurchaseNews();
     // After a crash the app restarts on Home, with nothing over it.
     useEffect(() => () => setPaywallOpen(false), [setPaywallOpen]);
     return (

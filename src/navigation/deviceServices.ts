@@ -3,7 +3,6 @@ import { getRandomBytes } from 'expo-crypto';
 import { v4 } from 'uuid';
 
 import { createLocalAds } from '@/services/ads/localAds';
-import { createLocalBilling } from '@/services/billing/localBilling';
 import { playWithExpoAudio } from '@/services/clock/expoPlayer';
 import { createTrackClock } from '@/services/clock/trackClock';
 import { createSystemMidi } from '@/services/input/midiSource';
@@ -12,7 +11,8 @@ import { createMicrophone } from '@/services/microphone/microphone';
 import { createSystemCapture } from '@/services/microphone/systemCapture';
 import { createSystemRoute } from '@/services/route/systemRoute';
 import type { Services } from '@/state/appStores';
-import { createPurchaseLedger } from '@/storage/collections';
+
+import { createDeviceBilling } from './deviceBilling';
 
 export const createDeviceServices = (routes = createSystemRoute()): Services => ({
     storage: AsyncStorage,
@@ -24,7 +24,7 @@ export const createDeviceServices = (routes = createSystemRoute()): Services => 
         () => import('@/services/microphone/listening'),
     ),
     midi: createSystemMidi(),
-    billing: createLocalBilling(createPurchaseLedger(AsyncStorage)),
+    billing: createDeviceBilling(),
     ads: createLocalAds(),
     // Not randomUUID, which a page served over plain HTTP lacks.
     newId: () => v4({ random: getRandomBytes(16) }),

@@ -1,6 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { grantsPro, isLifetime, type Entitlement, type ProductId } from '@/core/pro/access';
+import {
+    grantsPro,
+    isOverdue,
+    longerOf,
+    type Entitlement,
+    type ProductId,
+} from '@/core/pro/access';
 import { BillingError, inTime, type Billing } from '@/services/billing/billing';
 import { SINGLETON_ID } from '@/storage/collections';
 import type { Collection } from '@/storage/collection';
@@ -16,43 +22,55 @@ export interface ProState {
     /** What the open Paywall stands in the way of, and a purchase carries on with. */
     onUnlock?: () => void;
     /** A purchase outlasts the Paywall that began it. */
-    purchaseStatus: 'idle' | 'buying' | 'failed';
+    purchaseStatus: 'idle' | 'buying' | 'pending' | 'failed';
     /** Reads the cached entitlement, which is all there is while the store cannot be reached. */
     load: () => Promise<void>;
     refresh: () => Promise<void>;
     /** Asks the store again if the subscription's time has run out. */
     checkExpiry: () => void;
+    /** Keeps up with the store, and calls back when a purchase turns Pro on, until the returned function is called. */
+    followStore: (onUnlocked: () => void) => () => void;
     /** Does nothing while another purchase is under way. */
     purchase: (productId: ProductId) => Promise<void>;
     restore: () => Promise<StoreOutcome>;
     setPaywallOpen: (isPaywallOpen: boolean, onUnlock?: () => void) => void;
 }
 
+const STATUS_AFTER: Record<StoreOutcome, ProState['purchaseStatus']> = {
+    pro: 'idle',
+    cancelled: 'idle',
+    pending: 'pending',
+    free: 'failed',
+    failed: 'failed',
+};
+
 export const createProStore = (
     billing: Billing,
     cache: Collection<Entitlement>,
     health: HealthStore,
 ): StoreApi<ProState> =>
-    createStore<ProState>((set, get) => {
+    createStore<ProState>((set, get, store) => {
+        /** Whether Pro, if it came on now, would be the end of a purchase. */
+        let isPurchaseDue = false;
+
         const hold = (entitlement: Entitlement | null): void =>
             set({ entitlement, hasPro: grantsPro(entitlement, Date.now()) });
 
-        const accept = async (entitlement: Entitlement): Promise<void> => {
+        /** Of two answers that were on their way together, the longer plan stands, whichever comes last. */
+        const accept = async (answer: Promise<Entitlement>): Promise<void> => {
+            const before = get().entitlement;
+            const answered = await answer;
+            const held = get().entitlement;
+            const entitlement = held === before ? answered : longerOf(held, answered);
             hold(entitlement);
             // The store still has the purchase if this fails, and is asked again at each start.
             await succeeds(cache.update(SINGLETON_ID, () => entitlement));
         };
 
-        /** An answer that comes after the player has given up on it still counts, but never against a lifetime purchase. */
+        /** An answer that comes after the player has given up on it still counts. */
         const ask = async (answer: Promise<Entitlement>): Promise<StoreOutcome> => {
-            const before = get().entitlement;
-            const acceptUnlessOutdone = async (answered: Entitlement): Promise<void> => {
-                const held = get().entitlement;
-                const isOutdone = answered.pro ? isLifetime(held) : held !== before;
-                if (!isOutdone) await accept(answered);
-            };
             try {
-                await inTime(answer.then(acceptUnlessOutdone));
+                await inTime(accept(answer), billing.patienceMs);
                 return get().hasPro ? 'pro' : 'free';
             } catch (error) {
                 return error instanceof BillingError ? error.reason : 'failed';
@@ -69,24 +87,33 @@ export const createProStore = (
                 hold(get().entitlement ?? listing?.items[0] ?? null);
             },
             refresh: async () => {
-                const before = get().entitlement;
-                hold(before);
-                const answer = await billing.getEntitlement().catch(() => null);
-                // A slow answer must not undo a purchase made while it was on its way.
-                if (answer && get().entitlement === before) await accept(answer);
+                hold(get().entitlement);
+                await succeeds(accept(billing.getEntitlement()));
             },
             checkExpiry: () => {
-                const expiresAt = get().entitlement?.expiresAt;
-                if (expiresAt && Date.parse(expiresAt) <= Date.now()) void get().refresh();
+                if (isOverdue(get().entitlement, Date.now())) void get().refresh();
+            },
+            followStore: (onUnlocked) => {
+                const stopListening = billing.subscribe?.(() => {
+                    isPurchaseDue = !get().hasPro;
+                    void get().refresh();
+                });
+                const stopWatching = store.subscribe(({ hasPro }, before) => {
+                    if (!hasPro || before.hasPro || !(isPurchaseDue || before.isPaywallOpen))
+                        return;
+                    isPurchaseDue = false;
+                    onUnlocked();
+                });
+                return () => {
+                    stopListening?.();
+                    stopWatching();
+                };
             },
             purchase: async (productId) => {
                 if (get().purchaseStatus === 'buying') return;
+                isPurchaseDue = true;
                 set({ purchaseStatus: 'buying' });
-                const outcome = await ask(billing.purchase(productId));
-                set({
-                    purchaseStatus:
-                        outcome === 'pro' || outcome === 'cancelled' ? 'idle' : 'failed',
-                });
+                set({ purchaseStatus: STATUS_AFTER[await ask(billing.purchase(productId))] });
             },
             restore: () => ask(billing.restore()),
             setPaywallOpen: (isPaywallOpen, onUnlock) =>

@@ -84,6 +84,40 @@ describe('the store', () => {
         expect(['paywall', 'pro-unlocked'].map(isShown)).toEqual([false, true]);
     });
 
+    it('confirms a slow purchase after the Paywall has closed, once no run is in the way', async () => {
+        const app = await openApp();
+        const waiting = slowDown(app);
+        await press('open-paywall', 'buy-yearly', 'go-back', 'start-run');
+        waiting[0]();
+        await app.tapAlong(0);
+        expect(text('pro-unlocked')).toBe('Pro is unlocked. Thank you!');
+    });
+
+    it('keeps Yearly when a Monthly that had timed out goes through after it', async () => {
+        const app = await openApp();
+        const waiting = slowDown(app);
+        await press('open-paywall', 'buy-monthly');
+        await wait(15_000);
+        await press('buy-yearly');
+        for (const answer of waiting.reverse()) {
+            answer();
+            await wait();
+        }
+        await app.restart();
+        await press('open-settings', 'manage-subscription');
+        expect(screen.getByText('Your plan (Yearly) runs until Jan 6, 2028.')).toBeOnTheScreen();
+    });
+
+    it('is waited for two days after the expiry, and no past date is promised', async () => {
+        const app = await openApp({ purchase: 'monthly' });
+        app.billing.failure = 'failed';
+        jest.setSystemTime(new Date(2027, 1, 8, 12));
+        await app.restart();
+        await press('open-settings', 'manage-subscription');
+        expect(screen.getByText(/waiting to confirm your plan \(Monthly\)/)).toBeOnTheScreen();
+        expect(screen.queryByText(/runs until/)).toBeNull();
+    });
+
     it.each([[['buy-lifetime', 'buy-monthly']], [['buy-monthly', 'buy-lifetime']]])(
         'ends a hang in the retry message, and late answers to %s leave Lifetime',
         async (buttons) => {

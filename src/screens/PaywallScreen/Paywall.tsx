@@ -8,7 +8,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
 import { usePro, useServices } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
-import { useSnackbar } from '@/hooks/useSnackbar';
 import { inTime, type Product } from '@/services/billing/billing';
 
 const BENEFITS = ['meters', 'routines', 'stats', 'noAds'] as const;
@@ -17,7 +16,6 @@ const BENEFITS = ['meters', 'routines', 'stats', 'noAds'] as const;
 export const Paywall = (): ReactElement => {
     const { t } = useI18n();
     const { billing } = useServices();
-    const showSnackbar = useSnackbar();
     const { hasPro, purchase, purchaseStatus, onUnlock, setPaywallOpen } = usePro((state) => state);
     const [products, setProducts] = useState<Product[] | 'loading' | 'failed'>('loading');
     const close = (): void => setPaywallOpen(false);
@@ -31,7 +29,6 @@ export const Paywall = (): ReactElement => {
     const carryOn = useEffectEvent(() => {
         close();
         onUnlock?.();
-        showSnackbar({ text: t('paywall.unlocked'), testID: 'pro-unlocked' });
     });
     useEffect(() => {
         if (hasPro) carryOn();
@@ -51,6 +48,11 @@ export const Paywall = (): ReactElement => {
                 {(products === 'failed' || purchaseStatus === 'failed') && (
                     <ErrorText testID="paywall-error">{t('paywall.failed')}</ErrorText>
                 )}
+                {purchaseStatus === 'pending' && (
+                    <Typography size="small" role="alert" testID="paywall-pending">
+                        {t('paywall.pending')}
+                    </Typography>
+                )}
                 {products === 'failed' && (
                     <PillButton
                         label={t('common.retry')}
@@ -69,7 +71,9 @@ export const Paywall = (): ReactElement => {
                             onPress={() => void purchase(id)}
                         />
                     ))}
-                {!billing.takesMoney && <Hint isCentred>{t('paywall.noCharge')}</Hint>}
+                <Hint isCentred>
+                    {t(billing.takesMoney ? 'paywall.renews' : 'paywall.noCharge')}
+                </Hint>
             </Column>
         </Sheet>
     );

@@ -12,5 +12,7 @@ export const paywall = {
         unlocked: 'Pro is ontgrendeld. Bedankt!',
         noCharge:
             'Deze versie is niet aan een store gekoppeld. Er wordt niets afgeschreven of verlengd.',
+        pending: 'De aankoop wacht op goedkeuring of betaling. Pro gaat aan zodra die rond is.',
+        renews: 'Abonnementen lopen door tot je ze in de store opzegt. Voor altijd betaal je één keer.',
     },
 };

@@ -26,5 +26,8 @@ export const settings = {
             'Verbergt de bewegende tijdlijn en de beoordelingen tot de ronde eindigt. De score blijft gelijk.',
         on: 'Aan',
         off: 'Uit',
+        unconfirmedPlan:
+            'De app wacht tot de store je abonnement ({{plan}}) bevestigt. Ga snel online om Pro te houden.',
+        openStore: 'Openen in de store',
     },
 };

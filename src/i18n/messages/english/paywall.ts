@@ -12,5 +12,8 @@ export const paywall = {
         // Shown after a purchase.
         unlocked: 'Pro is unlocked. Thank you!',
         noCharge: 'This version is not connected to a store. No money is taken and nothing renews.',
+        pending:
+            'The purchase is waiting for approval or payment. Pro turns on when it goes through.',
+        renews: 'Subscriptions renew until you cancel them in the store. Lifetime is paid once.',
     },
 };

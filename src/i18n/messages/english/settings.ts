@@ -27,5 +27,8 @@ export const settings = {
             'Hides the moving timeline and the ratings until a run ends. Scores stay the same.',
         on: 'On',
         off: 'Off',
+        unconfirmedPlan:
+            'The app is waiting to confirm your plan ({{plan}}) with the store. Go online soon to keep Pro.',
+        openStore: 'Open in the store',
     },
 };

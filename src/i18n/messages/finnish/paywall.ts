@@ -12,5 +12,7 @@ export const paywall = {
         unlocked: 'Pro on käytössä. Kiitos!',
         noCharge:
             'Tätä versiota ei ole yhdistetty kauppaan. Mitään ei veloiteta eikä mikään uusiudu.',
+        pending: 'Ostos odottaa hyväksyntää tai maksua. Pro tulee käyttöön, kun ostos on valmis.',
+        renews: 'Tilaus uusiutuu, kunnes perut sen kaupassa. Pysyvä Pro maksetaan kerran.',
     },
 };

@@ -26,5 +26,8 @@ export const settings = {
             'Piilottaa liikkuvan aikajanan ja arviot kierroksen loppuun asti. Tulos ei muutu.',
         on: 'Päällä',
         off: 'Pois',
+        unconfirmedPlan:
+            'Sovellus odottaa, että kauppa vahvistaa tilauksesi ({{plan}}). Yhdistä pian verkkoon, jotta Pro säilyy.',
+        openStore: 'Avaa kaupassa',
     },
 };

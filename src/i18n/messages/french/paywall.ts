@@ -11,5 +11,8 @@ export const paywall = {
         failed: 'La boutique n’a pas répondu ou a refusé. Rien n’a changé. Réessaie.',
         unlocked: 'Pro est débloqué. Merci !',
         noCharge: 'Cette version n’est reliée à aucune boutique. Rien n’est débité ni renouvelé.',
+        pending:
+            'L’achat attend une autorisation ou un paiement. Pro s’activera dès qu’il aboutira.',
+        renews: 'Les abonnements se renouvellent jusqu’à leur résiliation dans la boutique. Pro à vie se paie une seule fois.',
     },
 };

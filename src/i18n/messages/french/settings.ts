@@ -26,5 +26,8 @@ export const settings = {
             'Masque la frise animée et les notes jusqu’à la fin de la partie. Le score ne change pas.',
         on: 'Oui',
         off: 'Non',
+        unconfirmedPlan:
+            'L’appli attend que la boutique confirme ton abonnement ({{plan}}). Connecte-toi bientôt pour garder Pro.',
+        openStore: 'Ouvrir dans la boutique',
     },
 };

@@ -12,5 +12,8 @@ export const paywall = {
         unlocked: 'Pro ist freigeschaltet. Danke!',
         noCharge:
             'Diese Version ist mit keinem Store verbunden. Es wird nichts abgebucht und nichts verlängert.',
+        pending:
+            'Der Kauf wartet auf Freigabe oder Zahlung. Pro wird aktiv, sobald er abgeschlossen ist.',
+        renews: 'Abos verlängern sich, bis du sie im Store kündigst. Pro auf Lebenszeit zahlst du einmal.',
     },
 };

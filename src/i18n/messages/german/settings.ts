@@ -26,5 +26,8 @@ export const settings = {
             'Blendet die laufende Zeitleiste und die Wertungen bis zum Ende aus. Das Ergebnis bleibt gleich.',
         on: 'An',
         off: 'Aus',
+        unconfirmedPlan:
+            'Die App wartet darauf, dass der Store dein Abo ({{plan}}) bestätigt. Geh bald online, um Pro zu behalten.',
+        openStore: 'Im Store öffnen',
     },
 };

@@ -12,5 +12,7 @@ export const paywall = {
         unlocked: 'Pro sudah aktif. Terima kasih!',
         noCharge:
             'Versi ini tidak terhubung ke toko. Tidak ada tagihan dan tidak ada perpanjangan.',
+        pending: 'Pembelian menunggu persetujuan atau pembayaran. Pro aktif setelah selesai.',
+        renews: 'Langganan diperpanjang sampai kamu membatalkannya di toko. Paket seumur hidup dibayar sekali.',
     },
 };

@@ -27,5 +27,8 @@ export const settings = {
             'Menyembunyikan linimasa bergerak dan nilai sampai sesi selesai. Skor tidak berubah.',
         on: 'Aktif',
         off: 'Nonaktif',
+        unconfirmedPlan:
+            'Aplikasi menunggu toko mengonfirmasi paket kamu ({{plan}}). Segera sambungkan ke internet agar Pro tetap aktif.',
+        openStore: 'Buka di toko',
     },
 };

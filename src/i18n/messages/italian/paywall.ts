@@ -11,5 +11,8 @@ export const paywall = {
         failed: 'Lo store non ha risposto o ha rifiutato. Non è cambiato nulla. Riprova.',
         unlocked: 'Pro è attivo. Grazie!',
         noCharge: 'Questa versione non è collegata a uno store. Non ci sono addebiti né rinnovi.',
+        pending:
+            'L’acquisto è in attesa di approvazione o di pagamento. Pro si attiverà appena sarà completato.',
+        renews: 'Gli abbonamenti si rinnovano finché non li annulli nello store. Pro a vita si paga una sola volta.',
     },
 };

@@ -26,5 +26,8 @@ export const settings = {
             'Nasconde la linea del tempo e i giudizi fino alla fine della prova. Il punteggio non cambia.',
         on: 'Sì',
         off: 'No',
+        unconfirmedPlan:
+            'L’app attende che lo store confermi il tuo piano ({{plan}}). Connettiti presto per mantenere Pro.',
+        openStore: 'Apri nello store',
     },
 };

@@ -25,5 +25,8 @@ export const settings = {
         earsOnlyHint: '연주가 끝날 때까지 움직이는 타임라인과 판정을 숨겨요. 점수는 그대로예요.',
         on: '켬',
         off: '끔',
+        unconfirmedPlan:
+            '스토어의 요금제({{plan}}) 확인을 기다리고 있어요. Pro를 유지하려면 곧 인터넷에 연결해 주세요.',
+        openStore: '스토어에서 열기',
     },
 };

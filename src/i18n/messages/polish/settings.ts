@@ -25,5 +25,8 @@ export const settings = {
         earsOnlyHint: 'Ukrywa ruchomą oś czasu i oceny do końca podejścia. Wynik się nie zmienia.',
         on: 'Wł.',
         off: 'Wył.',
+        unconfirmedPlan:
+            'Aplikacja czeka, aż sklep potwierdzi Twój plan ({{plan}}). Połącz się wkrótce z internetem, aby zachować Pro.',
+        openStore: 'Otwórz w sklepie',
     },
 };

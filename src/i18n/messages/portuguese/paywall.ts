@@ -11,5 +11,8 @@ export const paywall = {
         failed: 'A loja não respondeu ou recusou. Nada mudou. Tente de novo.',
         unlocked: 'O Pro está liberado. Obrigado!',
         noCharge: 'Esta versão não está ligada a uma loja. Nada é cobrado nem renovado.',
+        pending:
+            'A compra aguarda aprovação ou pagamento. O Pro será ativado quando ela for concluída.',
+        renews: 'As assinaturas são renovadas até você cancelar na loja. O plano vitalício é pago uma só vez.',
     },
 };

@@ -26,5 +26,8 @@ export const settings = {
             'Oculta a linha do tempo e as avaliações até o fim da rodada. A pontuação não muda.',
         on: 'Sim',
         off: 'Não',
+        unconfirmedPlan:
+            'O app aguarda a loja confirmar o seu plano ({{plan}}). Conecte-se em breve para manter o Pro.',
+        openStore: 'Abrir na loja',
     },
 };

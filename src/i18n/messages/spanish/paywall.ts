@@ -12,5 +12,7 @@ export const paywall = {
         unlocked: 'Ya tienes Pro. ¡Gracias!',
         noCharge:
             'Esta versión no está conectada a ninguna tienda. No se cobra ni se renueva nada.',
+        pending: 'La compra espera la aprobación o el pago. Pro se activará cuando se complete.',
+        renews: 'Las suscripciones se renuevan hasta que las canceles en la tienda. Pro de por vida se paga una vez.',
     },
 };

@@ -26,5 +26,8 @@ export const settings = {
             'Oculta la línea de tiempo y las valoraciones hasta que acaba la ronda. La puntuación no cambia.',
         on: 'Sí',
         off: 'No',
+        unconfirmedPlan:
+            'La app espera que la tienda confirme tu plan ({{plan}}). Conéctate pronto para conservar Pro.',
+        openStore: 'Abrir en la tienda',
     },
 };

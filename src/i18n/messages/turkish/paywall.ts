@@ -11,5 +11,7 @@ export const paywall = {
         failed: 'Mağaza yanıt vermedi veya reddetti. Hiçbir şey değişmedi. Tekrar dene.',
         unlocked: 'Pro açıldı. Teşekkürler!',
         noCharge: 'Bu sürüm bir mağazaya bağlı değil. Ücret alınmaz ve hiçbir şey yenilenmez.',
+        pending: 'Satın alma onay veya ödeme bekliyor. Tamamlandığında Pro açılır.',
+        renews: 'Abonelikler, mağazadan iptal edene kadar yenilenir. Ömür boyu plan bir kez ödenir.',
     },
 };

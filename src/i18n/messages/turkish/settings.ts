@@ -26,5 +26,8 @@ export const settings = {
             'Tur bitene kadar hareketli zaman çizgisini ve dereceleri gizler. Puanlar değişmez.',
         on: 'Açık',
         off: 'Kapalı',
+        unconfirmedPlan:
+            'Uygulama, mağazanın planını ({{plan}}) onaylamasını bekliyor. Pro’yu korumak için yakında internete bağlan.',
+        openStore: 'Mağazada aç',
     },
 };

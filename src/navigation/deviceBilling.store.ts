@@ -1,0 +1,1 @@
+export { createStoreBilling as createDeviceBilling } from '@/services/billing/storeBilling';
