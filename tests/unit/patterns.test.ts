@@ -1,6 +1,7 @@
 import { isLocked } from '@/core/pro/access';
 import { PATTERN_IDS, patternOf, readPatternId } from '@/core/patterns/patterns';
 import { asSounded } from '@/core/schedule/clickOptions';
+import { looped } from '@/core/schedule/loop';
 import { clicksOf, scheduleBeats } from '@/core/schedule/schedule';
 
 const FRACTIONS = { beat: '', e: '¼', trip: '⅓', and: '½', let: '⅔', a: '¾' };
@@ -39,6 +40,12 @@ it('the patterns have the positions and accents that share codes rely on', () =>
         salsa: '4/4 >1 2 3',
         'cha-cha': '4/4 >1 2 3 4 4½',
     });
+});
+
+it.each([40, 97, 240])('loops a three-bar rhythm at %i BPM in whole rounds and phrases', (bpm) => {
+    const setup = { patternId: '7/4:x,x,x,x,x,x,x|-,x,x,x,x,x,x|X,x,x,x,x,x,x', bpm, bars: 8 };
+    const { bars } = looped(setup, 590_000);
+    expect([bars % 3, bars % 4, (bars * 7 * 60) / bpm < 590]).toEqual([0, 0, true]);
 });
 
 describe('the pulse tick', () => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
@@ -60,31 +60,44 @@ export const PositionsPanel = ({
         <Card title={t('chart.positions')}>
             <Hint>{t('chart.positionsHint')}</Hint>
             {tendencies.map(({ driftMs, spreadMs }, index) => {
-                const { count, subdivision, isAccent } = pattern.notes[index];
+                const { bar, count, subdivision, isAccent } = pattern.notes[index];
+                const before = index > 0 ? pattern.notes[index - 1] : null;
+                // After a rest, a syllable alone would not say which count it belongs to.
+                const name = [
+                    (before?.bar !== bar || before.count !== count) && count,
+                    subdivision !== 'beat' && t(`count.${subdivision}`),
+                ];
                 return (
-                    <View
-                        key={index}
-                        accessible
-                        role="img"
-                        aria-label={t('chart.positionReading', {
-                            note: noteText(i18n, setup, { position: index }),
-                            mean: format.offset(driftMs),
-                            spread: format.ms(spreadMs),
-                        })}
-                        testID="position-row"
-                        style={st.position}
-                    >
-                        <Typography size={isAccent ? 'strong' : 'small'} style={st.positionName}>
-                            {subdivision === 'beat' ? count : t(`count.${subdivision}`)}
-                        </Typography>
-                        <View style={st.lane}>
-                            <Whisker driftMs={driftMs} spreadMs={spreadMs} reachMs={reachMs} />
+                    <Fragment key={index}>
+                        {pattern.bars > 1 && before?.bar !== bar && (
+                            <Hint testID="position-bar">{t('rhythm.bar', { bar: bar + 1 })}</Hint>
+                        )}
+                        <View
+                            accessible
+                            role="img"
+                            aria-label={t('chart.positionReading', {
+                                note: noteText(i18n, setup, { position: index }),
+                                mean: format.offset(driftMs),
+                                spread: format.ms(spreadMs),
+                            })}
+                            testID="position-row"
+                            style={st.position}
+                        >
+                            <Typography
+                                size={isAccent ? 'strong' : 'small'}
+                                style={st.positionName}
+                            >
+                                {name.filter(Boolean).join('\u00A0')}
+                            </Typography>
+                            <View style={st.lane}>
+                                <Whisker driftMs={driftMs} spreadMs={spreadMs} reachMs={reachMs} />
+                            </View>
+                            <Typography size="small" style={st.positionFigures}>
+                                {format.offset(driftMs) +
+                                    (spreadMs === null ? '' : ` ±${roundMs(spreadMs)}`)}
+                            </Typography>
                         </View>
-                        <Typography size="small" style={st.positionFigures}>
-                            {format.offset(driftMs) +
-                                (spreadMs === null ? '' : ` ±${roundMs(spreadMs)}`)}
-                        </Typography>
-                    </View>
+                    </Fragment>
                 );
             })}
         </Card>

@@ -38,7 +38,7 @@ export const useReportStyles = themedSheet((palette) => ({
     code: { maxHeight: 76, flexGrow: 0, borderRadius: CARD_RADIUS, backgroundColor: palette.card },
     codeText: { padding: GAP },
     position: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-    positionName: { minWidth: 28 },
+    positionName: { minWidth: 38 },
     positionFigures: { minWidth: 96, textAlign: 'right', fontVariant: ['tabular-nums'] },
     lane: { flex: 1, height: 18, justifyContent: 'center' },
 }));

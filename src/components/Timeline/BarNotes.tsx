@@ -10,6 +10,7 @@ import { CHART_FONT } from '@/theme/metrics';
 import { usePalette } from '@/theme/paletteContext';
 
 import { dot, upright } from '../charts/marks';
+import { restSigns } from '../patterns/restSigns';
 import { OVERHANG, xInBar, type Geometry } from './geometry';
 import { bracket, capsule } from './shapes';
 
@@ -66,9 +67,12 @@ const Drawing = ({
                 geometry.bracketY,
             ),
         );
+    const restReach = Math.min(0.36 * (base - geometry.plainTop), geometry.tightestStep);
+    const rests = restSigns(pattern, bar, { xOf, y: base - 8 - restReach, reach: restReach });
     const clickedRests = counts
         .filter(({ isRest, quarters }) => isRest && doesClick(quarters))
-        .map(({ quarters }) => dot(xOf(quarters), base - 3, 3));
+        .map(({ quarters }) => dot(xOf(quarters), base - 2, 2));
+    const spoken = counts.filter(({ says }) => typeof says === 'number' || geometry.hasSyllables);
     const barLineX = OVERHANG - barLineGap;
     const textY = countY + fontSize * 0.35;
 
@@ -94,6 +98,17 @@ const Drawing = ({
                     fill={isHollow ? 'none' : colour}
                 />
             ))}
+            {rests !== '' && (
+                <Path
+                    testID="rests"
+                    d={rests}
+                    stroke={palette.secondary}
+                    strokeWidth={2}
+                    strokeLinecap="round"
+                    strokeLinejoin="round"
+                    fill="none"
+                />
+            )}
             {clickedRests.length > 0 && <Path d={clickedRests.join('')} fill={palette.secondary} />}
             <Path d={dot(OVERHANG, countY, fontSize * 0.72)} fill={palette.sand} />
             {isNumbered && (
@@ -107,7 +122,7 @@ const Drawing = ({
                     {bar + 1}
                 </Text>
             )}
-            {counts.map(({ quarters, says, isRest }) => {
+            {spoken.map(({ quarters, says, isRest }) => {
                 const isStressed = typeof says === 'number' && !isRest;
                 const isStrong = isStressed && (says === 1 || pattern.grouping.length === 1);
                 return (
@@ -136,5 +151,5 @@ const Drawing = ({
     );
 };
 
-/** One bar as it is written: its bar line, notes, counts and brackets. A note that does not click is hollow. */
+/** One bar as it is written: its bar line, notes, rests, counts and brackets. A note that does not click is hollow. */
 export const BarNotes = memo(Drawing);

@@ -77,7 +77,7 @@ const Following = ({ schedule, bar, playback, geometry }: FollowerProps): ReactE
 
 const Follower = memo(Following);
 
-/** One bar that stays where it is, with what the pattern is in words. */
+/** One bar that stays where it is, with what the pattern is in words, or which of its bars this is. */
 export const StillBar = ({
     schedule,
     bar = 0,
@@ -86,7 +86,7 @@ export const StillBar = ({
     silence,
 }: StillBarProps): ReactElement => {
     const st = useTimelineStyles();
-    const { format } = useI18n();
+    const { t, format } = useI18n();
     const { pattern, setup } = schedule;
     const patternBar = bar % pattern.bars;
     return (
@@ -94,7 +94,11 @@ export const StillBar = ({
             isStill
             pattern={pattern}
             silence={silence}
-            caption={format.patternFeel(setup.patternId)}
+            caption={
+                pattern.bars > 1
+                    ? t('play.bar', { bar: patternBar + 1, bars: pattern.bars })
+                    : format.patternFeel(setup.patternId)
+            }
         >
             {(geometry) => (
                 <>

@@ -1,5 +1,7 @@
+import { countsOf } from '@/core/patterns/counting';
 import type { Pattern } from '@/core/patterns/patterns';
-import { quartersPerBar, stepsInQuarters } from '@/core/patterns/rhythm';
+import { quartersPerBar } from '@/core/patterns/rhythm';
+import { range } from '@/core/utils/numbers';
 
 /** Room left of the first bar, for the meter and the count-in. */
 export const LEAD_WIDTH = 46;
@@ -12,13 +14,18 @@ const END_MARGIN = 8;
 /** Any wider, and the notes would pass too fast to read at 240 BPM. */
 const WIDEST_SCROLLING_QUARTER = 104;
 const SHADOW_HEIGHT = 20;
+const TRIPLET_WORD_WIDTH = 17;
 
 /** Where a bar's parts are drawn. Heights are from the top. */
 export interface Geometry {
     quarterWidth: number;
     barWidth: number;
-    /** How far ahead of beat 1 its bar line stands: half-way from the note before, at most. */
+    /** How far ahead of beat 1 its bar line stands: half-way from the count before, at most. */
     barLineGap: number;
+    /** The least distance between two things that are counted, be they notes or rests. */
+    tightestStep: number;
+    /** Whether there is room for the syllables between the numbers. */
+    hasSyllables: boolean;
     noteWidth: number;
     markRadius: number;
     fontSize: number;
@@ -71,16 +78,26 @@ export const geometryOf = (
     const quarters = quartersPerBar(pattern);
     const fitted = (width - LEAD_WIDTH - END_MARGIN) / quarters;
     const quarterWidth = isStill ? fitted : Math.min(fitted, WIDEST_SCROLLING_QUARTER);
-    const isDense = Math.min(...stepsInQuarters(pattern)) * quarterWidth < 24;
-    const latestNote = Math.max(...pattern.notes.map((note) => note.quarters));
+    const bars = range(pattern.bars).map((bar) => countsOf(pattern, bar));
+    const stepsToNext = bars.flatMap((counts) =>
+        counts.map((count, index) => (counts.at(index + 1)?.quarters ?? quarters) - count.quarters),
+    );
+    const tightestStep = Math.min(...stepsToNext) * quarterWidth;
+    const isDense = tightestStep < 24;
+    const isCrowded = tightestStep < 12;
+    const hasTriplets = bars.flat().some(({ says }) => says === 'trip' || says === 'let');
+    const latestCount = Math.max(...bars.flat().map((count) => count.quarters));
     const rows = ROWS[isShort ? 'short' : 'tall'];
     const drop = hasShadow ? SHADOW_HEIGHT : 0;
     return {
         quarterWidth,
         barWidth: quarterWidth * quarters,
-        barLineGap: Math.min(14, ((quarters - latestNote) * quarterWidth) / 2),
-        noteWidth: isDense ? 7 : isShort ? 9 : 12,
-        markRadius: isDense ? 5 : isShort ? 6 : 7.5,
+        barLineGap: Math.min(14, ((quarters - latestCount) * quarterWidth) / 2),
+        tightestStep,
+        // A triplet's syllables are words, and the others are letters.
+        hasSyllables: !isCrowded && !(hasTriplets && quarterWidth < 3 * TRIPLET_WORD_WIDTH),
+        noteWidth: isCrowded ? 5.5 : isDense ? 7 : isShort ? 9 : 12,
+        markRadius: isCrowded ? 3.5 : isDense ? 5 : isShort ? 6 : 7.5,
         fontSize: isDense || isShort ? 13 : 16,
         shadowY: rows.tapY,
         tapY: rows.tapY + drop,

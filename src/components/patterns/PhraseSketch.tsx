@@ -8,12 +8,13 @@ import type { RunSetup } from '@/core/schedule/setup';
 
 import { Wrap } from '../ui/containers';
 import { Icon } from '../ui/Icon';
-import { PatternSketch } from './PatternSketch';
+import { BarSketch } from './BarSketch';
 import { usePatternStyles } from './styles';
 
 /** What sounds in a run's first four bars. */
 export const PhraseSketch = ({ setup }: { setup: RunSetup }): ReactElement => {
     const st = usePatternStyles();
+    const pattern = patternOf(setup);
     return (
         <Wrap aria-hidden style={st.phrase}>
             {range(Math.min(setup.bars, PHRASE_BARS)).map((bar) => {
@@ -24,11 +25,11 @@ export const PhraseSketch = ({ setup }: { setup: RunSetup }): ReactElement => {
                         testID="phrase-bar"
                         style={[st.phraseBar, isSilent && st.silentBar]}
                     >
-                        <PatternSketch
-                            patternId={setup.patternId}
+                        <BarSketch
+                            pattern={pattern}
                             bar={bar}
                             width={100}
-                            clicks={isSilent ? [] : barClicks(patternOf(setup), bar, setup.clickOn)}
+                            clicks={isSilent ? [] : barClicks(pattern, bar, setup.clickOn)}
                         />
                         <Icon
                             name={isSilent ? 'volume-mute-outline' : 'volume-medium'}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { PatternId } from '@/core/patterns/patterns';
+import { patternOf, type PatternId } from '@/core/patterns/patterns';
 import { clicksOf, scheduleBeats } from '@/core/schedule/schedule';
 import { usePlayback } from '@/hooks/usePlayback';
 
@@ -14,7 +14,7 @@ export interface Preview {
 
 const PREVIEW_BARS = 2;
 
-/** Plays two bars of a pattern, with no count-in. */
+/** Plays a whole pattern, and at least two bars, with no count-in. */
 export const usePreview = (bpm: number): Preview => {
     const { playback, start, stop } = usePlayback();
     const [latest, setLatest] = useState<PatternId | null>(null);
@@ -23,7 +23,8 @@ export const usePreview = (bpm: number): Preview => {
 
     const toggle = (patternId: PatternId): void => {
         if (patternId === playing) return stop();
-        const schedule = scheduleBeats({ patternId, bpm, bars: PREVIEW_BARS });
+        const bars = Math.max(PREVIEW_BARS, patternOf({ patternId }).bars);
+        const schedule = scheduleBeats({ patternId, bpm, bars });
         setLatest(patternId);
         setFailed(null);
         start({

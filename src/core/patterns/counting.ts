@@ -1,6 +1,5 @@
 import { range, sum } from '../utils/numbers';
-import type { Pattern } from './patterns';
-import { notesInBar, type Subdivision } from './rhythm';
+import { notesInBar, type Rhythm, type Subdivision } from './rhythm';
 
 /** One thing that a musician says while counting a bar. */
 export interface Count {
@@ -15,7 +14,7 @@ export interface Count {
 }
 
 /** A meter with groups starts again from 1 in each: "1 2, 1 2, 1 2 3". Any other groups each beat's notes. */
-export const countsOf = (pattern: Pattern, bar: number): Count[] => {
+export const countsOf = (pattern: Rhythm, bar: number): Count[] => {
     const { meterNum, meterDen, grouping } = pattern;
     const barNotes = notesInBar(pattern, bar);
     const groupStarts = grouping.map((_, group) => sum(grouping.slice(0, group)));

@@ -1,4 +1,5 @@
 import type { Click } from '../audio/clickSounds';
+import { patternOf, type Pattern } from '../patterns/patterns';
 import { isSilentBar, PHRASE_BARS } from './clickOptions';
 import { barAt, clicksOf, COUNT_IN_BEATS, type BeatSchedule } from './schedule';
 import { setupDurationMs, type RunSetup } from './setup';
@@ -8,13 +9,16 @@ const RESTART_MS = 100;
 /** A track's first moments can be faded in. */
 const FIRST_CLICK_MS = 30;
 
-/** As many whole phrases of the setup as fit the time, and at least one. */
-export const looped = (setup: RunSetup, lengthMs: number): RunSetup => ({
-    ...setup,
-    bars:
-        PHRASE_BARS *
-        Math.max(1, Math.floor(lengthMs / setupDurationMs({ ...setup, bars: PHRASE_BARS }))),
-});
+/** After this many bars, the pattern and the phrase of silent bars begin together again. */
+const barsPerRound = ({ bars }: Pattern): number =>
+    PHRASE_BARS % bars === 0 ? PHRASE_BARS : PHRASE_BARS * bars;
+
+/** As many whole rounds of the setup as fit the time, and at least one. */
+export const looped = (setup: RunSetup, lengthMs: number): RunSetup => {
+    const bars = barsPerRound(patternOf(setup));
+    const rounds = Math.floor(lengthMs / setupDurationMs({ ...setup, bars }));
+    return { ...setup, bars: bars * Math.max(1, rounds) };
+};
 
 /** The clicks of a loop from a time on. Beat 1 has a voice of its own, since many patterns accent every beat. */
 export const loopClicks = (schedule: BeatSchedule, fromMs = -Infinity): Click[] =>
@@ -38,7 +42,7 @@ export const resumeAtMs = (schedule: BeatSchedule, nowMs: number, bpm: number): 
     const nextMs =
         clicksOf(schedule).find(({ timeMs }) => timeMs > fromMs)?.timeMs ?? schedule.durationMs;
     const isSilent = isSilentBar(setup, barAt(schedule, fromMs));
-    const roundMs = PHRASE_BARS * pattern.bars * barMs;
+    const roundMs = barsPerRound(pattern) * barMs;
     const passedMs = Math.max(0, Math.floor(nextMs / roundMs + 1e-9)) * roundMs;
     const atNewTempo = (timeMs: number): number => ((timeMs - passedMs) * setup.bpm) / bpm;
     const latestMs = atNewTempo(nextMs) - FIRST_CLICK_MS;

@@ -80,5 +80,6 @@ export const patterns = {
     },
     rhythm: {
         unnamed: 'Ritme in {{meter}}',
+        bar: 'Maat {{bar}}',
     },
 };

@@ -88,5 +88,6 @@ export const patterns = {
     },
     rhythm: {
         unnamed: 'Rhythm in {{meter}}',
+        bar: 'Bar {{bar}}',
     },
 };

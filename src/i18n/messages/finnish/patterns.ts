@@ -80,5 +80,6 @@ export const patterns = {
     },
     rhythm: {
         unnamed: 'Rytmi {{meter}}',
+        bar: 'Tahti {{bar}}',
     },
 };

@@ -81,5 +81,6 @@ export const patterns = {
     },
     rhythm: {
         unnamed: 'Rythme en {{meter}}',
+        bar: 'Mesure {{bar}}',
     },
 };

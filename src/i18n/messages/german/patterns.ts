@@ -80,5 +80,6 @@ export const patterns = {
     },
     rhythm: {
         unnamed: 'Rhythmus im {{meter}}',
+        bar: 'Takt {{bar}}',
     },
 };

@@ -40,7 +40,7 @@ export const patterns = {
         sixteenths: 'Empat not rata per ketuk',
         swing: 'Simbal jazz, aksen di 2 dan 4',
         tresillo: 'Dua panjang, pendek: 3 + 3 + 2',
-        clave: 'Dua birama: tiga not, lalu dua',
+        clave: 'Dua bar: tiga not, lalu dua',
         bossa: 'Clave, not terakhir lebih lambat',
         salsa: 'Cepat, cepat, lambat',
         'cha-cha': 'Satu, dua, tiga, cha-cha',
@@ -79,5 +79,6 @@ export const patterns = {
     },
     rhythm: {
         unnamed: 'Ritme {{meter}}',
+        bar: 'Bar {{bar}}',
     },
 };

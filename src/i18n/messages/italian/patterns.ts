@@ -81,5 +81,6 @@ export const patterns = {
     },
     rhythm: {
         unnamed: 'Ritmo in {{meter}}',
+        bar: 'Battuta {{bar}}',
     },
 };

@@ -79,5 +79,6 @@ export const patterns = {
     },
     rhythm: {
         unnamed: '{{meter}}のリズム',
+        bar: '{{bar}}小節目',
     },
 };

@@ -79,5 +79,6 @@ export const patterns = {
     },
     rhythm: {
         unnamed: '{{meter}} 리듬',
+        bar: '{{bar}}번째 마디',
     },
 };

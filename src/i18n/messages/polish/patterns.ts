@@ -82,5 +82,6 @@ export const patterns = {
     },
     rhythm: {
         unnamed: 'Rytm na {{meter}}',
+        bar: 'Takt {{bar}}',
     },
 };

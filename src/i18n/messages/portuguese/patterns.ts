@@ -81,5 +81,6 @@ export const patterns = {
     },
     rhythm: {
         unnamed: 'Ritmo em {{meter}}',
+        bar: 'Compasso {{bar}}',
     },
 };

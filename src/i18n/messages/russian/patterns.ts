@@ -82,5 +82,6 @@ export const patterns = {
     },
     rhythm: {
         unnamed: 'Ритм на {{meter}}',
+        bar: 'Такт {{bar}}',
     },
 };

@@ -81,5 +81,6 @@ export const patterns = {
     },
     rhythm: {
         unnamed: 'Ritmo en {{meter}}',
+        bar: 'Compás {{bar}}',
     },
 };

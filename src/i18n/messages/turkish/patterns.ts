@@ -80,5 +80,6 @@ export const patterns = {
     },
     rhythm: {
         unnamed: '{{meter}} ritim',
+        bar: '{{bar}}. ölçü',
     },
 };
