@@ -4,6 +4,7 @@ import type {
     NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { RhythmText } from '@/core/patterns/rhythmText';
 import type { RunSetup } from '@/core/schedule/setup';
 
 import type { Run } from '@/core/runs/run';
@@ -23,6 +24,8 @@ export type StackParams = {
     Stats: undefined;
     Challenge: undefined;
     Routines: undefined;
+    /** A rhythm that is not among the player's own is offered for keeping. */
+    RhythmEditor: { rhythmId?: RhythmText };
     RoutineEditor: { routineId?: string };
     /** The name and steps are those that were played, whatever has become of the routine. */
     RoutineSummary: { routineId: string; name: string; runs: Run[]; unplayed: RunSetup[] };

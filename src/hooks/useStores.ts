@@ -26,6 +26,7 @@ export const usePreferences = selectorHook((stores) => stores.preferences);
 export const usePro = selectorHook((stores) => stores.pro);
 export const useProfiles = selectorHook((stores) => stores.profiles);
 export const useProgress = selectorHook((stores) => stores.progress);
+export const useRhythms = selectorHook((stores) => stores.rhythms);
 export const useRoutines = selectorHook((stores) => stores.routines);
 export const useSystemOutput = selectorHook((stores) => stores.output);
 

@@ -1,8 +1,9 @@
 import type { i18n } from 'i18next';
 
 import { asSounded } from '@/core/schedule/clickOptions';
+import type { OwnRhythm } from '@/core/patterns/ownRhythms';
 import { isBuiltIn, patternOf, type PatternId } from '@/core/patterns/patterns';
-import { meterText } from '@/core/patterns/rhythmText';
+import { meterText, signatureText } from '@/core/patterns/rhythmText';
 import type { OutputRoute } from '@/core/calibration/latency';
 import { roundMs } from '@/core/utils/numbers';
 import type { RunSetup } from '@/core/schedule/setup';
@@ -25,6 +26,7 @@ export interface Format {
     tempo: (bpm: number) => string;
     /** "45 s", "1 min 21 s" or "14 h 42 min". */
     duration: (durationMs: number) => string;
+    /** A rhythm that the player has not named goes by its meter. */
     pattern: (id: PatternId) => string;
     /** What the pattern is, in one line. */
     patternFeel: (id: PatternId) => string;
@@ -41,7 +43,10 @@ export interface Format {
     dateTime: (time: Date) => string;
 }
 
-export const createFormat = ({ t, language: locale }: i18n): Format => {
+export const createFormat = (
+    { t, language: locale }: i18n,
+    rhythms: readonly OwnRhythm[] = [],
+): Format => {
     // Dates take the region's form. Figures stand among words, so they keep the language's.
     const [language] = locale.split('-');
     const decimal = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
@@ -73,8 +78,10 @@ export const createFormat = ({ t, language: locale }: i18n): Format => {
     };
     const pattern = (patternId: PatternId): string => {
         if (isBuiltIn(patternId)) return t(`pattern.${patternId}`);
-        const { meterNum, meterDen } = patternOf({ patternId });
-        return t('rhythm.unnamed', { meter: `${meterNum}/${meterDen}` });
+        return (
+            rhythms.find(({ id }) => id === patternId)?.name ??
+            t('rhythm.unnamed', { meter: signatureText(patternOf({ patternId })) })
+        );
     };
     const patternFeel = (patternId: PatternId): string => {
         // No-break spaces keep a grouping such as 2 + 2 + 3 on one line.

@@ -12,6 +12,7 @@ import { Learn } from '@/screens/LearnScreen/Learn';
 import { Paywall } from '@/screens/PaywallScreen/Paywall';
 import { Play } from '@/screens/PlayScreen/Play';
 import { Results } from '@/screens/ResultsScreen/Results';
+import { RhythmEditor } from '@/screens/RhythmEditorScreen/RhythmEditor';
 import { RoutineEditor } from '@/screens/RoutineEditorScreen/RoutineEditor';
 import { Routines } from '@/screens/RoutinesScreen/Routines';
 import { RoutineSummary } from '@/screens/RoutineSummaryScreen/RoutineSummary';
@@ -57,6 +58,7 @@ export const Screens = (): ReactElement => {
                 <Stack.Screen name="Stats" component={Stats} />
                 <Stack.Screen name="Challenge" component={Challenge} />
                 <Stack.Screen name="Routines" component={Routines} />
+                <Stack.Screen name="RhythmEditor" component={RhythmEditor} />
                 <Stack.Screen name="RoutineEditor" component={RoutineEditor} />
                 <Stack.Screen name="RoutineSummary" component={RoutineSummary} />
             </Stack.Navigator>

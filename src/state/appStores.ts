@@ -7,6 +7,7 @@ import {
     type OutputRoute,
 } from '@/core/calibration/latency';
 import type { Input } from '@/core/input/inputs';
+import type { OwnRhythm } from '@/core/patterns/ownRhythms';
 import type { CustomRoutine } from '@/core/routines/routines';
 import type { AdSlot } from '@/services/ads/adSlot';
 import type { Billing } from '@/services/billing/billing';
@@ -50,6 +51,7 @@ export interface AppStores {
     progress: StoreApi<ProgressState>;
     profiles: StoreApi<CollectionState<LatencyProfile>>;
     routines: StoreApi<CollectionState<CustomRoutine>>;
+    rhythms: StoreApi<CollectionState<OwnRhythm>>;
     output: StoreApi<OutputState>;
     pro: StoreApi<ProState>;
     backups: Backups;
@@ -71,6 +73,7 @@ export const createAppStores = (services: Services): AppStores => {
     const progress = createProgressStore(log, health);
     const profiles = createCollectionStore(collections.profiles, health);
     const routines = createCollectionStore(collections.routines, health);
+    const rhythms = createCollectionStore(collections.rhythms, health);
     const output = createOutputStore(services.routes, profiles);
     const pro = createProStore(services.billing, collections.entitlement, health);
 
@@ -81,7 +84,9 @@ export const createAppStores = (services: Services): AppStores => {
 
     const loadOwnData = async (): Promise<void> => {
         await Promise.all(
-            [preferences, progress, profiles, routines].map((store) => store.getState().load()),
+            [preferences, progress, profiles, routines, rhythms].map((store) =>
+                store.getState().load(),
+            ),
         );
     };
     const otherWindows = createOtherWindows(loadOwnData, pro, collections.entitlement);
@@ -93,6 +98,7 @@ export const createAppStores = (services: Services): AppStores => {
         progress,
         profiles,
         routines,
+        rhythms,
         output,
         pro,
         backups: createBackups({

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { PRODUCT_IDS, type Entitlement } from '@/core/pro/access';
 import type { LatencyProfile } from '@/core/calibration/latency';
+import type { OwnRhythm } from '@/core/patterns/ownRhythms';
 import { isoTimeSchema } from '@/core/utils/parsing';
 import { STEP_LIMITS, type CustomRoutine } from '@/core/routines/routines';
 import { setupSchema } from '@/core/schedule/setup';
@@ -12,6 +13,7 @@ import type { StoredFormat } from './envelope';
 import type { KeyValueStore } from './keyValue';
 import { PREFERENCES_FORMAT, rejoinPreferences, type Preferences } from './preferencesFormat';
 import { createProfileCollection } from './profileCollection';
+import { RHYTHM_FORMAT } from './rhythmFormat';
 import { knownItems } from './unknownValues';
 
 /** The id in a collection that holds a single item. */
@@ -50,6 +52,7 @@ export interface Collections {
     preferences: Collection<Preferences>;
     profiles: Collection<LatencyProfile>;
     routines: Collection<CustomRoutine>;
+    rhythms: Collection<OwnRhythm>;
     entitlement: Collection<Entitlement>;
 }
 
@@ -57,6 +60,7 @@ export const createCollections = (store: KeyValueStore): Collections => ({
     preferences: createCollection(store, 'settings', PREFERENCES_FORMAT, rejoinPreferences),
     profiles: createProfileCollection(store),
     routines: createCollection(store, 'routine', ROUTINE_FORMAT),
+    rhythms: createCollection(store, 'rhythm', RHYTHM_FORMAT),
     entitlement: createCollection(store, 'entitlement', ENTITLEMENT_FORMAT),
 });
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { isShown, openApp, press, text, view } from '../helpers/app';
+import { isShown, openApp, press, text, texts, view } from '../helpers/app';
 
 it('plays two bars of a locked pattern at the chosen tempo, and chooses nothing', async () => {
     const app = await openApp({ preferences: { bpm: 120 } });
@@ -44,4 +44,22 @@ it('says what BPM counts, and in x/8 the rate of the eighths too', async () => {
     expect(text('tempo-unit')).toContain('♪ Eighth notes: 180 a minute');
     await press('start-run');
     expect(text('note-rates')).toBe('♩ = 90 BPM · ♪ = 180');
+});
+
+it('groups the patterns, and keeps a grouping on one line', async () => {
+    await openApp();
+    await press('pattern-picker');
+    expect(texts('group-title')).toEqual([
+        'Grooves',
+        'Subdivisions',
+        'Latin and dance',
+        'Odd meters',
+        'Your rhythms',
+    ]);
+    expect(text('pattern-9-8')).toContain('2 + 2 + 2 + 3'.replaceAll(' ', '\u00A0'));
+    await press('pattern-clave');
+    expect([text('pattern-picker'), isShown('paywall')]).toEqual([
+        expect.stringContaining('Son Clave'),
+        false,
+    ]);
 });

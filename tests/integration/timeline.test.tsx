@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { patternOf } from '@/core/patterns/patterns';
 
-import { isShown, openApp, press, text, texts } from '../helpers/app';
+import { openApp, press, text, texts } from '../helpers/app';
 
 const HIDDEN = { includeHiddenElements: true };
 const firstBar = () => within(screen.getAllByTestId('timeline-bar')[0]);
@@ -39,9 +39,15 @@ it('draws each bar of a two-bar pattern as it comes in Learn', async () => {
 it('names each position of a two-bar pattern by its bar and count', async () => {
     const app = await openApp({ preferences: { patternId: 'bossa', bpm: 240, bars: 4 } });
     await app.playRun(5);
-    if (!isShown('position-row')) await press('result-details');
+    await press('result-detail');
     expect(texts(/^position-(bar|row)$/).map((row) => row.replace(/\+5.*/, ''))).toEqual([
-        'Bar 1', '1', '2\u00A0&', '4', 'Bar 2', '2', '3\u00A0&',
+        'Bar 1',
+        '1',
+        '2\u00A0&',
+        '4',
+        'Bar 2',
+        '2',
+        '3\u00A0&',
     ]);
 });
 

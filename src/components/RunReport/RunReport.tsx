@@ -7,6 +7,7 @@ import { useI18n } from '@/hooks/useI18n';
 import type { FinishedRun } from '@/state/progress';
 
 import { ScrollTarget } from '../layout/ScrollTarget';
+import { KeepRhythmButton } from '../patterns/KeepRhythmButton';
 import { Card, Wrap } from '../ui/containers';
 import { Figure } from '../ui/Figure';
 import { PillButton } from '../ui/PillButton';
@@ -66,6 +67,7 @@ export const RunReport = ({
             {advice}
             {reading.gaps.length > 0 && <InnerClockPanel analysis={analysis} />}
             {shadowScore && <Comparison score={score} theirs={shadowScore} />}
+            {shadow && <KeepRhythmButton patternId={run.patternId} />}
             {fold && (
                 <ScrollTarget request={isOpen ? 1 : 0}>
                     <Wrap>

@@ -6,6 +6,8 @@ import { patternOf } from '@/core/patterns/patterns';
 import { beatCount, type RunSetup } from '@/core/schedule/setup';
 import type { I18n } from '@/hooks/useI18n';
 
+import { countName } from '../patterns/countName';
+
 const GROUP_KEYS = {
     e: 'note.everyE',
     and: 'note.everyAnd',
@@ -17,10 +19,8 @@ const GROUP_KEYS = {
 
 /** Where one of the pattern's notes falls in its own bar. */
 export const countText = ({ t }: I18n, setup: RunSetup, position: number): string => {
-    const { notes, meterDen } = patternOf(setup);
-    const { count, subdivision } = notes[position];
-    const isEighth = meterDen === 8 && subdivision === 'beat';
-    return t(isEighth ? 'note.eighth' : `note.${subdivision}`, { number: count });
+    const pattern = patternOf(setup);
+    return countName(t, pattern, pattern.notes[position]);
 };
 
 export const noteText = (i18n: I18n, setup: RunSetup, note: NoteName): string => {

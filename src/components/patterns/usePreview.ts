@@ -9,7 +9,6 @@ export interface Preview {
     /** The pattern whose sound did not start. */
     failed: PatternId | null;
     toggle: (patternId: PatternId) => void;
-    stop: () => void;
 }
 
 const PREVIEW_BARS = 2;
@@ -33,5 +32,5 @@ export const usePreview = (bpm: number): Preview => {
             onAbandon: (cause) => setFailed(cause === 'noAudio' ? patternId : null),
         });
     };
-    return { playing, failed, toggle, stop };
+    return { playing, failed, toggle };
 };

@@ -13,7 +13,8 @@ const SUBDIVISIONS = { 0: 'beat', 3: 'e', 4: 'trip', 6: 'and', 8: 'let', 9: 'a' 
 /** As English-speaking musicians count: "1 e and a", and "1 trip let". */
 export type Subdivision = (typeof SUBDIVISIONS)[keyof typeof SUBDIVISIONS];
 
-const subdivisionAt = (cell: number, cells: number): Subdivision =>
+/** What is said on a cell, from 0, of a count that is split into `cells`. */
+export const subdivisionAt = (cell: number, cells: number): Subdivision =>
     SUBDIVISIONS[((12 * cell) / cells) as keyof typeof SUBDIVISIONS];
 
 /** A note as it is written. The last sixteenth of 4/4 is the "a" of count 4. */

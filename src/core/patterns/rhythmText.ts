@@ -4,7 +4,7 @@ import { cellsOf, readRhythm, type Meter, type Rhythm } from './rhythm';
 /** A rhythm written out, such as `4/4:X,-x,-,x|-,x,x,-`. See docs/share-codes.md. */
 export type RhythmText = `${string}:${string}`;
 
-export const MAX_RHYTHM_BARS = 4;
+export const RHYTHM_BAR_LIMITS = { min: 1, max: 4 };
 
 /** By the meter's lower number: how many counts a bar has, and into how many cells a count is split. */
 export const METER_LIMITS = {
@@ -17,15 +17,33 @@ const MAX_TEXT_LENGTH = 200;
 
 const TEXT_FORM = /^(\d\/4|[23](?:\+[23])*\/8):([xX,|-]+)$/;
 
-/** "4/4", or with its groups "2+2+3/8". */
-export const meterText = ({ meterNum, meterDen, grouping }: Meter): string =>
-    `${meterDen === 8 ? grouping.join('+') : meterNum}/${meterDen}`;
+/** "4/4" or "7/8". */
+export const signatureText = ({ meterNum, meterDen }: Meter): string => `${meterNum}/${meterDen}`;
+
+/** Eighths come with their groups: "2+2+3/8". */
+export const meterText = (meter: Meter): string =>
+    meter.meterDen === 8 ? `${meter.grouping.join('+')}/8` : signatureText(meter);
 
 export const meterOf = (grouping: readonly number[], meterDen: Meter['meterDen']): Meter => ({
     meterNum: sum(grouping),
     meterDen,
     grouping,
 });
+
+/** Every way to make up a number of eighths from groups of 2 and 3, the commonest first. */
+export const groupingsOf = (eighths: number): number[][] => {
+    if (eighths <= 0) return eighths === 0 ? [[]] : [];
+    return (eighths % 3 === 0 ? [3, 2] : [2, 3]).flatMap((first) =>
+        groupingsOf(eighths - first).map((rest) => [first, ...rest]),
+    );
+};
+
+/** Every meter that a rhythm can have, each in its commonest grouping. */
+export const METERS: readonly Meter[] = ([4, 8] as const).flatMap((meterDen) =>
+    range(METER_LIMITS[meterDen].max + 1)
+        .slice(METER_LIMITS[meterDen].min)
+        .map((counts) => meterOf(meterDen === 8 ? groupingsOf(counts)[0] : [counts], meterDen)),
+);
 
 /** Null where the text is malformed or past a limit. */
 export const parseRhythm = (text: string): Rhythm | null => {
@@ -38,7 +56,7 @@ export const parseRhythm = (text: string): Rhythm | null => {
     const isValid =
         meter.meterNum >= limits.min &&
         meter.meterNum <= limits.max &&
-        bars.length <= MAX_RHYTHM_BARS &&
+        bars.length <= RHYTHM_BAR_LIMITS.max &&
         bars.every((counts) => counts.length === meter.meterNum) &&
         bars.flat().every(({ length }) => length >= 1 && length <= limits.cells) &&
         /x/i.test(bars[0].join());

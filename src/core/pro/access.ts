@@ -1,4 +1,4 @@
-import { patternOf } from '../patterns/patterns';
+import { isBuiltIn, patternOf } from '../patterns/patterns';
 import type { RunSetup } from '../schedule/setup';
 
 export const PRODUCT_IDS = ['monthly', 'yearly', 'lifetime'] as const;
@@ -47,6 +47,10 @@ export const grantsPro = (entitlement: Entitlement | null, nowMs: number): boole
 
 /** Anything that can be locked: a feature, a routine, or something played in a pattern. */
 export type Lockable = 'editor' | 'fullStats' | { pro: boolean } | Pick<RunSetup, 'patternId'>;
+
+/** A player's own rhythm is locked as routines are, though the same notes may play free from a code. */
+export const asChoice = (choice: Pick<RunSetup, 'patternId'>): Lockable =>
+    isBuiltIn(choice.patternId) ? choice : 'editor';
 
 /** The one rule for what a free user cannot open. */
 export const isLocked = (item: Lockable, hasPro: boolean): boolean => {

@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { KeepRhythmButton } from '@/components/patterns/KeepRhythmButton';
+import { PatternSketch } from '@/components/patterns/PatternSketch';
 import { Typography, Hint } from '@/components/ui/Typography';
 import { Field } from '@/components/ui/Field';
 import { Card, Row, Wrap } from '@/components/ui/containers';
@@ -36,6 +38,8 @@ const Preview = ({ shadow }: { shadow: Shadow }): ReactElement => {
                     {grade}
                 </Typography>
             </Row>
+            <PatternSketch patternId={shadow.patternId} width={160} />
+            <KeepRhythmButton patternId={shadow.patternId} />
             {useLocks().isLocked(shadow) && (
                 <Typography size="small">{t('challenge.needsPro')}</Typography>
             )}

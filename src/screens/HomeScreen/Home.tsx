@@ -6,6 +6,7 @@ import { InputPicker } from '@/components/input/InputPicker';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { OutputRow } from '@/components/output/OutputRow';
 import { ClickOptionsPicker } from '@/components/patterns/ClickOptionsPicker';
+import { CrowdedNotes } from '@/components/patterns/CrowdedNotes';
 import { PatternPicker } from '@/components/patterns/PatternPicker';
 import { PracticeFigures } from '@/components/PracticeFigures';
 import { RunLengthChips } from '@/components/tempo/RunLengthChips';
@@ -50,8 +51,10 @@ export const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
                         chosen={setup.patternId}
                         onChoose={(chosen) => changeSetup({ patternId: chosen })}
                         bpm={setup.bpm}
+                        hasEditor
                         testID="pattern-picker"
                     />
+                    <CrowdedNotes patternId={setup.patternId} bpm={setup.bpm} />
                     <ClickOptionsPicker
                         setup={setup}
                         onChange={changeSetup}

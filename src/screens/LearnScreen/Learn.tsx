@@ -10,6 +10,7 @@ import { noteRates } from '@/components/tempo/noteRates';
 import { TempoStepper } from '@/components/tempo/TempoStepper';
 import { PillButton } from '@/components/ui/PillButton';
 import { Hint, Typography } from '@/components/ui/Typography';
+import { asChoice } from '@/core/pro/access';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
 import { useIsDrawable } from '@/hooks/useIsDrawable';
@@ -31,7 +32,7 @@ export const Learn = ({ navigation }: ScreenProps<'Learn'>): ReactElement | null
     const isDrawable = useIsDrawable();
     const setup = usePreferences((state) => state.setup);
     // A browser's Forward button can reopen this screen after Pro has lapsed.
-    const { loop, cause, start, pause } = useLearnSession(setup, !isLocked(setup));
+    const { loop, cause, start, pause } = useLearnSession(setup, !isLocked(asChoice(setup)));
     useKey('Escape', pause);
 
     const title = format.pattern(setup.patternId);
@@ -41,7 +42,7 @@ export const Learn = ({ navigation }: ScreenProps<'Learn'>): ReactElement | null
             label={t('common.start')}
             testID="learn-start"
             onPress={() =>
-                unlessLocked(setup, () => {
+                unlessLocked(asChoice(setup), () => {
                     pause();
                     navigation.replace('Play', { setup });
                 })
@@ -65,7 +66,7 @@ export const Learn = ({ navigation }: ScreenProps<'Learn'>): ReactElement | null
                         : { heading, testID: 'learn-stopped', continueTestID: 'learn-continue' }
                 }
                 leave={startButton()}
-                onResume={() => unlessLocked(setup, () => start(setup))}
+                onResume={() => unlessLocked(asChoice(setup), () => start(setup))}
             />
         );
     }

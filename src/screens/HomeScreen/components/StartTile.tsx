@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
+import { asChoice } from '@/core/pro/access';
 import { asSounded } from '@/core/schedule/clickOptions';
 import { hasOptions } from '@/core/schedule/setup';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -20,13 +21,14 @@ export const StartTile = (): ReactElement => {
     const navigation = useAppNavigation();
     const { isLocked, unlessLocked } = useLocks();
     const [setup] = usePreference('setup');
+    const lock = asChoice(setup);
     return (
         <View style={st.actions}>
             <Touchable
                 testID="open-learn"
                 style={st.learnTile}
                 contentStyle={st.learnContent}
-                onPress={() => unlessLocked(setup, () => navigation.navigate('Learn'))}
+                onPress={() => unlessLocked(lock, () => navigation.navigate('Learn'))}
             >
                 <Icon name="ear-outline" tone="accent" />
                 <Typography size="strong">{t('learn.title')}</Typography>
@@ -35,7 +37,7 @@ export const StartTile = (): ReactElement => {
                 testID="start-run"
                 style={st.startTile}
                 contentStyle={st.startContent}
-                onPress={() => unlessLocked(setup, () => navigation.navigate('Play', { setup }))}
+                onPress={() => unlessLocked(lock, () => navigation.navigate('Play', { setup }))}
             >
                 <View style={st.wordmark}>
                     <Typography size="title" tone="ink">
@@ -48,7 +50,7 @@ export const StartTile = (): ReactElement => {
                         {format.length(setup)}
                     </Typography>
                 </View>
-                <Icon name={isLocked(setup) ? 'lock-closed' : 'play-circle'} tone="ink" size={40} />
+                <Icon name={isLocked(lock) ? 'lock-closed' : 'play-circle'} tone="ink" size={40} />
             </Touchable>
         </View>
     );
