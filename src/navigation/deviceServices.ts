@@ -3,7 +3,7 @@ import { getRandomBytes } from 'expo-crypto';
 import { v4 } from 'uuid';
 
 import { createLocalAds } from '@/services/ads/localAds';
-import { playWithExpoAudio } from '@/services/clock/expoPlayer';
+import { openTrackOutput } from '@/services/clock/trackOutput';
 import { createTrackClock } from '@/services/clock/trackClock';
 import { createSystemMidi } from '@/services/input/midiSource';
 import { createTouchSource } from '@/services/input/touchSource';
@@ -16,7 +16,7 @@ import { createDeviceBilling } from './deviceBilling';
 
 export const createDeviceServices = (routes = createSystemRoute()): Services => ({
     storage: AsyncStorage,
-    createClock: () => createTrackClock(playWithExpoAudio),
+    createClock: () => createTrackClock(openTrackOutput),
     routes,
     touch: createTouchSource(),
     microphone: createMicrophone(

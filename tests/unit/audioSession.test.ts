@@ -77,11 +77,11 @@ describe.each(['ios', 'android'])('on %s', (os) => {
             },
         }));
         ({ holdAudioSession } = require('@/services/clock/audioSession'));
-        const { playWithExpoAudio } = require('@/services/clock/expoPlayer');
+        const { openTrackOutput } = require('@/services/clock/trackOutput');
         const { createTrackClock } = require('@/services/clock/trackClock');
         const { startPlayback } = require('@/services/playback');
         play = async (options) => {
-            const playback = startPlayback(createTrackClock(playWithExpoAudio), phone.routes, {
+            const playback = startPlayback(createTrackClock(openTrackOutput), phone.routes, {
                 clicks: [{ timeMs: 0, accent: 'plain' }],
                 endMs: 20_000,
                 sound: 'wood',

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { renderTrack } from '@/core/audio/clickTrack';
 
-import { startPlayer, type StartedPlayer } from './startPlayer';
+import { startAudio, type StartedAudio } from './startAudio';
 import { storeTrack } from './trackFile';
 
 /** iOS refuses while the output winds down, and other apps' music should not blip between previews. */
@@ -13,7 +13,7 @@ let holds = 0;
 let isModeSet = false;
 let isActive = false;
 let giveBackTimer: ReturnType<typeof setTimeout> | undefined;
-let silence: StartedPlayer | undefined;
+let silence: StartedAudio | undefined;
 
 const giveBack = (): void => {
     isActive = false;
@@ -38,12 +38,12 @@ export const holdAudioSession = (): (() => void) => {
     };
 };
 
-/** On Android expo-audio gives up the audio focus whenever none of its players is playing. */
+/** On Android expo-audio gives up the audio focus whenever it is playing nothing. */
 const loopSilence = (): void => {
     // Another app's music may have paused it.
-    if (silence) return silence.player.play();
+    if (silence) return silence.audio.play();
     const pieces = renderTrack({ clicks: [], lengthMs: 1000, sound: 'wood', sampleRate: 8000 });
-    silence = startPlayer(storeTrack(pieces, 'silence'), { loop: true });
+    silence = startAudio(storeTrack(pieces, 'silence'), { loop: true });
 };
 
 /** Once before the first playback, and again as the microphone opens and closes. */

@@ -1,42 +1,42 @@
 import type { Click } from '@/core/audio/clickSounds';
 import { renderTrack, type TrackPiece } from '@/core/audio/clickTrack';
-import { createTimeMap, type TimeMap, type TimeMapOptions } from '@/core/audio/timeMap';
+import { createTimeMap, type PositionTraits, type TimeMap } from '@/core/audio/timeMap';
 import { eventNow, type TrackTime } from '@/core/utils/time';
 
 import type { Clock, ClockFault, ClockStart } from './clock';
 import { watchForTimerBlur } from './timerBlur';
 
-export interface TrackPlayer {
+export interface PlayingTrack {
     positionMs: () => TrackTime;
-    /** Silences the player and frees its track. */
+    /** Silences it and frees its file. */
     release: () => void;
 }
 
 /** The sound output, held for one playback. */
-export interface TrackOutput extends Pick<TimeMapOptions, 'stampEveryMs'> {
-    /** Starts playing a WAV file. `onHalt` is called whenever the player is found not to be playing. */
-    play: (pieces: TrackPiece[], onHalt: () => void) => TrackPlayer;
+export interface TrackOutput extends PositionTraits {
+    /** Starts playing a WAV file. `onHalt` is called whenever the sound is found to have stopped. */
+    play: (pieces: TrackPiece[], onHalt: () => void) => PlayingTrack;
     close: () => void;
 }
 
 const POLL_MS = 45;
-/** Catches a coarse position soon after it moves, and gathers readings when time is short. */
+/** Catches a coarse position soon after it moves, and gathers polls when time is short. */
 const QUICK_POLL_MS = 4;
 const START_TIMEOUT_MS = 4000;
-/** Keeps the position running while the last readings are taken. */
+/** Keeps the position running while the last polls are taken. */
 const TAIL_MS = 2000;
-/** Players come to rest a little short of the track's length. */
+/** Outputs come to rest a little short of the track's length. */
 const END_SLACK_MS = 50;
 
 /**
- * A clock that renders every click into one track and reads the time from the player's position, so
+ * A clock that renders every click into one track and reads the time from the output's position, so
  * that no JavaScript stall can move a click.
  */
 export const createTrackClock = (openOutput: () => Promise<TrackOutput>): Clock => {
     const clicks: Click[] = [];
     let timeMap: TimeMap | undefined;
     let output: TrackOutput | undefined;
-    let player: TrackPlayer | undefined;
+    let track: PlayingTrack | undefined;
     let pollTimer: ReturnType<typeof setTimeout> | undefined;
     let startTimer: ReturnType<typeof setTimeout> | undefined;
     let stopWatchingTimer: (() => void) | undefined;
@@ -51,8 +51,8 @@ export const createTrackClock = (openOutput: () => Promise<TrackOutput>): Clock 
         clearTimeout(pollTimer);
         clearTimeout(startTimer);
         stopWatchingTimer?.();
-        player?.release();
-        player = undefined;
+        track?.release();
+        track = undefined;
         output?.close();
     };
 
@@ -81,6 +81,7 @@ export const createTrackClock = (openOutput: () => Promise<TrackOutput>): Clock 
         const map = (timeMap = createTimeMap({
             isMeasured,
             stampEveryMs: output?.stampEveryMs ?? null,
+            correctionFrom: output?.correctionFrom,
         }));
 
         const finish = (fault: ClockFault | null): void => {
@@ -93,8 +94,8 @@ export const createTrackClock = (openOutput: () => Promise<TrackOutput>): Clock 
         const isPlayedOut = (positionMs: number): boolean => positionMs >= lengthMs - END_SLACK_MS;
 
         const poll = (): void => {
-            if (!player) return;
-            const positionMs = player.positionMs();
+            if (!track) return;
+            const positionMs = track.positionMs();
             if (isPlayedOut(positionMs)) return finish(null);
             const fault = map.add(positionMs, eventNow());
             if (fault) return finish(fault);
@@ -103,24 +104,24 @@ export const createTrackClock = (openOutput: () => Promise<TrackOutput>): Clock 
             const isOver = positionMs >= endMs;
             if (isOver && (!isMeasured || map.hasChecked(scoredTimesMs[scoredTimesMs.length - 1])))
                 return finish(null);
-            // The jitter keeps the readings out of step with the player's own refresh.
+            // The jitter keeps the polls out of step with the output's own refresh.
             pollTimer = setTimeout(
                 poll,
-                (isOver || map.needsQuickReadings() ? QUICK_POLL_MS : POLL_MS) *
+                (isOver || map.needsQuickPolls() ? QUICK_POLL_MS : POLL_MS) *
                     (0.5 + Math.random()),
             );
         };
 
         const onHalt = (): void => {
-            if (player && now() !== null)
-                finish(isPlayedOut(player.positionMs()) ? null : 'interrupted');
+            if (track && now() !== null)
+                finish(isPlayedOut(track.positionMs()) ? null : 'interrupted');
         };
 
-        // A refused play() raises nothing on Android or through expo-audio on the web.
+        // A refused play() raises nothing on Android, and a browser may hold it back.
         startTimer = setTimeout(() => finish('noAudio'), START_TIMEOUT_MS);
         if (isMeasured) stopWatchingTimer = watchForTimerBlur(() => finish('blurredTimer'));
         try {
-            player = output?.play(renderTrack({ clicks, lengthMs, sound, sampleRate }), onHalt);
+            track = output?.play(renderTrack({ clicks, lengthMs, sound, sampleRate }), onHalt);
         } catch {
             return finish('noAudio');
         }
@@ -134,7 +135,7 @@ export const createTrackClock = (openOutput: () => Promise<TrackOutput>): Clock 
         stop,
         now,
         timeOfEvent,
-        // The player's position already allows for the output delay that the system knows.
+        // The output's position already allows for the output delay that the system knows.
         outputLatencyMs: () => 0,
         errorMs: () => timeMap?.errorMs() ?? null,
     };

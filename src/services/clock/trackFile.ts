@@ -7,6 +7,26 @@ export interface StoredTrack {
     release: () => void;
 }
 
+/** Each write blocks JavaScript for a call into native code, and a long track has thousands of pieces. */
+const BLOCK_BYTES = 2 ** 20;
+
+/** Gives `write` the pieces' bytes in whole blocks, and then the rest. It may not keep a block. */
+const writeInBlocks = (pieces: TrackPiece[], write: (block: Uint8Array) => void): void => {
+    const block = new Uint8Array(BLOCK_BYTES);
+    let filled = 0;
+    for (let piece of pieces) {
+        while (filled + piece.length > BLOCK_BYTES) {
+            block.set(piece.subarray(0, BLOCK_BYTES - filled), filled);
+            piece = piece.subarray(BLOCK_BYTES - filled);
+            write(block);
+            filled = 0;
+        }
+        block.set(piece, filled);
+        filled += piece.length;
+    }
+    write(block.slice(0, filled));
+};
+
 /** Which write each file holds. */
 const latestWrites = new Map<string, symbol>();
 
@@ -18,7 +38,7 @@ export const storeTrack = (pieces: TrackPiece[], name = 'click-track'): StoredTr
     file.create({ overwrite: true });
     const handle = file.open(FileMode.WriteOnly);
     try {
-        for (const piece of pieces) handle.writeBytes(piece);
+        writeInBlocks(pieces, (block) => handle.writeBytes(block));
     } finally {
         handle.close();
     }

@@ -1,0 +1,2 @@
+/** A page has no audio session to hold: the browser decides what else may sound. */
+export const holdAudioSession = (): (() => void) => () => undefined;
