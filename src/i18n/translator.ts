@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, and i18next would fall back to English rules without a word.
-import 'intl-pluralrules';
+import './pluralRules';
 
 import { createInstance, type i18n } from 'i18next';
 

@@ -1,7 +1,6 @@
 import { DaysOne_400Regular } from '@expo-google-fonts/days-one';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { hide } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
@@ -46,10 +45,6 @@ export const useStartUp = (stores: AppStores): boolean => {
         () => askBeforeLeaving(() => stores.progress.getState().unsaved.length > 0),
         [stores],
     );
-
-    useEffect(() => {
-        if (isReady) hide();
-    }, [isReady]);
 
     return isReady;
 };

@@ -9,6 +9,8 @@ export interface StorageHealth extends Trouble {
     isUnreadableDismissed: boolean;
     /** A routine, a calibration or an import could not be written. */
     didWriteFail: boolean;
+    /** The page is offline and has no copy of the language, or a newer release has replaced that copy. */
+    didLanguageFail: boolean;
     dismissUnreadable: () => void;
     dismissWriteFailure: () => void;
 }
@@ -22,6 +24,7 @@ export const createHealthStore = (): HealthStore =>
         hasNewer: false,
         isUnreadableDismissed: false,
         didWriteFail: false,
+        didLanguageFail: false,
         dismissUnreadable: () => set({ isUnreadableDismissed: true }),
         dismissWriteFailure: () => set({ didWriteFail: false }),
     }));

@@ -6,3 +6,6 @@ export const EMBLEM = {
 };
 
 export const WORDMARK = 'Rhythm Trainer';
+
+/** The element of the web build's page that shows the logo until the app has loaded. */
+export const SPLASH_ID = 'splash';

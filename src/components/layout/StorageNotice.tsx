@@ -104,6 +104,14 @@ export const StorageNotice = (): ReactElement => {
                     onPress={() => void load()}
                 />
             )}
+            {health.didLanguageFail && (
+                <Notice
+                    testID="language-failed"
+                    message={t('storage.languageFailed')}
+                    label={t('storage.reload')}
+                    onPress={() => void reloadAppAsync()}
+                />
+            )}
             {showsUnreadable && health.hasNewer && (
                 <Notice
                     testID="newer-data"

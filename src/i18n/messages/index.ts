@@ -31,3 +31,6 @@ export const MESSAGES: Record<Language, Messages> = {
     ko: korean,
     fi: finnish,
 };
+
+/** A phone has them all. A page loads each language when it is first used. */
+export const loadMessages: (language: Language) => Promise<void> = () => Promise.resolve();

@@ -107,8 +107,7 @@ export const createTrackClock = (openOutput: () => Promise<TrackOutput>): Clock 
             // The jitter keeps the polls out of step with the output's own refresh.
             pollTimer = setTimeout(
                 poll,
-                (isOver || map.needsQuickPolls() ? QUICK_POLL_MS : POLL_MS) *
-                    (0.5 + Math.random()),
+                (isOver || map.needsQuickPolls() ? QUICK_POLL_MS : POLL_MS) * (0.5 + Math.random()),
             );
         };
 

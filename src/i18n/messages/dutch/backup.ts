@@ -61,5 +61,6 @@ export const backup = {
             'Sommige opgeslagen gegevens zijn beschadigd of komen uit een nieuwere versie. Ze worden apart bewaard en de rest is geladen.',
         newer: 'Een nieuwere versie van de app heeft een deel van je gegevens opgeslagen. Herlaad de app of werk hem bij om ze te gebruiken. Tot die tijd worden wijzigingen eraan niet opgeslagen.',
         reload: 'Herladen',
+        languageFailed: 'Je taal kon niet worden geladen. Herlaad de app als je online bent.',
     },
 };

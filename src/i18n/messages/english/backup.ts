@@ -60,5 +60,6 @@ export const backup = {
             'Some saved data is damaged or comes from a newer version. It is kept aside, and the rest has loaded.',
         newer: 'A newer version of the app has saved some of your data. Reload or update the app to use it. Until then, changes to it are not saved.',
         reload: 'Reload',
+        languageFailed: 'Your language could not be loaded. Reload the app while online.',
     },
 };

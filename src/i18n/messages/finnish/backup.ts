@@ -59,5 +59,6 @@ export const backup = {
             'Osa tallennetuista tiedoista on vioittunut tai peräisin uudemmasta versiosta. Ne säilytetään erillään, ja loput on ladattu.',
         newer: 'Sovelluksen uudempi versio on tallentanut osan tiedoistasi. Lataa sovellus uudelleen tai päivitä se käyttääksesi niitä. Siihen asti niiden muutoksia ei tallenneta.',
         reload: 'Lataa uudelleen',
+        languageFailed: 'Kieltäsi ei voitu ladata. Lataa sovellus uudelleen, kun yhteys toimii.',
     },
 };

@@ -66,5 +66,6 @@ export const backup = {
             'Certaines données enregistrées sont endommagées ou viennent d’une version plus récente. Elles sont conservées à part, et le reste est chargé.',
         newer: 'Une version plus récente de l’app a enregistré certaines de tes données. Recharge l’app ou mets-la à jour pour les utiliser. D’ici là, leurs modifications ne sont pas enregistrées.',
         reload: 'Recharger',
+        languageFailed: 'Ta langue n’a pas pu être chargée. Recharge l’app une fois en ligne.',
     },
 };

@@ -64,5 +64,7 @@ export const backup = {
             'Einige gespeicherte Daten sind beschädigt oder stammen aus einer neueren Version. Sie werden getrennt aufbewahrt, der Rest wurde geladen.',
         newer: 'Eine neuere Version der App hat einige deiner Daten gespeichert. Lade die App neu oder aktualisiere sie, um sie zu nutzen. Bis dahin werden Änderungen daran nicht gespeichert.',
         reload: 'Neu laden',
+        languageFailed:
+            'Deine Sprache konnte nicht geladen werden. Lade die App neu, wenn du online bist.',
     },
 };

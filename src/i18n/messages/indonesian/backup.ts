@@ -55,5 +55,6 @@ export const backup = {
             'Sebagian data rusak atau berasal dari versi yang lebih baru. Data itu disimpan terpisah dan sisanya sudah dimuat.',
         newer: 'Versi aplikasi yang lebih baru telah menyimpan sebagian datamu. Muat ulang atau perbarui aplikasi untuk memakainya. Sebelum itu, perubahannya tidak disimpan.',
         reload: 'Muat ulang',
+        languageFailed: 'Bahasamu tidak dapat dimuat. Muat ulang aplikasi saat online.',
     },
 };

@@ -60,5 +60,7 @@ export const backup = {
             'Alcuni dati salvati sono danneggiati o provengono da una versione più recente. Sono conservati a parte e il resto è stato caricato.',
         newer: 'Una versione più recente dell’app ha salvato alcuni dei tuoi dati. Ricarica o aggiorna l’app per usarli. Fino ad allora le loro modifiche non vengono salvate.',
         reload: 'Ricarica',
+        languageFailed:
+            'Non è stato possibile caricare la tua lingua. Ricarica l’app quando sei online.',
     },
 };

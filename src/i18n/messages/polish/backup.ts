@@ -64,5 +64,7 @@ export const backup = {
             'Część zapisanych danych jest uszkodzona lub pochodzi z nowszej wersji. Zachowano je osobno, a resztę wczytano.',
         newer: 'Nowsza wersja aplikacji zapisała część Twoich danych. Wczytaj aplikację ponownie lub ją zaktualizuj, aby z nich korzystać. Do tego czasu zmiany w nich nie są zapisywane.',
         reload: 'Wczytaj ponownie',
+        languageFailed:
+            'Nie udało się wczytać Twojego języka. Wczytaj aplikację ponownie, gdy będziesz online.',
     },
 };

@@ -62,5 +62,7 @@ export const backup = {
             'Alguns dados salvos estão danificados ou são de uma versão mais recente. Foram guardados à parte e o resto foi carregado.',
         newer: 'Uma versão mais recente do app salvou alguns dos seus dados. Recarregue ou atualize o app para usá-los. Até lá, as alterações neles não são salvas.',
         reload: 'Recarregar',
+        languageFailed:
+            'Não foi possível carregar o seu idioma. Recarregue o app quando estiver online.',
     },
 };

@@ -64,5 +64,6 @@ export const backup = {
             'Algunos datos guardados están dañados o son de una versión más reciente. Se conservan aparte y el resto se ha cargado.',
         newer: 'Una versión más reciente de la app ha guardado algunos de tus datos. Recarga o actualiza la app para usarlos. Hasta entonces, sus cambios no se guardan.',
         reload: 'Recargar',
+        languageFailed: 'No se ha podido cargar tu idioma. Recarga la app con conexión.',
     },
 };

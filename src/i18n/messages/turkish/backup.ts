@@ -57,5 +57,6 @@ export const backup = {
             'Bazı kayıtlı veriler hasarlı veya daha yeni bir sürüme ait. Bunlar ayrı saklanıyor, geri kalanı yüklendi.',
         newer: 'Uygulamanın daha yeni bir sürümü bazı verilerini kaydetti. Bunları kullanmak için uygulamayı yeniden yükle veya güncelle. O zamana kadar bunlardaki değişiklikler kaydedilmez.',
         reload: 'Yeniden yükle',
+        languageFailed: 'Dilin yüklenemedi. Çevrimiçiyken uygulamayı yeniden yükle.',
     },
 };
