@@ -93,6 +93,7 @@ const config: ExpoConfig = {
         ]),
     ),
     web: { favicon: './assets/favicon.png', output: 'single' },
+    experiments: { baseUrl: process.env.WEB_BASE_URL },
     plugins: [
         [
             'expo-audio',

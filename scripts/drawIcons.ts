@@ -1,11 +1,8 @@
 import { chromium } from '@playwright/test';
 
-import { EMBLEM } from '@/theme/emblem';
-import { LIGHT } from '@/theme/palettes';
-
 import { launchOptions } from './browser';
+import { emblemSvg } from './emblemSvg';
 
-/** `margin` is in the emblem's units. `radius` is that of the sand ground; null leaves it clear. */
 const ICONS = [
     { path: 'assets/icon.png', size: 1024, margin: 10, radius: 0 },
     { path: 'assets/adaptive-icon.png', size: 1024, margin: 42, radius: null },
@@ -17,17 +14,9 @@ const ICONS = [
 
 const draw = async (): Promise<void> => {
     const browser = await chromium.launch(launchOptions());
-    const { beats, strokeWidth, tap } = EMBLEM;
     for (const { path, size, margin, radius } of ICONS) {
         const page = await browser.newPage({ viewport: { width: size, height: size } });
-        const side = 100 + 2 * margin;
-        const ground = `<rect x="${-margin}" y="${-margin}" width="${side}" height="${side}" rx="${radius}" fill="${LIGHT.sand}"/>`;
-        await page.setContent(`<body style="margin:0">
-            <svg style="display:block" viewBox="${-margin} ${-margin} ${side} ${side}">
-                ${radius === null ? '' : ground}
-                <path d="${beats}" stroke="${LIGHT.ink}" stroke-width="${strokeWidth}" stroke-linecap="round"/>
-                <circle cx="${tap.cx}" cy="${tap.cy}" r="${tap.r}" fill="${LIGHT.ink}"/>
-            </svg>`);
+        await page.setContent(`<body style="margin:0">${emblemSvg(margin, radius)}`);
         await page.screenshot({ path, omitBackground: true });
     }
     await browser.close();

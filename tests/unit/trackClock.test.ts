@@ -40,10 +40,7 @@ const expoAudio = (behaviour) => {
             return { remove: () => {} };
         },
         ...Object.fromEntries(
-            ['pause', 'remove', 'release'].map((name) => [
-                name,
-                () => audio.calls.push(name),
-            ]),
+            ['pause', 'remove', 'release'].map((name) => [name, () => audio.calls.push(name)]),
         ),
     };
     return audio;

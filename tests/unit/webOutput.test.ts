@@ -66,7 +66,11 @@ it('plays every step of a routine after one gesture, and frees each track', asyn
         const { outcomes } = await startClock();
         expect(elements.map(({ src }) => src)).toEqual([`blob:${step}`]);
         await wait(9000);
-        expect([outcomes, mockReleased.length, elements[0].src]).toEqual([['end'], step, undefined]);
+        expect([outcomes, mockReleased.length, elements[0].src]).toEqual([
+            ['end'],
+            step,
+            undefined,
+        ]);
     }
 });
 
@@ -83,16 +87,19 @@ it('says that the sound did not start when the browser refuses, and starts after
 it.each([
     [0, 'noAudio'],
     [1000, 'interrupted'],
-])('lets a later track take over after %i ms, and the earlier one neither times nor stops it', async (afterMs, fault) => {
-    const earlier = await startClock();
-    await wait(afterMs);
-    const later = await startClock();
-    await wait(5000);
-    earlier.stop();
-    expect(later.now()).toBeCloseTo(4970);
-    await wait(2000);
-    expect([earlier.outcomes, later.outcomes]).toEqual([[fault], ['end']]);
-});
+])(
+    'lets a later track take over after %i ms, and the earlier one neither times nor stops it',
+    async (afterMs, fault) => {
+        const earlier = await startClock();
+        await wait(afterMs);
+        const later = await startClock();
+        await wait(5000);
+        earlier.stop();
+        expect(later.now()).toBeCloseTo(4970);
+        await wait(2000);
+        expect([earlier.outcomes, later.outcomes]).toEqual([[fault], ['end']]);
+    },
+);
 
 it('loads a track again that failed to open, but never one that has begun', async () => {
     canOpen = false;

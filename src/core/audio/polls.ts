@@ -53,9 +53,7 @@ export const settledSkew = (polls: Polls, timeMs: number): number | null => {
     if (polls.timesMs.length - at < FEW_POLLS) return null;
     const beforeMs = bestSkew(polls, at - WINDOW_POLLS, at);
     const afterMs = bestSkew(polls, at, at + WINDOW_POLLS);
-    return at < FEW_POLLS
-        ? Math.max(beforeMs, afterMs)
-        : reconcile(polls, at, beforeMs, afterMs);
+    return at < FEW_POLLS ? Math.max(beforeMs, afterMs) : reconcile(polls, at, beforeMs, afterMs);
 };
 
 /** Estimates from whole windows share no poll when they are this many places apart. */

@@ -57,7 +57,11 @@ export interface TimeMapOptions extends PositionTraits {
     isMeasured: boolean;
 }
 
-export const createTimeMap = ({ isMeasured, stampEveryMs, correctionFrom }: TimeMapOptions): TimeMap => {
+export const createTimeMap = ({
+    isMeasured,
+    stampEveryMs,
+    correctionFrom,
+}: TimeMapOptions): TimeMap => {
     const polls: Polls = { timesMs: [], skewsMs: [] };
     const { timesMs, skewsMs } = polls;
     let skewMs: number | null = null;
@@ -85,8 +89,7 @@ export const createTimeMap = ({ isMeasured, stampEveryMs, correctionFrom }: Time
     const hasJumped = (): boolean => {
         const recent = timesMs.length - FEW_POLLS;
         const stepMs =
-            bestSkew(polls, recent, Infinity) -
-            bestSkew(polls, recent - WINDOW_POLLS, recent);
+            bestSkew(polls, recent, Infinity) - bestSkew(polls, recent - WINDOW_POLLS, recent);
         return Math.abs(stepMs) > FOLLOWED_STEP_MS + STEP_DOUBT_MS;
     };
 

@@ -1,6 +1,13 @@
 import { median, range } from '../utils/numbers';
 import { countUpTo } from '../utils/sorted';
-import { ESTIMATES_APART, estimatesOf, WANDER_MS, WINDOW_POLLS, type Polls, type SkewCorrection } from './polls';
+import {
+    ESTIMATES_APART,
+    estimatesOf,
+    WANDER_MS,
+    WINDOW_POLLS,
+    type Polls,
+    type SkewCorrection,
+} from './polls';
 
 /** A larger step between neighbouring estimates, back or ahead, is the sound's own. */
 const SLIP_MS = 4.5;
