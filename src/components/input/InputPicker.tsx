@@ -24,7 +24,7 @@ const Choices = (): ReactElement => {
             {INPUTS.filter((input) => services[input]).map((input) => {
                 const isChosen = input === source.input;
                 return (
-                    <View key={input} style={st.choice}>
+                    <View key={input} style={[st.choice, isChosen && st.chosen]}>
                         <ListRow
                             role="radio"
                             aria-checked={isChosen}

@@ -1,11 +1,17 @@
 import { CARD_PADDING, CARD_RADIUS, GAP, OWN_LAYER, ROUND } from '@/theme/metrics';
 import { themedSheet } from '@/theme/paletteContext';
 
-const LAMP_SIZE = 28;
+const LAMP_SIZE = 22;
 
 export const useInputStyles = themedSheet((palette) => ({
     choices: { gap: 8 },
-    choice: { borderRadius: CARD_RADIUS, backgroundColor: palette.card },
+    choice: {
+        borderRadius: CARD_RADIUS,
+        borderWidth: 2,
+        borderColor: palette.card,
+        backgroundColor: palette.card,
+    },
+    chosen: { borderColor: palette.sandStrong },
     trial: { gap: GAP, padding: CARD_PADDING, paddingTop: 4 },
     fill: { flex: 1 },
     count: { fontVariant: ['tabular-nums'] },
@@ -13,8 +19,7 @@ export const useInputStyles = themedSheet((palette) => ({
         width: LAMP_SIZE,
         height: LAMP_SIZE,
         borderRadius: ROUND,
-        borderWidth: 2,
-        borderColor: palette.sandStrong,
+        backgroundColor: palette.hairline,
         overflow: 'hidden',
     },
     light: { ...OWN_LAYER, flex: 1, backgroundColor: palette.sandStrong },
