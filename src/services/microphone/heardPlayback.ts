@@ -10,6 +10,9 @@ interface Conditions {
     delayDoubtMs: number;
 }
 
+/** No calibration lengthens the playback, yet the last stroke comes as late as the click does. */
+const HEARD_TAIL_MS = 200;
+
 const byEar = (ear: Ear, playback: Playback, track: () => HeardTrack | null): InputPlayback => {
     const inStream = (streamMs: number | undefined): HeardTime | null => {
         const timeMs = streamMs === undefined ? null : (track()?.timeOf(streamMs) ?? null);
@@ -72,7 +75,7 @@ export const playToEar = (
     };
     const playback = play({
         ...request,
-        ...(isClickHeard && { calibrationMs: 0 }),
+        ...(isClickHeard && { calibrationMs: 0, endMs: request.endMs + HEARD_TAIL_MS }),
         sound: 'narrow',
         onEnd: end,
     });
