@@ -30,11 +30,21 @@ try {
     ]
         .filter(([tag]) => !tag.includes('tools:node="remove"'))
         .map(([, name]) => name);
-    assert.deepEqual(permissions.sort(), ['INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE']);
+    assert.deepEqual(permissions.sort(), [
+        'INTERNET',
+        'MODIFY_AUDIO_SETTINGS',
+        'RECORD_AUDIO',
+        'VIBRATE',
+    ]);
     assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=200$/m);
 
     const infoPlist = read('ios/RhythmTrainer/Info.plist');
-    assert.doesNotMatch(infoPlist, /Microphone|Bluetooth|UIBackgroundModes/);
+    assert.doesNotMatch(infoPlist, /Bluetooth|UIBackgroundModes/);
+    assert.match(infoPlist, /NSMicrophoneUsageDescription/);
+    assert.match(
+        read('ios/RhythmTrainer/Supporting/fi.lproj/InfoPlist.strings'),
+        /NSMicrophoneUsageDescription.*Mikrofoni/,
+    );
     assert.match(infoPlist, /CFBundleLocalizations/);
 
     const leavesOutBilling = (): boolean[] =>
@@ -48,7 +58,7 @@ try {
     assert.match(read('android/app/src/main/AndroidManifest.xml'), /vending\.BILLING/);
 
     console.log(
-        'Both native projects link the route module, and ask for no microphone, Bluetooth or background audio.',
+        'Both native projects link the route module, and ask for the microphone but for no Bluetooth or background audio.',
     );
 } finally {
     rmSync(folder, { recursive: true });
