@@ -108,15 +108,17 @@ export const createBackups = ({
             watchRead(health, log.all(onProgress)),
             watchRead(health, collections.profiles.list()),
             watchRead(health, collections.routines.list()),
+            watchRead(health, collections.rhythms.list()),
             watchRead(health, collections.preferences.list()),
         ]);
         await preferences.getState().load();
-        const [runs, profiles, routines] = reads;
+        const [runs, profiles, routines, rhythms] = reads;
         return {
             data: {
                 choices: choicesOf(preferences.getState()),
                 calibrations: profiles?.items.filter(isCalibration) ?? [],
                 routines: routines?.items ?? [],
+                rhythms: rhythms?.items ?? [],
                 entries: distinctEntries([...(runs?.entries ?? []), ...unsaved]),
             },
             chosenFields: preferences.getState().chosenFields,
@@ -127,7 +129,7 @@ export const createBackups = ({
 
     /** Each write is whole by itself. The small things go first, so that a store that fills has them. */
     const add = async (
-        { choices, setup, calibrations, routines, entries }: Additions,
+        { choices, setup, calibrations, routines, rhythms, entries }: Additions,
         onProgress: OnProgress,
     ): Promise<void> => {
         if (Object.keys({ ...choices, ...setup }).length > 0)
@@ -140,6 +142,7 @@ export const createBackups = ({
             await collections.profiles.update(profileIdOf(profile), () => profile);
         for (const routine of Object.values(routines).flat())
             await collections.routines.update(routine.id, () => routine);
+        for (const rhythm of rhythms) await collections.rhythms.update(rhythm.id, () => rhythm);
         await log.addAll(entries, onProgress);
     };
 

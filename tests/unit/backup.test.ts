@@ -34,6 +34,7 @@ const dataWith = ({ choices, ...data }) => ({
     choices: choicesOf({ ...DEFAULT_PREFERENCES, ...choices }),
     calibrations: [],
     routines: [],
+    rhythms: [],
     entries: [],
     ...data,
 });

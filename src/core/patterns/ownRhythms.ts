@@ -18,7 +18,10 @@ export interface OwnRhythm {
 export const listedRhythms = (rhythms: readonly OwnRhythm[]): OwnRhythm[] =>
     rhythms.filter(({ state }) => state === 'listed').sort((a, b) => a.name.localeCompare(b.name));
 
-/** What a backup adds: the later of two versions, and a rhythm that was deleted here. It deletes none. */
+/**
+ * What a backup adds: the later of two versions, and a rhythm that was deleted here. One leaves the
+ * list only for an edit of the same name.
+ */
 export const rhythmsToImport = (
     theirs: readonly OwnRhythm[],
     ours: readonly OwnRhythm[],
@@ -27,7 +30,8 @@ export const rhythmsToImport = (
         const own = ours.find(({ id }) => id === rhythm.id);
         if (!own) return true;
         if (own.state === 'deleted') return rhythm.state === 'listed';
-        return rhythm.state !== 'deleted' && rhythm.updatedAt > own.updatedAt;
+        const isNameListed = listedRhythms(theirs).some(({ name }) => name === rhythm.name);
+        return rhythm.state !== 'deleted' && isNameListed && rhythm.updatedAt > own.updatedAt;
     });
 
 export interface Crowding {

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { profilesToImport } from '@/core/calibration/profiles';
+import { listedRhythms, rhythmsToImport } from '@/core/patterns/ownRhythms';
 import { isKeptRun } from '@/core/progress/summary';
 import type { RunSetup } from '@/core/schedule/setup';
 
@@ -21,6 +22,7 @@ export const ADDITION_KINDS = [
     'deletedRuns',
     'routines',
     'editedRoutines',
+    'rhythms',
     'calibrations',
     'settings',
 ] as const;
@@ -56,6 +58,7 @@ export const additionsFrom = (
         setup: whereNeverSet(setup, device.choices.setup, DEFAULT_PREFERENCES.setup, chosenFields),
         calibrations: profilesToImport(backup.calibrations, device.calibrations),
         routines: mergeRoutines(backup.routines, device.routines),
+        rhythms: rhythmsToImport(backup.rhythms, device.rhythms),
         entries: entriesNotIn(device.entries, backup.entries),
     };
 };
@@ -65,6 +68,7 @@ export const countAdditions = ({
     setup,
     calibrations,
     routines,
+    rhythms,
     entries,
 }: Additions): AdditionCounts => {
     const runs = entries.filter(isKeptRun).length;
@@ -73,6 +77,7 @@ export const countAdditions = ({
         deletedRuns: entries.length - runs,
         routines: routines.new.length + routines.forked.length,
         editedRoutines: routines.edited.length,
+        rhythms: listedRhythms(rhythms).length,
         calibrations: calibrations.length,
         settings: Object.keys({ ...choices, ...setup }).length,
     };

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { LatencyProfile } from '@/core/calibration/latency';
+import type { OwnRhythm } from '@/core/patterns/ownRhythms';
 import { parseJsonAs } from '@/core/utils/parsing';
 import type { LogEntry } from '@/core/progress/summary';
 import type { CustomRoutine } from '@/core/routines/routines';
@@ -10,6 +11,7 @@ import { ROUTINE_FORMAT } from '../collections';
 import { toEnvelope, unchanged, type StoredFormat } from '../envelope';
 import { CHOICES_FORMAT, choicesOf, DEFAULT_PREFERENCES, type Choices } from '../preferencesFormat';
 import { PROFILE_FORMAT, withOwnDelays } from '../profileFormat';
+import { RHYTHM_FORMAT } from '../rhythmFormat';
 import { CHUNK_RUNS } from '../runPages';
 import { fromRow, ROWS_FORMAT, toRow } from '../runRows';
 import { createItemReader, readPart, refuse } from './backupParts';
@@ -19,6 +21,7 @@ export interface PlayerData {
     choices: Choices;
     calibrations: LatencyProfile[];
     routines: CustomRoutine[];
+    rhythms: OwnRhythm[];
     entries: LogEntry[];
 }
 
@@ -38,6 +41,7 @@ const contentsSchema = v.object({
     settings: v.optional(v.unknown()),
     calibrations: partsSchema,
     routines: partsSchema,
+    rhythms: v.optional(partsSchema, []),
     runs: partsSchema,
 });
 
@@ -52,7 +56,7 @@ const asAscii = (json: string): string =>
     json.replace(/[^ -~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
 
 export const writeBackup = async (
-    { choices, calibrations, routines, entries }: PlayerData,
+    { choices, calibrations, routines, rhythms, entries }: PlayerData,
     onProgress?: OnProgress,
 ): Promise<string> => {
     const runs = await inBatches(
@@ -64,6 +68,7 @@ export const writeBackup = async (
         settings: toEnvelope(CHOICES_FORMAT, choices),
         calibrations: calibrations.map((profile) => toEnvelope(PROFILE_FORMAT, profile)),
         routines: routines.map((routine) => toEnvelope(ROUTINE_FORMAT, routine)),
+        rhythms: rhythms.map((rhythm) => toEnvelope(RHYTHM_FORMAT, rhythm)),
         runs: runs.flat(),
     });
     return asAscii(
@@ -99,6 +104,7 @@ export const readBackup = async (
         choices: settings?.data ?? choicesOf(DEFAULT_PREFERENCES),
         calibrations: withOwnDelays(reader.items(PROFILE_FORMAT, contents.calibrations)),
         routines: reader.items(ROUTINE_FORMAT, contents.routines),
+        rhythms: reader.items(RHYTHM_FORMAT, contents.rhythms),
         entries: reader.readable(entries.flat()),
     };
     return { data, leftOut: reader.leftOut + (settings?.unknownValues ?? 1) };

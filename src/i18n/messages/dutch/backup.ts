@@ -1,7 +1,7 @@
 export const backup = {
     backup: {
         title: 'Back-up',
-        hint: 'Je gegevens staan alleen op dit apparaat. Een back-upbestand bewaart je rondes, routines, kalibraties en instellingen, maar niet Pro.',
+        hint: 'Je gegevens staan alleen op dit apparaat. Een back-upbestand bewaart je rondes, routines, ritmes, kalibraties en instellingen, maar niet Pro.',
         export: 'Back-up exporteren',
         import: 'Back-up importeren',
         working: 'Bezig met de back-up',
@@ -27,6 +27,7 @@ export const backup = {
         share: 'Bestand opslaan of versturen',
         damagedItems: 'Overgeslagen beschadigde items: {{items}}.',
         offer: 'Deze browser kan je gegevens wissen, bijvoorbeeld na een week zonder bezoek. Bewaar een back-up of installeer de app via het browsermenu. Importeer op een iPhone of iPad de back-up na het installeren.',
+        rhythms: 'Ritmes',
     },
     backupFault: {
         notBackup: 'Dit bestand is geen back-up van Rhythm Trainer. Er is niets gewijzigd.',

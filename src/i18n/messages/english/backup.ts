@@ -1,7 +1,7 @@
 export const backup = {
     backup: {
         title: 'Backup',
-        hint: 'Your data is only on this device. A backup file keeps your runs, routines, calibrations and settings, but not Pro.',
+        hint: 'Your data is only on this device. A backup file keeps your runs, routines, rhythms, calibrations and settings, but not Pro.',
         export: 'Export a backup',
         import: 'Import a backup',
         working: 'Working on the backup',
@@ -27,6 +27,7 @@ export const backup = {
         share: 'Save or send the file',
         damagedItems: 'Damaged items left out: {{items}}.',
         offer: 'This browser may erase your data, for example after a week without a visit. Keep a backup, or install the app from the browser’s menu. On an iPhone or iPad, import the backup after installing.',
+        rhythms: 'Rhythms',
     },
     backupFault: {
         notBackup: 'This file is not a Rhythm Trainer backup. Nothing was changed.',

@@ -1,7 +1,7 @@
 export const backup = {
     backup: {
         title: 'Varmuuskopio',
-        hint: 'Tietosi ovat vain tällä laitteella. Varmuuskopio säilyttää kierrokset, ohjelmat, kalibroinnit ja asetukset, mutta ei Pro-versiota.',
+        hint: 'Tietosi ovat vain tällä laitteella. Varmuuskopio säilyttää kierrokset, ohjelmat, rytmit, kalibroinnit ja asetukset, mutta ei Pro-versiota.',
         export: 'Vie varmuuskopio',
         import: 'Tuo varmuuskopio',
         working: 'Käsitellään varmuuskopiota',
@@ -26,6 +26,7 @@ export const backup = {
         share: 'Tallenna tai lähetä tiedosto',
         damagedItems: 'Pois jätettyjä vioittuneita kohteita: {{items}}.',
         offer: 'Tämä selain voi poistaa tietosi, esimerkiksi jos et käy sivulla viikkoon. Ota varmuuskopio tai asenna sovellus selaimen valikosta. Tuo iPhonessa tai iPadissa varmuuskopio asennuksen jälkeen.',
+        rhythms: 'Rytmit',
     },
     backupFault: {
         notBackup: 'Tiedosto ei ole Rhythm Trainerin varmuuskopio. Mikään ei muuttunut.',

@@ -1,7 +1,7 @@
 export const backup = {
     backup: {
         title: 'Sauvegarde',
-        hint: 'Tes données ne sont que sur cet appareil. Une sauvegarde conserve tes parties, routines, calibrages et réglages, mais pas Pro.',
+        hint: 'Tes données ne sont que sur cet appareil. Une sauvegarde conserve tes parties, routines, rythmes, calibrages et réglages, mais pas Pro.',
         export: 'Exporter un fichier',
         import: 'Importer un fichier',
         working: 'Traitement de la sauvegarde',
@@ -27,6 +27,7 @@ export const backup = {
         share: 'Enregistrer ou envoyer le fichier',
         damagedItems: 'Éléments endommagés ignorés : {{items}}.',
         offer: 'Ce navigateur peut effacer tes données, par exemple après une semaine sans visite. Garde une sauvegarde, ou installe l’app depuis le menu du navigateur. Sur iPhone ou iPad, importe la sauvegarde après l’installation.',
+        rhythms: 'Rythmes',
     },
     backupFault: {
         notBackup: 'Ce fichier n’est pas une sauvegarde de Rhythm Trainer. Rien n’a changé.',

@@ -1,7 +1,7 @@
 export const backup = {
     backup: {
         title: 'Backup',
-        hint: 'Deine Daten liegen nur auf diesem Gerät. Eine Backup-Datei sichert Durchläufe, Routinen, Kalibrierungen und Einstellungen, aber nicht Pro.',
+        hint: 'Deine Daten liegen nur auf diesem Gerät. Eine Backup-Datei sichert Durchläufe, Routinen, Rhythmen, Kalibrierungen und Einstellungen, aber nicht Pro.',
         export: 'Backup exportieren',
         import: 'Backup importieren',
         working: 'Backup wird verarbeitet',
@@ -27,6 +27,7 @@ export const backup = {
         share: 'Datei speichern oder senden',
         damagedItems: 'Ausgelassene beschädigte Einträge: {{items}}.',
         offer: 'Dieser Browser kann deine Daten löschen, etwa nach einer Woche ohne Besuch. Sichere ein Backup oder installiere die App über das Browsermenü. Auf iPhone und iPad importierst du das Backup nach der Installation.',
+        rhythms: 'Rhythmen',
     },
     backupFault: {
         notBackup: 'Diese Datei ist kein Backup von Rhythm Trainer. Nichts wurde geändert.',

@@ -1,7 +1,7 @@
 export const backup = {
     backup: {
         title: 'Cadangan',
-        hint: 'Datamu hanya ada di perangkat ini. File cadangan menyimpan sesi, rutinitas, kalibrasi, dan pengaturan, tetapi tidak termasuk Pro.',
+        hint: 'Datamu hanya ada di perangkat ini. File cadangan menyimpan sesi, rutinitas, ritme, kalibrasi, dan pengaturan, tetapi tidak termasuk Pro.',
         export: 'Ekspor cadangan',
         import: 'Impor cadangan',
         working: 'Memproses cadangan',
@@ -24,6 +24,7 @@ export const backup = {
         share: 'Simpan atau kirim file',
         damagedItems: 'Item rusak yang dilewati: {{items}}.',
         offer: 'Browser ini bisa menghapus datamu, misalnya setelah seminggu tidak dikunjungi. Simpan cadangan, atau instal aplikasi dari menu browser. Di iPhone atau iPad, impor cadangan setelah menginstal.',
+        rhythms: 'Ritme',
     },
     backupFault: {
         notBackup: 'File ini bukan cadangan Rhythm Trainer. Tidak ada yang berubah.',

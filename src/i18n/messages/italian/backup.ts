@@ -1,7 +1,7 @@
 export const backup = {
     backup: {
         title: 'Backup',
-        hint: 'I tuoi dati sono solo su questo dispositivo. Un backup conserva prove, routine, calibrazioni e impostazioni, ma non Pro.',
+        hint: 'I tuoi dati sono solo su questo dispositivo. Un backup conserva prove, routine, ritmi, calibrazioni e impostazioni, ma non Pro.',
         export: 'Esporta backup',
         import: 'Importa backup',
         working: 'Elaborazione del backup',
@@ -25,6 +25,7 @@ export const backup = {
         share: 'Salva o invia il file',
         damagedItems: 'Elementi danneggiati esclusi: {{items}}.',
         offer: 'Questo browser può cancellare i tuoi dati, ad esempio dopo una settimana senza visite. Conserva un backup o installa l’app dal menu del browser. Su iPhone o iPad, importa il backup dopo l’installazione.',
+        rhythms: 'Ritmi',
     },
     backupFault: {
         notBackup: 'Questo file non è un backup di Rhythm Trainer. Non è cambiato nulla.',

@@ -1,7 +1,7 @@
 export const backup = {
     backup: {
         title: '백업',
-        hint: '데이터는 이 기기에만 있어요. 백업 파일에는 연주, 루틴, 보정값, 설정이 담기고 Pro는 포함되지 않아요.',
+        hint: '데이터는 이 기기에만 있어요. 백업 파일에는 연주, 루틴, 리듬, 보정값, 설정이 담기고 Pro는 포함되지 않아요.',
         export: '백업 내보내기',
         import: '백업 가져오기',
         working: '백업 처리 중',
@@ -23,6 +23,7 @@ export const backup = {
         share: '파일 저장 또는 보내기',
         damagedItems: '손상되어 제외된 항목: {{items}}개.',
         offer: '이 브라우저는 일주일 동안 방문하지 않는 경우 등에 데이터를 지울 수 있어요. 백업을 보관하거나 브라우저 메뉴에서 앱을 설치하세요. iPhone이나 iPad에서는 설치한 뒤 백업을 가져오세요.',
+        rhythms: '리듬',
     },
     backupFault: {
         notBackup: 'Rhythm Trainer 백업 파일이 아니에요. 바뀐 것은 없어요.',

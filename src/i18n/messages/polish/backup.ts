@@ -1,7 +1,7 @@
 export const backup = {
     backup: {
         title: 'Kopia zapasowa',
-        hint: 'Twoje dane są tylko na tym urządzeniu. Plik kopii zawiera podejścia, treningi, kalibracje i ustawienia, ale nie Pro.',
+        hint: 'Twoje dane są tylko na tym urządzeniu. Plik kopii zawiera podejścia, treningi, rytmy, kalibracje i ustawienia, ale nie Pro.',
         export: 'Eksportuj kopię',
         import: 'Importuj kopię',
         working: 'Przetwarzanie kopii',
@@ -27,6 +27,7 @@ export const backup = {
         share: 'Zapisz lub wyślij plik',
         damagedItems: 'Pominięte uszkodzone elementy: {{items}}.',
         offer: 'Ta przeglądarka może usunąć Twoje dane, na przykład po tygodniu bez wizyty. Zachowaj kopię lub zainstaluj aplikację z menu przeglądarki. Na iPhonie lub iPadzie zaimportuj kopię po instalacji.',
+        rhythms: 'Rytmy',
     },
     backupFault: {
         notBackup: 'Ten plik nie jest kopią zapasową Rhythm Trainer. Niczego nie zmieniono.',

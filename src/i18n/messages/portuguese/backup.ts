@@ -1,7 +1,7 @@
 export const backup = {
     backup: {
         title: 'Backup',
-        hint: 'Os seus dados ficam só neste aparelho. Um backup guarda rodadas, rotinas, calibrações e configurações, mas não o Pro.',
+        hint: 'Os seus dados ficam só neste aparelho. Um backup guarda rodadas, rotinas, ritmos, calibrações e configurações, mas não o Pro.',
         export: 'Exportar backup',
         import: 'Importar backup',
         working: 'Processando o backup',
@@ -26,6 +26,7 @@ export const backup = {
         share: 'Salvar ou enviar o arquivo',
         damagedItems: 'Itens danificados deixados de fora: {{items}}.',
         offer: 'Este navegador pode apagar os seus dados, por exemplo após uma semana sem visitas. Guarde um backup ou instale o app pelo menu do navegador. No iPhone ou iPad, importe o backup depois de instalar.',
+        rhythms: 'Ritmos',
     },
     backupFault: {
         notBackup: 'Este arquivo não é um backup do Rhythm Trainer. Nada mudou.',

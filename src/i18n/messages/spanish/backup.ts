@@ -1,7 +1,7 @@
 export const backup = {
     backup: {
         title: 'Copia de seguridad',
-        hint: 'Tus datos solo están en este dispositivo. Una copia guarda tus rondas, rutinas, calibraciones y ajustes, pero no Pro.',
+        hint: 'Tus datos solo están en este dispositivo. Una copia guarda tus rondas, rutinas, ritmos, calibraciones y ajustes, pero no Pro.',
         export: 'Exportar copia',
         import: 'Importar copia',
         working: 'Procesando la copia',
@@ -26,6 +26,7 @@ export const backup = {
         share: 'Guardar o enviar el archivo',
         damagedItems: 'Elementos dañados omitidos: {{items}}.',
         offer: 'Este navegador puede borrar tus datos, por ejemplo tras una semana sin visitas. Guarda una copia o instala la app desde el menú del navegador. En un iPhone o iPad, importa la copia después de instalarla.',
+        rhythms: 'Ritmos',
     },
     backupFault: {
         notBackup: 'Este archivo no es una copia de Rhythm Trainer. No ha cambiado nada.',

@@ -1,7 +1,7 @@
 export const backup = {
     backup: {
         title: 'Yedek',
-        hint: 'Verilerin yalnızca bu cihazda. Yedek dosyası turlarını, rutinlerini, kalibrasyonlarını ve ayarlarını saklar; Pro’yu saklamaz.',
+        hint: 'Verilerin yalnızca bu cihazda. Yedek dosyası turlarını, rutinlerini, ritimlerini, kalibrasyonlarını ve ayarlarını saklar; Pro’yu saklamaz.',
         export: 'Yedeği dışa aktar',
         import: 'Yedeği içe aktar',
         working: 'Yedek işleniyor',
@@ -25,6 +25,7 @@ export const backup = {
         share: 'Dosyayı kaydet veya gönder',
         damagedItems: 'Dışarıda bırakılan hasarlı öğe sayısı: {{items}}.',
         offer: 'Bu tarayıcı verilerini silebilir, örneğin bir hafta ziyaret etmezsen. Bir yedek sakla veya uygulamayı tarayıcı menüsünden yükle. iPhone veya iPad’de yükledikten sonra yedeği içe aktar.',
+        rhythms: 'Ritimler',
     },
     backupFault: {
         notBackup: 'Bu dosya bir Rhythm Trainer yedeği değil. Hiçbir şey değişmedi.',
