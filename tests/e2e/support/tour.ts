@@ -138,6 +138,18 @@ export const tour = async (page, app, look) => {
     await lookAt('paywall', 'buy-lifetime');
     await press('buy-lifetime');
     await lookAtSnackbar('bought', 'pro-unlocked');
+    await press('pattern-picker', 'rhythm-new', 'rhythm-meter', 'meter-7/8');
+    await lookAt('meter', 'grouping-2+2+3');
+    await press(
+        'meter-4/4',
+        'go-back',
+        'rhythm-split-more',
+        'rhythm-split-more',
+        'rhythm-cell',
+        'rhythm-save',
+    );
+    await lookAt('rhythm', 'rhythm-name-error');
+    await press('go-back', 'prompt-confirm');
     await press('open-stats');
     await lookAt('stats-pro', 'stats-longest-streak');
     await press('trend-chart');
