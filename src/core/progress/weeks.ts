@@ -1,5 +1,6 @@
 import { mean } from '../utils/numbers';
 import { runAccuracy, type Run } from '../runs/run';
+import { difficultyOf, NOTICEABLY_HARDER } from './difficulty';
 import { daysEnding, practiceOn, type DailyPractice, type PracticeLog } from './practice';
 
 export const COMPARED_DAYS = 14;
@@ -9,19 +10,31 @@ export interface WeekFigures extends DailyPractice {
     accuracyPct: number | null;
 }
 
+export interface WeekComparison {
+    latest: WeekFigures;
+    before: WeekFigures;
+    /** How the latest week's runs differ, where that is enough to move accuracy. */
+    material: 'harder' | 'easier' | null;
+}
+
 /** The last 7 days beside the 7 before. `runs` must hold every kept run of those days. */
 export const compareWeeks = (
     log: PracticeLog,
     runs: readonly Run[],
     today: string,
-): { latest: WeekFigures; before: WeekFigures } => {
+): WeekComparison => {
+    const runsOn = (days: string[]): Run[] => runs.filter(({ day }) => days.includes(day));
     const figuresOn = (days: string[]): WeekFigures => {
-        const accuracies = runs.filter(({ day }) => days.includes(day)).map(runAccuracy);
+        const accuracies = runsOn(days).map(runAccuracy);
         return {
             ...practiceOn(log, days),
             accuracyPct: accuracies.length > 0 ? mean(accuracies) : null,
         };
     };
     const days = daysEnding(today, COMPARED_DAYS);
-    return { latest: figuresOn(days.slice(7)), before: figuresOn(days.slice(0, 7)) };
+    const weeks = [days.slice(7), days.slice(0, 7)];
+    const [latest, before] = weeks.map(figuresOn);
+    const [now, then] = weeks.map((week) => mean(runsOn(week).map(difficultyOf)));
+    const isChanged = Math.abs(now - then) >= NOTICEABLY_HARDER;
+    return { latest, before, material: isChanged ? (now > then ? 'harder' : 'easier') : null };
 };

@@ -1,3 +1,4 @@
+import { patternOf } from '../patterns/patterns';
 import { range } from '../utils/numbers';
 
 import type { Limits, RunSetup } from '../schedule/setup';
@@ -8,9 +9,12 @@ export const NAME_LIMITS: Limits = { min: 1, max: 40 };
 /** Between two steps. */
 export const BREAK_SECONDS = 3;
 
+/** The `routineId` of the runs of today's practice. */
+export const PRACTICE_ID = 'today';
+
 export interface BuiltInRoutine {
     /** Also the key of its translated name. */
-    id: 'warmUp' | 'groove' | 'innerClock' | 'oddMeter';
+    id: 'warmUp' | 'groove' | 'innerClock' | 'oddMeter' | typeof PRACTICE_ID;
     builtIn: true;
     pro: boolean;
     steps: RunSetup[];
@@ -83,6 +87,14 @@ export const BUILT_IN_ROUTINES: readonly BuiltInRoutine[] = [
         { patternId: '9-8', bpm: 90, bars: 8 },
     ]),
 ];
+
+/** Today's practice, whose steps are planned afresh each time. */
+export const practiceRoutine = (steps: RunSetup[]): BuiltInRoutine =>
+    builtIn(
+        PRACTICE_ID,
+        steps.some((step) => patternOf(step).pro),
+        steps,
+    );
 
 /** Up or down from `startBpm`, and always ending on `endBpm`. */
 export const ladderTempos = (startBpm: number, endBpm: number, stepBpm: number): number[] => [

@@ -13,6 +13,7 @@ export const routines = {
         finish: 'Routine stoppen',
         summary: 'Overzicht',
         notPlayed: 'Niet gespeeld',
+        today: 'Oefening van vandaag',
     },
     editor: {
         title: 'Routine',

@@ -13,6 +13,7 @@ export const routines = {
         finish: 'End routine',
         summary: 'Summary',
         notPlayed: 'Not played',
+        today: 'Today’s practice',
     },
     editor: {
         title: 'Routine',

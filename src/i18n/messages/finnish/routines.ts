@@ -13,6 +13,7 @@ export const routines = {
         finish: 'Lopeta ohjelma',
         summary: 'Yhteenveto',
         notPlayed: 'Ei soitettu',
+        today: 'Päivän harjoitus',
     },
     editor: {
         title: 'Ohjelma',

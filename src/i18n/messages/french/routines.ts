@@ -13,6 +13,7 @@ export const routines = {
         finish: 'Finir la routine',
         summary: 'Bilan',
         notPlayed: 'Non jouée',
+        today: 'Séance du jour',
     },
     editor: {
         title: 'Routine',

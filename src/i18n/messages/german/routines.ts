@@ -13,6 +13,7 @@ export const routines = {
         finish: 'Routine beenden',
         summary: 'Übersicht',
         notPlayed: 'Nicht gespielt',
+        today: 'Tagestraining',
     },
     editor: {
         title: 'Routine',

@@ -13,6 +13,7 @@ export const routines = {
         finish: 'Akhiri rutinitas',
         summary: 'Ringkasan',
         notPlayed: 'Tidak dimainkan',
+        today: 'Latihan hari ini',
     },
     editor: {
         title: 'Rutinitas',

@@ -13,6 +13,7 @@ export const routines = {
         finish: 'Termina routine',
         summary: 'Riepilogo',
         notPlayed: 'Non suonato',
+        today: 'Esercizio di oggi',
     },
     editor: {
         title: 'Routine',

@@ -13,6 +13,7 @@ export const routines = {
         finish: 'メニューを終了',
         summary: 'まとめ',
         notPlayed: '未プレイ',
+        today: '今日の練習',
     },
     editor: {
         title: '練習メニュー',

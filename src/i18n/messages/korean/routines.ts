@@ -13,6 +13,7 @@ export const routines = {
         finish: '루틴 종료',
         summary: '요약',
         notPlayed: '연주 안 함',
+        today: '오늘의 연습',
     },
     editor: {
         title: '루틴',

@@ -13,6 +13,7 @@ export const routines = {
         finish: 'Zakończ trening',
         summary: 'Podsumowanie',
         notPlayed: 'Nie zagrano',
+        today: 'Dzisiejszy trening',
     },
     editor: {
         title: 'Trening',

@@ -13,6 +13,7 @@ export const routines = {
         finish: 'Encerrar rotina',
         summary: 'Resumo',
         notPlayed: 'Não tocada',
+        today: 'Treino de hoje',
     },
     editor: {
         title: 'Rotina',

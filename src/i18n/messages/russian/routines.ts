@@ -13,6 +13,7 @@ export const routines = {
         finish: 'Завершить',
         summary: 'Итоги',
         notPlayed: 'Не сыграно',
+        today: 'Занятие дня',
     },
     editor: {
         title: 'Тренировка',

@@ -13,6 +13,7 @@ export const routines = {
         finish: 'Terminar rutina',
         summary: 'Resumen',
         notPlayed: 'Sin tocar',
+        today: 'Práctica de hoy',
     },
     editor: {
         title: 'Rutina',

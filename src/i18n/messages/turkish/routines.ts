@@ -13,6 +13,7 @@ export const routines = {
         finish: 'Rutini bitir',
         summary: 'Özet',
         notPlayed: 'Çalınmadı',
+        today: 'Bugünün çalışması',
     },
     editor: {
         title: 'Rutin',
