@@ -14,7 +14,10 @@ import type { FinishedRun } from '@/state/progress';
 // An interface would lack the index signature that React Navigation asks for.
 export type StackParams = {
     Home: undefined;
-    Play: { setup: RunSetup; shadowCode?: string | null } | { routineId: string };
+    Play:
+        | { setup: RunSetup; shadowCode?: string | null }
+        | { routineId: string }
+        | { practice: RunSetup[] };
     Learn: undefined;
     Results: FinishedRun;
     RunDetail: { run: Run; canDelete: boolean };

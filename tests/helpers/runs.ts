@@ -5,6 +5,9 @@ import { beatCount } from '@/core/schedule/setup';
 import { localDay } from '@/core/progress/practice';
 import { scheduleBeats } from '@/core/schedule/schedule';
 import { createJudge } from '@/core/scoring/judge';
+import { createRunLog } from '@/storage/runLog';
+
+import { createFaultyStore } from './faultyStore';
 
 export const CLASSIC = { patternId: 'classic', bpm: 100, bars: 8 };
 
@@ -59,3 +62,11 @@ export const anyTake = fc
             taps: fc.array(fc.oneof(near, near, anywhere), { maxLength: 60, size: 'max' }),
         });
     });
+
+/** A store that holds these runs. */
+export const storeWith = async (runs) => {
+    const storage = createFaultyStore();
+    const log = createRunLog(storage);
+    for (const run of runs) await log.add(run);
+    return storage;
+};

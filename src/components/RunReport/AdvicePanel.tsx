@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { TOLD_FINDINGS, type Analysis } from '@/core/analysis/analysis';
-import { isOutputFault, isUnreadable, type Finding } from '@/core/analysis/findings';
+import { isOutputFault, isUnreadable, type Finding, type Habit } from '@/core/analysis/findings';
 import type { Run } from '@/core/runs/run';
 import { useI18n } from '@/hooks/useI18n';
 
@@ -9,11 +9,14 @@ import { Card, Column, Row } from '../ui/containers';
 import { Icon, type IconName } from '../ui/Icon';
 import { Hint, Typography } from '../ui/Typography';
 import { findingText } from './findingText';
+import { habitText } from './habitText';
 import { useReportStyles } from './styles';
 
 interface AdvicePanelProps {
     run: Run;
     analysis: Analysis;
+    /** A finding whose tip has not helped, and is left off. */
+    stubborn?: Habit;
     /** What earlier runs add, and what to do next. */
     children?: ReactNode;
 }
@@ -23,7 +26,12 @@ const iconOf = (finding: Finding): IconName => {
     return finding.kind === 'clean' ? 'checkmark-circle-outline' : 'bulb-outline';
 };
 
-export const AdvicePanel = ({ run, analysis, children }: AdvicePanelProps): ReactElement => {
+export const AdvicePanel = ({
+    run,
+    analysis,
+    stubborn,
+    children,
+}: AdvicePanelProps): ReactElement => {
     const st = useReportStyles();
     const i18n = useI18n();
     const { t, format } = i18n;
@@ -36,7 +44,9 @@ export const AdvicePanel = ({ run, analysis, children }: AdvicePanelProps): Reac
                 <Column testID="result-advice" style={st.findings}>
                     {findings.slice(0, TOLD_FINDINGS).map((finding, index) => (
                         <Typography key={index} testID={`advice-${finding.kind}`}>
-                            {findingText(i18n, run, finding)}
+                            {finding === stubborn
+                                ? t('lastRuns.still', { habit: habitText(i18n, run, stubborn) })
+                                : findingText(i18n, run, finding)}
                         </Typography>
                     ))}
                     {hasRival && (

@@ -21,6 +21,8 @@ const labelOf = ({ t, format }: I18n, { way, setup }: NextStep): string => {
         case 'slower':
         case 'faster':
             return t(`next.${way}`, { tempo: format.tempo(setup.bpm) });
+        case 'again':
+            return t('next.again');
         case 'learn':
             return t('learn.title');
         case 'sparser':

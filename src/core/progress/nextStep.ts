@@ -9,7 +9,7 @@ import { BPM_LIMITS, hasOptions, setupOf, type RunSetup } from '../schedule/setu
 import { gradeOf, isClean } from '../scoring/ratings';
 import { clamp } from '../utils/numbers';
 
-export type Way = 'slower' | 'faster' | 'sparser' | 'silent' | 'easier' | 'learn';
+export type Way = 'slower' | 'faster' | 'sparser' | 'silent' | 'easier' | 'again' | 'learn';
 
 /** What to do next. The tip and the button are both worded from it, so they cannot disagree. */
 export interface NextStep {
@@ -36,6 +36,7 @@ const CHANGES: Record<Way, (setup: RunSetup) => RunSetup> = {
         return more ? { ...setup, ...clickOptions(setup.clickOn ?? 'note', more) } : setup;
     },
     easier: (setup) => ({ ...setup, ...easierOptions(setup) }),
+    again: (setup) => setup,
     learn: (setup) => setup,
 };
 
@@ -88,6 +89,7 @@ export const nextStepAfter = (
     const setup = setupOf(run);
     const accuracyPct = runAccuracy(run);
     if (!reflectsPlayer) return { way: 'learn', setup };
+    if (finding.kind === 'stopping') return { way: 'again', setup };
     if (isClean(accuracyPct)) return stepUpFrom(setup);
     const remedies = remediesFor(finding, turn);
     // That finding's own words say to slow down.

@@ -20,6 +20,7 @@ import { useI18n } from '@/hooks/useI18n';
 import { AdBanner } from './components/AdBanner';
 import { Interstitial } from './components/Interstitial';
 import { HomeHeader } from './components/HomeHeader';
+import { PracticeTile } from './components/PracticeTile';
 import { StartTile } from './components/StartTile';
 import { TempoDial } from './components/TempoDial';
 import { Tile } from './components/Tile';
@@ -65,6 +66,7 @@ export const Home = ({ navigation }: ScreenProps<'Home'>): ReactElement => {
             </View>
             <InputPicker />
             <OutputRow testID="current-output" />
+            <PracticeTile />
             <PracticeFigures />
             <Wrap style={st.tiles}>
                 <Tile

@@ -13,6 +13,9 @@ export const useHomeStyles = themedSheet((palette) => ({
         backgroundColor: palette.card,
     },
     tileContent: { padding: 14, gap: 8 },
+    practice: { borderRadius: TILE_RADIUS, backgroundColor: palette.card },
+    // As high as a usual plan, so that nothing moves when one arrives.
+    practiceContent: { minHeight: 160, padding: 14, gap: 8 },
     tiles: { gap: GAP },
 
     choices: { gap: GAP },

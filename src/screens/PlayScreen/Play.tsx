@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { Halted } from '@/components/Stage/Halted';
 import { PillButton } from '@/components/ui/PillButton';
+import { practiceRoutine } from '@/core/routines/routines';
 import { runAccuracy } from '@/core/runs/run';
 import { gradeOf } from '@/core/scoring/ratings';
 import { readShareCode } from '@/core/runs/shareCode';
@@ -25,7 +26,8 @@ export const Play = ({
     const isDrawable = useIsDrawable();
 
     // As it was when it began: another window may edit or delete it meanwhile.
-    const [routine] = useState(useRoutine('routineId' in params ? params.routineId : undefined));
+    const stored = useRoutine('routineId' in params ? params.routineId : undefined);
+    const [routine] = useState('practice' in params ? practiceRoutine(params.practice) : stored);
     const steps = 'setup' in params ? [params.setup] : (routine?.steps ?? []);
     const shadowCode = 'setup' in params ? (params.shadowCode ?? null) : null;
     const item = routine ?? steps.at(0) ?? 'editor';

@@ -7,7 +7,6 @@ import { NextButton, NextTip } from '@/components/RunReport/NextStep';
 import { ReportActions } from '@/components/RunReport/ReportActions';
 import { RunReport } from '@/components/RunReport/RunReport';
 import { analysisOf } from '@/core/analysis/analysis';
-import { nextStepAfter } from '@/core/progress/nextStep';
 import { runAccuracy } from '@/core/runs/run';
 
 import { gradeOf } from '@/core/scoring/ratings';
@@ -17,11 +16,13 @@ import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
 
 import { CureButton, DelayAdvice } from './components/DelayCure';
-import { MemoryPanel } from './components/MemoryPanel';
+import { HabitsOverRuns } from './components/HabitsOverRuns';
+import { LastRunsChart } from './components/LastRunsChart';
 import { NextOption } from './components/NextOption';
 import { TempoButtons } from './components/TempoButtons';
 import { useDelayCure } from './useDelayCure';
 import { useEarlierRuns } from './useEarlierRuns';
+import { useLesson } from './useLesson';
 import { usePlayAgain } from './usePlayAgain';
 import { useStaleShift } from './useStaleShift';
 
@@ -45,7 +46,7 @@ export const Results = ({
     const cure = useDelayCure(run, (again) => navigation.setParams({ run: again }));
 
     const playAgain = usePlayAgain(run);
-    const step = nextStepAfter(run, analysis, analysis.findings[0]);
+    const { habits, stubborn, step } = useLesson(run, earlierRuns);
 
     return (
         <ScreenLayout
@@ -67,7 +68,8 @@ export const Results = ({
                 {...params}
                 analysis={analysis}
                 advice={
-                    <AdvicePanel run={run} analysis={analysis}>
+                    <AdvicePanel run={run} analysis={analysis} stubborn={stubborn}>
+                        <HabitsOverRuns run={run} habits={habits} />
                         {!cure && <NextTip step={step} />}
                         <DelayAdvice cure={cure} staleShiftMs={staleShiftMs} />
                     </AdvicePanel>
@@ -77,7 +79,7 @@ export const Results = ({
                     detail: (
                         <>
                             <NextOption run={run} />
-                            <MemoryPanel analysis={analysis} earlierRuns={earlierRuns} />
+                            <LastRunsChart run={run} earlierRuns={earlierRuns} />
                         </>
                     ),
                 }}

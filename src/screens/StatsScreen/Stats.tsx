@@ -15,6 +15,7 @@ import { useHealth, useProgress } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { FullStats } from './components/FullStats';
+import { ProgressPanel } from './components/ProgressPanel';
 import { RecordsPanel } from './components/RecordsPanel';
 import { VeiledStats } from './components/VeiledStats';
 import { useStatsStyles } from './styles';
@@ -56,6 +57,7 @@ export const Stats = ({ navigation }: ScreenProps<'Stats'>): ReactElement => {
                 ListHeaderComponent={
                     <Column style={st.listPart}>
                         <PracticeFigures idPrefix="stats-" />
+                        {runs && <ProgressPanel runs={runs} />}
                         <RecordsPanel records={records} />
                         {isVeiled && <VeiledStats />}
                         {runs && <FullStats records={records} runs={runs} />}

@@ -15,6 +15,7 @@ export const useStatsStyles = themedSheet((palette) => ({
     // Gaps are inside the rows, since the list does not count a container's when it skips rows.
     list: { paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: GUTTER - GAP },
     listPart: { paddingBottom: GAP },
+    trend: { gap: 4 },
     spread: { justifyContent: 'space-between' },
     veiled: { maxHeight: 330, overflow: 'hidden' },
     sketch: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, height: 40 },

@@ -1,14 +1,13 @@
 import { useEffect, useState } from 'react';
 
 import { dateOfDay, daysEnding } from '@/core/progress/practice';
+import { TREND_RUNS } from '@/core/progress/trends';
 import { COMPARED_DAYS } from '@/core/progress/weeks';
 import type { Run } from '@/core/runs/run';
 import { useProgress } from '@/hooks/useStores';
 import type { RecentRuns } from '@/storage/runLog';
 
-export const TREND_RUNS = 50;
-
-/** The newest runs: enough for the trend and the two weeks, and more as the list is scrolled. Null while loading. */
+/** The newest runs: enough for the trends and the two weeks, and more as the list is scrolled. Null while loading. */
 export const useHistory = (isWanted: boolean): { runs: Run[] | null; loadMore: () => void } => {
     const summary = useProgress((state) => state.summary);
     const today = useProgress((state) => state.today);

@@ -48,11 +48,13 @@ export const results = {
         fitsOutput:
             'Je tikken passen bij een andere uitgang: {{output}}. Bij het wisselen wordt de score herberekend.',
     },
-    memory: {
-        title: 'Je laatste rondes met dit patroon',
+    lastRuns: {
+        title: 'Je laatste rondes zoals deze',
         hint: 'De stip is de afwijking, de balk de spreiding. Deze ronde staat rechts.',
         back: 'Weer terug: {{habit}}',
-        gone: 'Dit keer niet: {{habit}}',
+        gone: 'Weg uit je laatste rondes: {{habit}}',
+        lasting: 'Over je laatste rondes: {{habit}}',
+        still: 'Nog steeds: {{habit}}. Probeer het anders.',
     },
     chart: {
         replay: 'Herhaling',

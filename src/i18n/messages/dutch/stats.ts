@@ -15,12 +15,13 @@ export const stats = {
         lastWeek: '7 dagen ervoor',
         time: 'Tijd',
         cleanTempo: 'Beste foutloze tempo',
-        noCleanTempo: 'Haal niveau A om een foutloos tempo neer te zetten.',
         history: 'Geschiedenis',
         allDeleted:
             'De geschiedenis is leeg. Verwijderde rondes tellen nog mee voor je reeks, aantal rondes en oefentijd.',
         allRecords: 'Toon alle ({{patterns}})',
         fewerRecords: 'Toon minder',
         touchChart: 'Tik op de grafiek om een waarde af te lezen',
+        cleanTempoRule:
+            'Een ronde zet een foutloos tempo neer met niveau A of beter, de click op elke noot en zonder stille maten.',
     },
 };

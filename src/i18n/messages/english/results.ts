@@ -57,13 +57,15 @@ export const results = {
         switchOutput: 'Switch to {{output}}',
         fitsOutput: 'Your taps fit another output: {{output}}. Switching scores this run again.',
     },
-    // The last runs of this pattern.
-    memory: {
-        title: 'Your last runs of this pattern',
+    // The last runs with this pattern, click and input.
+    lastRuns: {
+        title: 'Your last runs like this one',
         hint: 'The dot is drift and the bar is spread. This run is on the right.',
         // {{habit}} is a phrase from `habit`.
         back: 'Back again: {{habit}}',
-        gone: 'Not seen this time: {{habit}}',
+        gone: 'Gone from your last runs: {{habit}}',
+        lasting: 'Over your last runs: {{habit}}',
+        still: 'Still there: {{habit}}. Try another way.',
     },
     chart: {
         replay: 'Timeline replay',

@@ -15,7 +15,6 @@ export const stats = {
         lastWeek: '7 days before',
         time: 'Time',
         cleanTempo: 'Best clean tempo',
-        noCleanTempo: 'Reach grade A to set a clean tempo.',
         history: 'History',
         allDeleted:
             'The history is empty. Deleted runs still count for your streak, runs and practice time.',
@@ -23,5 +22,7 @@ export const stats = {
         allRecords: 'Show all ({{patterns}})',
         fewerRecords: 'Show fewer',
         touchChart: 'Touch the chart to read a value',
+        cleanTempoRule:
+            'A run sets a clean tempo with grade A or better, the click on every note and no silent bars.',
     },
 };

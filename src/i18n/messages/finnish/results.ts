@@ -48,11 +48,13 @@ export const results = {
         fitsOutput:
             'Napautuksesi sopivat toiseen lähtöön: {{output}}. Kun vaihdat, tulos pisteytetään uudelleen.',
     },
-    memory: {
-        title: 'Viime kierroksesi tällä rytmillä',
+    lastRuns: {
+        title: 'Viimeisimmät samanlaiset kierroksesi',
         hint: 'Piste on poikkeama ja palkki hajonta. Tämä kierros on oikealla.',
         back: 'Taas mukana: {{habit}}',
-        gone: 'Ei tällä kertaa: {{habit}}',
+        gone: 'Poissa viime kierroksilta: {{habit}}',
+        lasting: 'Viime kierroksilla: {{habit}}',
+        still: 'Yhä mukana: {{habit}}. Kokeile toista tapaa.',
     },
     chart: {
         replay: 'Aikajanan toisto',

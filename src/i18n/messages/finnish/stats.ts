@@ -15,12 +15,13 @@ export const stats = {
         lastWeek: 'Edelliset 7 pv',
         time: 'Aika',
         cleanTempo: 'Paras puhdas tempo',
-        noCleanTempo: 'Saavuta arvosana A, niin saat puhtaan tempon.',
         history: 'Historia',
         allDeleted:
             'Historia on tyhjä. Poistetut kierrokset lasketaan yhä päiväputkeen, kierrosmäärään ja harjoitusaikaan.',
         allRecords: 'Näytä kaikki ({{patterns}})',
         fewerRecords: 'Näytä vähemmän',
         touchChart: 'Kosketa kaaviota nähdäksesi arvon',
+        cleanTempoRule:
+            'Puhtaaseen tempoon tarvitaan arvosana A tai parempi, klikki joka nuotilla eikä hiljaisia tahteja.',
     },
 };

@@ -48,11 +48,13 @@ export const results = {
         fitsOutput:
             'Tes frappes correspondent à une autre sortie : {{output}}. En changer recalcule le score.',
     },
-    memory: {
-        title: 'Tes dernières parties sur ce rythme',
+    lastRuns: {
+        title: 'Tes dernières parties de ce type',
         hint: 'Le point est le décalage, la barre la dispersion. Cette partie est à droite.',
         back: 'De retour : {{habit}}',
-        gone: 'Pas cette fois : {{habit}}',
+        gone: 'Disparu de tes dernières parties : {{habit}}',
+        lasting: 'Sur tes dernières parties : {{habit}}',
+        still: 'Toujours là : {{habit}}. Essaie autrement.',
     },
     chart: {
         replay: 'Relecture',

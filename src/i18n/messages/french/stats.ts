@@ -15,12 +15,13 @@ export const stats = {
         lastWeek: '7 jours d’avant',
         time: 'Durée',
         cleanTempo: 'Meilleur tempo propre',
-        noCleanTempo: 'Obtiens la note A pour établir un tempo propre.',
         history: 'Historique',
         allDeleted:
             'L’historique est vide. Les parties supprimées comptent toujours pour ta série, ton nombre de parties et ton temps de pratique.',
         allRecords: 'Tout voir ({{patterns}})',
         fewerRecords: 'Voir moins',
         touchChart: 'Touche le graphique pour lire une valeur',
+        cleanTempoRule:
+            'Une partie établit un tempo propre avec la note A ou mieux, le clic sur chaque note et aucune mesure muette.',
     },
 };

@@ -48,11 +48,13 @@ export const results = {
         fitsOutput:
             'Deine Taps passen zu einem anderen Ausgang: {{output}}. Beim Wechseln wird neu gewertet.',
     },
-    memory: {
-        title: 'Deine letzten Durchläufe in diesem Rhythmus',
+    lastRuns: {
+        title: 'Deine letzten Durchläufe dieser Art',
         hint: 'Der Punkt ist der Versatz, der Balken die Streuung. Dieser Durchlauf steht rechts.',
         back: 'Wieder da: {{habit}}',
-        gone: 'Diesmal nicht: {{habit}}',
+        gone: 'In den letzten Durchläufen weg: {{habit}}',
+        lasting: 'Über die letzten Durchläufe: {{habit}}',
+        still: 'Noch da: {{habit}}. Versuch es anders.',
     },
     chart: {
         replay: 'Wiedergabe',

@@ -15,12 +15,13 @@ export const stats = {
         lastWeek: '7 Tage davor',
         time: 'Zeit',
         cleanTempo: 'Bestes sauberes Tempo',
-        noCleanTempo: 'Erreiche Note A für ein sauberes Tempo.',
         history: 'Verlauf',
         allDeleted:
             'Der Verlauf ist leer. Gelöschte Durchläufe zählen weiter für Serie, Durchläufe und Übezeit.',
         allRecords: 'Alle zeigen ({{patterns}})',
         fewerRecords: 'Weniger',
         touchChart: 'Tippe aufs Diagramm, um einen Wert abzulesen',
+        cleanTempoRule:
+            'Ein sauberes Tempo braucht Note A oder besser, den Klick auf jeder Note und keine stummen Takte.',
     },
 };

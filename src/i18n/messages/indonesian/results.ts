@@ -48,11 +48,13 @@ export const results = {
         fitsOutput:
             'Tap kamu cocok dengan output lain: {{output}}. Jika diganti, hasilnya dinilai ulang.',
     },
-    memory: {
-        title: 'Sesi-sesi terakhirmu di pola ini',
+    lastRuns: {
+        title: 'Sesi-sesi terakhirmu yang serupa',
         hint: 'Titik adalah selisih dan batang adalah sebaran. Sesi ini ada di kanan.',
         back: 'Muncul lagi: {{habit}}',
-        gone: 'Kali ini tidak muncul: {{habit}}',
+        gone: 'Sudah hilang dari sesi-sesi terakhirmu: {{habit}}',
+        lasting: 'Dari sesi-sesi terakhirmu: {{habit}}',
+        still: 'Masih ada: {{habit}}. Coba cara lain.',
     },
     chart: {
         replay: 'Tayangan ulang',

@@ -15,12 +15,13 @@ export const stats = {
         lastWeek: '7 hari sebelumnya',
         time: 'Waktu',
         cleanTempo: 'Tempo bersih terbaik',
-        noCleanTempo: 'Raih nilai A untuk mencatat tempo bersih.',
         history: 'Riwayat',
         allDeleted:
             'Riwayat kosong. Sesi yang dihapus tetap dihitung untuk hari beruntun, jumlah sesi, dan waktu latihan.',
         allRecords: 'Semua ({{patterns}})',
         fewerRecords: 'Ringkas',
         touchChart: 'Sentuh grafik untuk melihat angkanya',
+        cleanTempoRule:
+            'Tempo bersih dicatat dari sesi bernilai A atau lebih, dengan klik di setiap not dan tanpa bar senyap.',
     },
 };

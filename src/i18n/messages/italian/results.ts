@@ -49,11 +49,13 @@ export const results = {
         fitsOutput:
             'I tuoi tocchi corrispondono a un’altra uscita: {{output}}. Cambiando, il punteggio viene ricalcolato.',
     },
-    memory: {
-        title: 'Le tue ultime prove di questo ritmo',
+    lastRuns: {
+        title: 'Le tue ultime prove come questa',
         hint: 'Il punto è lo scarto, la barra è la dispersione. Questa prova è a destra.',
         back: 'Di nuovo: {{habit}}',
-        gone: 'Stavolta non compare: {{habit}}',
+        gone: 'Sparito dalle ultime prove: {{habit}}',
+        lasting: 'Nelle ultime prove: {{habit}}',
+        still: 'C’è ancora: {{habit}}. Prova in un altro modo.',
     },
     chart: {
         replay: 'Replay della prova',

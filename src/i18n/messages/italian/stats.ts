@@ -15,12 +15,13 @@ export const stats = {
         lastWeek: '7 giorni prima',
         time: 'Durata',
         cleanTempo: 'Miglior tempo pulito',
-        noCleanTempo: 'Ottieni il voto A per stabilire un tempo pulito.',
         history: 'Cronologia',
         allDeleted:
             'La cronologia è vuota. Le prove eliminate contano ancora per la serie, il numero di prove e il tempo di studio.',
         allRecords: 'Vedi tutti ({{patterns}})',
         fewerRecords: 'Vedi meno',
         touchChart: 'Tocca il grafico per leggere un valore',
+        cleanTempoRule:
+            'Una prova stabilisce un tempo pulito con voto A o superiore, click su ogni nota e nessuna battuta muta.',
     },
 };

@@ -45,11 +45,13 @@ export const results = {
         switchOutput: '{{output}}に切り替え',
         fitsOutput: 'タップは別の出力（{{output}}）に合っています。切り替えると再採点します。',
     },
-    memory: {
-        title: 'このパターンの最近のプレイ',
+    lastRuns: {
+        title: '同じ条件の最近のプレイ',
         hint: '点はズレ、棒はばらつきです。右端が今回のプレイです。',
         back: 'また出たクセ：{{habit}}',
-        gone: '今回は出なかったクセ：{{habit}}',
+        gone: '最近のプレイで消えたクセ：{{habit}}',
+        lasting: '最近のプレイ全体：{{habit}}',
+        still: 'まだ残っているクセ：{{habit}}。別の方法を試しましょう。',
     },
     chart: {
         replay: 'リプレイ',

@@ -15,12 +15,13 @@ export const stats = {
         lastWeek: 'その前の7日間',
         time: '時間',
         cleanTempo: '最高クリアテンポ',
-        noCleanTempo: 'ランクAを取るとクリアテンポが記録されます。',
         history: '履歴',
         allDeleted:
             '履歴はありません。削除したプレイも、連続日数、プレイ回数、練習時間には含まれます。',
         allRecords: 'すべて表示（{{patterns}}）',
         fewerRecords: '折りたたむ',
         touchChart: 'グラフをタッチして値を確認',
+        cleanTempoRule:
+            'クリアテンポは、すべての音符でクリックが鳴り、無音の小節がないプレイでランクA以上を取ると記録されます。',
     },
 };

@@ -46,11 +46,13 @@ export const results = {
         switchOutput: '{{output}}(으)로 전환',
         fitsOutput: '탭이 다른 출력({{output}})에 맞아요. 전환하면 다시 채점해요.',
     },
-    memory: {
-        title: '이 패턴의 최근 연주',
+    lastRuns: {
+        title: '같은 조건의 최근 연주',
         hint: '점은 평균 오차, 막대는 편차예요. 맨 오른쪽이 이번 연주예요.',
         back: '다시 나온 습관: {{habit}}',
-        gone: '이번엔 없던 습관: {{habit}}',
+        gone: '최근 연주에서 사라진 습관: {{habit}}',
+        lasting: '최근 연주 전체: {{habit}}',
+        still: '아직 남은 습관: {{habit}}. 다른 방법을 써 보세요.',
     },
     chart: {
         replay: '리플레이',

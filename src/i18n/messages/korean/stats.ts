@@ -15,12 +15,13 @@ export const stats = {
         lastWeek: '이전 7일',
         time: '시간',
         cleanTempo: '최고 클리어 템포',
-        noCleanTempo: 'A 등급을 받으면 클리어 템포가 기록돼요.',
         history: '연주 내역',
         allDeleted:
             '연주 내역이 없어요. 삭제한 연주도 연속 일수, 연주 횟수, 연습 시간에는 포함돼요.',
         allRecords: '모두 보기({{patterns}})',
         fewerRecords: '접기',
         touchChart: '차트를 터치해 값 확인',
+        cleanTempoRule:
+            '클리어 템포는 모든 음에 클릭이 있고 무음 마디가 없는 연주에서 A 등급 이상을 받으면 기록돼요.',
     },
 };

@@ -48,11 +48,13 @@ export const results = {
         fitsOutput:
             'Stuknięcia pasują do innego wyjścia: {{output}}. Po przełączeniu wynik zostanie przeliczony.',
     },
-    memory: {
-        title: 'Ostatnie podejścia do tego rytmu',
+    lastRuns: {
+        title: 'Ostatnie podobne podejścia',
         hint: 'Kropka to odchyłka, a pasek to rozrzut. To podejście jest po prawej.',
         back: 'Znowu: {{habit}}',
-        gone: 'Tym razem nie widać: {{habit}}',
+        gone: 'W ostatnich podejściach już nie widać: {{habit}}',
+        lasting: 'W ostatnich podejściach: {{habit}}',
+        still: 'Nadal: {{habit}}. Spróbuj inaczej.',
     },
     chart: {
         replay: 'Powtórka',

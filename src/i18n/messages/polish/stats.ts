@@ -15,12 +15,13 @@ export const stats = {
         lastWeek: 'Poprzednie 7 dni',
         time: 'Czas',
         cleanTempo: 'Najlepsze czyste tempo',
-        noCleanTempo: 'Zdobądź ocenę A, aby ustanowić czyste tempo.',
         history: 'Historia',
         allDeleted:
             'Historia jest pusta. Usunięte podejścia nadal liczą się do serii, liczby podejść i czasu ćwiczeń.',
         allRecords: 'Wszystkie ({{patterns}})',
         fewerRecords: 'Pokaż mniej',
         touchChart: 'Dotknij wykresu, aby odczytać wartość',
+        cleanTempoRule:
+            'Czyste tempo ustanawia podejście z oceną A lub lepszą, z klikiem na każdej nucie i bez taktów ciszy.',
     },
 };

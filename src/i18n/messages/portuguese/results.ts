@@ -48,11 +48,13 @@ export const results = {
         fitsOutput:
             'Os seus toques combinam com outra saída: {{output}}. Ao mudar, a pontuação é recalculada.',
     },
-    memory: {
-        title: 'As suas últimas rodadas deste padrão',
+    lastRuns: {
+        title: 'As suas últimas rodadas como esta',
         hint: 'O ponto é o desvio e a barra é a variação. Esta rodada está à direita.',
         back: 'De novo: {{habit}}',
-        gone: 'Não apareceu desta vez: {{habit}}',
+        gone: 'Sumiu das últimas rodadas: {{habit}}',
+        lasting: 'Nas últimas rodadas: {{habit}}',
+        still: 'Continua: {{habit}}. Tente de outro jeito.',
     },
     chart: {
         replay: 'Replay da rodada',

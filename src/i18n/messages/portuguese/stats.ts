@@ -15,12 +15,13 @@ export const stats = {
         lastWeek: '7 dias antes',
         time: 'Duração',
         cleanTempo: 'Melhor andamento limpo',
-        noCleanTempo: 'Alcance a nota A para marcar um andamento limpo.',
         history: 'Histórico',
         allDeleted:
             'O histórico está vazio. As rodadas excluídas ainda contam para os dias seguidos, o total de rodadas e o tempo de prática.',
         allRecords: 'Ver todos ({{patterns}})',
         fewerRecords: 'Ver menos',
         touchChart: 'Toque no gráfico para ver um valor',
+        cleanTempoRule:
+            'Uma rodada marca um andamento limpo com nota A ou melhor, clique em cada nota e sem compassos mudos.',
     },
 };

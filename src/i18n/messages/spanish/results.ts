@@ -48,11 +48,13 @@ export const results = {
         fitsOutput:
             'Tus toques encajan con otra salida: {{output}}. Al cambiar se recalcula la puntuación.',
     },
-    memory: {
-        title: 'Tus últimas rondas de este patrón',
+    lastRuns: {
+        title: 'Tus últimas rondas como esta',
         hint: 'El punto es el desfase y la barra, la dispersión. Esta ronda está a la derecha.',
         back: 'Se repite: {{habit}}',
-        gone: 'Esta vez no aparece: {{habit}}',
+        gone: 'Ya no aparece en tus últimas rondas: {{habit}}',
+        lasting: 'En tus últimas rondas: {{habit}}',
+        still: 'Sigue ahí: {{habit}}. Prueba de otra forma.',
     },
     chart: {
         replay: 'Repetición',

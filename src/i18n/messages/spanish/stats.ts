@@ -15,12 +15,13 @@ export const stats = {
         lastWeek: '7 días previos',
         time: 'Tiempo',
         cleanTempo: 'Mejor tempo limpio',
-        noCleanTempo: 'Consigue la nota A para marcar un tempo limpio.',
         history: 'Historial',
         allDeleted:
             'El historial está vacío. Las rondas eliminadas siguen contando en tu racha, tus rondas y tu tiempo de práctica.',
         allRecords: 'Ver todos ({{patterns}})',
         fewerRecords: 'Ver menos',
         touchChart: 'Toca el gráfico para ver un valor',
+        cleanTempoRule:
+            'Una ronda marca un tempo limpio con nota A o mejor, clic en cada nota y sin compases mudos.',
     },
 };

@@ -47,11 +47,13 @@ export const results = {
         switchOutput: 'Geç: {{output}}',
         fitsOutput: 'Dokunuşların başka bir çıkışa uyuyor: {{output}}. Geçersen yeniden puanlanır.',
     },
-    memory: {
-        title: 'Bu kalıptaki son turların',
+    lastRuns: {
+        title: 'Buna benzer son turların',
         hint: 'Nokta kaymayı, çubuk dağılımı gösterir. Bu tur en sağda.',
         back: 'Yine görüldü: {{habit}}',
-        gone: 'Bu kez görülmedi: {{habit}}',
+        gone: 'Son turlarında artık yok: {{habit}}',
+        lasting: 'Son turlarında: {{habit}}',
+        still: 'Hâlâ var: {{habit}}. Başka bir yol dene.',
     },
     chart: {
         replay: 'Tur kaydı',

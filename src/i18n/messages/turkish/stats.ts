@@ -15,12 +15,13 @@ export const stats = {
         lastWeek: 'Önceki 7 gün',
         time: 'Süre',
         cleanTempo: 'En iyi temiz tempo',
-        noCleanTempo: 'Temiz tempo için A notuna ulaş.',
         history: 'Geçmiş',
         allDeleted:
             'Geçmiş boş. Silinen turlar serinde, tur sayında ve çalışma sürende sayılmaya devam eder.',
         allRecords: 'Tümünü göster ({{patterns}})',
         fewerRecords: 'Daha az göster',
         touchChart: 'Bir değeri görmek için grafiğe dokun',
+        cleanTempoRule:
+            'Temiz tempo için A veya üstü not, her notada klik ve sessiz ölçüsüz bir tur gerekir.',
     },
 };

@@ -12,9 +12,10 @@ import { useProgress } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 
 import { useStatsStyles } from '../styles';
-import { TREND_RUNS } from '../useHistory';
 import { MinutesChart } from './MinutesChart';
 import { TrendChart } from './TrendChart';
+
+const CHARTED_RUNS = 50;
 
 /** `runs` are newest first. */
 export const FullStats = ({
@@ -28,7 +29,7 @@ export const FullStats = ({
     const { t, format } = useI18n();
     const practice = useProgress((state) => state.summary.practice);
     const today = useProgress((state) => state.today);
-    const { latest, before } = compareWeeks(practice, runs, today);
+    const { latest, before, material } = compareWeeks(practice, runs, today);
     const cleanTempos = records.flatMap(({ patternId, cleanBpm }) =>
         cleanBpm === null ? [] : [{ patternId, cleanBpm }],
     );
@@ -49,7 +50,7 @@ export const FullStats = ({
                 </Wrap>
             </Card>
             <MinutesChart practice={practice} today={today} />
-            {runs.length > 0 && <TrendChart runs={runs.slice(0, TREND_RUNS).reverse()} />}
+            {runs.length > 0 && <TrendChart runs={runs.slice(0, CHARTED_RUNS).reverse()} />}
             <Card title={t('stats.weeks')}>
                 <ComparisonTable<WeekFigures>
                     sides={[
@@ -70,9 +71,9 @@ export const FullStats = ({
                         },
                     ]}
                 />
+                {material && <Hint testID="week-material">{t(`progress.${material}`)}</Hint>}
             </Card>
             <Card title={t('stats.cleanTempo')}>
-                {cleanTempos.length === 0 && <Hint>{t('stats.noCleanTempo')}</Hint>}
                 {cleanTempos.map(({ patternId, cleanBpm }) => (
                     <Row key={patternId} accessible style={st.spread}>
                         <Typography>{format.pattern(patternId)}</Typography>
@@ -81,6 +82,7 @@ export const FullStats = ({
                         </Typography>
                     </Row>
                 ))}
+                <Hint testID="clean-tempo-rule">{t('stats.cleanTempoRule')}</Hint>
             </Card>
             <Heading>{t('stats.history')}</Heading>
             {runs.length === 0 && <Hint testID="history-empty">{t('stats.allDeleted')}</Hint>}

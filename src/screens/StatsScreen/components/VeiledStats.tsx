@@ -10,7 +10,7 @@ import { usePalette } from '@/theme/paletteContext';
 
 import { useStatsStyles } from '../styles';
 
-const SECTIONS = ['minutes', 'trend', 'weeks'] as const;
+const SECTIONS = ['progress.title', 'stats.minutes', 'stats.trend'] as const;
 const SKETCH_HEIGHTS = [12, 20, 16, 28, 22, 32, 26, 40];
 
 /** The shape of the Pro sections. It holds no figures, so nothing can read them through the veil. */
@@ -23,7 +23,7 @@ export const VeiledStats = (): ReactElement => {
         <View testID="stats-locked" style={st.veiled}>
             <Column aria-hidden>
                 {SECTIONS.map((section) => (
-                    <Card key={section} title={t(`stats.${section}`)}>
+                    <Card key={section} title={t(section)}>
                         <View style={st.sketch}>
                             {SKETCH_HEIGHTS.map((height) => (
                                 <View key={height} style={[st.sketchBar, { height }]} />

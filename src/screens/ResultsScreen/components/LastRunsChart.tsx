@@ -1,48 +1,38 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { dot, polyline, upright } from '@/components/charts/marks';
 import { Plot } from '@/components/charts/Plot';
-import { noteText } from '@/components/RunReport/findingText';
 import { offsetTicks } from '@/components/RunReport/offsetAxis';
 import { Card } from '@/components/ui/containers';
-import { Hint, Typography } from '@/components/ui/Typography';
-import { analysisOf, type Analysis } from '@/core/analysis/analysis';
-import { habitChanges } from '@/core/analysis/changes';
+import { Hint } from '@/components/ui/Typography';
+import { analysisOf } from '@/core/analysis/analysis';
+import { likeRunsOf } from '@/core/progress/lastingHabits';
 import type { Run } from '@/core/runs/run';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
-const SHOWN_RUNS = 10;
 const AXIS_STEP_MS = 50;
 
-/** Drift and spread over the last runs of this pattern, and what has changed. `earlierRuns` are newest first. */
-export const MemoryPanel = ({
-    analysis,
+/** Drift and spread over the last runs like this one. `earlierRuns` are newest first. */
+export const LastRunsChart = ({
+    run,
     earlierRuns,
 }: {
-    analysis: Analysis;
+    run: Run;
     earlierRuns: readonly Run[];
 }): ReactElement | null => {
     const palette = usePalette();
-    const i18n = useI18n();
-    const { t, format } = i18n;
-    const { setup } = analysis.schedule;
-    const earlier = useMemo(
-        () =>
-            earlierRuns
-                .filter(({ patternId }) => patternId === setup.patternId)
-                .slice(0, SHOWN_RUNS - 1)
-                .map(analysisOf),
-        [earlierRuns, setup.patternId],
-    );
+    const { t, format } = useI18n();
     // A run that was spoiled by its output's delay says nothing of the player, and would flatten the rest.
-    const points = [analysis, ...earlier.filter(({ reflectsPlayer }) => reflectsPlayer)]
+    const points = likeRunsOf(run, earlierRuns)
+        .map(analysisOf)
+        .filter(({ reflectsPlayer }) => reflectsPlayer)
         .reverse()
         .flatMap(({ tendency: { driftMs, spreadMs } }) =>
             driftMs === null || spreadMs === null ? [] : [{ driftMs, spreadMs }],
         );
-    if (!analysis.reflectsPlayer || points.length < 2) return null;
+    if (!analysisOf(run).reflectsPlayer || points.length < 2) return null;
     const reachMs =
         AXIS_STEP_MS *
         Math.ceil(
@@ -51,23 +41,9 @@ export const MemoryPanel = ({
         );
 
     return (
-        <Card title={t('memory.title')}>
-            {habitChanges(analysis, earlier).map(({ way, habit }) => (
-                <Typography
-                    key={way}
-                    size="small"
-                    tone={way === 'gone' ? 'perfect' : 'text'}
-                    testID={`habit-${way}`}
-                >
-                    {t(`memory.${way}`, {
-                        habit: t(`habit.${habit.kind}`, {
-                            note: 'note' in habit ? noteText(i18n, setup, habit.note) : '',
-                        }),
-                    })}
-                </Typography>
-            ))}
+        <Card title={t('lastRuns.title')}>
             <Plot
-                testID="memory-chart"
+                testID="last-runs-chart"
                 description={points
                     .map(
                         ({ driftMs, spreadMs }) =>
@@ -82,8 +58,8 @@ export const MemoryPanel = ({
                     <>
                         <Path
                             d={points
-                                .map(({ driftMs, spreadMs }, run) =>
-                                    upright(x(run), y(driftMs - spreadMs), y(driftMs + spreadMs)),
+                                .map(({ driftMs, spreadMs }, at) =>
+                                    upright(x(at), y(driftMs - spreadMs), y(driftMs + spreadMs)),
                                 )
                                 .join('')}
                             stroke={palette.accent}
@@ -92,14 +68,14 @@ export const MemoryPanel = ({
                             strokeLinecap="round"
                         />
                         <Path
-                            d={polyline(points.map(({ driftMs }, run) => [x(run), y(driftMs)]))}
+                            d={polyline(points.map(({ driftMs }, at) => [x(at), y(driftMs)]))}
                             stroke={palette.accent}
                             fill="none"
                         />
                         <Path
                             d={points
-                                .map(({ driftMs }, run) =>
-                                    dot(x(run), y(driftMs), run === points.length - 1 ? 5 : 3.5),
+                                .map(({ driftMs }, at) =>
+                                    dot(x(at), y(driftMs), at === points.length - 1 ? 5 : 3.5),
                                 )
                                 .join('')}
                             fill={palette.accent}
@@ -107,7 +83,7 @@ export const MemoryPanel = ({
                     </>
                 )}
             </Plot>
-            <Hint size="caption">{t('memory.hint')}</Hint>
+            <Hint size="caption">{t('lastRuns.hint')}</Hint>
         </Card>
     );
 };
