@@ -4,7 +4,7 @@ import { asSounded } from '@/core/schedule/clickOptions';
 import type { OwnRhythm } from '@/core/patterns/ownRhythms';
 import { isBuiltIn, patternOf, type PatternId } from '@/core/patterns/patterns';
 import { meterText, signatureText } from '@/core/patterns/rhythmText';
-import type { OutputRoute } from '@/core/calibration/latency';
+import type { LatencyProfile, OutputRoute } from '@/core/calibration/latency';
 import { roundMs } from '@/core/utils/numbers';
 import type { RunSetup } from '@/core/schedule/setup';
 import type { Routine } from '@/core/routines/routines';
@@ -37,6 +37,8 @@ export interface Format {
     /** "Classic 4/4 · 100 BPM · 8 bars". */
     setup: (setup: RunSetup) => string;
     route: (route: Pick<OutputRoute, 'kind' | 'label'>) => string;
+    /** An output with its input, unless that is touch: "Speaker · MIDI". */
+    target: (target: Pick<LatencyProfile, 'kind' | 'label' | 'input'>) => string;
     routine: (routine: Routine) => string;
     shortDate: (time: Date) => string;
     date: (time: Date) => string;
@@ -103,6 +105,7 @@ export const createFormat = (
         [tempo(setup.bpm), t('unit.bars', { count: setup.bars }), clickOptions(setup)]
             .filter(Boolean)
             .join(' · ');
+    const route: Format['route'] = ({ kind, label }) => label || t(`route.${kind}`);
 
     return {
         number: (value) => decimal.format(value),
@@ -119,7 +122,9 @@ export const createFormat = (
         clickOptions,
         length,
         setup: (setup) => `${pattern(setup.patternId)} · ${length(setup)}`,
-        route: ({ kind, label }) => label || t(`route.${kind}`),
+        route,
+        target: ({ input, ...output }) =>
+            input === 'touch' ? route(output) : `${route(output)} · ${t(`input.${input}`)}`,
         routine: (routine) => (routine.builtIn ? t(`routines.${routine.id}`) : routine.name),
         shortDate: dates({ month: 'short', day: 'numeric' }),
         date: dates({ year: 'numeric', month: 'short', day: 'numeric' }),

@@ -1,8 +1,10 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { profileIdOf, type LatencyProfile } from '@/core/calibration/latency';
+import { appliedProfile, profileIdOf, type LatencyProfile } from '@/core/calibration/latency';
 import { withLeadAdded } from '@/core/calibration/profiles';
+import { rescored, type Run } from '@/core/runs/run';
 
+import type { AppStores } from './appStores';
 import type { CollectionState } from './collectionStore';
 
 /** A calibration that has just had the player's lead added, and how far that moved it. */
@@ -27,4 +29,23 @@ export const saveCalibration = async (
         additions.push({ profile, addedMs: profile.offsetMs - other.offsetMs });
     }
     return additions;
+};
+
+/** The runs whose delay hid the lead, as they score with it added. Nothing is stored. */
+export const runsWithLeadAdded = async (
+    { profiles, progress }: AppStores,
+    additions: readonly LeadAddition[],
+): Promise<Run[]> => {
+    const addedMsById = new Map(
+        additions.map(({ profile, addedMs }) => [profileIdOf(profile), addedMs]),
+    );
+    if (additions.every(({ addedMs }) => addedMs === 0)) return [];
+    const stored = await progress.getState().recent(Infinity, 0);
+    return (stored?.runs ?? []).flatMap((run) => {
+        const profile = appliedProfile(profiles.getState().items, run.routeId ?? '', run.input);
+        const addedMs = profile && addedMsById.get(profileIdOf(profile));
+        return run.isDriftRelative && addedMs
+            ? { ...rescored(run, addedMs), isDriftRelative: false }
+            : [];
+    });
 };

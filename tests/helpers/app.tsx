@@ -25,6 +25,12 @@ afterEach(async () => {
 });
 
 export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+export const until = async (isDone, longestMs = 20_000) => {
+    for (let waitedMs = 0; !isDone(); waitedMs += 100) {
+        if (waitedMs > longestMs) throw new Error(`Still not so: ${isDone}`);
+        await wait(100);
+    }
+};
 
 /** Of several, the one on the top screen. */
 export const view = (testID) => screen.getAllByTestId(testID).at(-1);

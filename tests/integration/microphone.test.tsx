@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { isShown, openApp, press, text, texts, touch, type, wait } from '../helpers/app';
+import { isShown, openApp, press, text, texts, touch, type, until, wait } from '../helpers/app';
 import { EARBUDS } from '../helpers/fakeRoutes';
 
 const SHORT = { bars: 4, bpm: 240, input: 'microphone' };
@@ -9,12 +9,6 @@ const openRoom = async (room, options) => {
     const app = await openApp({ preferences: SHORT, ...options });
     Object.assign(app.room, room);
     return app;
-};
-const until = async (isDone, longestMs = 20_000) => {
-    for (let waitedMs = 0; !isDone(); waitedMs += 100) {
-        if (waitedMs > longestMs) throw new Error(`Still not so: ${isDone}`);
-        await wait(100);
-    }
 };
 const untilTrack = (app) => until(() => app.clock()?.isPlaying && app.beatsMs().length > 0);
 const checksOf = (app) => app.clocks.filter(({ options }) => options.scoredTimesMs.length === 0);

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { PICKED_KINDS, pickedRoute } from '@/core/calibration/latency';
 import { tappedProfile } from '@/core/calibration/profiles';
-import { measureDelay } from '@/core/calibration/tapAlong';
+import { delayFromTaps } from '@/core/calibration/tapAlong';
 import { range } from '@/core/utils/numbers';
 
 import { gaussian, seededRandom } from '../../bench/support/random';
@@ -11,7 +11,7 @@ import { cases } from '../fixtures/calibration.json';
 const REFUSALS = { 'too few taps': 'tooFew', 'too uneven': 'tooUneven' };
 
 it.each(cases)('$name', ({ taps, expected }) => {
-    const result = measureDelay(taps);
+    const result = delayFromTaps(taps);
     if (expected.refused) return expect(result.outcome).toBe(REFUSALS[expected.refused]);
     for (const kind of PICKED_KINDS) {
         const saved = tappedProfile(
@@ -27,7 +27,7 @@ it('recovers any delay from 0 to 400 ms to within the wobble of the taps', () =>
     const anyWobble = fc.array(fc.integer({ min: -25, max: 25 }), { minLength: 16, maxLength: 16 });
     fc.assert(
         fc.property(fc.integer({ min: 0, max: 400 }), anyWobble, (delayMs, wobble) => {
-            const { medianMs } = measureDelay(
+            const { medianMs } = delayFromTaps(
                 range(16).map((click) => click * 600 + delayMs + wobble[click]),
             );
             expect(medianMs - delayMs).toBeGreaterThanOrEqual(Math.min(...wobble));
@@ -38,7 +38,7 @@ it('recovers any delay from 0 to 400 ms to within the wobble of the taps', () =>
 
 describe('near the ends of the range', () => {
     const tapped = (offsetMs, from, until) =>
-        measureDelay(range(until - from).map((tap) => (from + tap) * 600 + offsetMs));
+        delayFromTaps(range(until - from).map((tap) => (from + tap) * 600 + offsetMs));
 
     it.each([
         ['on every click', -170, 0, 16],
@@ -68,13 +68,20 @@ describe('near the ends of the range', () => {
     );
 });
 
-it('gives an uncertainty that holds the truth in most measurements', () => {
-    const random = seededRandom(3);
-    const held = range(400).filter(() => {
-        const { medianMs, uncertaintyMs } = measureDelay(
-            range(16).map((click) => click * 600 + 200 + 25 * gaussian(random)),
-        );
-        return Math.abs(medianMs - 200) <= uncertaintyMs;
-    });
-    expect(held.length / 400).toBeGreaterThan(0.85);
-});
+it.each([0, 0.5])(
+    'gives a doubt that holds the truth 19 times in 20, where each tap follows %p of the last',
+    (follows) => {
+        const random = seededRandom(3);
+        const held = range(400).filter(() => {
+            let offsetMs = 25 * gaussian(random);
+            const next = () =>
+                (offsetMs =
+                    follows * offsetMs + 25 * Math.sqrt(1 - follows ** 2) * gaussian(random));
+            const { medianMs, doubtMs } = delayFromTaps(
+                range(16).map((click) => click * 600 + 200 + next()),
+            );
+            return Math.abs(medianMs - 200) <= doubtMs;
+        });
+        expect(held.length / 400).toBeGreaterThanOrEqual(0.95);
+    },
+);

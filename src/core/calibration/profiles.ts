@@ -46,7 +46,7 @@ export const tappedProfile = (
 };
 
 /** A measured speaker with the lead that taps to it show. Its delay stays as it is. */
-export const withTaps = (speaker: LatencyProfile, medianMs: number): LatencyProfile => ({
+const withTaps = (speaker: LatencyProfile, medianMs: number): LatencyProfile => ({
     ...speaker,
     medianMs,
     leadMs: leadAgainst(speaker.offsetMs, medianMs),
@@ -60,10 +60,43 @@ export const measuredProfile = (
     medianMs = calibratedProfile(profiles, target.route.id, target.input)?.medianMs,
 ): LatencyProfile => {
     const profile = profileFor(target, delayMs, 'measured');
-    return profile.kind === 'speaker' && medianMs !== undefined
+    // A microphone times taps to a speaker against its sound, so they never had this delay in them.
+    return profile.kind === 'speaker' && profile.input !== 'microphone' && medianMs !== undefined
         ? withTaps(profile, medianMs)
         : profile;
 };
+
+/**
+ * After the speaker step, which is there to learn the lead. A measured speaker keeps its delay. So does one
+ * whose click a microphone heard: those taps hold no delay at all.
+ */
+export const speakerStepProfile = (
+    profiles: Profiles,
+    target: Target,
+    medianMs: number,
+    isClickHeard: boolean,
+): LatencyProfile => {
+    const own = calibratedProfile(profiles, target.route.id, target.input);
+    if (!isClickHeard)
+        return own?.source === 'measured'
+            ? withTaps(own, medianMs)
+            : tappedProfile(profiles, target, medianMs);
+    const speaker = own ?? profileFor(target, 0, 'calibration');
+    return withTaps(speaker, speaker.offsetMs + medianMs);
+};
+
+/** An output's delay drifts by less than this. */
+const SAME_OUTPUT_MS = 80;
+
+export type ReplaceQuestion = 'isSameOutput' | 'replacesMeasured';
+
+/** What to ask before `next` takes the place of `last`, the weightier first. */
+export const questionsBefore = (last: LatencyProfile, next: LatencyProfile): ReplaceQuestion[] => [
+    ...(Math.abs(next.offsetMs - last.offsetMs) > SAME_OUTPUT_MS ? ['isSameOutput' as const] : []),
+    ...(last.source === 'measured' && next.source !== 'measured'
+        ? ['replacesMeasured' as const]
+        : []),
+];
 
 /**
  * The one change that a calibration makes to another output: one that was tapped to before the lead was

@@ -1,5 +1,5 @@
 import type { Click } from '../audio/clickSounds';
-import { median, range, roundMs, SPREAD_PER_WOBBLE, sum } from '../utils/numbers';
+import { mean, median, range, roundMs, sum } from '../utils/numbers';
 import type { Limits } from '../schedule/setup';
 
 const INTERVAL_MS = 600;
@@ -11,7 +11,15 @@ const STEADY_WITHIN_MS = 50;
 const TWO_WAY_MS = { min: 400, max: 480 };
 /** The standard error of a median is this many times that of a mean. */
 const MEDIAN_ERROR_FACTOR = 1.25;
-const SURE_WITHIN_MS = 25;
+/** For normal scatter, the standard deviation is this many mean distances from the centre. */
+const SPREAD_PER_DISTANCE = 1.25;
+/** A wild tap counts as no further out than this. */
+const WILD_MS = 100;
+/** People's taps follow one another: this is the correlation of each one's offset with the next. */
+const TAP_CORRELATION = 0.46;
+/** The standard errors that hold the truth 19 times in 20, from the handful of free taps that remain. */
+const ERRORS_IN_DOUBT = 2.6;
+const SURE_WITHIN_MS = 50;
 
 export const MIN_CALIBRATION_TAPS = 8;
 export const CALIBRATION_LIMITS: Limits = { min: 0, max: 400 };
@@ -25,24 +33,22 @@ export const CALIBRATION_CLICKS: readonly Click[] = range(16).map((index) => ({
 export const CALIBRATION_FROM_MS = WARM_UP_CLICKS * INTERVAL_MS + EARLIEST_MS;
 export const CALIBRATION_END_MS = CALIBRATION_CLICKS.length * INTERVAL_MS;
 
-export interface Measurement {
-    outcome: 'measured';
+export interface TappedDelay {
+    outcome: 'tapped';
     /** Positive when the taps came after the click. */
     medianMs: number;
     /** The median distance of the taps from their median. */
     wobbleMs: number;
-    /** Two standard errors of the median. */
-    uncertaintyMs: number;
+    /** Where the player truly taps is within this of the median, 19 times in 20. */
+    doubtMs: number;
     /** Each counted tap's distance from the median, positive when later. */
     deviationsMs: number[];
 }
 
-export type Refusal =
+export type TapRefusal =
     { outcome: 'tooFew' | 'tooUneven' } | { outcome: 'twoWays'; earlyMs: number; lateMs: number };
 
-export type CalibrationResult = Measurement | Refusal;
-
-export const isUnsure = ({ uncertaintyMs }: Measurement): boolean => uncertaintyMs > SURE_WITHIN_MS;
+export const isUnsure = ({ doubtMs }: TappedDelay): boolean => doubtMs > SURE_WITHIN_MS;
 
 /** `valueMs` moved by whole intervals into the interval that starts at `fromMs`. */
 const wrap = (valueMs: number, fromMs: number): number =>
@@ -59,12 +65,19 @@ const isEarly = (tapTimesMs: readonly number[], lateMs: number): boolean | null 
     return first === 0 && last === lastClick && lateMs < EARLIEST_MS + INTERVAL_MS ? false : null;
 };
 
+const doubtOf = (deviationsMs: readonly number[]): number => {
+    const spreadMs =
+        SPREAD_PER_DISTANCE * mean(deviationsMs.map((ms) => Math.min(Math.abs(ms), WILD_MS)));
+    const freeTaps = (deviationsMs.length * (1 - TAP_CORRELATION)) / (1 + TAP_CORRELATION);
+    return (ERRORS_IN_DOUBT * MEDIAN_ERROR_FACTOR * spreadMs) / Math.sqrt(freeTaps);
+};
+
 /**
  * The delay between the clicks and the taps, which are in ms from the first click. The median is
  * taken on a circle one interval round: matching to the nearest click would read 400 ms late as
  * 200 ms early.
  */
-export const measureDelay = (tapTimesMs: readonly number[]): CalibrationResult => {
+export const delayFromTaps = (tapTimesMs: readonly number[]): TappedDelay | TapRefusal => {
     const taps = tapTimesMs.filter((timeMs) => timeMs >= CALIBRATION_FROM_MS);
     if (taps.length < MIN_CALIBRATION_TAPS) return { outcome: 'tooFew' };
 
@@ -85,7 +98,5 @@ export const measureDelay = (tapTimesMs: readonly number[]): CalibrationResult =
     if (isTrulyEarly === null) return { outcome: 'twoWays', earlyMs, lateMs };
 
     const medianMs = isTrulyEarly ? earlyMs : roundMs(centreMs);
-    const uncertaintyMs =
-        (2 * MEDIAN_ERROR_FACTOR * SPREAD_PER_WOBBLE * wobbleMs) / Math.sqrt(taps.length);
-    return { outcome: 'measured', medianMs, wobbleMs, uncertaintyMs, deviationsMs };
+    return { outcome: 'tapped', medianMs, wobbleMs, doubtMs: doubtOf(deviationsMs), deviationsMs };
 };

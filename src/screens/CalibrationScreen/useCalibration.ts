@@ -1,49 +1,69 @@
 import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
-import type { CalibrationResult, Measurement, Refusal } from '@/core/calibration/tapAlong';
-import { pickedRoute, type OutputRoute } from '@/core/calibration/latency';
+import {
+    calibratedProfile,
+    pickedRoute,
+    type LatencyProfile,
+    type OutputRoute,
+} from '@/core/calibration/latency';
 import { leadOf } from '@/core/calibration/lead';
-import { tappedProfile } from '@/core/calibration/profiles';
+import type { MeasuredDelay, MeasureRefusal } from '@/core/calibration/measure';
+import { measuredProfile, speakerStepProfile, tappedProfile } from '@/core/calibration/profiles';
+import type { TappedDelay, TapRefusal } from '@/core/calibration/tapAlong';
 import { useOutput } from '@/hooks/useOutput';
 import { usePreference, useProfiles, useStores } from '@/hooks/useStores';
+import { useTapSource } from '@/hooks/useTapSource';
 import type { StopCause } from '@/services/playback';
-import { saveCalibration } from '@/state/calibrations';
+import { saveCalibration, type LeadAddition } from '@/state/calibrations';
+
+export type Method = 'tapping' | 'measuring';
+export type Delay = (TappedDelay & { isClickHeard: boolean }) | MeasuredDelay;
+/** Why there is no delay to save. It is `notNeeded` where a microphone player's click is heard. */
+export type Failure =
+    | TapRefusal
+    | MeasureRefusal
+    | { outcome: 'notNeeded' }
+    | { outcome: 'stopped'; cause: StopCause };
 
 export type Stage =
     | { name: 'intro' }
-    | { name: 'listening' }
-    | { name: 'stopped'; cause: StopCause }
-    | { name: 'refused'; refusal: Refusal }
-    // A result keeps the output that the system named, in case that changes before Save.
-    | {
-          name: 'measured';
-          measurement: Measurement;
-          namedRoute: OutputRoute | null;
-          didSaveFail: boolean;
-      }
-    | { name: 'summary'; route: OutputRoute };
+    | { name: Method }
+    | { name: 'failed'; method: Method; failure: Failure }
+    // It keeps the output that the system named, in case that changes before Save.
+    | { name: 'found'; method: Method; delay: Delay; namedRoute: OutputRoute | null }
+    | { name: 'summary'; additions: LeadAddition[] };
 
 export interface CalibrationFlow {
     stage: Stage;
-    /** The output that is measured, and that Save saves to. */
+    /** The output that is being calibrated. */
     route: OutputRoute;
     /** During the speaker step, the output that was saved before it. */
     firstRoute: OutputRoute | null;
-    listen: () => void;
-    abandon: (cause: StopCause) => void;
-    finish: (result: CalibrationResult) => void;
-    save: () => Promise<void>;
+    /** What is saved for it now. */
+    saved: LatencyProfile | undefined;
+    /** What Save would put in its place. */
+    profileFrom: (delay: Delay) => LatencyProfile;
+    start: (method: Method) => void;
+    finish: (method: Method, outcome: Delay | Failure, route?: OutputRoute) => void;
+    /** Resolves to whether it was saved. */
+    save: (profile: LatencyProfile) => Promise<boolean>;
 }
 
-/** Measures an output and saves it. If that is not the speaker, and the habit is unknown, the speaker follows. */
+const isDelay = (outcome: Delay | Failure): outcome is Delay =>
+    outcome.outcome === 'tapped' || outcome.outcome === 'measured';
+
+/** Finds an output's delay and saves it. If it was tapped to, and the lead is unknown, the speaker follows. */
 export const useCalibration = (hasFoundDelay: boolean, onDone: () => void): CalibrationFlow => {
-    const { currentRoute, profiles: profileStore } = useStores();
+    const stores = useStores();
     const profiles = useProfiles((state) => state.items);
-    const [input] = usePreference('input');
     const [, pickOutput] = usePreference('pickedOutput');
+    const { input } = useTapSource();
     const output = useOutput();
     const [stage, setStage] = useState<Stage>({ name: 'intro' });
     const [firstRoute, setFirstRoute] = useState<OutputRoute | null>(null);
+    /** Taps that were left unsaved for a measurement. Beside it they show the lead. */
+    const [unsavedTaps, setUnsavedTaps] = useState<{ routeId: string; medianMs: number }>();
+
     // Nothing else that is picked by hand delays the sound this much.
     const isBluetoothLikely = hasFoundDelay && output.isPickedByHand;
     const pickBluetooth = useEffectEvent(() => pickOutput('bluetooth'));
@@ -53,38 +73,52 @@ export const useCalibration = (hasFoundDelay: boolean, onDone: () => void): Cali
 
     // The speaker step leaves the picked output alone, so that the player comes back to it.
     const liveRoute = output.isPickedByHand && firstRoute ? pickedRoute('speaker') : output.route;
-    const route = (stage.name === 'measured' ? stage.namedRoute : null) ?? liveRoute;
-
-    const save = async (): Promise<void> => {
-        if (stage.name !== 'measured') return;
-        const isSaved = await saveCalibration(
-            profileStore,
-            tappedProfile(profiles, { route, input }, stage.measurement.medianMs),
-        );
-        if (!isSaved) return setStage({ ...stage, didSaveFail: true });
-        if (firstRoute) return setStage({ name: 'summary', route: firstRoute });
-        if (route.kind === 'speaker' || leadOf(profiles, input) !== null) return onDone();
-        setFirstRoute(route);
-        setStage({ name: 'intro' });
-    };
+    const route = (stage.name === 'found' ? stage.namedRoute : null) ?? liveRoute;
+    const target = { route, input };
 
     return {
         stage,
         route,
         firstRoute,
-        listen: () => setStage({ name: 'listening' }),
-        abandon: (cause) => setStage({ name: 'stopped', cause }),
-        finish: (result) =>
+        saved: calibratedProfile(profiles, route.id, input),
+        profileFrom: (delay) => {
+            if (delay.outcome === 'measured') {
+                const tapsMs = unsavedTaps?.routeId === route.id ? unsavedTaps.medianMs : undefined;
+                return measuredProfile(profiles, target, delay.delayMs, tapsMs);
+            }
+            return firstRoute
+                ? speakerStepProfile(profiles, target, delay.medianMs, delay.isClickHeard)
+                : tappedProfile(profiles, target, delay.medianMs);
+        },
+        start: (method) => {
+            if (stage.name === 'found' && stage.delay.outcome === 'tapped')
+                setUnsavedTaps({ routeId: route.id, medianMs: stage.delay.medianMs });
+            setStage({ name: method });
+        },
+        finish: (method, outcome, playedOn = stores.currentRoute()) =>
             setStage(
-                result.outcome === 'measured'
+                isDelay(outcome)
                     ? {
-                          name: 'measured',
-                          measurement: result,
-                          namedRoute: output.isPickedByHand ? null : currentRoute(),
-                          didSaveFail: false,
+                          name: 'found',
+                          method,
+                          delay: outcome,
+                          namedRoute: output.isPickedByHand ? null : playedOn,
                       }
-                    : { name: 'refused', refusal: result },
+                    : { name: 'failed', method, failure: outcome },
             ),
-        save,
+        save: async (profile) => {
+            const additions = await saveCalibration(stores.profiles, profile);
+            if (!additions) return false;
+            const needsLead =
+                profile.source === 'calibration' &&
+                route.kind !== 'speaker' &&
+                leadOf(profiles, input) === null;
+            if (firstRoute || additions.length > 0) setStage({ name: 'summary', additions });
+            else if (needsLead) {
+                setFirstRoute(route);
+                setStage({ name: 'intro' });
+            } else onDone();
+            return true;
+        },
     };
 };

@@ -12,6 +12,7 @@ export const calibration = {
         daysAgo_one: '{{count}} dag geleden',
         daysAgo_other: '{{count}} dagen geleden',
         pick: 'Kies waarmee je luistert. Elke uitgang heeft een eigen kalibratie.',
+        borrowed: 'Niet gekalibreerd. Gebruikt {{offset}} van aanraken.',
     },
     calibration: {
         title: 'Kalibratie',
@@ -36,7 +37,6 @@ export const calibration = {
             'Dat is veel vertraging voor een luidspreker. Is het Bluetooth? Kies dat dan voordat je opslaat.',
         stillOther:
             'Dat is veel vertraging voor een luidspreker. Zet het geluid op de ingebouwde luidspreker en tik op Opnieuw.',
-        partMeasured: 'Gemeten',
         partHabit: 'Je gewoonte',
         partDelay: 'Afgetrokken vertraging',
         habitUnknown: 'Nog niet gemeten',
@@ -52,5 +52,40 @@ export const calibration = {
         removeTitle: 'Deze kalibratie verwijderen?',
         removeBody:
             'Bij rondes op deze uitgang ({{name}}) wordt de vertraging niet meer afgetrokken.',
+        partTapped: 'Je tikken',
+        tapAlong: 'Meetikken',
+        notNeeded: 'De microfoon hoort hier de click, dus kalibreren is niet nodig.',
+        mayBeDrag:
+            'Dit kan de vertraging van de luidspreker zijn, of je tikt te laat. Meten wijst het uit.',
+        leadOnly: 'De luidspreker houdt zijn vertraging. Deze tikken tonen alleen je gewoonte.',
+        isSameOutput: 'Is dit dezelfde uitgang?',
+        replacesMeasured: 'Gemeten vertraging vervangen?',
+        replaceBody: '{{output}} gaat dan van {{before}} naar {{after}}.',
+        measuredIsTruer:
+            'De opgeslagen vertraging is met de microfoon gemeten, en dat is nauwkeuriger dan tikken.',
+        replace: 'Vervangen',
+        earlierRuns: 'Rondes die zijn gescoord voordat je gewoonte bekend was: {{runs}}',
+        rescoreRuns: 'Herberekenen',
+        rescoredRuns: 'Herberekend: {{runs}}',
+    },
+    measure: {
+        action: 'Meten',
+        how: 'De microfoon vindt de vertraging. Klop ergens tussen de clicks met een nagel op het vlak, of sla je toets of MIDI-pad aan.',
+        howByClicks:
+            'De microfoon vindt de vertraging met alleen de clicks. Dit is alleen nodig met een koptelefoon.',
+        earpiece: 'Houd een oortje tegen de microfoon tot de clicks stoppen.',
+        keepQuiet: 'Even stil: luisteren naar de click',
+        knock: 'Klop tussen de clicks',
+        knocksHeard: 'Kloppen gehoord: {{knocks}}',
+        delay: 'Gemeten vertraging',
+        noClick: 'De microfoon heeft de click niet gehoord. Zet het geluid harder.',
+        tooFewKnocks:
+            'Te weinig geklopt. Klop ongeveer één keer per seconde tot de clicks stoppen.',
+        knocksUnheard: 'De microfoon hoorde te weinig van je kloppen. Klop harder, met een nagel.',
+        disagree:
+            'De gehoorde vertragingen komen niet overeen. Probeer het op een stille plek, dicht bij de microfoon.',
+        callMode:
+            'De microfoon heeft je headset in de belmodus gezet, met een andere vertraging dan bij muziek. Tik liever mee.',
+        private: 'Het geluid wordt nooit opgeslagen of verstuurd.',
     },
 };

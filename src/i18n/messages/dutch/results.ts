@@ -11,7 +11,6 @@ export const results = {
         maxCombo: 'Max. combo',
         drift: 'Afwijking',
         spread: 'Spreiding',
-        driftEarly: 'te vroeg',
         centred: 'Op de tel',
         rushing: 'Jagen',
         dragging: 'Slepen',
@@ -27,7 +26,7 @@ export const results = {
         allTapsSpread: 'Spreiding, alle tikken',
         whyTwo: 'De score kijkt alleen naar de dichtstbijzijnde tel binnen 100 ms. ‘Alle tikken’ vergelijkt elke tik met de tel die je bedoelde.',
         relativeDrift:
-            'De afwijking is hier gemeten ten opzichte van de kalibratie van deze uitgang, waar je eigen gewoonte al in zit. Kalibreer ook de luidspreker om die te zien.',
+            'De afwijking is hier ten opzichte van een getikte kalibratie, waar je gewoonte in kan zitten. Meet de vertraging, of kalibreer bij een koptelefoon ook de luidspreker.',
         clockError: 'De audioklok was in deze ronde maar tot op ±{{size}} nauwkeurig.',
         latency: 'Afgetrokken vertraging: {{offset}}',
         fineTempo: '{{bpm, number}} BPM',

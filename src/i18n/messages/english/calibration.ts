@@ -13,6 +13,7 @@ export const calibration = {
         daysAgo_one: '{{count}} day ago',
         daysAgo_other: '{{count}} days ago',
         pick: 'Pick what you are listening on. Each output keeps its own calibration.',
+        borrowed: 'Not calibrated. Uses {{offset}} from touch.',
     },
     calibration: {
         title: 'Calibration',
@@ -37,8 +38,6 @@ export const calibration = {
             'That is a long delay for a speaker. Is it Bluetooth? If so, pick that before you save.',
         stillOther:
             'That is a long delay for a speaker. Switch the sound to the built-in speaker, then press Retry.',
-        // The three parts of a calibration: measured + habit = delay.
-        partMeasured: 'Measured',
         // How far ahead of the click the player taps.
         partHabit: 'Your habit',
         partDelay: 'Delay taken off',
@@ -54,5 +53,39 @@ export const calibration = {
         remove: 'Remove {{name}}',
         removeTitle: 'Remove this calibration?',
         removeBody: 'Runs on {{name}} will no longer take its delay off.',
+        partTapped: 'Your taps',
+        tapAlong: 'Tap along',
+        notNeeded: 'The microphone hears the click here, so runs need no calibration.',
+        mayBeDrag:
+            'This may be the speaker’s delay, or you may be tapping late. Measure tells which.',
+        leadOnly: 'The speaker keeps its delay. These taps only show your habit.',
+        isSameOutput: 'Is this the same output?',
+        replacesMeasured: 'Replace the measured delay?',
+        replaceBody: '{{output}} would go from {{before}} to {{after}}.',
+        measuredIsTruer: 'The saved delay was measured by microphone, which is truer than tapping.',
+        replace: 'Replace',
+        earlierRuns: 'Runs that were scored before your habit was known: {{runs}}',
+        rescoreRuns: 'Score them again',
+        rescoredRuns: 'Scored again: {{runs}}',
+    },
+    measure: {
+        action: 'Measure',
+        how: 'The microphone finds the delay. At any time between the clicks, knock on the pad with a fingernail, or strike your key or MIDI pad.',
+        howByClicks:
+            'The microphone finds the delay from the clicks alone. You only need this on headphones.',
+        earpiece: 'Hold an earpiece against the microphone until the clicks stop.',
+        keepQuiet: 'Quiet, please: listening for the click',
+        knock: 'Knock between the clicks',
+        knocksHeard: 'Knocks heard: {{knocks}}',
+        delay: 'Measured delay',
+        noClick: 'The microphone did not hear the click. Turn the volume up.',
+        tooFewKnocks: 'Too few knocks. Knock about once a second, until the clicks stop.',
+        knocksUnheard:
+            'The microphone heard too few of your knocks. Knock harder, with a fingernail.',
+        disagree:
+            'The delays that were heard disagree. Try again in a quiet place, close to the microphone.',
+        callMode:
+            'The microphone put your headset in call mode, where its delay is not that of music. Tap along instead.',
+        private: 'The sound is never stored or sent.',
     },
 };

@@ -14,7 +14,6 @@ export const results = {
         drift: 'Drift',
         // How much the taps varied.
         spread: 'Spread',
-        driftEarly: 'early',
         centred: 'Centred',
         rushing: 'Rushing',
         dragging: 'Dragging',
@@ -33,7 +32,7 @@ export const results = {
         allTapsSpread: 'Spread, all taps',
         whyTwo: 'The score sees only the nearest beat within 100 ms. “All taps” reads each tap against the beat that you meant.',
         relativeDrift:
-            'Drift here is against this output’s calibration, which includes your own habit. Calibrate the speaker too, to see that habit.',
+            'Drift here is against a tapped calibration, which may include your own habit. Measure the delay, or with headphones calibrate the speaker too.',
         clockError: 'The sound’s clock was sure only to ±{{size}} in this run.',
         latency: 'Output delay taken off: {{offset}}',
         // Keep the placeholder as it is: it writes the number in the language's way.

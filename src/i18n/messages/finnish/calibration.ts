@@ -12,6 +12,7 @@ export const calibration = {
         daysAgo_one: '{{count}} päivä sitten',
         daysAgo_other: '{{count}} päivää sitten',
         pick: 'Valitse, millä kuuntelet. Jokaisella lähdöllä on oma kalibrointinsa.',
+        borrowed: 'Ei kalibroitu. Käyttää kosketuksen arvoa {{offset}}.',
     },
     calibration: {
         title: 'Kalibrointi',
@@ -36,7 +37,6 @@ export const calibration = {
             'Viive on kaiuttimelle pitkä. Onko käytössä Bluetooth? Jos on, valitse se ennen tallennusta.',
         stillOther:
             'Viive on kaiuttimelle pitkä. Vaihda ääni laitteen omaan kaiuttimeen ja paina Uudelleen.',
-        partMeasured: 'Mitattu',
         partHabit: 'Oma tapasi',
         partDelay: 'Vähennetty viive',
         habitUnknown: 'Ei vielä mitattu',
@@ -51,5 +51,39 @@ export const calibration = {
         remove: 'Poista {{name}}',
         removeTitle: 'Poistetaanko kalibrointi?',
         removeBody: 'Tämän lähdön ({{name}}) viivettä ei enää vähennetä kierroksista.',
+        partTapped: 'Napautuksesi',
+        tapAlong: 'Napauta mukana',
+        notNeeded: 'Mikrofoni kuulee klikin, joten kalibrointia ei tarvita.',
+        mayBeDrag: 'Tämä voi olla kaiuttimen viive, tai napautat myöhässä. Mittaus kertoo, kumpi.',
+        leadOnly: 'Kaiuttimen viive säilyy. Nämä napautukset näyttävät vain oman tapasi.',
+        isSameOutput: 'Onko tämä sama lähtö?',
+        replacesMeasured: 'Korvataanko mitattu viive?',
+        replaceBody: '{{output}}: arvon {{before}} tilalle tulisi {{after}}.',
+        measuredIsTruer:
+            'Tallennettu viive mitattiin mikrofonilla, mikä on napauttamista tarkempaa.',
+        replace: 'Korvaa',
+        earlierRuns: 'Kierroksia, jotka pisteytettiin ennen kuin tapasi tiedettiin: {{runs}}',
+        rescoreRuns: 'Pisteytä uudelleen',
+        rescoredRuns: 'Pisteytetty uudelleen: {{runs}}',
+    },
+    measure: {
+        action: 'Mittaa',
+        how: 'Mikrofoni selvittää viiveen. Koputa milloin vain klikkien välissä alustaa kynnellä tai lyö näppäintä tai MIDI-padia.',
+        howByClicks:
+            'Mikrofoni selvittää viiveen pelkistä klikeistä. Tätä tarvitaan vain kuulokkeilla.',
+        earpiece: 'Pidä kuuloketta mikrofonia vasten, kunnes klikit loppuvat.',
+        keepQuiet: 'Hiljaa: kuunnellaan klikkiä',
+        knock: 'Koputa klikkien välissä',
+        knocksHeard: 'Kuultuja koputuksia: {{knocks}}',
+        delay: 'Mitattu viive',
+        noClick: 'Mikrofoni ei kuullut klikkiä. Lisää äänenvoimakkuutta.',
+        tooFewKnocks:
+            'Liian vähän koputuksia. Koputa noin kerran sekunnissa, kunnes klikit loppuvat.',
+        knocksUnheard: 'Mikrofoni kuuli liian harvan koputuksen. Koputa kovempaa, kynnellä.',
+        disagree:
+            'Kuullut viiveet eivät täsmää. Yritä uudelleen hiljaisessa paikassa lähellä mikrofonia.',
+        callMode:
+            'Mikrofoni siirsi kuulokkeet puhelutilaan, jossa viive on eri kuin musiikilla. Napauta sen sijaan mukana.',
+        private: 'Ääntä ei koskaan tallenneta eikä lähetetä.',
     },
 };

@@ -11,7 +11,6 @@ export const results = {
         maxCombo: 'Pisin kombo',
         drift: 'Poikkeama',
         spread: 'Hajonta',
-        driftEarly: 'edellä',
         centred: 'Keskellä',
         rushing: 'Kiilaa',
         dragging: 'Laahaa',
@@ -27,7 +26,7 @@ export const results = {
         allTapsSpread: 'Hajonta, kaikki',
         whyTwo: 'Pisteytys huomioi vain lähimmän iskun 100 ms:n sisällä. ”Kaikki” vertaa jokaista napautusta siihen iskuun, jota tarkoitit.',
         relativeDrift:
-            'Poikkeamaa verrataan tässä lähdön kalibrointiin, jossa oma tapasi on jo mukana. Kalibroi myös kaiutin, niin näet tapasi.',
+            'Poikkeamaa verrataan tässä napautettuun kalibrointiin, jossa oma tapasi voi olla mukana. Mittaa viive tai kalibroi kuulokkeita käyttäessäsi myös kaiutin.',
         clockError: 'Äänen kellon tarkkuus oli tällä kierroksella vain ±{{size}}.',
         latency: 'Vähennetty viive: {{offset}}',
         fineTempo: '{{bpm, number}} BPM',

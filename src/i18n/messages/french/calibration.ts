@@ -13,6 +13,7 @@ export const calibration = {
         daysAgo_many: 'il y a {{count}} de jours',
         daysAgo_other: 'il y a {{count}} jours',
         pick: 'Choisis sur quoi tu écoutes. Chaque sortie garde son propre calibrage.',
+        borrowed: 'Non calibré. Utilise les {{offset}} du tactile.',
     },
     calibration: {
         title: 'Calibrage',
@@ -37,7 +38,6 @@ export const calibration = {
             'C’est beaucoup de latence pour un haut-parleur. Est-ce du Bluetooth ? Si oui, choisis-le avant d’enregistrer.',
         stillOther:
             'C’est beaucoup de latence pour un haut-parleur. Mets le son sur le haut-parleur intégré, puis appuie sur Rejouer.',
-        partMeasured: 'Mesuré',
         partHabit: 'Ton habitude',
         partDelay: 'Latence déduite',
         habitUnknown: 'Pas encore mesurée',
@@ -52,5 +52,39 @@ export const calibration = {
         remove: 'Retirer {{name}}',
         removeTitle: 'Retirer ce calibrage ?',
         removeBody: 'La latence de cette sortie ({{name}}) ne sera plus déduite des parties.',
+        partTapped: 'Tes frappes',
+        tapAlong: 'Taper en rythme',
+        notNeeded: 'Ici, le micro entend le clic : aucun calibrage n’est nécessaire.',
+        mayBeDrag:
+            'C’est peut-être la latence du haut-parleur, ou bien tu tapes en retard. Mesurer permet de trancher.',
+        leadOnly: 'Le haut-parleur garde sa latence. Ces frappes montrent seulement ton habitude.',
+        isSameOutput: 'Est-ce la même sortie ?',
+        replacesMeasured: 'Remplacer la latence mesurée ?',
+        replaceBody: '{{output}} passerait de {{before}} à {{after}}.',
+        measuredIsTruer:
+            'La latence enregistrée a été mesurée au micro, ce qui est plus juste que de taper.',
+        replace: 'Remplacer',
+        earlierRuns: 'Parties notées avant que ton habitude soit connue : {{runs}}',
+        rescoreRuns: 'Recalculer',
+        rescoredRuns: 'Recalculées : {{runs}}',
+    },
+    measure: {
+        action: 'Mesurer',
+        how: 'Le micro trouve la latence. N’importe quand entre les clics, frappe le pad avec l’ongle, ou bien ta touche ou ton pad MIDI.',
+        howByClicks:
+            'Le micro trouve la latence avec les seuls clics. Ce n’est utile qu’avec un casque.',
+        earpiece: 'Tiens un écouteur contre le micro jusqu’à la fin des clics.',
+        keepQuiet: 'Silence : écoute du clic',
+        knock: 'Frappe entre les clics',
+        knocksHeard: 'Coups entendus : {{knocks}}',
+        delay: 'Latence mesurée',
+        noClick: 'Le micro n’a pas entendu le clic. Monte le volume.',
+        tooFewKnocks:
+            'Trop peu de coups. Frappe environ une fois par seconde jusqu’à la fin des clics.',
+        knocksUnheard: 'Le micro a entendu trop peu de coups. Frappe plus fort, avec l’ongle.',
+        disagree: 'Les latences entendues ne concordent pas. Réessaie au calme, près du micro.',
+        callMode:
+            'Le micro a mis ton casque en mode appel, dont la latence n’est pas celle de la musique. Tape plutôt en rythme.',
+        private: 'Le son n’est jamais enregistré ni envoyé.',
     },
 };

@@ -11,7 +11,6 @@ export const results = {
         maxCombo: 'Combo max',
         drift: 'Décalage',
         spread: 'Dispersion',
-        driftEarly: 'd’avance',
         centred: 'Centré',
         rushing: 'Tu presses',
         dragging: 'Tu traînes',
@@ -27,7 +26,7 @@ export const results = {
         allTapsSpread: 'Dispersion globale',
         whyTwo: 'Le score ne voit que le temps le plus proche, à 100 ms au plus. La valeur « globale » compare chaque frappe au temps que tu visais.',
         relativeDrift:
-            'Ici, le décalage est mesuré par rapport au calibrage de cette sortie, qui inclut ton habitude. Calibre aussi le haut-parleur pour voir cette habitude.',
+            'Ici, le décalage se rapporte à un calibrage tapé, qui peut inclure ton habitude. Mesure la latence ou, avec un casque, calibre aussi le haut-parleur.',
         clockError: 'Dans cette partie, l’horloge du son n’était fiable qu’à ±{{size}}.',
         latency: 'Latence déduite : {{offset}}',
         fineTempo: '{{bpm, number}} BPM',

@@ -12,6 +12,7 @@ export const calibration = {
         daysAgo_one: 'vor {{count}} Tag',
         daysAgo_other: 'vor {{count}} Tagen',
         pick: 'Wähle, worüber du hörst. Jeder Ausgang hat seine eigene Kalibrierung.',
+        borrowed: 'Nicht kalibriert. Nutzt {{offset}} von Touch.',
     },
     calibration: {
         title: 'Kalibrierung',
@@ -36,7 +37,6 @@ export const calibration = {
             'Das ist viel Latenz für einen Lautsprecher. Ist es Bluetooth? Dann wähle das vor dem Speichern aus.',
         stillOther:
             'Das ist viel Latenz für einen Lautsprecher. Stell den Ton auf den eingebauten Lautsprecher um und tippe auf „Nochmal“.',
-        partMeasured: 'Gemessen',
         partHabit: 'Deine Angewohnheit',
         partDelay: 'Abgezogene Latenz',
         habitUnknown: 'Noch nicht gemessen',
@@ -53,5 +53,41 @@ export const calibration = {
         removeTitle: 'Kalibrierung entfernen?',
         removeBody:
             'Bei Durchläufen über diesen Ausgang ({{name}}) wird die Latenz nicht mehr abgezogen.',
+        partTapped: 'Deine Taps',
+        tapAlong: 'Mittippen',
+        notNeeded: 'Das Mikrofon hört hier den Klick, eine Kalibrierung ist also nicht nötig.',
+        mayBeDrag:
+            'Das kann die Latenz des Lautsprechers sein, oder du tippst zu spät. Messen zeigt, was stimmt.',
+        leadOnly: 'Die Latenz des Lautsprechers bleibt. Diese Taps zeigen nur deine Angewohnheit.',
+        isSameOutput: 'Ist das derselbe Ausgang?',
+        replacesMeasured: 'Gemessene Latenz ersetzen?',
+        replaceBody: '{{output}}: aus {{before}} würden {{after}}.',
+        measuredIsTruer:
+            'Die gespeicherte Latenz wurde per Mikrofon gemessen, und das ist genauer als Mittippen.',
+        replace: 'Ersetzen',
+        earlierRuns:
+            'Durchläufe, die gewertet wurden, bevor deine Angewohnheit bekannt war: {{runs}}',
+        rescoreRuns: 'Neu werten',
+        rescoredRuns: 'Neu gewertet: {{runs}}',
+    },
+    measure: {
+        action: 'Messen',
+        how: 'Das Mikrofon findet die Latenz. Klopf irgendwann zwischen den Klicks mit dem Fingernagel aufs Pad, oder schlag deine Taste oder dein MIDI-Pad an.',
+        howByClicks:
+            'Das Mikrofon findet die Latenz allein anhand der Klicks. Das brauchst du nur mit Kopfhörern.',
+        earpiece: 'Halte einen Hörer ans Mikrofon, bis die Klicks aufhören.',
+        keepQuiet: 'Bitte leise: Der Klick wird gesucht',
+        knock: 'Klopf zwischen den Klicks',
+        knocksHeard: 'Gehörte Klopfer: {{knocks}}',
+        delay: 'Gemessene Latenz',
+        noClick: 'Das Mikrofon hat den Klick nicht gehört. Stell den Ton lauter.',
+        tooFewKnocks: 'Zu wenige Klopfer. Klopf etwa einmal pro Sekunde, bis die Klicks aufhören.',
+        knocksUnheard:
+            'Das Mikrofon hat zu wenige Klopfer gehört. Klopf fester, mit dem Fingernagel.',
+        disagree:
+            'Die gehörten Latenzen widersprechen sich. Versuch es an einem ruhigen Ort, nah am Mikrofon.',
+        callMode:
+            'Das Mikrofon hat dein Headset in den Anrufmodus versetzt, in dem die Latenz anders ist als bei Musik. Tippe stattdessen mit.',
+        private: 'Der Ton wird nie gespeichert oder gesendet.',
     },
 };

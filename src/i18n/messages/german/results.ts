@@ -11,7 +11,6 @@ export const results = {
         maxCombo: 'Max. Combo',
         drift: 'Versatz',
         spread: 'Streuung',
-        driftEarly: 'zu früh',
         centred: 'Mittig',
         rushing: 'Eilend',
         dragging: 'Schleppend',
@@ -27,7 +26,7 @@ export const results = {
         allTapsSpread: 'Streuung, alle Taps',
         whyTwo: 'Die Wertung sieht nur den nächsten Schlag im Bereich von 100 ms. „Alle Taps“ misst jeden Tap an dem Schlag, den du gemeint hast.',
         relativeDrift:
-            'Der Versatz bezieht sich hier auf die Kalibrierung dieses Ausgangs, in der deine Angewohnheit schon steckt. Kalibriere auch den Lautsprecher, um sie zu sehen.',
+            'Der Versatz bezieht sich hier auf eine getippte Kalibrierung, in der deine Angewohnheit stecken kann. Miss die Latenz, oder kalibriere bei Kopfhörern auch den Lautsprecher.',
         clockError: 'Die Zeitmessung des Tons war in diesem Durchlauf nur auf ±{{size}} genau.',
         latency: 'Abgezogene Latenz: {{offset}}',
         fineTempo: '{{bpm, number}} BPM',

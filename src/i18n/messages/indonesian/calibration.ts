@@ -11,6 +11,7 @@ export const calibration = {
         today: 'hari ini',
         daysAgo_other: '{{count}} hari lalu',
         pick: 'Pilih perangkat yang kamu pakai untuk mendengar. Tiap output punya kalibrasi sendiri.',
+        borrowed: 'Belum dikalibrasi. Memakai {{offset}} dari sentuhan.',
     },
     calibration: {
         title: 'Kalibrasi',
@@ -35,7 +36,6 @@ export const calibration = {
             'Latensi ini besar untuk speaker. Apakah ini Bluetooth? Jika ya, pilih itu sebelum menyimpan.',
         stillOther:
             'Latensi ini besar untuk speaker. Pindahkan suara ke speaker bawaan, lalu tekan Ulangi.',
-        partMeasured: 'Terukur',
         partHabit: 'Kebiasaanmu',
         partDelay: 'Koreksi latensi',
         habitUnknown: 'Belum diukur',
@@ -50,5 +50,40 @@ export const calibration = {
         remove: 'Hapus {{name}}',
         removeTitle: 'Hapus kalibrasi ini?',
         removeBody: 'Latensi {{name}} tidak akan dikoreksi lagi dalam sesi.',
+        partTapped: 'Tap kamu',
+        tapAlong: 'Ikuti dengan tap',
+        notNeeded: 'Di sini mikrofon mendengar klik, jadi tidak perlu kalibrasi.',
+        mayBeDrag:
+            'Ini bisa latensi speaker, bisa juga tap kamu yang terlambat. Ukur untuk memastikannya.',
+        leadOnly: 'Latensi speaker tetap. Tap ini hanya menunjukkan kebiasaanmu.',
+        isSameOutput: 'Apakah ini output yang sama?',
+        replacesMeasured: 'Ganti latensi hasil ukur?',
+        replaceBody: '{{output}} akan berubah dari {{before}} menjadi {{after}}.',
+        measuredIsTruer:
+            'Latensi tersimpan diukur dengan mikrofon, yang lebih akurat daripada tap.',
+        replace: 'Ganti',
+        earlierRuns: 'Sesi yang dinilai sebelum kebiasaanmu diketahui: {{runs}}',
+        rescoreRuns: 'Nilai ulang',
+        rescoredRuns: 'Dinilai ulang: {{runs}}',
+    },
+    measure: {
+        action: 'Ukur',
+        how: 'Mikrofon mencari latensinya. Kapan saja di antara klik, ketuk pad dengan kuku, atau pukul tombol atau pad MIDI kamu.',
+        howByClicks:
+            'Mikrofon mencari latensi dari klik saja. Ini hanya perlu saat memakai headphone.',
+        earpiece: 'Tempelkan satu earpiece ke mikrofon sampai klik berhenti.',
+        keepQuiet: 'Harap tenang: mendengarkan klik',
+        knock: 'Ketuk di antara klik',
+        knocksHeard: 'Ketukan terdengar: {{knocks}}',
+        delay: 'Latensi terukur',
+        noClick: 'Mikrofon tidak mendengar klik. Naikkan volumenya.',
+        tooFewKnocks:
+            'Ketukan terlalu sedikit. Ketuk sekitar sekali per detik sampai klik berhenti.',
+        knocksUnheard: 'Terlalu sedikit ketukan yang terdengar. Ketuk lebih keras, dengan kuku.',
+        disagree:
+            'Latensi yang terdengar tidak cocok satu sama lain. Coba lagi di tempat tenang, dekat mikrofon.',
+        callMode:
+            'Mikrofon membuat headset masuk mode panggilan, yang latensinya berbeda dari musik. Ikuti dengan tap saja.',
+        private: 'Suaranya tidak pernah disimpan atau dikirim.',
     },
 };

@@ -11,7 +11,6 @@ export const results = {
         maxCombo: 'Kombo maks.',
         drift: 'Selisih',
         spread: 'Sebaran',
-        driftEarly: 'lebih awal',
         centred: 'Pas',
         rushing: 'Mendahului',
         dragging: 'Tertinggal',
@@ -27,7 +26,7 @@ export const results = {
         allTapsSpread: 'Sebaran, semua tap',
         whyTwo: 'Skor hanya melihat ketukan terdekat dalam 100 ms. “Semua tap” membandingkan tiap tap dengan ketukan yang kamu tuju.',
         relativeDrift:
-            'Selisih di sini diukur dari kalibrasi output ini, yang sudah mencakup kebiasaanmu. Kalibrasi juga speaker untuk melihat kebiasaan itu.',
+            'Selisih di sini diukur dari kalibrasi dengan tap, yang mungkin mencakup kebiasaanmu. Ukur latensinya, atau jika memakai headphone, kalibrasi juga speaker.',
         clockError: 'Di sesi ini, pewaktu suara hanya akurat hingga ±{{size}}.',
         latency: 'Latensi output yang dikurangkan: {{offset}}',
         fineTempo: '{{bpm, number}} BPM',

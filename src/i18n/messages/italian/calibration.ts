@@ -13,6 +13,7 @@ export const calibration = {
         daysAgo_many: '{{count}} di giorni fa',
         daysAgo_other: '{{count}} giorni fa',
         pick: 'Scegli da dove ascolti. Ogni uscita ha la sua calibrazione.',
+        borrowed: 'Non calibrato. Usa i {{offset}} del tocco.',
     },
     calibration: {
         title: 'Calibrazione',
@@ -37,7 +38,6 @@ export const calibration = {
             'È molta latenza per un altoparlante. È Bluetooth? Se sì, sceglilo prima di salvare.',
         stillOther:
             'È molta latenza per un altoparlante. Sposta l’audio sull’altoparlante integrato e premi Riprova.',
-        partMeasured: 'Misurato',
         partHabit: 'Tua abitudine',
         partDelay: 'Latenza sottratta',
         habitUnknown: 'Da misurare',
@@ -53,5 +53,41 @@ export const calibration = {
         remove: 'Rimuovi {{name}}',
         removeTitle: 'Rimuovere la calibrazione?',
         removeBody: 'Nelle prove con questa uscita ({{name}}) la latenza non verrà più sottratta.',
+        partTapped: 'I tuoi tocchi',
+        tapAlong: 'Batti a tempo',
+        notNeeded: 'Qui il microfono sente il click, quindi non serve calibrare.',
+        mayBeDrag:
+            'Può essere la latenza dell’altoparlante, oppure batti in ritardo. Misura lo chiarisce.',
+        leadOnly:
+            'L’altoparlante mantiene la sua latenza. Questi tocchi mostrano solo la tua abitudine.',
+        isSameOutput: 'È la stessa uscita?',
+        replacesMeasured: 'Sostituire la latenza misurata?',
+        replaceBody: '{{output}} passerebbe da {{before}} a {{after}}.',
+        measuredIsTruer:
+            'La latenza salvata è stata misurata col microfono, che è più preciso dei tocchi.',
+        replace: 'Sostituisci',
+        earlierRuns: 'Prove valutate prima di conoscere la tua abitudine: {{runs}}',
+        rescoreRuns: 'Ricalcola',
+        rescoredRuns: 'Ricalcolate: {{runs}}',
+    },
+    measure: {
+        action: 'Misura',
+        how: 'Il microfono trova la latenza. In qualsiasi momento tra i click, picchietta il pad con l’unghia, oppure colpisci il tasto o il pad MIDI.',
+        howByClicks: 'Il microfono trova la latenza dai soli click. Serve solo con le cuffie.',
+        earpiece: 'Tieni un auricolare sul microfono finché i click non finiscono.',
+        keepQuiet: 'Silenzio: ascolto il click',
+        knock: 'Picchietta tra i click',
+        knocksHeard: 'Colpi sentiti: {{knocks}}',
+        delay: 'Latenza misurata',
+        noClick: 'Il microfono non ha sentito il click. Alza il volume.',
+        tooFewKnocks:
+            'Troppo pochi colpi. Picchietta circa una volta al secondo finché i click non finiscono.',
+        knocksUnheard:
+            'Il microfono ha sentito troppo pochi colpi. Picchietta più forte, con l’unghia.',
+        disagree:
+            'Le latenze rilevate non concordano. Riprova in un posto tranquillo, vicino al microfono.',
+        callMode:
+            'Il microfono ha messo le cuffie in modalità chiamata, con una latenza diversa da quella della musica. Batti invece a tempo.',
+        private: 'L’audio non viene mai salvato né inviato.',
     },
 };

@@ -11,7 +11,6 @@ export const results = {
         maxCombo: 'Combo max',
         drift: 'Scarto',
         spread: 'Dispersione',
-        driftEarly: 'in anticipo',
         centred: 'Centrato',
         rushing: 'Corri',
         dragging: 'Resti indietro',
@@ -27,7 +26,7 @@ export const results = {
         allTapsSpread: 'Dispersione globale',
         whyTwo: 'Il punteggio vede solo il battito più vicino entro 100 ms. Il valore «globale» confronta ogni tocco con il battito a cui miravi.',
         relativeDrift:
-            'Qui lo scarto è rispetto alla calibrazione di questa uscita, che include la tua abitudine. Per vedere questa abitudine, calibra anche l’altoparlante.',
+            'Qui lo scarto è rispetto a una calibrazione a tocchi, che può includere la tua abitudine. Misura la latenza o, con le cuffie, calibra anche l’altoparlante.',
         clockError:
             'In questa prova l’orologio dell’audio aveva un margine di errore di ±{{size}}.',
         latency: 'Latenza sottratta: {{offset}}',

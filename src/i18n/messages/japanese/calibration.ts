@@ -11,6 +11,7 @@ export const calibration = {
         today: '今日',
         daysAgo_other: '{{count}}日前',
         pick: '使用中の出力を選んでください。補正値は出力ごとに保存されます。',
+        borrowed: '未補正。タッチの{{offset}}を使います。',
     },
     calibration: {
         title: '遅延補正',
@@ -35,7 +36,6 @@ export const calibration = {
             'スピーカーにしては大きな遅延です。Bluetoothなら、保存する前に選んでください。',
         stillOther:
             'スピーカーにしては大きな遅延です。出力を内蔵スピーカーに切り替えて、「リトライ」を押してください。',
-        partMeasured: '計測値',
         partHabit: 'あなたのクセ',
         partDelay: '差し引く遅延',
         habitUnknown: '未計測',
@@ -51,5 +51,37 @@ export const calibration = {
         remove: '{{name}}を削除',
         removeTitle: 'この補正を削除しますか？',
         removeBody: '{{name}}でのプレイで遅延が差し引かれなくなります。',
+        partTapped: 'タップ',
+        tapAlong: 'タップで補正',
+        notNeeded: 'マイクにクリックが聞こえているので、補正は不要です。',
+        mayBeDrag:
+            'スピーカーの遅延かもしれませんし、タップが遅れているのかもしれません。測定するとわかります。',
+        leadOnly: 'スピーカーの遅延は変わりません。このタップはクセを調べるためだけのものです。',
+        isSameOutput: '同じ出力ですか？',
+        replacesMeasured: '測定した遅延を置き換えますか？',
+        replaceBody: '{{output}}が{{before}}から{{after}}に変わります。',
+        measuredIsTruer: '保存済みの遅延はマイクで測定したもので、タップより正確です。',
+        replace: '置き換える',
+        earlierRuns: 'クセがわかる前に採点したプレイ：{{runs}}',
+        rescoreRuns: '再採点する',
+        rescoredRuns: '再採点しました：{{runs}}',
+    },
+    measure: {
+        action: '測定',
+        how: 'マイクで遅延を調べます。クリックの合間に好きなタイミングで、パッドを爪で叩くか、キーやMIDIパッドを叩いてください。',
+        howByClicks: 'マイクがクリックだけで遅延を調べます。必要なのはヘッドホンのときだけです。',
+        earpiece: 'クリックが終わるまで、イヤホンの片方をマイクに当ててください。',
+        keepQuiet: 'クリックを聞いています。お静かに',
+        knock: 'クリックの合間に叩いてください',
+        knocksHeard: '聞こえた回数：{{knocks}}',
+        delay: '測定した遅延',
+        noClick: 'マイクにクリックが聞こえませんでした。音量を上げてください。',
+        tooFewKnocks: '回数が足りません。クリックが終わるまで、1秒に1回ほど叩いてください。',
+        knocksUnheard: 'マイクに聞こえた回数が足りません。爪でもっと強く叩いてください。',
+        disagree:
+            '測った遅延がそろいませんでした。静かな場所で、マイクの近くでやり直してください。',
+        callMode:
+            'マイクによりヘッドセットが通話モードになり、音楽とは遅延が異なります。タップで補正してください。',
+        private: '音は保存も送信もされません。',
     },
 };

@@ -11,7 +11,6 @@ export const results = {
         maxCombo: '最大コンボ',
         drift: 'ズレ',
         spread: 'ばらつき',
-        driftEarly: '早い',
         centred: 'ジャスト',
         rushing: '走り気味',
         dragging: 'もたり気味',
@@ -26,7 +25,7 @@ export const results = {
         allTapsSpread: '全タップのばらつき',
         whyTwo: '採点は100 ms以内の最も近い拍だけを見ます。「全タップ」は、各タップを狙った拍と比べます。',
         relativeDrift:
-            'このズレは、あなたのクセを含んだこの出力の補正値が基準です。スピーカーでも補正すると、クセがわかります。',
+            'このズレはタップによる補正値が基準で、クセを含むことがあります。遅延を測定するか、ヘッドホンならスピーカーでも補正してください。',
         clockError: 'このプレイでは、音の時刻に最大±{{size}}の誤差がありました。',
         latency: '差し引いた出力遅延：{{offset}}',
         fineTempo: '{{bpm, number}} BPM',

@@ -11,7 +11,6 @@ export const results = {
         maxCombo: '최대 콤보',
         drift: '평균 오차',
         spread: '편차',
-        driftEarly: '빠름',
         centred: '정박',
         rushing: '앞서감',
         dragging: '처짐',
@@ -27,7 +26,7 @@ export const results = {
         allTapsSpread: '전체 탭 편차',
         whyTwo: '점수는 100 ms 이내의 가장 가까운 박만 봐요. ‘전체 탭’은 각 탭을 원래 치려던 박과 비교해요.',
         relativeDrift:
-            '이 평균 오차는 내 습관이 포함된 이 출력의 보정값이 기준이에요. 스피커도 보정하면 습관을 볼 수 있어요.',
+            '이 평균 오차는 탭으로 한 보정이 기준이라 내 습관이 포함될 수 있어요. 지연을 측정하거나, 헤드폰이라면 스피커도 보정하세요.',
         clockError: '이 연주에서는 소리의 시각에 최대 ±{{size}}의 오차가 있었어요.',
         latency: '차감한 출력 지연: {{offset}}',
         fineTempo: '{{bpm, number}} BPM',

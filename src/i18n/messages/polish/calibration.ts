@@ -14,6 +14,7 @@ export const calibration = {
         daysAgo_many: '{{count}} dni temu',
         daysAgo_other: '{{count}} dnia temu',
         pick: 'Wybierz, na czym słuchasz. Każde wyjście ma własną kalibrację.',
+        borrowed: 'Bez kalibracji. Używa {{offset}} z dotyku.',
     },
     calibration: {
         title: 'Kalibracja',
@@ -38,7 +39,6 @@ export const calibration = {
             'To duże opóźnienie jak na głośnik. Czy to Bluetooth? Jeśli tak, wybierz go przed zapisaniem.',
         stillOther:
             'To duże opóźnienie jak na głośnik. Przełącz dźwięk na wbudowany głośnik i naciśnij „Ponów”.',
-        partMeasured: 'Pomiar',
         partHabit: 'Twój nawyk',
         partDelay: 'Odjęte opóźnienie',
         habitUnknown: 'Jeszcze nie zmierzono',
@@ -53,5 +53,38 @@ export const calibration = {
         remove: 'Usuń: {{name}}',
         removeTitle: 'Usunąć tę kalibrację?',
         removeBody: 'Opóźnienie wyjścia „{{name}}” nie będzie już odejmowane w podejściach.',
+        partTapped: 'Stuknięcia',
+        tapAlong: 'Stukaj do kliku',
+        notNeeded: 'Mikrofon słyszy tu klik, więc kalibracja nie jest potrzebna.',
+        mayBeDrag: 'To może być opóźnienie głośnika albo stukasz za późno. Pomiar to rozstrzygnie.',
+        leadOnly: 'Opóźnienie głośnika się nie zmieni. Te stuknięcia pokazują tylko Twój nawyk.',
+        isSameOutput: 'Czy to to samo wyjście?',
+        replacesMeasured: 'Zastąpić zmierzone opóźnienie?',
+        replaceBody: '{{output}}: zmiana z {{before}} na {{after}}.',
+        measuredIsTruer:
+            'Zapisane opóźnienie zmierzono mikrofonem, co jest dokładniejsze niż stukanie.',
+        replace: 'Zastąp',
+        earlierRuns: 'Podejścia ocenione, zanim był znany Twój nawyk: {{runs}}',
+        rescoreRuns: 'Przelicz',
+        rescoredRuns: 'Przeliczono: {{runs}}',
+    },
+    measure: {
+        action: 'Zmierz',
+        how: 'Mikrofon wyznaczy opóźnienie. W dowolnych chwilach między klikami pukaj paznokciem w pad albo uderzaj w klawisz lub pad MIDI.',
+        howByClicks:
+            'Mikrofon wyznaczy opóźnienie z samych klików. Jest to potrzebne tylko przy słuchawkach.',
+        earpiece: 'Trzymaj słuchawkę przy mikrofonie, aż kliki ucichną.',
+        keepQuiet: 'Cisza: nasłuchiwanie kliku',
+        knock: 'Pukaj między klikami',
+        knocksHeard: 'Usłyszane puknięcia: {{knocks}}',
+        delay: 'Zmierzone opóźnienie',
+        noClick: 'Mikrofon nie usłyszał kliku. Zwiększ głośność.',
+        tooFewKnocks: 'Za mało puknięć. Pukaj mniej więcej raz na sekundę, aż kliki ucichną.',
+        knocksUnheard: 'Mikrofon usłyszał za mało puknięć. Pukaj mocniej, paznokciem.',
+        disagree:
+            'Usłyszane opóźnienia się nie zgadzają. Spróbuj w cichym miejscu, blisko mikrofonu.',
+        callMode:
+            'Mikrofon przełączył słuchawki w tryb rozmowy, w którym opóźnienie jest inne niż przy muzyce. Zamiast tego stukaj do kliku.',
+        private: 'Dźwięk nigdy nie jest zapisywany ani wysyłany.',
     },
 };

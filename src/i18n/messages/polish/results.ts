@@ -11,7 +11,6 @@ export const results = {
         maxCombo: 'Maks. combo',
         drift: 'Odchyłka',
         spread: 'Rozrzut',
-        driftEarly: 'za wcześnie',
         centred: 'W punkt',
         rushing: 'Gonisz',
         dragging: 'Ciągniesz',
@@ -27,7 +26,7 @@ export const results = {
         allTapsSpread: 'Rozrzut, wszystkie',
         whyTwo: 'Wynik uwzględnia tylko najbliższą miarę w granicach 100 ms. „Wszystkie” porównuje każde stuknięcie z miarą, w którą miało trafić.',
         relativeDrift:
-            'Odchyłka jest tu liczona względem kalibracji tego wyjścia, która zawiera też Twój nawyk. Skalibruj również głośnik, aby go zobaczyć.',
+            'Odchyłka jest tu liczona względem wystukanej kalibracji, która może zawierać Twój nawyk. Zmierz opóźnienie, a przy słuchawkach możesz też skalibrować głośnik.',
         clockError: 'W tym podejściu zegar dźwięku miał dokładność tylko ±{{size}}.',
         latency: 'Odjęte opóźnienie wyjścia: {{offset}}',
         fineTempo: '{{bpm, number}} BPM',

@@ -13,6 +13,7 @@ export const calibration = {
         daysAgo_many: 'há {{count}} de dias',
         daysAgo_other: 'há {{count}} dias',
         pick: 'Escolha por onde está ouvindo. Cada saída tem a sua própria calibração.',
+        borrowed: 'Sem calibração. Usa os {{offset}} do toque.',
     },
     calibration: {
         title: 'Calibração',
@@ -37,7 +38,6 @@ export const calibration = {
             'É muito atraso para um alto-falante. É Bluetooth? Se for, escolha essa opção antes de salvar.',
         stillOther:
             'É muito atraso para um alto-falante. Passe o som para o alto-falante do aparelho e toque em Repetir.',
-        partMeasured: 'Medido',
         partHabit: 'Seu hábito',
         partDelay: 'Atraso descontado',
         habitUnknown: 'Ainda não medido',
@@ -53,5 +53,38 @@ export const calibration = {
         remove: 'Remover {{name}}',
         removeTitle: 'Remover esta calibração?',
         removeBody: 'O atraso de {{name}} deixará de ser descontado nas rodadas.',
+        partTapped: 'Seus toques',
+        tapAlong: 'Tocar junto',
+        notNeeded: 'Aqui o microfone ouve o clique, então não é preciso calibrar.',
+        mayBeDrag:
+            'Pode ser o atraso do alto-falante, ou você pode estar tocando tarde. Medir tira a dúvida.',
+        leadOnly: 'O alto-falante mantém o seu atraso. Estes toques só mostram o seu hábito.',
+        isSameOutput: 'É a mesma saída?',
+        replacesMeasured: 'Substituir o atraso medido?',
+        replaceBody: '{{output}} passaria de {{before}} para {{after}}.',
+        measuredIsTruer:
+            'O atraso salvo foi medido pelo microfone, que é mais exato do que os toques.',
+        replace: 'Substituir',
+        earlierRuns: 'Rodadas pontuadas antes de se conhecer o seu hábito: {{runs}}',
+        rescoreRuns: 'Recalcular',
+        rescoredRuns: 'Recalculadas: {{runs}}',
+    },
+    measure: {
+        action: 'Medir',
+        how: 'O microfone encontra o atraso. A qualquer momento entre os cliques, bata no pad com a unha, ou na sua tecla ou pad MIDI.',
+        howByClicks: 'O microfone encontra o atraso só com os cliques. Só é preciso com fones.',
+        earpiece: 'Segure um fone junto ao microfone até os cliques pararem.',
+        keepQuiet: 'Silêncio: ouvindo o clique',
+        knock: 'Bata entre os cliques',
+        knocksHeard: 'Batidas ouvidas: {{knocks}}',
+        delay: 'Atraso medido',
+        noClick: 'O microfone não ouviu o clique. Aumente o volume.',
+        tooFewKnocks: 'Poucas batidas. Bata cerca de uma vez por segundo até os cliques pararem.',
+        knocksUnheard: 'O microfone ouviu poucas batidas. Bata mais forte, com a unha.',
+        disagree:
+            'Os atrasos ouvidos não coincidem. Tente de novo num lugar silencioso, perto do microfone.',
+        callMode:
+            'O microfone pôs os seus fones em modo de chamada, com um atraso diferente do da música. Toque junto em vez disso.',
+        private: 'O som nunca é salvo nem enviado.',
     },
 };

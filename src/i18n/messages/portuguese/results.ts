@@ -11,7 +11,6 @@ export const results = {
         maxCombo: 'Combo máx.',
         drift: 'Desvio',
         spread: 'Variação',
-        driftEarly: 'antes',
         centred: 'No tempo',
         rushing: 'Adiantando',
         dragging: 'Atrasando',
@@ -27,7 +26,7 @@ export const results = {
         allTapsSpread: 'Variação geral',
         whyTwo: 'A pontuação só vê a batida mais próxima, até 100 ms. O valor “geral” compara cada toque com a batida que você queria acertar.',
         relativeDrift:
-            'Aqui o desvio é em relação à calibração desta saída, que inclui o seu próprio hábito. Calibre também o alto-falante para ver esse hábito.',
+            'Aqui o desvio é em relação a uma calibração por toques, que pode incluir o seu hábito. Meça o atraso ou, com fones, calibre também o alto-falante.',
         clockError: 'Nesta rodada, o relógio do som teve uma margem de erro de ±{{size}}.',
         latency: 'Atraso da saída descontado: {{offset}}',
         fineTempo: '{{bpm, number}} BPM',

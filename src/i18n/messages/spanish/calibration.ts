@@ -13,6 +13,7 @@ export const calibration = {
         daysAgo_many: 'hace {{count}} de días',
         daysAgo_other: 'hace {{count}} días',
         pick: 'Elige por dónde escuchas. Cada salida guarda su propia calibración.',
+        borrowed: 'Sin calibrar. Usa los {{offset}} de la pantalla táctil.',
     },
     calibration: {
         title: 'Calibración',
@@ -37,7 +38,6 @@ export const calibration = {
             'Es mucha latencia para un altavoz. ¿Es Bluetooth? Si es así, elígelo antes de guardar.',
         stillOther:
             'Es mucha latencia para un altavoz. Pasa el sonido al altavoz integrado y pulsa Repetir.',
-        partMeasured: 'Medido',
         partHabit: 'Tu hábito',
         partDelay: 'Latencia descontada',
         habitUnknown: 'Aún sin medir',
@@ -52,5 +52,39 @@ export const calibration = {
         remove: 'Quitar {{name}}',
         removeTitle: '¿Quitar esta calibración?',
         removeBody: 'En las rondas con esta salida ({{name}}) ya no se descontará la latencia.',
+        partTapped: 'Tus toques',
+        tapAlong: 'Tocar al ritmo',
+        notNeeded: 'Aquí el micrófono oye el clic, así que no hace falta calibrar.',
+        mayBeDrag: 'Puede ser la latencia del altavoz o que toques tarde. Medir lo aclara.',
+        leadOnly: 'El altavoz conserva su latencia. Estos toques solo muestran tu hábito.',
+        isSameOutput: '¿Es la misma salida?',
+        replacesMeasured: '¿Sustituir la latencia medida?',
+        replaceBody: '{{output}} pasaría de {{before}} a {{after}}.',
+        measuredIsTruer:
+            'La latencia guardada se midió con el micrófono, que es más exacto que los toques.',
+        replace: 'Sustituir',
+        earlierRuns: 'Rondas puntuadas antes de conocer tu hábito: {{runs}}',
+        rescoreRuns: 'Recalcular',
+        rescoredRuns: 'Recalculadas: {{runs}}',
+    },
+    measure: {
+        action: 'Medir',
+        how: 'El micrófono halla la latencia. En cualquier momento entre los clics, golpea el pad con la uña, o tu tecla o pad MIDI.',
+        howByClicks:
+            'El micrófono halla la latencia solo con los clics. Solo hace falta con auriculares.',
+        earpiece: 'Mantén un auricular pegado al micrófono hasta que paren los clics.',
+        keepQuiet: 'Silencio: escuchando el clic',
+        knock: 'Golpea entre los clics',
+        knocksHeard: 'Golpes oídos: {{knocks}}',
+        delay: 'Latencia medida',
+        noClick: 'El micrófono no ha oído el clic. Sube el volumen.',
+        tooFewKnocks:
+            'Muy pocos golpes. Golpea una vez por segundo, más o menos, hasta que paren los clics.',
+        knocksUnheard: 'El micrófono ha oído muy pocos golpes. Golpea más fuerte, con la uña.',
+        disagree:
+            'Las latencias oídas no coinciden. Repite en un lugar tranquilo, cerca del micrófono.',
+        callMode:
+            'El micrófono ha puesto tus auriculares en modo llamada, con otra latencia que la música. Mejor toca al ritmo.',
+        private: 'El sonido nunca se guarda ni se envía.',
     },
 };

@@ -11,7 +11,6 @@ export const results = {
         maxCombo: 'Combo máx.',
         drift: 'Desfase',
         spread: 'Dispersión',
-        driftEarly: 'antes',
         centred: 'Centrado',
         rushing: 'Adelantado',
         dragging: 'Atrasado',
@@ -27,7 +26,7 @@ export const results = {
         allTapsSpread: 'Dispersión global',
         whyTwo: 'La puntuación solo ve el pulso más cercano, a 100 ms como mucho. El valor «global» mide cada toque respecto al pulso que buscabas.',
         relativeDrift:
-            'Este desfase se mide respecto a la calibración de esta salida, que incluye tu propio hábito. Calibra también el altavoz para ver ese hábito.',
+            'Este desfase se mide respecto a una calibración con toques, que puede incluir tu hábito. Mide la latencia o, si usas auriculares, calibra también el altavoz.',
         clockError: 'En esta ronda, el reloj del sonido tuvo un margen de error de ±{{size}}.',
         latency: 'Latencia descontada: {{offset}}',
         fineTempo: '{{bpm, number}} BPM',

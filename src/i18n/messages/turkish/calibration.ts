@@ -12,6 +12,7 @@ export const calibration = {
         daysAgo_one: '{{count}} gün önce',
         daysAgo_other: '{{count}} gün önce',
         pick: 'Nereden dinlediğini seç. Her çıkışın kendi kalibrasyonu vardır.',
+        borrowed: 'Kalibre edilmedi. Dokunmanın {{offset}} değerini kullanır.',
     },
     calibration: {
         title: 'Kalibrasyon',
@@ -36,7 +37,6 @@ export const calibration = {
             'Bu gecikme bir hoparlör için uzun. Bluetooth mu kullanıyorsun? Öyleyse kaydetmeden önce onu seç.',
         stillOther:
             'Bu gecikme bir hoparlör için uzun. Sesi cihazın kendi hoparlörüne al ve Tekrar’a bas.',
-        partMeasured: 'Ölçülen',
         partHabit: 'Alışkanlığın',
         partDelay: 'Düşülen gecikme',
         habitUnknown: 'Henüz ölçülmedi',
@@ -51,5 +51,38 @@ export const calibration = {
         remove: 'Kaldır: {{name}}',
         removeTitle: 'Bu kalibrasyon kaldırılsın mı?',
         removeBody: 'Bu çıkıştaki ({{name}}) turlarda gecikme artık düşülmeyecek.',
+        partTapped: 'Dokunuşların',
+        tapAlong: 'Eşlik et',
+        notNeeded: 'Mikrofon burada kliği duyuyor, kalibrasyona gerek yok.',
+        mayBeDrag:
+            'Bu hoparlörün gecikmesi olabilir ya da geç dokunuyor olabilirsin. Ölçüm hangisi olduğunu gösterir.',
+        leadOnly: 'Hoparlörün gecikmesi aynı kalır. Bu dokunuşlar yalnızca alışkanlığını gösterir.',
+        isSameOutput: 'Bu aynı çıkış mı?',
+        replacesMeasured: 'Ölçülen gecikme değiştirilsin mi?',
+        replaceBody: '{{output}}: {{before}} yerine {{after}} olacak.',
+        measuredIsTruer: 'Kayıtlı gecikme mikrofonla ölçüldü; bu, dokunmaktan daha doğrudur.',
+        replace: 'Değiştir',
+        earlierRuns: 'Alışkanlığın bilinmeden puanlanan turlar: {{runs}}',
+        rescoreRuns: 'Yeniden puanla',
+        rescoredRuns: 'Yeniden puanlandı: {{runs}}',
+    },
+    measure: {
+        action: 'Ölç',
+        how: 'Gecikmeyi mikrofon bulur. Kliklerin arasında istediğin an tırnağınla pede, ya da tuşuna veya MIDI pedine vur.',
+        howByClicks:
+            'Mikrofon gecikmeyi yalnızca kliklerden bulur. Buna sadece kulaklıkla gerek var.',
+        earpiece: 'Klikler bitene kadar kulaklığın tekini mikrofona dayalı tut.',
+        keepQuiet: 'Sessiz ol: klik dinleniyor',
+        knock: 'Kliklerin arasında vur',
+        knocksHeard: 'Duyulan vuruş: {{knocks}}',
+        delay: 'Ölçülen gecikme',
+        noClick: 'Mikrofon kliği duymadı. Sesi aç.',
+        tooFewKnocks: 'Çok az vuruş var. Klikler bitene kadar yaklaşık saniyede bir vur.',
+        knocksUnheard: 'Mikrofon vuruşlarının çok azını duydu. Tırnağınla daha sert vur.',
+        disagree:
+            'Duyulan gecikmeler birbirini tutmuyor. Sessiz bir yerde, mikrofona yakın tekrar dene.',
+        callMode:
+            'Mikrofon kulaklığını arama moduna aldı; bu modda gecikme müziktekinden farklıdır. Bunun yerine dokunarak eşlik et.',
+        private: 'Ses asla kaydedilmez ve gönderilmez.',
     },
 };

@@ -11,7 +11,6 @@ export const results = {
         maxCombo: 'Maks. kombo',
         drift: 'Kayma',
         spread: 'Dağılım',
-        driftEarly: 'erken',
         centred: 'Ortada',
         rushing: 'Koşuyor',
         dragging: 'Çekiyor',
@@ -27,7 +26,7 @@ export const results = {
         allTapsSpread: 'Dağılım, tümü',
         whyTwo: 'Puan yalnızca 100 ms içindeki en yakın vuruşa bakar. “Tümü”, her dokunuşu hedeflediğin vuruşa göre ölçer.',
         relativeDrift:
-            'Buradaki kayma bu çıkışın kalibrasyonuna göredir; kendi alışkanlığın da ona dahildir. Alışkanlığını görmek için hoparlörü de kalibre et.',
+            'Buradaki kayma, dokunarak yapılan ve alışkanlığını içerebilen bir kalibrasyona göredir. Gecikmeyi ölç ya da kulaklık kullanıyorsan hoparlörü de kalibre et.',
         clockError: 'Bu turda ses saatinin hassasiyeti yalnızca ±{{size}} idi.',
         latency: 'Düşülen çıkış gecikmesi: {{offset}}',
         fineTempo: '{{bpm, number}} BPM',

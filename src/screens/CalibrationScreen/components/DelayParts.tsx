@@ -5,6 +5,11 @@ import { Figure } from '@/components/ui/Figure';
 import type { LatencyProfile } from '@/core/calibration/latency';
 import { useI18n } from '@/hooks/useI18n';
 
+const leadNote = (leadMs: number | null) => {
+    if (leadMs === null) return 'calibration.habitUnknown';
+    return leadMs > 0 ? 'common.early' : 'common.late';
+};
+
 /** How the delay of an output other than the speaker is made up. */
 export const DelayParts = ({ profile }: { profile: LatencyProfile }): ReactElement => {
     const { t, format } = useI18n();
@@ -13,20 +18,14 @@ export const DelayParts = ({ profile }: { profile: LatencyProfile }): ReactEleme
         <Card>
             <Wrap>
                 <Figure
-                    label={t('calibration.partMeasured')}
+                    label={t('calibration.partTapped')}
                     value={format.offset(profile.medianMs ?? null)}
                     testID="calibration-part-measured"
                 />
                 <Figure
                     label={t('calibration.partHabit')}
-                    value={format.ms(leadMs)}
-                    note={
-                        leadMs === null
-                            ? t('calibration.habitUnknown')
-                            : leadMs > 0
-                              ? t('results.driftEarly')
-                              : undefined
-                    }
+                    value={format.ms(leadMs === null ? null : Math.abs(leadMs))}
+                    note={leadMs === 0 ? undefined : t(leadNote(leadMs))}
                     testID="calibration-part-habit"
                 />
                 <Figure

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
+import { Divider } from 'react-native-paper';
 
 import { Hint } from '@/components/ui/Typography';
 import { DeleteButton } from '@/components/ui/DeleteButton';
@@ -9,7 +10,10 @@ import { profileIdOf } from '@/core/calibration/latency';
 import { useCalibrationAge } from '@/hooks/useCalibrationAge';
 import { useI18n } from '@/hooks/useI18n';
 
+import { useCalibrationStyles } from '../styles';
+
 export const ProfileList = (): ReactElement | null => {
+    const st = useCalibrationStyles();
     const { t, format } = useI18n();
     const ageOf = useCalibrationAge();
     const items = useProfiles((state) => state.items);
@@ -17,27 +21,39 @@ export const ProfileList = (): ReactElement | null => {
     if (items.length === 0) return null;
     return (
         <Card title={t('calibration.profiles')}>
-            {items.map((profile) => {
-                const name = format.route(profile);
+            {items.map((profile, index) => {
+                const name = format.target(profile);
+                const method = profile.source === 'measured' ? [t('measure.delay')] : [];
                 return (
-                    <Row key={profileIdOf(profile)} testID="profile-item">
-                        <Captioned
-                            title={name}
-                            detail={t(
-                                profile.source === 'auto' ? 'route.reported' : 'route.calibrated',
-                                { offset: format.ms(profile.offsetMs) },
-                            )}
-                        >
-                            <Hint>{`${format.date(new Date(profile.measuredAt))} · ${ageOf(profile)}`}</Hint>
-                        </Captioned>
-                        <DeleteButton
-                            iconLabel={t('calibration.remove', { name })}
-                            question={t('calibration.removeTitle')}
-                            consequence={t('calibration.removeBody', { name })}
-                            testID="profile-remove"
-                            onDelete={() => remove(profileIdOf(profile))}
-                        />
-                    </Row>
+                    <Fragment key={profileIdOf(profile)}>
+                        {index > 0 && <Divider style={st.divider} />}
+                        <Row testID="profile-item">
+                            <Captioned
+                                title={name}
+                                detail={t(
+                                    profile.source === 'auto'
+                                        ? 'route.reported'
+                                        : 'route.calibrated',
+                                    { offset: format.ms(profile.offsetMs) },
+                                )}
+                            >
+                                <Hint>
+                                    {[
+                                        ...method,
+                                        format.date(new Date(profile.measuredAt)),
+                                        ageOf(profile),
+                                    ].join(' · ')}
+                                </Hint>
+                            </Captioned>
+                            <DeleteButton
+                                iconLabel={t('calibration.remove', { name })}
+                                question={t('calibration.removeTitle')}
+                                consequence={t('calibration.removeBody', { name })}
+                                testID="profile-remove"
+                                onDelete={() => remove(profileIdOf(profile))}
+                            />
+                        </Row>
+                    </Fragment>
                 );
             })}
         </Card>

@@ -6,7 +6,7 @@ import { Plot, ticksAt } from '@/components/charts/Plot';
 import { Card } from '@/components/ui/containers';
 import { Hint } from '@/components/ui/Typography';
 import { spreadWord } from '@/core/analysis/breakdown';
-import type { Measurement } from '@/core/calibration/tapAlong';
+import type { TappedDelay } from '@/core/calibration/tapAlong';
 import { clamp, SPREAD_PER_WOBBLE } from '@/core/utils/numbers';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
@@ -15,9 +15,9 @@ const REACH_MS = 100;
 
 /** Each counted tap, about the median. */
 export const TapScatter = ({
-    measurement: { medianMs, wobbleMs, deviationsMs },
+    delay: { medianMs, wobbleMs, deviationsMs },
 }: {
-    measurement: Measurement;
+    delay: TappedDelay;
 }): ReactElement => {
     const palette = usePalette();
     const { t, format } = useI18n();

@@ -9,31 +9,24 @@ import {
     CALIBRATION_CLICKS,
     CALIBRATION_END_MS,
     CALIBRATION_FROM_MS,
-    measureDelay,
-    type CalibrationResult,
+    delayFromTaps,
 } from '@/core/calibration/tapAlong';
 import { clamp } from '@/core/utils/numbers';
 import { useI18n } from '@/hooks/useI18n';
 import { useStores } from '@/hooks/useStores';
-import type { StopCause } from '@/services/playback';
 import { startTake } from '@/state/take';
 
 import { useCalibrationStyles } from '../styles';
+import type { CalibrationFlow } from '../useCalibration';
 
-interface ListeningProps {
-    outputName: string;
-    onResult: (result: CalibrationResult) => void;
-    onAbandon: (cause: StopCause) => void;
-}
-
-export const Listening = ({ outputName, onResult, onAbandon }: ListeningProps): ReactElement => {
+export const Tapping = ({ flow }: { flow: CalibrationFlow }): ReactElement => {
     const st = useCalibrationStyles();
-    const { t } = useI18n();
+    const { t, format } = useI18n();
 
     const stores = useStores();
     const [share, setShare] = useState(0);
-    const end = useEffectEvent(onResult);
-    const abandon = useEffectEvent(onAbandon);
+    const finish = useEffectEvent(flow.finish);
+    const isSpeakerStep = flow.firstRoute !== null;
 
     useEffect(() => {
         const take = startTake(stores, {
@@ -43,13 +36,27 @@ export const Listening = ({ outputName, onResult, onAbandon }: ListeningProps): 
             endMs: CALIBRATION_END_MS,
             // Without the saved calibration, so that calibrating twice gives the same value.
             calibrationMs: 0,
-            // In small steps that share no pulse with the click, or people would tap to the picture.
-            onTime: (nowMs) => setShare(clamp(nowMs / CALIBRATION_END_MS, 0, 1)),
-            onEnd: (timesMs) => end(measureDelay(timesMs)),
-            onAbandon: (cause) => abandon(cause),
+            onTime: (nowMs) => {
+                // In small steps that share no pulse with the click, or people would tap to the picture.
+                setShare(clamp(nowMs / CALIBRATION_END_MS, 0, 1));
+                // Taps timed against the click itself can show the lead, but no delay.
+                if (!take.isClickHeard() || isSpeakerStep) return;
+                take.stop();
+                finish('tapping', { outcome: 'notNeeded' });
+            },
+            onEnd: (timesMs) => {
+                const found = delayFromTaps(timesMs);
+                finish(
+                    'tapping',
+                    found.outcome === 'tapped'
+                        ? { ...found, isClickHeard: take.isClickHeard() }
+                        : found,
+                );
+            },
+            onAbandon: (cause) => finish('tapping', { outcome: 'stopped', cause }),
         });
         return take.stop;
-    }, [stores]);
+    }, [stores, isSpeakerStep]);
 
     return (
         <TapSurface>
@@ -58,7 +65,7 @@ export const Listening = ({ outputName, onResult, onAbandon }: ListeningProps): 
                 <Typography size="title" isCentred>
                     {t('calibration.listening')}
                 </Typography>
-                <Hint isCentred>{outputName}</Hint>
+                <Hint isCentred>{format.route(flow.route)}</Hint>
                 <ProgressBar label={t('calibration.progress')} share={share} />
             </Untouchable>
         </TapSurface>
