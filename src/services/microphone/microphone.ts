@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 
 import { shareInput, type Connect } from '../input/sharedInput';
 import { createInputStatus, type TapSource } from '../input/tapSource';
+import type { StopCause } from '../playback';
 import type { OpenCapture } from './capture';
 import type { Listening, StartListening } from './listening';
 
@@ -10,6 +11,8 @@ const SETTLE_MS = 300;
 const WATCH_EVERY_MS = 250;
 /** Counted in ticks, not by the time, so that a busy app is not taken for a dead stream. */
 const MOST_SILENT_TICKS = 10;
+/** A browser reports an unplugged microphone as a change of output too. That waits for the truer cause. */
+const OWN_FAULT_WITHIN_MS = 200;
 
 /**
  * The microphone as a source of taps. It is open only while something listens, and never in the
@@ -80,9 +83,18 @@ export const createMicrophone = (
         start: shareInput(status, (everyone, closing) => {
             lastOpening = lastOpening.then(() => open(everyone, closing));
         }),
-        accompany: (cue) => {
+        accompany: ({ request, ...cue }) => {
             if (!listening) throw new Error('The microphone is not ready');
-            return listening.accompany(cue);
+            let timer: ReturnType<typeof setTimeout> | undefined;
+            const onAbandon = (cause: StopCause): void => {
+                if (cause !== 'routeChanged') return request.onAbandon(cause);
+                timer = setTimeout(() => request.onAbandon(cause), OWN_FAULT_WITHIN_MS);
+            };
+            const silence = listening.accompany({ ...cue, request: { ...request, onAbandon } });
+            return () => {
+                clearTimeout(timer);
+                silence();
+            };
         },
     };
 };
