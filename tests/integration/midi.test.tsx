@@ -7,7 +7,8 @@ const KIT = 'TD-17';
 const SNARE = [0x99, 38, 90];
 const SHORT = { bars: 4, bpm: 240, input: 'midi' };
 
-const openWith = async (midi, preferences = SHORT) => openApp({ midi: midi.source, preferences });
+const openWith = async (midi, preferences = SHORT) =>
+    openApp({ midi: midi.source, preferences, purchase: 'lifetime' });
 
 it('is offered only where there is Web MIDI', async () => {
     await openApp({ preferences: SHORT });
@@ -67,6 +68,9 @@ it('scores messages that come 35 ms late at their stamps, a flam as one, and no 
         'MIDI',
     ]);
     expect(midi.isOpen()).toBe(false);
+    await app.restart();
+    await press('open-stats');
+    expect(text('history-item')).toContain('240 BPM · 4 bars · MIDI');
 });
 
 it('names each failure, saves nothing, and offers Touch', async () => {

@@ -1,5 +1,7 @@
 import { writeShareCode } from '@/core/runs/shareCode';
 
+import { installMidiPort } from '../../../bench/support/midiPort';
+
 export const HUMAN_MS = [
     -12,
     -31,
@@ -62,6 +64,24 @@ export const tour = async (page, app, look) => {
     await press('go-back', 'click-options');
     await lookAt('click-options', 'silent-bars-3');
     await press('go-back');
+
+    await page.evaluate(installMidiPort);
+    await page.evaluate(() => {
+        navigator.mediaDevices.getUserMedia = () =>
+            Promise.reject(new DOMException('', 'NotReadableError'));
+    });
+    await press('input-picker', 'input-microphone');
+    await lookAt('input-fault', 'input-fault');
+    await press('go-back', 'start-run');
+    await lookAt('input-stopped', 'use-touch');
+    await press('abandoned-home', 'input-picker', 'input-midi');
+    await lookAt('input', 'input-devices');
+    await press('go-back');
+    await app.pressAndHold('start-run');
+    await lookAt('listening', 'pad-status');
+    await page.clock.resume();
+    await press('go-back', 'input-picker', 'input-touch', 'go-back');
+
     await app.pressAndHold('open-learn');
     const loopMs = await app.queueTouches(HUMAN_MS, { patternId: 'classic', bpm: 100, bars: 2 });
     await page.clock.runFor(loopMs.at(-1) + 120);
