@@ -1,8 +1,9 @@
 import { narrowClick } from '@/core/audio/narrowClick';
+import { onsetOf } from '@/core/hearing/recording';
 import { createMicrophone } from '@/services/microphone/microphone';
 
 import { seededRandom } from '../../bench/support/random';
-import { mixIn, onsetOf, synthesiseStroke } from '../../bench/support/sounds';
+import { mixIn, synthesiseStroke } from '../../bench/support/sounds';
 
 export const microphoneOn = (openCapture) =>
     createMicrophone(openCapture, async () => require('@/services/microphone/listening'));

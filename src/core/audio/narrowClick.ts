@@ -11,7 +11,8 @@ export interface NarrowVoice {
 }
 
 /** Three pitches, close together where small speakers are strong. The sound check plays each. */
-const [LOW, MIDDLE, HIGH] = [2093, 2349, 2794];
+export const NARROW_PITCHES = [2093, 2349, 2794] as const;
+const [LOW, MIDDLE, HIGH] = NARROW_PITCHES;
 const VOICES: Record<Accent, NarrowVoice> = {
     countIn: { hertz: LOW, level: 0.8 },
     downbeat: { hertz: LOW, level: 0.95 },

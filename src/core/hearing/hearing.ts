@@ -1,95 +1,104 @@
-import { clamp } from '../utils/numbers';
+import { ATTACK_HOPS, createAttackFinder, type Attack } from './attackFinder';
+import { createFollower, type ClickPath, type Follower } from './follower';
+import { createMeter, onMeter } from './meter';
+import { timeOnset } from './onset';
 import { createRecording, peakOf } from './recording';
-import { createSideBands } from './sideBands';
-import { findClicks, LATEST_MS, SOUND_CHECK } from './soundCheck';
-import { createStrokeFinder } from './strokeFinder';
-import { toneStep } from './tone';
-import type { Hearing, HearingOptions } from './types';
+import { createSensitivity } from './sensitivity';
+import { createSideBands, type BandPowers } from './sideBands';
+import { judgeCheck, SOUND_CHECK, type CheckNotes } from './soundCheck';
+import type { CheckOutcome, Hearing, HearingOptions } from './types';
 
-const METER_RANGE_DB = 60;
-const SILENCE_MS = 1500;
-const onMeter = (peak: number): number => clamp(1 + (20 * Math.log10(peak)) / METER_RANGE_DB, 0, 1);
+const KEPT_MS = 3000;
+/** While a track is being looked for, an attack waits this long at most for the click under it to be taken out. */
+const LONGEST_WAIT_MS = 2000;
 
-/** Finds strokes in a microphone's stream, and times them against the clicks in the same stream. */
+type Check = CheckNotes & { onOutcome: (outcome: CheckOutcome) => void };
+
+/**
+ * Finds strokes in a microphone's stream, and times them against the clicks in the same stream. All the work is
+ * done as a frame fills, so the size of the blocks changes nothing.
+ */
 export const createHearing = ({ sampleRate, onStroke, onFault }: HearingOptions): Hearing => {
-    const recording = createRecording(sampleRate);
-    const { samplesIn } = recording;
-    const toMs = (position: number): number => (position * 1000) / sampleRate;
+    const recording = createRecording(sampleRate, Math.round((KEPT_MS * sampleRate) / 1000));
+    const { samplesIn, msIn } = recording;
     const bands = createSideBands(sampleRate);
-    const isStroke = createStrokeFinder(bands);
-    let tasks: { at: number; run: () => void }[] = [];
-    let level = 0;
-    let silentHops = 0;
-    let check: { isSpoiled: boolean } | null = null;
-    let isClickHeard = false;
+    const { hop, frameLength } = bands;
+    const meter = createMeter(() => onFault('silence'));
+    const findAttack = createAttackFinder(bands);
+    const waiting: { attack: Attack; end: number }[] = [];
+    let isStroke = createSensitivity();
+    let check: Check | null = null;
+    let path: ClickPath | undefined;
+    let follower: Follower | null = null;
+    let stoppedAt = -Infinity;
 
-    const timeStroke = (from: number): void => {
-        const samples = recording.read(from, recording.length() - from);
-        const peak = peakOf(samples);
-        const edges = samples.map(
-            (sample, at) =>
-                Math.abs(sample - 1.9 * (samples[at - 1] ?? NaN) + (samples[at - 2] ?? NaN)) || 0,
-        );
-        const threshold = peakOf(edges) / 8;
-        const streamMs = toMs(from + edges.findIndex((edge) => edge > threshold));
-        if (check) check.isSpoiled = true;
-        else onStroke({ streamMs, level: onMeter(peak) });
+    const stopFollowing = (): void => {
+        if (follower) stoppedAt = recording.length();
+        follower = null;
+    };
+
+    const hearAttack = (attack: Attack, end: number): void => {
+        const sound = follower?.tracker()?.withoutClicks() ?? recording;
+        const onset = timeOnset(sound, end - ATTACK_HOPS * hop, end);
+        const streamMs = msIn(onset.position);
+        if (!isStroke({ ...attack, ...onset, streamMs })) return;
+        if (check) check.strokes.push(onset);
+        else onStroke({ streamMs, level: onMeter(onset.peakDb) });
+    };
+
+    const advanceCheck = (notes: Check, { total }: BandPowers): void => {
+        notes.powers.push(total);
+        if (recording.length() + hop < notes.roughZero + samplesIn(SOUND_CHECK.endMs)) return;
+        const verdict = judgeCheck(recording, bands, notes);
+        check = null;
+        path = verdict.path;
+        isStroke = createSensitivity();
+        notes.onOutcome(verdict.outcome);
     };
 
     const hearFrame = (): void => {
         const end = recording.length();
-        const frame = recording.read(end - bands.frameLength, bands.frameLength);
-        const peak = peakOf(frame);
-        level = Math.max(onMeter(peak), level - bands.hop / sampleRate);
-        silentHops = peak > 0 ? 0 : silentHops + 1;
-        if (silentHops === Math.round(samplesIn(SILENCE_MS) / bands.hop)) onFault('silence');
-        if (isStroke(bands.powersOf(frame), null))
-            tasks.push({
-                at: end + samplesIn(10),
-                run: () => timeStroke(end - 2 * bands.frameLength),
-            });
-        const due = tasks.filter(({ at }) => at <= end);
-        tasks = tasks.filter(({ at }) => at > end);
-        for (const { run } of due) run();
+        const frame = recording.read(end - frameLength, frameLength);
+        meter.add(peakOf(frame.subarray(hop)), bands.hopMs);
+        const powers = bands.powersOf(frame);
+        const attack = findAttack(powers, path?.spill);
+        if (attack) waiting.push({ attack, end });
+
+        if (!check && path && follower?.advance(path) === false) {
+            stopFollowing();
+            onFault('clickLost');
+        }
+        const readyUpTo =
+            !check && follower?.isSearching() ? end - samplesIn(LONGEST_WAIT_MS) : end;
+        for (; waiting.length > 0 && waiting[0].end <= readyUpTo; waiting.shift())
+            hearAttack(waiting[0].attack, waiting[0].end);
+        if (check) advanceCheck(check, powers);
     };
 
     return {
         push: (samples) => {
             for (let at = 0; at < samples.length;) {
-                const piece = samples.subarray(
-                    at,
-                    at + bands.hop - (recording.length() % bands.hop),
-                );
+                const piece = samples.subarray(at, at + hop - (recording.length() % hop));
                 recording.append(piece);
                 at += piece.length;
-                if (recording.length() % bands.hop === 0) hearFrame();
+                if (recording.length() % hop === 0) hearFrame();
             }
         },
-        streamMs: () => toMs(recording.length()),
-        level: () => level,
+        streamMs: () => msIn(recording.length()),
+        level: meter.level,
         check: (roughZeroMs, onOutcome) => {
-            const started = (check = { isSpoiled: false });
-            const run = (): void => {
-                check = null;
-                isClickHeard =
-                    findClicks(recording, SOUND_CHECK.clicks, samplesIn(roughZeroMs)) !== null;
-                onOutcome(started.isSpoiled ? 'spoiled' : isClickHeard ? 'heard' : 'unheard');
-            };
-            tasks.push({ at: samplesIn(roughZeroMs + SOUND_CHECK.endMs) - bands.hop, run });
+            check = { roughZero: samplesIn(roughZeroMs), strokes: [], powers: [], onOutcome };
         },
         follow: (clicks, roughZeroMs) => {
-            let zero: number | null = null;
-            let isStopped = false;
-            const run = (): void => {
-                if (!isClickHeard || isStopped) return;
-                zero = findClicks(recording, clicks.slice(0, 2), samplesIn(roughZeroMs));
-                if (zero === null) onFault('clickLost');
-            };
-            tasks.push({ at: samplesIn(roughZeroMs + clicks[1].timeMs + LATEST_MS), run });
+            stopFollowing();
+            const own = createFollower(recording, clicks, samplesIn(roughZeroMs), stoppedAt);
+            follower = own;
             return {
-                timeOf: (streamMs) => (zero === null ? null : streamMs - toMs(zero)),
-                errorMs: () => (zero === null ? null : toMs(toneStep(sampleRate))),
-                stop: () => void (isStopped = true),
+                timeOf: own.timeOf,
+                errorMs: own.errorMs,
+                stop: () => {
+                    if (follower === own) stopFollowing();
+                },
             };
         },
     };

@@ -1,22 +1,26 @@
-/** The last few seconds of the stream. Positions count samples from its start. */
-export interface Recording {
+/** Positions count samples. */
+export interface Sound {
     sampleRate: number;
-    /** A span of time in samples, not rounded. */
-    samplesIn: (ms: number) => number;
-    length: () => number;
-    append: (samples: Float32Array) => void;
     /** A copy, from a whole position. What is forgotten or still to come reads as 0. */
     read: (from: number, length: number) => Float32Array;
 }
 
-const KEPT_SECONDS = 3;
+/** The last few seconds of the stream. */
+export interface Recording extends Sound {
+    /** A span of time in samples, not rounded. */
+    samplesIn: (ms: number) => number;
+    msIn: (samples: number) => number;
+    length: () => number;
+    append: (samples: Float32Array) => void;
+}
 
-export const createRecording = (sampleRate: number): Recording => {
-    const ring = new Float32Array(Math.round(KEPT_SECONDS * sampleRate));
+export const createRecording = (sampleRate: number, keptSamples: number): Recording => {
+    const ring = new Float32Array(keptSamples);
     let end = 0;
     return {
         sampleRate,
         samplesIn: (ms) => (ms * sampleRate) / 1000,
+        msIn: (samples) => (samples * 1000) / sampleRate,
         length: () => end,
         append: (samples) => {
             const at = end % ring.length;
@@ -46,4 +50,14 @@ export const peakOf = (samples: Float32Array): number => {
         else if (-sample > peak) peak = -sample;
     }
     return peak;
+};
+
+export const amplitudeDb = (amplitude: number): number => 20 * Math.log10(amplitude);
+
+/** A sound's time, click or stroke, is its first sample above this share of its peak. */
+export const ONSET_SHARE = 0.1;
+
+export const onsetOf = (sound: Float32Array): number => {
+    const threshold = ONSET_SHARE * peakOf(sound);
+    return sound.findIndex((sample) => Math.abs(sample) > threshold);
 };

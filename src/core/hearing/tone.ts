@@ -1,4 +1,4 @@
-import type { Recording } from './recording';
+import type { Sound } from './recording';
 
 /** One pitch of a sound as it swells and fades, in complex points about half a ms apart. */
 export interface Tone {
@@ -11,29 +11,25 @@ const POINTS_PER_SECOND = 2000;
 /** Samples from one point to the next. */
 export const toneStep = (sampleRate: number): number => Math.round(sampleRate / POINTS_PER_SECOND);
 
-/** Its first point is centred on `from`, and phases count from there. */
-export const readTone = (
-    { sampleRate, read }: Pick<Recording, 'sampleRate' | 'read'>,
-    hertz: number,
-    from: number,
-    points: number,
-): Tone => {
-    const step = toneStep(sampleRate);
+/** Its first point is centred on the whole position `from`, and phases count from there. */
+export const readTone = (sound: Sound, hertz: number, from: number, points: number): Tone => {
+    const step = toneStep(sound.sampleRate);
     const width = 4 * step;
-    const turn = (2 * Math.PI * hertz) / sampleRate;
-    const taper = (at: number): number => Math.sin((Math.PI * at) / width) ** 2 / step;
-    const cosines = new Float32Array(width).map(
-        (_, at) => taper(at) * Math.cos(turn * (at - width / 2)),
-    );
-    const sines = new Float32Array(width).map(
-        (_, at) => -taper(at) * Math.sin(turn * (at - width / 2)),
-    );
-    const samples = read(from - width / 2, points * step + width);
+    const turn = (2 * Math.PI * hertz) / sound.sampleRate;
+    const cosines = new Float32Array(width);
+    const sines = new Float32Array(width);
+    for (let at = 0; at < width; at++) {
+        const taper = Math.sin((Math.PI * at) / width) ** 2 / step;
+        cosines[at] = taper * Math.cos(turn * (at - width / 2));
+        sines[at] = -taper * Math.sin(turn * (at - width / 2));
+    }
+
+    const samples = sound.read(from - width / 2, (points - 1) * step + width);
     const tone = { re: new Float32Array(points), im: new Float32Array(points) };
     for (let point = 0; point < points; point++) {
         let re = 0;
         let im = 0;
-        for (let at = 1, next = point * step + 1; at < width; at++, next++) {
+        for (let at = 0, next = point * step; at < width; at++, next++) {
             const sample = samples[next];
             re += sample * cosines[at];
             im += sample * sines[at];
