@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RATINGS } from '@/core/scoring/ratings';
 import type { Score } from '@/core/scoring/score';
@@ -12,10 +12,14 @@ import { useReportStyles } from './styles';
 
 export const COUNTED = [...RATINGS, 'stray'] as const;
 
+/** Narrower than this, the six counts take two even rows. */
+const ONE_ROW_FROM = 360;
+
 export const CountsPanel = ({ counts }: { counts: Score['counts'] }): ReactElement => {
     const st = useReportStyles();
     const palette = usePalette();
     const { t } = useI18n();
+    const { width, fontScale } = useWindowDimensions();
     return (
         <>
             <View style={st.shares}>
@@ -33,7 +37,7 @@ export const CountsPanel = ({ counts }: { counts: Score['counts'] }): ReactEleme
                         label={t(`rating.${rating}`)}
                         labelTone={rating}
                         value={counts[rating]}
-                        style={st.count}
+                        style={width / fontScale < ONE_ROW_FROM ? st.third : st.count}
                         testID={`result-count-${rating}`}
                     />
                 ))}

@@ -59,6 +59,8 @@ export const tour = async (page, app, look) => {
     };
 
     await lookAt('home', 'ad-banner');
+    await id('practice-step').scrollIntoViewIfNeeded();
+    await look('practice');
     await press('pattern-picker');
     await lookAt('patterns', 'pattern-9-8');
     await press('go-back', 'click-options');

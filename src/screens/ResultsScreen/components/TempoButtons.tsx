@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useReportStyles } from '@/components/RunReport/styles';
+import { Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
 import { atTempo, TEMPO_STEP_BPM } from '@/core/progress/nextStep';
 import type { Run } from '@/core/runs/run';
@@ -9,6 +11,7 @@ import { usePlayAgain } from '../usePlayAgain';
 
 /** Retry a step slower, or a step faster. */
 export const TempoButtons = ({ run }: { run: Run }): ReactElement => {
+    const st = useReportStyles();
     const { t, format } = useI18n();
     const playAgain = usePlayAgain(run);
 
@@ -28,9 +31,9 @@ export const TempoButtons = ({ run }: { run: Run }): ReactElement => {
     };
 
     return (
-        <>
+        <Wrap style={st.pair}>
             {stepButton(-TEMPO_STEP_BPM, 'result-slower')}
             {stepButton(TEMPO_STEP_BPM, 'result-faster')}
-        </>
+        </Wrap>
     );
 };

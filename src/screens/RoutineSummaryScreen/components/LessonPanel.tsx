@@ -17,7 +17,7 @@ export const LessonPanel = ({ thread, leanMs, step }: RoutineLesson): ReactEleme
     const threadText = (): string => {
         if (!thread) return t('summary.noThread');
         const { finding, run, count, of } = thread;
-        if (!isHabit(finding)) return findingText(i18n, run, finding);
+        if (of === 1 || !isHabit(finding)) return findingText(i18n, run, finding);
         const habit = habitText(i18n, run, { ...finding, ms: leanMs });
         return t('summary.thread', { habit, part: count, whole: of });
     };
