@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
+import { MeasuredList } from '@/components/layout/MeasuredList';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { Message } from '@/components/layout/Message';
 import { PracticeFigures } from '@/components/PracticeFigures';
@@ -47,14 +48,15 @@ export const Stats = ({ navigation }: ScreenProps<'Stats'>): ReactElement => {
 
     return (
         <ScreenLayout title={t('stats.title')} isList>
-            <FlatList
+            <MeasuredList
                 testID="history-list"
                 data={runs}
+                keyExtractor={({ id }) => id}
                 initialNumToRender={6}
                 windowSize={7}
                 onEndReached={loadMore}
                 contentContainerStyle={st.list}
-                ListHeaderComponent={
+                header={
                     <Column style={st.listPart}>
                         <PracticeFigures idPrefix="stats-" />
                         {runs && <ProgressPanel runs={runs} />}
@@ -64,7 +66,7 @@ export const Stats = ({ navigation }: ScreenProps<'Stats'>): ReactElement => {
                         {!isVeiled && !runs && !didReadFail && <Spinner />}
                     </Column>
                 }
-                renderItem={({ item: run }) => (
+                drawItem={(run) => (
                     <View style={st.listPart}>
                         <RunRow
                             run={run}

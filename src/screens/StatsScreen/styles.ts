@@ -5,6 +5,7 @@ export const useStatsStyles = themedSheet((palette) => ({
     records: { gap: 8 },
     record: {
         minWidth: 92,
+        marginRight: 8,
         paddingHorizontal: GAP,
         paddingVertical: 8,
         borderRadius: CARD_RADIUS,
