@@ -8,7 +8,7 @@ import type { LatencyProfile, OutputRoute } from '@/core/calibration/latency';
 import { roundMs } from '@/core/utils/numbers';
 import type { RunSetup } from '@/core/schedule/setup';
 import type { Routine } from '@/core/routines/routines';
-import { shownAccuracy } from '@/core/scoring/ratings';
+import { decimalsToTellApart, shownAccuracy } from '@/core/scoring/ratings';
 
 /** Stands for a figure that does not exist. */
 export const NO_VALUE = '–';
@@ -23,6 +23,8 @@ export interface Format {
     /** "12 ms", without a sign. */
     ms: (valueMs: number | null) => string;
     accuracy: (accuracyPct: number | null) => string;
+    /** With more decimals where it would otherwise read the same as a rival's that it differs from. */
+    accuracyBeside: (accuracyPct: number, rivalPct: number) => string;
     tempo: (bpm: number) => string;
     /** "45 s", "1 min 21 s" or "14 h 42 min". */
     duration: (durationMs: number) => string;
@@ -115,6 +117,14 @@ export const createFormat = (
             valueMs === null ? NO_VALUE : `${Math.abs(roundMs(valueMs))} ${t('unit.ms')}`,
         accuracy: (accuracyPct) =>
             accuracyPct === null ? NO_VALUE : percent.format(shownAccuracy(accuracyPct) / 100),
+        accuracyBeside: (accuracyPct, rivalPct) => {
+            const decimals = decimalsToTellApart(accuracyPct, rivalPct);
+            return (shownAccuracy(accuracyPct, decimals) / 100).toLocaleString(language, {
+                style: 'percent',
+                minimumFractionDigits: decimals > 1 ? decimals : 0,
+                maximumFractionDigits: decimals,
+            });
+        },
         tempo,
         duration,
         pattern,

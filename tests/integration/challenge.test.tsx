@@ -80,6 +80,18 @@ it('plays against the shadow, keeps it for Retry, and leaves Home’s choices al
     ]);
 });
 
+it('shows figures that differ for a challenge lost by a hair', async () => {
+    const app = await openApp();
+    const offsets = Array.from({ length: 128 }, (_, note) => (note < 2 ? 20 : 0));
+    await load(
+        writeShareCode({ patternId: 'classic', bpm: 240, bars: 32, offsets, strayCount: 0 }),
+    );
+    await press('challenge-play');
+    await app.tapAlong((note) => (note === 5 ? 50 : 0));
+    expect(text('challenge-outcome')).toBe('The shadow won: 99.68% to 99.60%');
+    expect(text('comparison')).toContain('99.60%99.68%');
+});
+
 it('asks a free user for Pro, and still has the code afterwards', async () => {
     await openApp();
     await load(writeShareCode({ ...WALTZ, patternId: '6-8', bars: 1 }));

@@ -26,7 +26,11 @@ export const Comparison = ({ score, theirs }: { score: Score; theirs: Score }): 
                 rows={[
                     {
                         label: t('common.accuracy'),
-                        valueOf: (side) => format.accuracy(side.accuracyPct),
+                        valueOf: (side) =>
+                            format.accuracyBeside(
+                                side.accuracyPct,
+                                (side === score ? theirs : score).accuracyPct,
+                            ),
                         testID: 'accuracy',
                     },
                     { label: t('common.grade'), valueOf: (side) => side.grade, testID: 'grade' },

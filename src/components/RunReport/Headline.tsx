@@ -40,6 +40,9 @@ export const Headline = ({
     const palette = usePalette();
     const { t, format } = useI18n();
     const { accuracyPct, grade } = score;
+    const [loserPct, winnerPct] = [accuracyPct, shadowScore?.accuracyPct ?? 0].sort(
+        (a, b) => a - b,
+    );
     const next = nextGrade(accuracyPct);
     const isRecordKnown = previousBestPct !== undefined;
     const isFirstFail = previousBestPct === null && grade === 'F';
@@ -58,8 +61,8 @@ export const Headline = ({
                 <Typography size="heading" testID="challenge-outcome">
                     {t('results.outcome', {
                         outcome: t(outcomeKey(score, shadowScore)),
-                        winner: format.accuracy(Math.max(accuracyPct, shadowScore.accuracyPct)),
-                        loser: format.accuracy(Math.min(accuracyPct, shadowScore.accuracyPct)),
+                        winner: format.accuracyBeside(winnerPct, loserPct),
+                        loser: format.accuracyBeside(loserPct, winnerPct),
                     })}
                 </Typography>
             )}

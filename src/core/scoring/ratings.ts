@@ -41,9 +41,15 @@ export const gradeOf = (accuracyPct: number): Grade => GRADES[gradeIndex(accurac
 export const isClean = (accuracyPct: number): boolean => gradeOf(accuracyPct).startsWith('A');
 
 /** Cut to one decimal, not rounded, so that the figure never promises a better grade. */
-export const shownAccuracy = (accuracyPct: number): number =>
+export const shownAccuracy = (accuracyPct: number, decimals = 1): number =>
     // The nudge absorbs binary rounding, which can leave an exact tenth just under itself.
-    Math.floor(accuracyPct * 10 + 1e-9) / 10;
+    Math.floor(accuracyPct * 10 ** decimals + 1e-9) / 10 ** decimals;
+
+/** The fewest decimals at which two accuracies that differ are seen to. */
+export const decimalsToTellApart = (aPct: number, bPct: number): number =>
+    [1, 2, 3, 4].find(
+        (decimals) => shownAccuracy(aPct, decimals) !== shownAccuracy(bPct, decimals),
+    ) ?? 1;
 
 /** The next grade up and the percentage points to it, as shown. Null at A+. */
 export const nextGrade = (accuracyPct: number): { grade: Grade; gapPct: number } | null => {
