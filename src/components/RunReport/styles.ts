@@ -1,5 +1,6 @@
 import { CARD_RADIUS, GAP, ROUND, TILE_RADIUS } from '@/theme/metrics';
 import { themedSheet } from '@/theme/paletteContext';
+import { widthOfWords } from '@/theme/wholeWords';
 
 export const useReportStyles = themedSheet((palette) => ({
     score: { gap: 8 },
@@ -13,8 +14,15 @@ export const useReportStyles = themedSheet((palette) => ({
         borderRadius: TILE_RADIUS,
     },
     headlineText: { flexGrow: 1, flexBasis: 130, gap: 2, alignItems: 'flex-start' },
-    accuracy: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+    accuracy: {
+        maxWidth: '100%',
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: 8,
+    },
     badge: {
+        maxWidth: '100%',
         flexDirection: 'row',
         alignItems: 'center',
         gap: 4,
@@ -28,8 +36,8 @@ export const useReportStyles = themedSheet((palette) => ({
     findings: { flex: 1, gap: 8 },
     counts: { columnGap: 6 },
     count: { minWidth: 0 },
-    third: { flexGrow: 1, flexBasis: '30%' },
-    half: { flexBasis: '45%', paddingRight: 4 },
+    third: { flexGrow: 1, flexBasis: '30%', minWidth: widthOfWords(76) },
+    half: { flexBasis: '45%', minWidth: widthOfWords(76), paddingRight: 4 },
     shares: { flexDirection: 'row', height: 8, gap: 2, borderRadius: ROUND, overflow: 'hidden' },
     rowGrade: { minWidth: 34, flexShrink: 0 },
     grow: { flex: 1 },

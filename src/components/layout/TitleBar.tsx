@@ -35,7 +35,7 @@ export const TitleBar = ({
                     </Typography>
                 </View>
             </View>
-            <View style={st.barSide}>{action}</View>
+            <View style={[st.barSide, !action && st.barSpacer]}>{action}</View>
         </View>
     );
 };

@@ -1,5 +1,6 @@
 import { CARD_RADIUS, COLUMN_WIDTH, GAP, GUTTER, ROUND, TOUCH_TARGET } from '@/theme/metrics';
 import { themedSheet } from '@/theme/paletteContext';
+import { widthOfWords } from '@/theme/wholeWords';
 
 export const useLayoutStyles = themedSheet((palette) => ({
     ground: { flex: 1, backgroundColor: palette.ground },
@@ -14,13 +15,21 @@ export const useLayoutStyles = themedSheet((palette) => ({
         pointerEvents: 'box-none',
     },
     barSide: { width: TOUCH_TARGET, pointerEvents: 'box-none' },
-    barMiddle: { flex: 1, alignItems: 'center', pointerEvents: 'none' },
+    // With no action in it, it only centres the title, and gives way to a long word.
+    barSpacer: { width: 0, maxWidth: TOUCH_TARGET, flexGrow: 100 },
+    barMiddle: {
+        flexGrow: 1,
+        flexShrink: 1,
+        flexBasis: widthOfWords(110),
+        alignItems: 'center',
+        pointerEvents: 'none',
+    },
     titleShape: {
         maxWidth: '100%',
         minWidth: 150,
         minHeight: 38,
         justifyContent: 'center',
-        paddingHorizontal: 18,
+        paddingHorizontal: 12,
         paddingVertical: 4,
         borderRadius: ROUND,
         backgroundColor: palette.sand,

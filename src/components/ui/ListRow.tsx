@@ -18,7 +18,7 @@ interface CaptionedProps {
 export const Captioned = ({ title, detail, children }: CaptionedProps): ReactElement => {
     const st = useUiStyles();
     return (
-        <View style={[st.fill, st.tightStack]}>
+        <View style={[st.captioned, st.tightStack]}>
             <Typography size="strong">{title}</Typography>
             {detail !== undefined && <Hint>{detail}</Hint>}
             {children}
@@ -52,10 +52,12 @@ export const ListRow = ({
             contentStyle={st.listRowContent}
             {...rest}
         >
-            {leading}
-            <Captioned title={title} detail={detail}>
-                {children}
-            </Captioned>
+            <View style={st.listRowBody}>
+                {leading}
+                <Captioned title={title} detail={detail}>
+                    {children}
+                </Captioned>
+            </View>
             {mark && <Icon name={mark} tone="secondary" size={18} />}
         </Touchable>
     );

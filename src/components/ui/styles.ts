@@ -9,6 +9,7 @@ import {
     TOUCH_TARGET,
 } from '@/theme/metrics';
 import { themedSheet } from '@/theme/paletteContext';
+import { widthOfWords } from '@/theme/wholeWords';
 
 export const useUiStyles = themedSheet((palette) => ({
     centredText: { textAlign: 'center' },
@@ -65,6 +66,14 @@ export const useUiStyles = themedSheet((palette) => ({
         paddingHorizontal: 14,
         paddingVertical: 8,
     },
+    listRowBody: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: GAP,
+    },
+    captioned: { flexGrow: 1, flexShrink: 1, flexBasis: widthOfWords(100) },
     figure: { flexGrow: 1, maxWidth: '100%', minWidth: 76, gap: 2 },
     tableRow: {
         flexDirection: 'row',

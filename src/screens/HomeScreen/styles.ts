@@ -1,5 +1,6 @@
 import { CARD_RADIUS, GAP, GUTTER, TILE_RADIUS, TOUCH_TARGET } from '@/theme/metrics';
 import { themedSheet } from '@/theme/paletteContext';
+import { widthOfWords } from '@/theme/wholeWords';
 
 export const useHomeStyles = themedSheet((palette) => ({
     header: { paddingTop: 6 },
@@ -9,6 +10,7 @@ export const useHomeStyles = themedSheet((palette) => ({
     tile: {
         flexGrow: 1,
         flexBasis: '45%',
+        minWidth: widthOfWords(110),
         borderRadius: TILE_RADIUS,
         backgroundColor: palette.card,
     },

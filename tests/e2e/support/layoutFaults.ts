@@ -19,8 +19,11 @@ export const doubleText = () => {
     });
 };
 
-/** Runs in the page: text that is cut off or lies over other text, and controls too small for a thumb. */
-export const layoutFaults = () => {
+/**
+ * Runs in the page: text that is cut off or lies over other text, controls too small for a thumb, and
+ * words that break inside `wholeIn`. A table's are short enough to stay whole in any look.
+ */
+export const layoutFaults = (wholeIn = '[role="table"]') => {
     const root = document.querySelector('[aria-modal="true"]') ?? document.body;
     const isShown = (element) =>
         element.checkVisibility() &&
@@ -82,8 +85,7 @@ export const layoutFaults = () => {
                 faults.push(`overlap: ${a.text} / ${b.text}`);
         }
     });
-    // A table's words are short enough to stay whole.
-    for (const cell of root.querySelectorAll('[role="table"] [dir="auto"]')) {
+    for (const cell of root.querySelectorAll(`${wholeIn} [dir="auto"]`)) {
         const node = cell.firstChild;
         for (const { 0: word, index } of node?.data?.matchAll(
             /[\p{sc=Latin}\p{sc=Cyrillic}\d]+/gu,
