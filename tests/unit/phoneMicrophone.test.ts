@@ -82,8 +82,8 @@ describe.each(['ios', 'android'])('on %s', (os) => {
             AppState: { currentState: 'active', addEventListener: () => ({ remove: () => {} }) },
         }));
         jest.doMock('@/services/clock/trackFile', () => ({ storeTrack: () => ({}) }));
-        jest.doMock('@/services/clock/startPlayer', () => ({
-            startPlayer: () => ({ player: { play: () => {} }, release: () => {} }),
+        jest.doMock('@/services/clock/startAudio', () => ({
+            startAudio: () => ({ audio: { play: () => {} }, release: () => {} }),
         }));
         const { takeAudioSession } = require('@/services/clock/audioSession');
         const { createSystemCapture } = require('@/services/microphone/systemCapture');
