@@ -197,11 +197,19 @@ it('names each failure with its cure, saves nothing, and offers Touch', async ()
         await wait(100);
         room.isDropping = false;
     };
-    const unplug = () => act(() => room.listener.onFault('microphoneLost'));
+    const unplug = async () => {
+        await app.switchRoute(EARBUDS);
+        act(() => room.listener.onFault('microphoneLost'));
+    };
     const headphones = { clickGain: 0 };
     expect(await afterRetry({ noise: 0, clickGain: 0 })).toMatch(/only silence/);
     expect(await afterRetry({ isDropping: true })).toMatch(/only silence/);
+    expect(await afterRetry({ noise: 0.5 })).toMatch(/room is too loud/);
+    expect(await afterRetry({ clickGain: 30 })).toMatch(/click drowns/);
     expect(await afterRetry({}, { happen: unplug })).toMatch(/was disconnected/);
+    expect(await afterRetry({}, { happen: () => (room.clickGain = 0) })).toMatch(/lost the click/);
+    expect(await afterRetry({}, { happen: drop })).toMatch(/broke off/);
+    expect(await afterRetry({}, { happen: drop, beat: 14 })).toMatch(/broke off/);
     expect(await afterRetry(headphones, { happen: drop, beat: 14 })).toMatch(/broke off/);
     expect(await afterRetry(headphones, { happen: () => (room.isDropping = true) })).toMatch(
         /broke off/,
