@@ -38,7 +38,9 @@ const Drawing = ({
     const { t } = useI18n();
     const { barWidth, barLineGap, noteWidth, fontSize, base, countY, height } = geometry;
     const xOf = (quarters: number): number => xInBar(geometry, quarters);
-    const clicks = isSilent ? [] : barClicks(pattern, bar, clickOn);
+    const clicks = isSilent
+        ? []
+        : barClicks(pattern, bar, clickOn).filter(({ accent }) => accent !== 'tick');
     const doesClick = (at: number): boolean => clicks.some(({ quarters }) => quarters === at);
 
     const notes = notesInBar(pattern, bar).map(({ quarters, isAccent }) => {

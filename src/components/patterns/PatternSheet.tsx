@@ -75,7 +75,7 @@ export const PatternSheet = ({
                     <View style={st.fill}>
                         <PatternRow
                             patternId={patternId}
-                            isStacked={width / fontScale < 360}
+                            isStacked={width / fontScale < 360 || !isBuiltIn(patternId)}
                             icon={isChosen ? 'checkmark' : null}
                             role="radio"
                             aria-checked={isChosen}

@@ -3,6 +3,7 @@ import { themedSheet } from '@/theme/paletteContext';
 
 export const useRhythmStyles = themedSheet((palette) => ({
     fill: { flex: 1 },
+    groupingTitle: { paddingTop: 8 },
     bar: { gap: 6 },
     barHeader: { flexWrap: 'wrap', justifyContent: 'space-between' },
     stepper: { gap: 4 },

@@ -9,6 +9,8 @@ import type { Meter } from '@/core/patterns/rhythm';
 import { groupingsOf, meterOf, METERS, meterText, signatureText } from '@/core/patterns/rhythmText';
 import { useI18n } from '@/hooks/useI18n';
 
+import { useRhythmStyles } from '../styles';
+
 interface MeterPickerProps {
     meter: Meter;
     onChange: (meter: Meter) => void;
@@ -42,6 +44,7 @@ const MeterChips = ({
 
 /** The meter, which opens a sheet of them all, with the ways to group its eighths. */
 export const MeterPicker = (picker: MeterPickerProps): ReactElement => {
+    const st = useRhythmStyles();
     const { t } = useI18n();
     const [isOpen, setIsOpen] = useState(false);
     const { meter } = picker;
@@ -70,7 +73,9 @@ export const MeterPicker = (picker: MeterPickerProps): ReactElement => {
                     />
                     {groupings.length > 1 && (
                         <>
-                            <Typography size="strong">{t('rhythm.grouping')}</Typography>
+                            <Typography size="strong" style={st.groupingTitle}>
+                                {t('rhythm.grouping')}
+                            </Typography>
                             <MeterChips
                                 {...picker}
                                 label={t('rhythm.grouping')}
