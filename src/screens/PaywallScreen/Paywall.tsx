@@ -10,7 +10,7 @@ import { usePro, useServices } from '@/hooks/useStores';
 import { useI18n } from '@/hooks/useI18n';
 import { inTime, type Product } from '@/services/billing/billing';
 
-const BENEFITS = ['meters', 'routines', 'stats', 'noAds'] as const;
+const BENEFITS = ['meters', 'rhythms', 'routines', 'stats', 'noAds'] as const;
 
 /** A sheet over whichever screen asked for it, so closing it returns there. */
 export const Paywall = (): ReactElement => {

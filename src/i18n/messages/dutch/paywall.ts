@@ -14,5 +14,6 @@ export const paywall = {
             'Deze versie is niet aan een store gekoppeld. Er wordt niets afgeschreven of verlengd.',
         pending: 'De aankoop wacht op goedkeuring of betaling. Pro gaat aan zodra die rond is.',
         renews: 'Abonnementen lopen door tot je ze in de store opzegt. Voor altijd betaal je één keer.',
+        rhythms: 'Een editor voor je eigen ritmes',
     },
 };

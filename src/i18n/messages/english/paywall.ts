@@ -15,5 +15,6 @@ export const paywall = {
         pending:
             'The purchase is waiting for approval or payment. Pro turns on when it goes through.',
         renews: 'Subscriptions renew until you cancel them in the store. Lifetime is paid once.',
+        rhythms: 'An editor for your own rhythms',
     },
 };

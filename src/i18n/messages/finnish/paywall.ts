@@ -14,5 +14,6 @@ export const paywall = {
             'Tätä versiota ei ole yhdistetty kauppaan. Mitään ei veloiteta eikä mikään uusiudu.',
         pending: 'Ostos odottaa hyväksyntää tai maksua. Pro tulee käyttöön, kun ostos on valmis.',
         renews: 'Tilaus uusiutuu, kunnes perut sen kaupassa. Pysyvä Pro maksetaan kerran.',
+        rhythms: 'Editori omille rytmeille',
     },
 };

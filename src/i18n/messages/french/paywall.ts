@@ -14,5 +14,6 @@ export const paywall = {
         pending:
             'L’achat attend une autorisation ou un paiement. Pro s’activera dès qu’il aboutira.',
         renews: 'Les abonnements se renouvellent jusqu’à leur résiliation dans la boutique. Pro à vie se paie une seule fois.',
+        rhythms: 'Un éditeur pour tes propres rythmes',
     },
 };

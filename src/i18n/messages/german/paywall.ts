@@ -15,5 +15,6 @@ export const paywall = {
         pending:
             'Der Kauf wartet auf Freigabe oder Zahlung. Pro wird aktiv, sobald er abgeschlossen ist.',
         renews: 'Abos verlängern sich, bis du sie im Store kündigst. Pro auf Lebenszeit zahlst du einmal.',
+        rhythms: 'Ein Editor für eigene Rhythmen',
     },
 };

@@ -14,5 +14,6 @@ export const paywall = {
             'Versi ini tidak terhubung ke toko. Tidak ada tagihan dan tidak ada perpanjangan.',
         pending: 'Pembelian menunggu persetujuan atau pembayaran. Pro aktif setelah selesai.',
         renews: 'Langganan diperpanjang sampai kamu membatalkannya di toko. Paket seumur hidup dibayar sekali.',
+        rhythms: 'Editor untuk ritmemu sendiri',
     },
 };

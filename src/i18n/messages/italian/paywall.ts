@@ -14,5 +14,6 @@ export const paywall = {
         pending:
             'L’acquisto è in attesa di approvazione o di pagamento. Pro si attiverà appena sarà completato.',
         renews: 'Gli abbonamenti si rinnovano finché non li annulli nello store. Pro a vita si paga una sola volta.',
+        rhythms: 'Un editor per i tuoi ritmi',
     },
 };

@@ -14,5 +14,6 @@ export const paywall = {
             'Ta wersja nie jest połączona ze sklepem. Nie ma żadnych opłat i nic się nie odnawia.',
         pending: 'Zakup czeka na zatwierdzenie lub płatność. Pro włączy się po jego zakończeniu.',
         renews: 'Subskrypcje odnawiają się, dopóki nie anulujesz ich w sklepie. Za dostęp na zawsze płacisz raz.',
+        rhythms: 'Edytor własnych rytmów',
     },
 };

@@ -14,5 +14,6 @@ export const paywall = {
         pending:
             'A compra aguarda aprovação ou pagamento. O Pro será ativado quando ela for concluída.',
         renews: 'As assinaturas são renovadas até você cancelar na loja. O plano vitalício é pago uma só vez.',
+        rhythms: 'Um editor para os seus ritmos',
     },
 };

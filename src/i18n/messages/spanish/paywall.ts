@@ -14,5 +14,6 @@ export const paywall = {
             'Esta versión no está conectada a ninguna tienda. No se cobra ni se renueva nada.',
         pending: 'La compra espera la aprobación o el pago. Pro se activará cuando se complete.',
         renews: 'Las suscripciones se renuevan hasta que las canceles en la tienda. Pro de por vida se paga una vez.',
+        rhythms: 'Un editor para tus propios ritmos',
     },
 };

@@ -13,5 +13,6 @@ export const paywall = {
         noCharge: 'Bu sürüm bir mağazaya bağlı değil. Ücret alınmaz ve hiçbir şey yenilenmez.',
         pending: 'Satın alma onay veya ödeme bekliyor. Tamamlandığında Pro açılır.',
         renews: 'Abonelikler, mağazadan iptal edene kadar yenilenir. Ömür boyu plan bir kez ödenir.',
+        rhythms: 'Kendi ritimlerin için düzenleyici',
     },
 };
