@@ -57,12 +57,14 @@ export const readQuickly = (run: Run): QuickReading | null => {
             offsets[beat] = offsetMs;
         else if (isPaced(notes[beat])) extraCount++;
     }
-    const taps = offsets.flatMap((offsetMs, beat) =>
-        offsetMs !== null && isPaced(notes[beat])
-            ? { beat, offsetMs, timeMs: notes[beat].timeMs + offsetMs }
-            : [],
-    );
-    const pacedCount = notes.filter(isPaced).length;
+    const taps: MeantTap[] = [];
+    let pacedCount = 0;
+    notes.forEach((note, beat) => {
+        if (!isPaced(note)) return;
+        pacedCount++;
+        const offsetMs = offsets[beat];
+        if (offsetMs !== null) taps.push({ beat, offsetMs, timeMs: note.timeMs + offsetMs });
+    });
     const { driftMs, spreadMs } = tendencyOf(taps.map(({ offsetMs }) => offsetMs));
     if (driftMs === null || spreadMs === null) return null;
     const isPlain =
