@@ -2,6 +2,7 @@ import { CALIBRATION_LIMITS } from '@/core/calibration/tapAlong';
 import { hidesLead } from '@/core/calibration/lead';
 import { localDay } from '@/core/progress/practice';
 import type { Run } from '@/core/runs/run';
+import { isSilentBar } from '@/core/schedule/clickOptions';
 import { clicksOf, scheduleBeats, type BeatSchedule } from '@/core/schedule/schedule';
 import { matchTaps, scoredSpan } from '@/core/scoring/judge';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
@@ -28,6 +29,8 @@ export interface AttemptRequest extends Pick<Run, 'routineId' | 'challengeOfRunC
 
 /** A tap made in time can reach a busy app this much later. */
 const DELIVERY_GRACE_MS = 250;
+/** A run that ends in silence stays this long after its closing click, so that the last return can be read. */
+const LAST_RETURN_MS = 2500;
 
 /** The run listens on for a last tap made on an uncalibrated output, so that it can be scored again. */
 export const programmeOf = (schedule: BeatSchedule): Programme => {
@@ -40,12 +43,18 @@ export const programmeOf = (schedule: BeatSchedule): Programme => {
         scoredSpan(schedule).untilMs,
         lastMs + CALIBRATION_LIMITS.max + MATCH_WINDOW_MS,
     );
+    const heldMs = isSilentBar(schedule.setup, schedule.bars - 1) ? lastMs + LAST_RETURN_MS : 0;
     return {
         clicks,
         scoredTimesMs: schedule.beatTimesMs,
         measuredFromMs: 0,
-        endMs: lastTapMs + DELIVERY_GRACE_MS,
+        endMs: Math.max(lastTapMs + DELIVERY_GRACE_MS, heldMs),
     };
+};
+
+export const soundPathOf = (take: Take): Pick<Run, 'isClickHeard' | 'latencyMsUsed'> => {
+    const isClickHeard = take.isClickHeard();
+    return { isClickHeard, latencyMsUsed: isClickHeard ? 0 : take.playback.latencyMs };
 };
 
 /** Starts the sound. This is the one place where a `Run` is made. */
@@ -54,13 +63,13 @@ export const startAttempt = (
     { setup, onEnd, onAbandon, ...origin }: AttemptRequest,
 ): Attempt => {
     const schedule = scheduleBeats(setup);
-    const live = createLiveRun(schedule);
+    const live: LiveRun = createLiveRun(schedule, { soundPath: () => soundPathOf(take) });
     const startedAt = Date.now();
 
     const finish = (timesMs: HeardTime[]): void => {
         // Read now, since iOS names the output rightly only while it plays. A change abandons a run.
         const route = stores.currentRoute();
-        const isClickHeard = take.isClickHeard();
+        const soundPath = soundPathOf(take);
         onEnd({
             ...schedule.setup,
             ...matchTaps(schedule, timesMs),
@@ -69,12 +78,12 @@ export const startAttempt = (
             startedAt,
             day: localDay(startedAt),
             input: take.input,
-            isClickHeard,
-            latencyMsUsed: isClickHeard ? 0 : take.playback.latencyMs,
+            ...soundPath,
             clockErrorMs: take.playback.clockErrorMs(),
             routeId: route.id,
             isDriftRelative:
-                !isClickHeard && hidesLead(stores.profiles.getState().items, route.id, take.input),
+                !soundPath.isClickHeard &&
+                hidesLead(stores.profiles.getState().items, route.id, take.input),
         });
     };
     const take = startTake(stores, {

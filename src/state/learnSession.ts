@@ -6,8 +6,8 @@ import type { RunSetup } from '@/core/schedule/setup';
 import { TRUSTED_FROM_MS, type StopCause } from '@/services/playback';
 
 import type { AppStores } from './appStores';
-import { programmeOf, type Attempt } from './attempt';
-import { createLiveRun } from './liveRun';
+import { programmeOf, soundPathOf, type Attempt } from './attempt';
+import { createLiveRun, type LiveRun } from './liveRun';
 import { startTake } from './take';
 
 /** One playback at one tempo. */
@@ -56,7 +56,11 @@ export const createLearnSession = (stores: AppStores): StoreApi<LearnSessionStat
             silence();
             const schedule = scheduleBeats(looped(setup, lengthMs));
             const ratedFromMs = startMs === undefined ? undefined : startMs + TRUSTED_FROM_MS;
-            const live = createLiveRun(schedule, { waitsForPlayer: true, ratedFromMs });
+            const live: LiveRun = createLiveRun(schedule, {
+                waitsForPlayer: true,
+                ratedFromMs,
+                soundPath: () => soundPathOf(take),
+            });
             const id = ++loops;
             // Before the take, which may fail at once.
             set({ cause: null });

@@ -1,5 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { GapReading } from '@/core/analysis/gaps';
+import { createPhraseReader, type PhraseReader } from '@/core/analysis/phrases';
+import type { SoundPath } from '@/core/analysis/steadyOffset';
 import { gapsOf, type Gap } from '@/core/schedule/clickOptions';
 import {
     barAt,
@@ -8,7 +11,7 @@ import {
     firstBeatOf,
     type BeatSchedule,
 } from '@/core/schedule/schedule';
-import { createJudge, type MatchedTaps, type Verdict } from '@/core/scoring/judge';
+import { createJudge, tapTimesOf, type MatchedTaps, type Verdict } from '@/core/scoring/judge';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
 import type { HeardTime } from '@/core/utils/time';
 
@@ -37,8 +40,13 @@ export interface LiveState {
     hasFreshMiss: boolean;
     /** The bar on which the click last returned, or 0. */
     returnBar: number;
-    /** A gap that has just ended, and the taps up to the first one after it. */
-    comeback: { gap: Gap; matched: MatchedTaps; hasTapAfter: boolean } | null;
+    comeback: Comeback | null;
+}
+
+/** A gap that has just ended, and every tap so far. */
+interface Comeback {
+    gap: Gap;
+    matched: MatchedTaps;
 }
 
 /** Follows one run. */
@@ -46,6 +54,8 @@ export interface LiveRun extends StoreApi<LiveState> {
     /** Taps of the last `lagMs` may still be on their way, so their beats are not missed yet. */
     advance: (nowMs: HeardTime, lagMs?: number) => void;
     tap: (timeMs: HeardTime) => void;
+    /** As Results will read it. Null where there is nothing to say: the player only listens, or it has too few notes. */
+    readComeback: (comeback: Comeback) => GapReading | null;
 }
 
 const KEPT_VERDICTS = 6;
@@ -57,15 +67,18 @@ interface LiveRunOptions {
     waitsForPlayer?: boolean;
     /** Earlier taps are not rated. */
     ratedFromMs?: number;
+    /** Asked once the sound has begun. */
+    soundPath?: () => SoundPath;
 }
 
 export const createLiveRun = (
     schedule: BeatSchedule,
-    { waitsForPlayer = false, ratedFromMs = -Infinity }: LiveRunOptions = {},
+    { waitsForPlayer = false, ratedFromMs = -Infinity, soundPath }: LiveRunOptions = {},
 ): LiveRun => {
     const { beatTimesMs, barMs, quarterMs } = schedule;
     const judge = createJudge(schedule);
     const gapsToCome = gapsOf(schedule.setup);
+    let readPhrases: PhraseReader | undefined;
     let closedBeats = 0;
     let missedAtMs = -Infinity;
     let tappedAtMs = -Infinity;
@@ -141,7 +154,7 @@ export const createLiveRun = (
         // A tap just ahead of the returning click is owed its rating.
         const early = state.verdicts.at(0);
         const latest = early && early.beat >= firstBeatOf(schedule, gap.endBar) ? early : null;
-        const comeback = { gap, matched: state.matched, hasTapAfter: false };
+        const comeback = { gap, matched: judge.matched() };
         change({ phase: 'playing', returnBar: gap.endBar, comeback, latest });
     };
 
@@ -165,17 +178,24 @@ export const createLiveRun = (
             reach(nowMs);
             publish();
         },
+        readComeback: ({ gap: { endBar }, matched }) => {
+            readPhrases ??= createPhraseReader(schedule, soundPath?.() ?? { latencyMsUsed: 0 });
+            const phrase = readPhrases(tapTimesOf(schedule, matched), endBar).at(-1);
+            if (!phrase?.gap || phrase.gap.outcome === 'sparse') return null;
+            return phrase.taps.length + phrase.gap.taps.length > 0 ? phrase.gap : null;
+        },
         tap: (timeMs) => {
             const verdict = timeMs < ratedFromMs ? null : judge.tap(timeMs);
-            if (!verdict) return;
+            // The downbeat that closes a run is not scored, but it tells how the player came back.
+            if (state.comeback)
+                change({ comeback: { ...state.comeback, matched: judge.matched() } });
+            if (!verdict) return publish();
             tappedAtMs = Math.max(tappedAtMs, timeMs);
             reach(timeMs);
             // A tap made in time can arrive after its beat has been called a miss.
             if (verdict.rating !== 'stray' && verdict.beat === state.beatsToLastMiss - 1)
                 missedAtMs = -Infinity;
             const matched = judge.matched();
-            if (state.comeback?.hasTapAfter === false)
-                change({ comeback: { ...state.comeback, matched, hasTapAfter: true } });
             change({
                 phase: state.phase === 'gap' ? 'gap' : 'playing',
                 firstOwedBeat: Math.min(state.firstOwedBeat, verdict.beat),

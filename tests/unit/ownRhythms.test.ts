@@ -10,7 +10,7 @@ import {
     withNextSign,
     withSplit,
 } from '@/core/patterns/rhythmDraft';
-import { groupingsOf, meterOf, METERS, meterText } from '@/core/patterns/rhythmText';
+import { meterOf } from '@/core/patterns/rhythmText';
 import { runAccuracy } from '@/core/runs/run';
 import { readShareCode, writeShareCode } from '@/core/runs/shareCode';
 import { scheduleBeats } from '@/core/schedule/schedule';
@@ -18,26 +18,11 @@ import { range } from '@/core/utils/numbers';
 import { createRunLog } from '@/storage/runLog';
 
 import { createFaultyStore } from '../helpers/faultyStore';
+import { anyRhythm, textOf } from '../helpers/rhythms';
 import { judged, storedRun } from '../helpers/runs';
 
-const exactly = (length, item) => fc.array(item, { minLength: length, maxLength: length });
-
-/** The signs of each count of each bar, in any spelling. */
-const anyRhythm = fc
-    .tuple(fc.constantFrom(...METERS), fc.integer({ min: 1, max: 4 }))
-    .chain(([{ meterNum, meterDen }, bars]) => {
-        const unit = fc.constantFrom('-', '-', 'x', 'X');
-        const count = fc.string({ unit, minLength: 1, maxLength: meterDen === 4 ? 4 : 2 });
-        const groupings = meterDen === 8 ? groupingsOf(meterNum) : [[meterNum]];
-        return fc.record({
-            meter: fc.constantFrom(...groupings.map((grouping) => meterOf(grouping, meterDen))),
-            cells: exactly(bars, exactly(meterNum, count)),
-        });
-    })
-    .filter(({ cells }) => /x/i.test(cells[0].join()));
 const RHYTHMS = fc.sample(anyRhythm, 200);
 
-const textOf = (meter, cells) => `${meterText(meter)}:${cells.map((bar) => bar.join()).join('|')}`;
 const payloadOf = (code) => JSON.parse(Buffer.from(code.slice(4), 'base64url').toString());
 
 it('schedules 200 rhythms as their cells say', () => {

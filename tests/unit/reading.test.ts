@@ -1,10 +1,9 @@
 import * as fc from 'fast-check';
 
 import { steadyDelayOf } from '@/core/analysis/delay';
-import { gapReturnMs } from '@/core/analysis/gaps';
 import { innerClockOf } from '@/core/analysis/innerClock';
+import { createPhraseReader } from '@/core/analysis/phrases';
 import { readTaps } from '@/core/analysis/reading';
-import { gapsOf } from '@/core/schedule/clickOptions';
 import { range } from '@/core/utils/numbers';
 import { PATTERN_IDS } from '@/core/patterns/patterns';
 import { scheduleBeats } from '@/core/schedule/schedule';
@@ -110,13 +109,9 @@ describe('silent bars', () => {
         const setup = { ...CLASSIC, patternId: '7-4', silentBars: 3 };
         const schedule = scheduleBeats(setup);
         const taps = driftingInGaps(schedule, share);
-        const [gap] = gapsOf(setup);
-        const soFar = judged(
-            setup,
-            taps.filter((timeMs) => timeMs < 4 * schedule.barMs),
-        );
+        const soFar = taps.filter((timeMs) => timeMs < 4 * schedule.barMs);
         const returnsMs = [
-            gapReturnMs(schedule, soFar, gap),
+            createPhraseReader(schedule, { latencyMsUsed: 0 })(soFar, 4)[0].gap.returnMs,
             ...read(setup, taps).gaps.map((one) => one.returnMs),
         ];
         expect(returnsMs.map((ms) => Math.round(ms) + 0)).toEqual([returnMs, returnMs, returnMs]);

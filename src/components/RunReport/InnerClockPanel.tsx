@@ -7,34 +7,42 @@ import { useI18n } from '@/hooks/useI18n';
 import { Card, Wrap } from '../ui/containers';
 import { Figure } from '../ui/Figure';
 import { Hint, Typography } from '../ui/Typography';
-import { heldTempoText } from './findingText';
+import { heldTempoText, tempoRangeText } from './findingText';
 import { useReportStyles } from './styles';
 
 /** What happened in the silent bars, which the score says little of. */
 export const InnerClockPanel = ({
-    analysis: { schedule, reading, innerClock },
+    analysis: { schedule, reading, innerClock, tendency },
 }: {
     analysis: Analysis;
 }): ReactElement => {
     const st = useReportStyles();
     const i18n = useI18n();
     const { t, format } = i18n;
-    if (!innerClock) {
+    const { setup } = schedule;
+    const outcomes = reading.gaps.map(({ outcome }) => outcome);
+    if (outcomes.every((outcome) => outcome === 'sparse')) {
         return (
             <Card title={t('innerClock.title')}>
-                <Hint testID="gaps-untapped">{t('innerClock.untapped')}</Hint>
+                <Hint testID="gaps-sparse">{t('innerClock.tooSparse')}</Hint>
             </Card>
         );
     }
-    const { heldBpm, aloneSpreadMs, pacedSpreadMs } = innerClock;
     return (
         <Card title={t('innerClock.title')}>
-            <View accessible>
-                <Typography size="result" testID="result-held-tempo">
-                    {heldTempoText(i18n, schedule.setup, heldBpm)}
-                </Typography>
-                <Hint>{t('innerClock.set', { tempo: format.tempo(schedule.setup.bpm) })}</Hint>
-            </View>
+            {innerClock && (
+                <View accessible>
+                    <Typography size="result" testID="result-held-tempo">
+                        {innerClock.habit?.kind === 'wavering'
+                            ? tempoRangeText(i18n, innerClock.habit.range)
+                            : heldTempoText(i18n, setup, innerClock.heldBpm)}
+                    </Typography>
+                    <Hint>{t('innerClock.set', { tempo: format.tempo(setup.bpm) })}</Hint>
+                </View>
+            )}
+            {(!innerClock || outcomes.includes('stopped')) && (
+                <Hint testID="gaps-untapped">{t('innerClock.untapped')}</Hint>
+            )}
             <Wrap>
                 {reading.gaps.map(({ firstBar, returnMs }, index) => (
                     <Figure
@@ -46,20 +54,22 @@ export const InnerClockPanel = ({
                     />
                 ))}
             </Wrap>
-            <Wrap>
-                <Figure
-                    label={t('innerClock.aloneSpread')}
-                    value={format.ms(aloneSpreadMs)}
-                    style={st.half}
-                    testID="result-alone-spread"
-                />
-                <Figure
-                    label={t('innerClock.pacedSpread')}
-                    value={format.ms(pacedSpreadMs)}
-                    style={st.half}
-                    testID="result-paced-spread"
-                />
-            </Wrap>
+            {innerClock && (
+                <Wrap>
+                    <Figure
+                        label={t('innerClock.aloneSpread')}
+                        value={format.ms(innerClock.aloneSpreadMs)}
+                        style={st.half}
+                        testID="result-alone-spread"
+                    />
+                    <Figure
+                        label={t('innerClock.pacedSpread')}
+                        value={format.ms(reading.paced.length > 1 ? tendency.spreadMs : null)}
+                        style={st.half}
+                        testID="result-paced-spread"
+                    />
+                </Wrap>
+            )}
         </Card>
     );
 };

@@ -41,7 +41,7 @@ export const RunReport = ({
     const st = useReportStyles();
     const { t, format } = useI18n();
     const [isOpen, setIsOpen] = useState(!fold);
-    const { schedule, reading, tendency } = analysis;
+    const { schedule, reading, pacedOffsets, tendency } = analysis;
     const score = scoreOffsets(run.offsets, run.strayTimesMs.length);
     const shadow = useMemo(() => readShareCode(run.challengeOfRunCode ?? ''), [run]);
     const shadowScore = shadow && scoreOffsets(shadow.offsets, shadow.strayCount);
@@ -90,8 +90,8 @@ export const RunReport = ({
                     ) : (
                         <>
                             <Hint>{t('results.explain')}</Hint>
-                            <Histogram offsets={reading.offsets} driftMs={tendency.driftMs} />
-                            <PositionsPanel schedule={schedule} offsets={reading.offsets} />
+                            <Histogram offsets={pacedOffsets} driftMs={tendency.driftMs} />
+                            <PositionsPanel schedule={schedule} offsets={pacedOffsets} />
                         </>
                     )}
                 </>

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Analysis } from '@/core/analysis/analysis';
-import { spreadWord } from '@/core/analysis/breakdown';
 import type { Run } from '@/core/runs/run';
 import type { Tendency } from '@/core/scoring/score';
 import { useI18n } from '@/hooks/useI18n';
@@ -26,35 +25,42 @@ const LEAN_KEYS = {
     centred: 'results.centred',
     late: 'results.dragging',
     unclear: 'results.unclear',
+    notes: 'results.fromNotes',
+    tempo: 'results.fromTempo',
     delay: 'results.delay',
+    'maybe-delay': 'results.maybeDelay',
 } as const;
 
-const NOTABLE_DIFFERENCE_MS = 10;
-const NOTABLE_CLOCK_ERROR_MS = 3;
+/** For the reading's own row. With silent bars it is about the taps made to the click. */
+const ALL_TAPS = {
+    drift: 'results.allTapsDrift',
+    spread: 'results.allTapsSpread',
+    why: 'results.whyTwo',
+} as const;
+const WITH_CLICK = {
+    drift: 'results.pacedDrift',
+    spread: 'innerClock.pacedSpread',
+    why: 'results.whyPaced',
+} as const;
 
-const differs = (scoredMs: number | null, readMs: number | null): boolean =>
-    readMs !== null && (scoredMs === null || Math.abs(scoredMs - readMs) > NOTABLE_DIFFERENCE_MS);
+const NOTABLE_CLOCK_ERROR_MS = 3;
 
 /** The words come from the reading, so they stand under its figures where those are shown too. */
 export const TendencyPanel = ({
     run,
     scored,
-    analysis: { tendency, lean },
+    analysis: { reading, tendency, differsFromScore, lean, evenness, restDriftMs },
     children,
 }: TendencyPanelProps): ReactElement => {
     const st = useReportStyles();
     const { t, format } = useI18n();
-    const hasBoth =
-        lean !== null &&
-        (differs(scored.driftMs, tendency.driftMs) || differs(scored.spreadMs, tendency.spreadMs));
+    const hasBoth = lean !== null && differsFromScore;
+    const own = reading.gaps.length > 0 ? WITH_CLICK : ALL_TAPS;
     const isAsCalibrated = lean === 'centred' && run.isDriftRelative;
     const driftNote = lean
         ? t(isAsCalibrated ? 'results.asCalibrated' : LEAN_KEYS[lean])
         : undefined;
-    const spreadNote =
-        lean && tendency.spreadMs !== null
-            ? t(`results.${spreadWord(tendency.spreadMs)}`)
-            : undefined;
+    const spreadNote = evenness ? t(`results.${evenness}`) : undefined;
 
     const figures = ({ driftMs, spreadMs }: Tendency, isReading: boolean): ReactElement => {
         const hasNotes = isReading || !hasBoth;
@@ -62,14 +68,14 @@ export const TendencyPanel = ({
         return (
             <Wrap>
                 <Figure
-                    label={t(isReading ? 'results.allTapsDrift' : 'results.drift')}
+                    label={t(isReading ? own.drift : 'results.drift')}
                     value={format.offset(driftMs)}
                     note={hasNotes ? driftNote : undefined}
                     style={st.third}
                     testID={`${prefix}-drift`}
                 />
                 <Figure
-                    label={t(isReading ? 'results.allTapsSpread' : 'results.spread')}
+                    label={t(isReading ? own.spread : 'results.spread')}
                     value={format.ms(spreadMs)}
                     note={hasNotes ? spreadNote : undefined}
                     style={st.third}
@@ -84,7 +90,12 @@ export const TendencyPanel = ({
         <Column testID="result-tendency" style={st.score}>
             {figures(scored, false)}
             {hasBoth && figures(tendency, true)}
-            {hasBoth && <Hint size="caption">{t('results.whyTwo')}</Hint>}
+            {hasBoth && <Hint size="caption">{t(own.why)}</Hint>}
+            {restDriftMs !== null && (
+                <Hint size="caption" testID="result-rest-drift">
+                    {t('results.driftOfRest', { offset: format.offset(restDriftMs) })}
+                </Hint>
+            )}
             {run.isDriftRelative && (
                 <Hint size="caption" testID="result-relative">
                     {t('results.relativeDrift')}

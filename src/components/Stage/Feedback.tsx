@@ -8,10 +8,10 @@ import { useIsShort } from '@/hooks/useIsShort';
 import type { LiveRun } from '@/state/liveRun';
 
 import { Typography } from '../ui/Typography';
+import { CameBack, useEndedGap } from './CameBack';
 import { CountIn } from './CountIn';
 import { Rating } from './Rating';
 import { useStageStyles } from './styles';
-import { useGapReturn } from './useGapReturn';
 
 interface FeedbackProps {
     live: LiveRun;
@@ -27,7 +27,7 @@ const FIGURE_SIZES = ['large', 'result', 'title'] as const;
 /** The count-in, then the latest tap. None of it is a live region: nothing may speak over the click. */
 export const Feedback = ({ live, schedule, invitation }: FeedbackProps): ReactElement => {
     const st = useStageStyles();
-    const { t, format } = useI18n();
+    const { t } = useI18n();
     const isShort = useIsShort();
     const phase = useStore(live, (state) => state.phase);
     const isInvited = useStore(
@@ -38,7 +38,7 @@ export const Feedback = ({ live, schedule, invitation }: FeedbackProps): ReactEl
         live,
         (state) => state.isSettling && state.phase !== 'countIn' && state.phase !== 'gap',
     );
-    const returnMs = useGapReturn(live, schedule);
+    const endedGap = useEndedGap(live);
 
     const isDense = schedule.spacingMs < DENSE_MS;
     const figure = FIGURE_SIZES[Number(isShort) + Number(isDense)];
@@ -62,28 +62,9 @@ export const Feedback = ({ live, schedule, invitation }: FeedbackProps): ReactEl
                 </Typography>
             ) : null}
             <CountIn live={live} />
-            {returnMs !== null && (
-                <View accessible style={st.centred}>
-                    <Typography size="caption" tone="accent" allowFontScaling={false}>
-                        {t('play.cameBack')}
-                    </Typography>
-                    <Typography
-                        size={isShort ? 'result' : 'large'}
-                        tone="accent"
-                        allowFontScaling={false}
-                        testID="gap-return"
-                    >
-                        {format.signed(returnMs)}
-                        <Typography
-                            size={word}
-                            tone="accent"
-                            allowFontScaling={false}
-                        >{` ${t('unit.ms')}`}</Typography>
-                    </Typography>
-                </View>
-            )}
-            <View testID="tap-feedback" style={returnMs === null ? st.centred : st.inline}>
-                {returnMs === null ? (
+            {endedGap && <CameBack gap={endedGap} unitSize={word} />}
+            <View testID="tap-feedback" style={endedGap === null ? st.centred : st.inline}>
+                {endedGap === null ? (
                     <Rating live={live} figure={figure} word={word} />
                 ) : (
                     <Rating live={live} figure="small" word="small" />

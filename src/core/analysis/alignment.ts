@@ -1,4 +1,6 @@
-import { clamp } from '../utils/numbers';
+import { stepsInQuarters } from '../patterns/rhythm';
+import type { BeatSchedule } from '../schedule/schedule';
+import { clamp, mean } from '../utils/numbers';
 
 /**
  * Lines taps up with notes, in order, allowing skipped notes, extra taps and a moving offset. It is a
@@ -12,18 +14,28 @@ export interface Note {
     tapCost: number;
 }
 
+/** Where the player is known to be, before the first note. */
+export interface Entry {
+    timeMs: number;
+    offsetMs: number;
+    doubtMs: number;
+}
+
 export interface PlayerModel {
-    /** The cost of a first tap at this offset from this note. Infinity where that cannot be. */
-    startCost: (offsetMs: number, note: number) => number;
-    /** The mean time between notes, which a person's scatter grows with. */
+    /** Where the offset is not known, the cost of a first tap at each. Infinity where that cannot be. */
+    start: Entry | ((offsetMs: number) => number);
+    /** The usual time between notes, which a person's scatter grows with. */
     spacingMs: number;
+    /** Where it is not the usual scatter at that spacing. */
+    scatterMs?: number;
     /** How far the player's tempo may be from the notes', as a share of it. */
     tempoDoubt: number;
     /** How far the player's offset may jump at once. */
     largestStepMs: number;
-
-    /** Whether a tap at this time, less the player's offset, belongs to no note here and so is no fault. */
-    isExcused?: (timeMs: number) => boolean;
+    /** Whether the click holds the offset where it is. */
+    isPinned?: boolean;
+    /** The cost of passing this many notes at once, where the notes' own costs do not cover it. */
+    skipCost?: (count: number) => number;
 }
 
 export interface Alignment {
@@ -45,13 +57,14 @@ const DOUBLE_COST = 2.5 + Math.log(DOUBLE_WITHIN_MS);
 const OFFSET_WANDER = 0.12;
 const TEMPO_WANDER_PER_DOUBT = 2e-5;
 
-/** How often a tap that is far off is a lasting step, and not a slip. */
+/** How often a tap that is far off is a lasting step, and not one mistake. */
 const STEP_SHARE = 0.4;
 
 interface Path {
     cost: number;
     /** The latest pair. */
     note: number;
+    noteMs: number;
     tap: number;
     offsetMs: number;
     /** The ms that the offset gains in each ms. */
@@ -66,6 +79,15 @@ interface Path {
 export const missCost = (missMs: number, variance: number): number =>
     1 + Math.log(variance * (1 + (missMs * missMs) / (3 * variance)) ** 4) / 2;
 
+/** However long the rests, a player counts the pulse through them. */
+const LONGEST_SPACING_MS = 1500;
+
+/** The time between notes, as the reading takes it. Where a few close notes lie among long rests, they count the most. */
+export const usualSpacingMs = ({ pattern, quarterMs, spacingMs }: BeatSchedule): number => {
+    const harmonicMs = quarterMs / mean(stepsInQuarters(pattern).map((step) => 1 / step));
+    return Math.min(spacingMs, 1.25 * harmonicMs, LONGEST_SPACING_MS);
+};
+
 /** How much a person's taps scatter about their own pulse. */
 export const scatterMsAt = (spacingMs: number): number => Math.hypot(14, 0.03 * spacingMs);
 
@@ -77,9 +99,26 @@ export const largestStepMsAt = (spacingMs: number): number =>
 
 const byCost = (a: Path, b: Path): number => a.cost - b.cost;
 
+const pathFrom = (
+    { timeMs, offsetMs, doubtMs }: Entry,
+    tempoDoubt: number,
+    pair = { cost: 0, note: -1, tap: -1 },
+): Path => ({
+    cost: pair.cost,
+    note: pair.note,
+    noteMs: timeMs,
+    tap: pair.tap,
+    offsetMs,
+    rate: 0,
+    offsetVariance: doubtMs ** 2,
+    covariance: 0,
+    rateVariance: tempoDoubt ** 2,
+    previous: null,
+});
+
 const alignmentOf = (last: Path): Alignment => {
     const pairs = [];
-    for (let path: Path | null = last; path; path = path.previous)
+    for (let path: Path | null = last; path && path.note >= 0; path = path.previous)
         pairs.push({ note: path.note, tap: path.tap });
     return { cost: last.cost, pairs: pairs.reverse() };
 };
@@ -88,15 +127,22 @@ const alignmentOf = (last: Path): Alignment => {
 export const alignTaps = (
     notes: readonly Note[],
     tapTimesMs: readonly number[],
-    { startCost, spacingMs, tempoDoubt, largestStepMs, isExcused }: PlayerModel,
+    {
+        start,
+        spacingMs,
+        scatterMs = scatterMsAt(spacingMs),
+        tempoDoubt,
+        largestStepMs,
+        isPinned,
+        skipCost,
+    }: PlayerModel,
 ): Alignment[] => {
-    const noise = scatterMsAt(spacingMs) ** 2;
+    const noise = scatterMs ** 2;
     const tempoWander = TEMPO_WANDER_PER_DOUBT * tempoDoubt ** 2;
-
+    const offsetWander = isPinned ? 0 : OFFSET_WANDER;
     const extraCost = EXTRA_COST + Math.log(spacingMs);
-    const excusedCost = missCost(Math.sqrt(noise), noise);
 
-    let paths: Path[] = [];
+    let paths = typeof start === 'function' ? [] : [pathFrom(start, tempoDoubt)];
     let grown: Path[] = [];
     /** The cost of having found no note for any tap so far. */
     let unstartedCost = 0;
@@ -110,37 +156,29 @@ export const alignTaps = (
         if (rival === grown.length || path.cost < grown[rival].cost) grown[rival] = path;
     };
 
-    const start = (tap: number): void => {
+    const startAt = (tap: number, startCost: (offsetMs: number) => number): void => {
         const timeMs = tapTimesMs[tap];
         const reachMs = Math.max(1000, spacingMs);
         for (let note = 0; note < notes.length && notes[note].timeMs < timeMs + reachMs; note++) {
             const offsetMs = timeMs - notes[note].timeMs;
             if (offsetMs > reachMs) continue;
-            const cost = unstartedCost + startCost(offsetMs, note) + notes[note].tapCost;
+            const cost = unstartedCost + startCost(offsetMs) + notes[note].tapCost;
             if (cost === Infinity) continue;
-            keep({
-                cost,
-                note,
-                tap,
-                offsetMs,
-                rate: 0,
-                offsetVariance: noise,
-                covariance: 0,
-                rateVariance: tempoDoubt ** 2,
-                previous: null,
-            });
+            const entry = { timeMs: notes[note].timeMs, offsetMs, doubtMs: scatterMs };
+            keep(pathFrom(entry, tempoDoubt, { cost, note, tap }));
         }
     };
 
     const extend = (path: Path, note: number, tap: number): void => {
         const { timeMs, tapCost } = notes[note];
-        const stepMs = timeMs - notes[path.note].timeMs;
+        const stepMs = timeMs - path.noteMs;
         const expectedMs = path.offsetMs + path.rate * stepMs;
         const covariance = path.covariance + path.rateVariance * stepMs;
         const variance =
-            path.offsetVariance + (path.covariance + covariance + OFFSET_WANDER) * stepMs;
+            path.offsetVariance + (path.covariance + covariance + offsetWander) * stepMs;
         const missMs = tapTimesMs[tap] - timeMs - expectedMs;
-        const cost = path.cost + tapCost + missCost(missMs, variance + noise);
+        const passingCost = skipCost?.(note - path.note - 1) ?? 0;
+        const cost = path.cost + passingCost + tapCost + missCost(missMs, variance + noise);
         if (cost > bestCost + HOPELESS_COST) return;
         // The further off a tap is, the less it is believed. It may be a real step, which the next tap will tell.
         const step = clamp(
@@ -152,6 +190,7 @@ export const alignTaps = (
         keep({
             cost,
             note,
+            noteMs: timeMs,
             tap,
             offsetMs: expectedMs + (missMs * variance) / doubt,
             rate: path.rate + (missMs * covariance) / doubt,
@@ -171,17 +210,16 @@ export const alignTaps = (
         grown = [];
         bestCost = Infinity;
         for (const path of paths) {
-            const lastMs = notes[path.note].timeMs;
-            const meantMs = lastMs + (timeMs - lastMs - path.offsetMs) / (1 + path.rate);
+            const meantMs = path.noteMs + (timeMs - path.noteMs - path.offsetMs) / (1 + path.rate);
             let after = path.note + 1;
             while (after < notes.length && notes[after].timeMs < meantMs) after++;
             if (after - 1 > path.note) extend(path, after - 1, tap);
             if (after < notes.length) extend(path, after, tap);
             // The path itself goes on as the story in which this tap is an extra one.
-            path.cost += isExcused?.(timeMs - path.offsetMs) ? excusedCost : unmatchedCost;
+            path.cost += unmatchedCost;
             bestCost = Math.min(bestCost, path.cost);
         }
-        if (canStart) start(tap);
+        if (canStart && typeof start === 'function') startAt(tap, start);
         unstartedCost += unmatchedCost;
         for (const path of paths) if (path.cost <= bestCost + HOPELESS_COST) grown.push(path);
         paths = grown.sort(byCost).slice(0, MOST_PATHS);

@@ -2,10 +2,9 @@ import { roundMs, wobble } from '../utils/numbers';
 import { gapsOf } from '../schedule/clickOptions';
 import { beatsUpTo, type BeatSchedule } from '../schedule/schedule';
 import { tapTimesOf, type MatchedTaps } from '../scoring/judge';
-import { alignPacedTaps, LONGEST_DELAY_MS, medianOffset } from './pacedTaps';
-
-/** Players drag by up to this. Later than that, and steadily, is the sound arriving late. */
-export const HUMAN_LATE_MS = 85;
+import { medianOffset, offsetsOf } from './meantTaps';
+import { alignPacedTaps } from './pacedTaps';
+import { LONGEST_DELAY_MS } from './steadyOffset';
 
 const FEWEST_TAPS = 7;
 const MOST_TAPS = 16;
@@ -39,8 +38,7 @@ export const steadyDelayOf = (
 ): number | null => {
     const timesMs = firstTapsOf(schedule, matched);
     if (timesMs.length <= FEWEST_TAPS) return null;
-    const withClick = { ...schedule, setup: { ...schedule.setup, silentBars: undefined } };
-    const { taps, rivalOffsetMs } = alignPacedTaps(withClick, timesMs, {
+    const { taps, rivalOffsetMs } = alignPacedTaps(schedule, timesMs, {
         fromBeat: 0,
         endBeat: beatsUpTo(schedule, timesMs[timesMs.length - 1] + LONGEST_DELAY_MS),
         latencyMsUsed: 0,
@@ -49,8 +47,6 @@ export const steadyDelayOf = (
     const storiesMs = [medianOffset(taps), rivalOffsetMs ?? medianOffset(taps)];
     const delayMs = isLikely ? (storiesMs.find(isFarLate) ?? NaN) : storiesMs[0];
     const isLate = isFarLate(delayMs) && (isLikely || storiesMs[1] >= FAR_LATE_MS);
-    const isSteady =
-        taps.length >= FEWEST_TAPS &&
-        wobble(taps.map(({ offsetMs }) => offsetMs)) <= STEADY_WOBBLE_MS;
+    const isSteady = taps.length >= FEWEST_TAPS && wobble(offsetsOf(taps)) <= STEADY_WOBBLE_MS;
     return isLate && isSteady ? roundMs(delayMs) : null;
 };

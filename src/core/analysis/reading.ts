@@ -1,16 +1,22 @@
 import { gapsOf } from '../schedule/clickOptions';
-import { roundMs } from '../utils/numbers';
-import type { BeatSchedule } from '../schedule/schedule';
+import { range, roundMs } from '../utils/numbers';
+import { firstBeatOf, type BeatSchedule } from '../schedule/schedule';
 import { scoredSpan, tapTimesOf, type MatchedTaps } from '../scoring/judge';
 import type { Offset } from '../scoring/ratings';
+import { matchedOffsets } from '../scoring/score';
 import { DOUBLE_WITHIN_MS } from './alignment';
-import { readGap, type GapReading } from './gaps';
-import { alignPacedTaps, type MeantTap } from './pacedTaps';
+import type { GapReading } from './gaps';
+import type { MeantTap } from './meantTaps';
+import { alignPacedTaps } from './pacedTaps';
+import { createPhraseReader } from './phrases';
+import type { SoundPath } from './steadyOffset';
 
 /** Every tap as the player meant it. The score sees only ±100 ms; this has no window. */
 export interface Reading {
     /** One for each beat. */
     offsets: Offset[];
+    /** The beats that count as skipped without a tap. Not all do, where there are gaps. */
+    owedBeats: number[];
     /** Taps in the run that belong to no beat, in ms from the first. */
     extraTimesMs: number[];
     /** How many of those closely followed a beat's own tap. */
@@ -24,19 +30,48 @@ export interface Reading {
     isMashed: boolean;
 }
 
-/** Two fingers on every note are still a rhythm. */
+type LinedUp = Pick<Reading, 'owedBeats' | 'paced' | 'gaps' | 'rivalOffsetMs'> & {
+    /** In the order of both their times and their beats. */
+    taps: MeantTap[];
+};
+
+/** A bounce on every note is still a rhythm. */
 const MOST_TAPS_PER_BEAT = 2.3;
 
-export const readTaps = (
-    schedule: BeatSchedule,
-    run: MatchedTaps & { latencyMsUsed: number },
-): Reading => {
-    const { setup, notes, beatTimesMs } = schedule;
-    const scoredCount =
-        run.offsets.filter((offset) => offset !== null).length + run.strayTimesMs.length;
-    if (scoredCount > MOST_TAPS_PER_BEAT * beatTimesMs.length) {
+const beatsFrom = (fromBeat: number, endBeat: number): number[] =>
+    range(Math.max(0, endBeat - fromBeat)).map((index) => fromBeat + index);
+
+const lineUpWhole = (schedule: BeatSchedule, timesMs: number[], path: SoundPath): LinedUp => {
+    const endBeat = schedule.notes.length;
+    const story = alignPacedTaps(schedule, timesMs, { ...path, fromBeat: 0, endBeat });
+    return { ...story, paced: story.taps, owedBeats: range(endBeat), gaps: [] };
+};
+
+const lineUpPhrases = (schedule: BeatSchedule, timesMs: number[], path: SoundPath): LinedUp => {
+    const { bars, notes } = schedule;
+    const phrases = createPhraseReader(schedule, path)(timesMs, bars);
+    return {
+        taps: phrases.flatMap(({ taps, gap }, index) => {
+            const nextBeat = phrases.at(index + 1)?.taps.at(0)?.beat ?? notes.length;
+            const ahead = gap?.overrun.filter(({ beat }) => beat < nextBeat) ?? [];
+            return [...taps, ...(gap?.taps ?? []), ...ahead];
+        }),
+        paced: phrases.flatMap(({ settled }) => settled),
+        owedBeats: phrases.flatMap(({ settledBeat, gap }) =>
+            beatsFrom(settledBeat, gap?.owedEndBeat ?? firstBeatOf(schedule, bars)),
+        ),
+        gaps: phrases.flatMap(({ gap }) => gap ?? []),
+        rivalOffsetMs: phrases[phrases.length - 1].rivalOffsetMs,
+    };
+};
+
+export const readTaps = (schedule: BeatSchedule, run: MatchedTaps & SoundPath): Reading => {
+    const { setup, notes } = schedule;
+    const scoredCount = matchedOffsets(run.offsets).length + run.strayTimesMs.length;
+    if (scoredCount > MOST_TAPS_PER_BEAT * notes.length) {
         return {
             offsets: [...run.offsets],
+            owedBeats: range(notes.length),
             extraTimesMs: [...run.strayTimesMs],
             doubledCount: 0,
             paced: [],
@@ -47,24 +82,15 @@ export const readTaps = (
     }
 
     const timesMs = tapTimesOf(schedule, run);
-    const { taps, rivalOffsetMs } = alignPacedTaps(schedule, timesMs, {
-        fromBeat: 0,
-        endBeat: beatTimesMs.length,
-        latencyMsUsed: run.latencyMsUsed,
-    });
-    const gaps = gapsOf(setup).map((gap) => readGap(schedule, timesMs, gap, taps));
-    const aloneTaps = gaps.flatMap((gap) => gap.taps);
-    const aloneMs = new Set(aloneTaps.map(({ timeMs }) => timeMs));
-    const withClick = taps.filter(({ timeMs }) => !aloneMs.has(timeMs));
+    const path = { latencyMsUsed: run.latencyMsUsed, isClickHeard: run.isClickHeard };
+    const lineUp = gapsOf(setup).length > 0 ? lineUpPhrases : lineUpWhole;
+    const { taps, ...linedUp } = lineUp(schedule, timesMs, path);
 
-    const offsets: Offset[] = beatTimesMs.map(() => null);
-    const overrunMs = new Set(gaps.flatMap((gap) => gap.overrunTimesMs));
-    const claimedMs = new Set<number>();
-    for (const { beat, timeMs, offsetMs } of [...withClick, ...aloneTaps]) {
-        offsets[beat] = roundMs(offsetMs);
-        claimedMs.add(timeMs);
-    }
+    const offsets: Offset[] = notes.map(() => null);
+    for (const { beat, offsetMs } of taps) offsets[beat] = roundMs(offsetMs);
 
+    const overrun = linedUp.gaps.flatMap((gap) => gap.overrun);
+    const claimedMs = new Set([...taps, ...overrun].map(({ timeMs }) => timeMs));
     const { fromMs, untilMs } = scoredSpan(schedule);
     const extraTimesMs: number[] = [];
     let doubledCount = 0;
@@ -72,22 +98,10 @@ export const readTaps = (
     for (const timeMs of timesMs) {
         // Deleted, so that of two fingers with one time stamp only the first is the beat's.
         if (claimedMs.delete(timeMs)) lastClaimedMs = timeMs;
-        else if (timeMs >= fromMs && timeMs <= untilMs && !overrunMs.has(timeMs)) {
+        else if (timeMs >= fromMs && timeMs <= untilMs) {
             extraTimesMs.push(timeMs);
             if (timeMs - lastClaimedMs <= DOUBLE_WITHIN_MS) doubledCount++;
         }
     }
-
-    const returnBars = new Set(gaps.map(({ endBar }) => endBar));
-    const isRejoining = ({ beat }: MeantTap): boolean =>
-        returnBars.has(notes[beat].bar) && notes[beat].quarters < 1;
-    return {
-        offsets,
-        extraTimesMs,
-        doubledCount,
-        paced: withClick.filter((tap) => !isRejoining(tap)),
-        gaps,
-        rivalOffsetMs,
-        isMashed: false,
-    };
+    return { ...linedUp, offsets, extraTimesMs, doubledCount, isMashed: false };
 };

@@ -1,30 +1,21 @@
 import { mean } from '../utils/numbers';
-import type { Run } from '../runs/run';
 import type { BeatSchedule } from '../schedule/schedule';
-import { CENTRED_WITHIN_MS, spreadWord } from './breakdown';
-import { HUMAN_LATE_MS } from './delay';
-import type { Column, Evidence } from './evidence';
+import { driftWord } from './breakdown';
+import { SURE_Z, WORTHWHILE_TREND_MS, type Column, type Evidence } from './evidence';
 import type { Finding } from './findings';
-import { lineThrough } from './gaps';
-import type { InnerClock } from './innerClock';
+import { beatTimesOf, lineThrough, offsetsOf, type MeantTap } from './meantTaps';
 import { isSwung, noteGroupsOf } from './noteGroups';
-import { beatTimesOf, LONGEST_DELAY_MS, type MeantTap } from './pacedTaps';
 
-/** About 1% by chance. */
-const SURE_Z = 2.6;
-/** Stricter, since up to fifteen groups of notes each get a try. */
+/** Stricter than for one test, since this many groups of notes each get a try. More make it stricter still. */
 const SURE_NOTE_Z = 3.3;
+const USUAL_GROUPS = 15;
 /** A second such habit in one run is rarer still. */
 const SURE_SECOND_NOTE_Z = 3.6;
+/** Taps that are picked for having found the click again look steadier than the player is. */
+const SURE_BETWEEN_GAPS_Z = 3;
 const WORTHWHILE_NOTE_MS = 12;
-const WORTHWHILE_TREND_MS = 25;
 const FEWEST_NOTE_TAPS = 3;
 const MOST_NOTE_HABITS = 2;
-/** Uneven means surely wider than this: the lower end of a one-sided 95% interval is above it. */
-const ORDINARY_SPREAD_MS = 20;
-const ONE_SIDED_Z = 1.65;
-/** Offsets alone wander more than a line through them shows, so the error of a held tempo is widened. */
-const ALONE_ERROR_FACTOR = 1.6;
 
 /** A straight eighth comes a sixth of a beat before a swung one. */
 const isPlayedStraight = (sizeMs: number, quarterMs: number): boolean =>
@@ -44,7 +35,10 @@ const noteHabits = (
     const found: { finding: Finding; column: Column }[] = [];
     while (found.length < MOST_NOTE_HABITS) {
         const test = evidence.given([...known, ...found.map(({ column }) => column)]);
-        const sureZ = found.length === 0 ? SURE_NOTE_Z : SURE_SECOND_NOTE_Z;
+        const sureZ = Math.sqrt(
+            (found.length === 0 ? SURE_NOTE_Z : SURE_SECOND_NOTE_Z) ** 2 +
+                2 * Math.log(Math.max(1, groups.length / USUAL_GROUPS)),
+        );
         const clearest = groups
             .map((candidate) => ({ ...candidate, ...test(candidate.column) }))
             .filter(({ group, column, sizeMs, z }) => {
@@ -53,7 +47,7 @@ const noteHabits = (
                 // The one note that is on time, among others that are not, is not the weak one.
                 const isOnTime =
                     'position' in group.name &&
-                    Math.abs(mean(own.map(({ offsetMs }) => offsetMs))) < Math.abs(sizeMs) / 3;
+                    Math.abs(mean(offsetsOf(own))) < Math.abs(sizeMs) / 3;
                 return (
                     !isOnTime && Math.min(own.length, taps.length - own.length) >= FEWEST_NOTE_TAPS
                 );
@@ -75,32 +69,16 @@ const noteHabits = (
     return found;
 };
 
-/** How a run's taps were timed. Against the heard click, no delay is left in them. */
-export type Timing = Pick<Run, 'latencyMsUsed'> & Partial<Pick<Run, 'isClickHeard'>>;
-
-/** A steady offset is the player's, unless it is what a wrong calibration would give. */
-const leanFinding = (leanMs: number, { latencyMsUsed, isClickHeard }: Timing): Finding => {
-    const ms = Math.abs(leanMs);
-    if (isClickHeard) return { kind: leanMs > 0 ? 'dragging' : 'rushing', ms };
-    if (leanMs > 0)
-        return {
-            kind: leanMs > HUMAN_LATE_MS && leanMs < LONGEST_DELAY_MS ? 'delay' : 'dragging',
-            ms,
-        };
-    const isDelayGone =
-        ms > HUMAN_LATE_MS &&
-        latencyMsUsed > HUMAN_LATE_MS &&
-        ms < latencyMsUsed + HUMAN_LATE_MS * 1.5;
-    return { kind: isDelayGone ? 'over-calibrated' : 'rushing', ms };
-};
-
-/** Habits in when the taps made to the click fall: single notes, a trend, a lean and unevenness. */
+/**
+ * Habits in when the taps made to the click fall: single notes and a trend. `leanMs` is a steady offset
+ * besides them, if there surely is one. Where no note stands apart it is `driftMs`, the figure on show.
+ */
 export const timingHabits = (
     schedule: BeatSchedule,
     taps: readonly MeantTap[],
     evidence: Evidence,
-    timing: Timing,
-): Finding[] => {
+    driftMs: number,
+): { habits: Finding[]; leanMs: number | null } => {
     const timesMs = beatTimesOf(taps);
     const [firstMs, lastMs] = [timesMs[0], timesMs[timesMs.length - 1]];
     const middleMs = mean(timesMs);
@@ -109,15 +87,19 @@ export const timingHabits = (
 
     const notes = noteHabits(schedule, taps, evidence, [level, rise]);
     const noteColumns = notes.map(({ column }) => column);
-    const findings = notes.map(({ finding }) => finding);
+    const habits = notes.map(({ finding }) => finding);
     const others = taps.filter((_, at) => noteColumns.every((column) => column[at] === 0));
-    if (others.length < FEWEST_NOTE_TAPS) return findings;
+    if (others.length < FEWEST_NOTE_TAPS) return { habits, leanMs: null };
 
+    const sureZ = schedule.setup.silentBars ? SURE_BETWEEN_GAPS_Z : SURE_Z;
     const line = lineThrough(others);
     const trend = evidence.given([level, ...noteColumns])(rise);
-    const hasTrend = trend.z >= SURE_Z && Math.abs(trend.sizeMs) >= WORTHWHILE_TREND_MS;
+    const hasTrend =
+        trend.z >= sureZ &&
+        Math.abs(trend.sizeMs) >= WORTHWHILE_TREND_MS &&
+        trend.sizeMs * line.slope > 0;
     if (hasTrend) {
-        findings.push({
+        habits.push({
             kind: trend.sizeMs < 0 ? 'speeding' : 'slowing',
             ms: Math.abs(line.slope) * (lastMs - firstMs),
             bpm: schedule.setup.bpm / (1 + line.slope),
@@ -125,32 +107,11 @@ export const timingHabits = (
         });
     }
 
+    const leanMs = notes.length > 0 ? mean(offsetsOf(others)) : driftMs;
     // A player who drifts away from the click is early or late because of that, not besides it.
-    const leanMs = mean(others.map(({ offsetMs }) => offsetMs));
     const isFromTrend = hasTrend && line.at(firstMs) / leanMs < 0.5;
-    const lean = evidence.given([rise, ...noteColumns])(level);
-    if (lean.z >= SURE_Z && Math.round(Math.abs(leanMs)) >= CENTRED_WITHIN_MS && !isFromTrend)
-        findings.push(leanFinding(leanMs, timing));
-
-    const { noiseMs, freedom } = evidence;
-    if (
-        spreadWord(noiseMs) === 'uneven' &&
-        noiseMs * (1 - ONE_SIDED_Z / Math.sqrt(2 * freedom)) > ORDINARY_SPREAD_MS
-    )
-        findings.push({ kind: 'uneven', ms: noiseMs });
-    return findings;
-};
-
-/** A tempo of the player's own in the silent bars. Its size is what it adds up to over a gap. */
-export const aloneHabits = (
-    { setup, barMs }: BeatSchedule,
-    innerClock: InnerClock | null,
-): Finding[] => {
-    if (!innerClock || innerClock.heldErrorBpm === null) return [];
-    const { heldBpm, heldErrorBpm } = innerClock;
-    const ms = Math.abs(setup.bpm / heldBpm - 1) * (setup.silentBars ?? 0) * barMs;
-    const isSure = Math.abs(heldBpm - setup.bpm) >= SURE_Z * ALONE_ERROR_FACTOR * heldErrorBpm;
-    return isSure && ms >= WORTHWHILE_TREND_MS
-        ? [{ kind: heldBpm > setup.bpm ? 'speeding' : 'slowing', ms, bpm: heldBpm, isAlone: true }]
-        : [];
+    // Where the notes that stand apart pull the other way, they are all that there is to say.
+    const isShown = driftWord(leanMs) !== 'centred' && driftWord(leanMs) === driftWord(driftMs);
+    const isSure = evidence.given([rise, ...noteColumns])(level).z >= sureZ;
+    return { habits, leanMs: isSure && isShown && !isFromTrend ? leanMs : null };
 };

@@ -1,4 +1,4 @@
-import { HUMAN_LATE_MS } from '../analysis/delay';
+import { HUMAN_LATE_MS } from '../analysis/steadyOffset';
 import type { Input } from '../input/inputs';
 import {
     calibrationOf,

@@ -2,7 +2,7 @@ import { CENTRED_WITHIN_MS } from '../analysis/breakdown';
 import { evidenceIn } from '../analysis/evidence';
 import { isHabit, isSameFinding, type Finding, type Habit } from '../analysis/findings';
 import { noteGroupsOf, type NoteName } from '../analysis/noteGroups';
-import { beatTimesOf } from '../analysis/pacedTaps';
+import { beatTimesOf } from '../analysis/meantTaps';
 import { bestOf } from '../utils/groups';
 import { mean } from '../utils/numbers';
 import { calibrationKeyOf, VARIATION } from './likeness';

@@ -1,5 +1,5 @@
-import { HUMAN_LATE_MS } from '../analysis/delay';
-import type { MeantTap } from '../analysis/pacedTaps';
+import { HUMAN_LATE_MS } from '../analysis/steadyOffset';
+import type { MeantTap } from '../analysis/meantTaps';
 import type { Run } from '../runs/run';
 import { isSilentBar } from '../schedule/clickOptions';
 import { nearestBeat, scheduleBeats, type BeatSchedule, type Note } from '../schedule/schedule';

@@ -34,7 +34,8 @@ export const advice = {
         clean: 'Foutloos en stabiel.',
         'no-habit': 'In deze ronde valt geen gewoonte op.',
         either: 'De tikken passen ongeveer even goed bij {{first}} als bij {{second}}. Begin op de eerste noot en stop op de laatste, dan wordt het duidelijk.',
-        'maybe-delay': 'Je zette te laat in, of je koptelefoon heeft ongeveer {{size}} vertraging.',
+        'maybe-delay':
+            'Je koptelefoon heeft misschien ongeveer {{size}} vertraging, of je tikken lopen uit de pas met de click.',
         tooShort: 'Te weinig noten om je timing te beoordelen: speel meer maten.',
         stopping: 'Je stopte toen de click stopte: tik door in de stille maten.',
         wavering:
@@ -47,6 +48,8 @@ export const advice = {
         cameBack: 'Na stilte {{number}}',
         aloneSpread: 'Spreiding zonder click',
         pacedSpread: 'Spreiding met click',
+        tooSparse: 'Deze stille maten hebben te weinig noten om een tempo te tonen: kies er meer.',
+        keepTapping: 'Tik door in de stilte',
     },
     habit: {
         rushing: 'Jagen',

@@ -46,6 +46,13 @@ export const results = {
         switchOutput: 'Wissel naar {{output}}',
         fitsOutput:
             'Je tikken passen bij een andere uitgang: {{output}}. Bij het wisselen wordt de score herberekend.',
+        maybeDelay: 'Kan vertraging zijn',
+        fromNotes: 'Door enkele noten',
+        fromTempo: 'Door het tempo',
+        pacedDrift: 'Afwijking met click',
+        whyPaced:
+            'De score telt ook de stille maten mee. Het advies gaat over de tikken met click.',
+        driftOfRest: 'Zonder de noten die opvallen is de afwijking {{offset}}.',
     },
     lastRuns: {
         title: 'Je laatste rondes zoals deze',

@@ -33,7 +33,8 @@ export const advice = {
         'no-habit': 'No single habit stands out in this run.',
         // {{first}} and {{second}} are signed offsets, such as "−130 ms" and "+370 ms".
         either: 'The taps fit {{first}} and {{second}} about equally. Start on the first note and stop on the last to tell which.',
-        'maybe-delay': 'Either you came in late, or there is about {{size}} of headphone delay.',
+        'maybe-delay':
+            'There may be about {{size}} of headphone delay, or your taps may be out of step with the click.',
         tooShort: 'This run has too few notes to read your timing: play more bars.',
         stopping: 'You stopped when the click did: keep tapping through the silent bars.',
         // {{tempo}} is a range, such as "96–104 BPM".
@@ -49,6 +50,8 @@ export const advice = {
         cameBack: 'Came back, gap {{number}}',
         aloneSpread: 'Spread alone',
         pacedSpread: 'Spread with the click',
+        tooSparse: 'These silent bars have too few notes to show a tempo: choose more of them.',
+        keepTapping: 'Keep tapping in the silence',
     },
     // The name of a habit, in a few words.
     habit: {

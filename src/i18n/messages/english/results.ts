@@ -55,6 +55,13 @@ export const results = {
         firstRecordWith: 'No earlier record at this tempo with “{{options}}”',
         switchOutput: 'Switch to {{output}}',
         fitsOutput: 'Your taps fit another output: {{output}}. Switching scores this run again.',
+        maybeDelay: 'Could be delay',
+        fromNotes: 'From some notes',
+        fromTempo: 'From the tempo',
+        pacedDrift: 'Drift with the click',
+        whyPaced:
+            'The score also counts the silent bars. The advice is about the taps made with the click.',
+        driftOfRest: 'Without the notes that stand out, the drift is {{offset}}.',
     },
     // The last runs with this pattern, click and input.
     lastRuns: {

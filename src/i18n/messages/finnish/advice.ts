@@ -34,7 +34,8 @@ export const advice = {
         clean: 'Puhdasta ja tasaista.',
         'no-habit': 'Tällä kierroksella ei erotu mitään tapaa.',
         either: 'Poikkeama voi olla yhtä hyvin {{first}} tai {{second}}. Aloita ensimmäisestä nuotista ja lopeta viimeiseen, niin asia selviää.',
-        'maybe-delay': 'Joko tulit mukaan myöhässä tai kuulokkeissa on noin {{size}} viivettä.',
+        'maybe-delay':
+            'Kuulokkeissa voi olla noin {{size}} viivettä, tai napautuksesi ovat eri vaiheessa kuin klikki.',
         tooShort: 'Nuotteja oli liian vähän ajoituksen arviointiin: soita useampia tahteja.',
         stopping: 'Lopetit, kun klikki vaikeni: napauta myös hiljaisissa tahdeissa.',
         wavering: 'Ilman klikkiä tempo ei pysynyt ({{tempo}}): laske alijakoja hiljaisuuden yli.',
@@ -46,6 +47,9 @@ export const advice = {
         cameBack: 'Paluu, katko {{number}}',
         aloneSpread: 'Hajonta ilman klikkiä',
         pacedSpread: 'Hajonta klikin kanssa',
+        tooSparse:
+            'Näissä hiljaisissa tahdeissa on liian vähän nuotteja tempon näyttämiseen: valitse niitä lisää.',
+        keepTapping: 'Napauta myös hiljaisuudessa',
     },
     habit: {
         rushing: 'Kiilaaminen',

@@ -46,6 +46,13 @@ export const results = {
         switchOutput: 'Vaihda: {{output}}',
         fitsOutput:
             'Napautuksesi sopivat toiseen lähtöön: {{output}}. Kun vaihdat, tulos pisteytetään uudelleen.',
+        maybeDelay: 'Ehkä viivettä',
+        fromNotes: 'Johtuu osasta nuotteja',
+        fromTempo: 'Johtuu temposta',
+        pacedDrift: 'Poikkeama klikin kanssa',
+        whyPaced:
+            'Pisteisiin lasketaan myös hiljaiset tahdit. Neuvo koskee klikin kanssa tehtyjä napautuksia.',
+        driftOfRest: 'Ilman erottuvia nuotteja poikkeama on {{offset}}.',
     },
     lastRuns: {
         title: 'Viimeisimmät samanlaiset kierroksesi',

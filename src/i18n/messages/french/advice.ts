@@ -35,7 +35,7 @@ export const advice = {
         'no-habit': 'Aucune habitude ne ressort dans cette partie.',
         either: 'Tes frappes collent autant à {{first}} qu’à {{second}}. Commence sur la première note et arrête-toi sur la dernière pour trancher.',
         'maybe-delay':
-            'Soit tu as démarré en retard, soit le casque a environ {{size}} de latence.',
+            'Le casque a peut-être environ {{size}} de latence, ou bien tes frappes sont décalées par rapport au clic.',
         tooShort: 'Trop peu de notes pour évaluer ta mise en place : joue plus de mesures.',
         stopping:
             'Tes frappes se sont arrêtées avec le clic : continue de taper pendant les mesures muettes.',
@@ -50,6 +50,9 @@ export const advice = {
         cameBack: 'Après le silence {{number}}',
         aloneSpread: 'Dispersion sans clic',
         pacedSpread: 'Dispersion avec clic',
+        tooSparse:
+            'Ces mesures muettes ont trop peu de notes pour donner un tempo : choisis-en plus.',
+        keepTapping: 'Continue de taper dans le silence',
     },
     habit: {
         rushing: 'Jeu en avance',

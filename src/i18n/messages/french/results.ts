@@ -46,6 +46,13 @@ export const results = {
         switchOutput: 'Passer à {{output}}',
         fitsOutput:
             'Tes frappes correspondent à une autre sortie : {{output}}. En changer recalcule le score.',
+        maybeDelay: 'Latence possible',
+        fromNotes: 'Dû à certaines notes',
+        fromTempo: 'Dû au tempo',
+        pacedDrift: 'Décalage avec clic',
+        whyPaced:
+            'Le score compte aussi les mesures muettes. Le conseil porte sur les frappes avec le clic.',
+        driftOfRest: 'Sans les notes qui s’écartent, le décalage est de {{offset}}.',
     },
     lastRuns: {
         title: 'Tes dernières parties de ce type',

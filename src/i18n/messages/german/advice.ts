@@ -33,7 +33,7 @@ export const advice = {
         'no-habit': 'In diesem Durchlauf fällt keine Gewohnheit auf.',
         either: 'Die Taps passen etwa gleich gut zu {{first}} und {{second}}. Beginne auf der ersten Note und hör auf der letzten auf, dann wird es eindeutig.',
         'maybe-delay':
-            'Entweder hast du zu spät eingesetzt, oder die Kopfhörer haben etwa {{size}} Latenz.',
+            'Die Kopfhörer könnten etwa {{size}} Latenz haben, oder deine Taps sind gegen den Klick verschoben.',
         tooShort:
             'Dieser Durchgang hat zu wenige Noten, um dein Timing zu beurteilen: Spiel mehr Takte.',
         stopping: 'Du hast mit dem Klick aufgehört: Tippe in den stummen Takten weiter.',
@@ -48,6 +48,9 @@ export const advice = {
         cameBack: 'Nach Lücke {{number}}',
         aloneSpread: 'Streuung ohne Klick',
         pacedSpread: 'Streuung mit Klick',
+        tooSparse:
+            'Diese stummen Takte haben zu wenige Noten, um ein Tempo zu zeigen: Wähle mehr davon.',
+        keepTapping: 'Tippe in der Stille weiter',
     },
     habit: {
         rushing: 'Eilen',

@@ -46,6 +46,13 @@ export const results = {
         switchOutput: 'Zu {{output}} wechseln',
         fitsOutput:
             'Deine Taps passen zu einem anderen Ausgang: {{output}}. Beim Wechseln wird neu gewertet.',
+        maybeDelay: 'Vielleicht Latenz',
+        fromNotes: 'Durch einzelne Noten',
+        fromTempo: 'Durch das Tempo',
+        pacedDrift: 'Versatz mit Klick',
+        whyPaced:
+            'Die Wertung zählt auch die stummen Takte. Der Tipp bezieht sich auf die Taps mit Klick.',
+        driftOfRest: 'Ohne die auffälligen Noten beträgt der Versatz {{offset}}.',
     },
     lastRuns: {
         title: 'Deine letzten Durchläufe dieser Art',

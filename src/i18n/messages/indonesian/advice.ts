@@ -34,7 +34,8 @@ export const advice = {
         clean: 'Bersih dan stabil.',
         'no-habit': 'Tidak ada kebiasaan yang menonjol di sesi ini.',
         either: 'Tap kamu sama cocoknya dengan {{first}} dan {{second}}. Mulai di not pertama dan berhenti di not terakhir untuk memastikannya.',
-        'maybe-delay': 'Entah kamu telat masuk, atau ada latensi headphone sekitar {{size}}.',
+        'maybe-delay':
+            'Mungkin ada latensi headphone sekitar {{size}}, atau tap kamu bergeser dari kliknya.',
         tooShort: 'Not terlalu sedikit untuk menilai timing kamu: mainkan lebih banyak bar.',
         stopping: 'Kamu berhenti saat kliknya berhenti: terus tap selama bar senyap.',
         wavering:
@@ -47,6 +48,9 @@ export const advice = {
         cameBack: 'Setelah senyap ke-{{number}}',
         aloneSpread: 'Sebaran tanpa klik',
         pacedSpread: 'Sebaran dengan klik',
+        tooSparse:
+            'Not di bar senyap ini terlalu sedikit untuk menunjukkan tempo: pilih lebih banyak bar senyap.',
+        keepTapping: 'Terus tap selama senyap',
     },
     habit: {
         rushing: 'Mendahului',

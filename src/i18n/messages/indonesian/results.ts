@@ -46,6 +46,12 @@ export const results = {
         switchOutput: 'Ganti ke {{output}}',
         fitsOutput:
             'Tap kamu cocok dengan output lain: {{output}}. Jika diganti, hasilnya dinilai ulang.',
+        maybeDelay: 'Mungkin latensi',
+        fromNotes: 'Dari sebagian not',
+        fromTempo: 'Dari tempo',
+        pacedDrift: 'Selisih dengan klik',
+        whyPaced: 'Skor juga menghitung bar senyap. Sarannya tentang tap dengan klik.',
+        driftOfRest: 'Tanpa not yang menyimpang, selisihnya {{offset}}.',
     },
     lastRuns: {
         title: 'Sesi-sesi terakhirmu yang serupa',

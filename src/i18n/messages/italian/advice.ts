@@ -31,7 +31,8 @@ export const advice = {
         clean: 'Pulito e stabile.',
         'no-habit': 'In questa prova non spicca nessuna abitudine.',
         either: 'I tocchi corrispondono sia a {{first}} sia a {{second}}. Parti dalla prima nota e fermati sull’ultima per capire quale vale.',
-        'maybe-delay': 'O hai attaccato in ritardo, o le cuffie hanno circa {{size}} di latenza.',
+        'maybe-delay':
+            'Forse le cuffie hanno circa {{size}} di latenza, oppure i tuoi tocchi sono sfasati rispetto al click.',
         tooShort: 'Troppo poche note per valutare il tuo timing: suona più battute.',
         stopping: 'Hai smesso insieme al click: continua a battere nelle battute mute.',
         wavering:
@@ -44,6 +45,9 @@ export const advice = {
         cameBack: 'Dopo il silenzio {{number}}',
         aloneSpread: 'Dispersione senza click',
         pacedSpread: 'Dispersione col click',
+        tooSparse:
+            'Queste battute mute hanno troppo poche note per mostrare un tempo: scegline di più.',
+        keepTapping: 'Continua a battere nel silenzio',
     },
     habit: {
         rushing: 'Correre',

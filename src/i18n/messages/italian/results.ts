@@ -47,6 +47,13 @@ export const results = {
         switchOutput: 'Passa a {{output}}',
         fitsOutput:
             'I tuoi tocchi corrispondono a un’altra uscita: {{output}}. Cambiando, il punteggio viene ricalcolato.',
+        maybeDelay: 'Forse è latenza',
+        fromNotes: 'Per alcune note',
+        fromTempo: 'Per il tempo',
+        pacedDrift: 'Scarto col click',
+        whyPaced:
+            'Il punteggio conta anche le battute mute. Il consiglio riguarda i tocchi col click.',
+        driftOfRest: 'Senza le note che si discostano, lo scarto è di {{offset}}.',
     },
     lastRuns: {
         title: 'Le tue ultime prove come questa',

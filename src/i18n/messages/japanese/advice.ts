@@ -34,7 +34,8 @@ export const advice = {
         clean: '正確で安定しています。',
         'no-habit': '今回のプレイに目立つクセはありません。',
         either: 'ズレは{{first}}とも{{second}}とも取れます。どちらかわかるように、最初の音で始めて最後の音で止めましょう。',
-        'maybe-delay': '入りが遅れたか、ヘッドホンに約{{size}}の遅延があるかのどちらかです。',
+        'maybe-delay':
+            'ヘッドホンに約{{size}}の遅延があるか、タップがクリックとずれている可能性があります。',
         tooShort: '音の数が少なく、タイミングを判断できません。小節数を増やしましょう。',
         stopping: 'クリックと一緒にタップも止まりました。無音の小節でもタップを続けましょう。',
         wavering:
@@ -47,6 +48,8 @@ export const advice = {
         cameBack: '無音明け {{number}}回目',
         aloneSpread: '無音時のばらつき',
         pacedSpread: 'クリック時のばらつき',
+        tooSparse: '無音の小節に音が少なく、テンポがわかりません。無音の小節を増やしましょう。',
+        keepTapping: '無音の間もタップを',
     },
     habit: {
         rushing: '走り',

@@ -43,6 +43,13 @@ export const results = {
         firstRecordWith: 'このテンポの「{{options}}」での過去の記録はありません',
         switchOutput: '{{output}}に切り替え',
         fitsOutput: 'タップは別の出力（{{output}}）に合っています。切り替えると再採点します。',
+        maybeDelay: '遅延かも',
+        fromNotes: '一部の音が原因',
+        fromTempo: 'テンポが原因',
+        pacedDrift: 'クリック時のズレ',
+        whyPaced:
+            'スコアには無音の小節も含まれます。アドバイスはクリックがある間のタップについてです。',
+        driftOfRest: '目立つ音を除くと、ズレは{{offset}}です。',
     },
     lastRuns: {
         title: '同じ条件の最近のプレイ',

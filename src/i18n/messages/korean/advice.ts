@@ -32,7 +32,7 @@ export const advice = {
         clean: '깔끔하고 안정적이에요.',
         'no-habit': '이번 연주에는 눈에 띄는 습관이 없어요.',
         either: '오차가 {{first}}일 수도, {{second}}일 수도 있어요. 구별할 수 있게 첫 음에서 시작해 마지막 음에서 멈추세요.',
-        'maybe-delay': '늦게 들어왔거나, 헤드폰 지연이 약 {{size}} 있어요.',
+        'maybe-delay': '헤드폰 지연이 약 {{size}} 있거나, 탭이 클릭과 어긋났을 수 있어요.',
         tooShort: '음이 너무 적어 타이밍을 알 수 없어요. 마디 수를 늘려 보세요.',
         stopping: '클릭이 멈출 때 탭도 멈췄어요. 무음 마디에서도 계속 탭하세요.',
         wavering:
@@ -45,6 +45,8 @@ export const advice = {
         cameBack: '{{number}}번째 무음 뒤 오차',
         aloneSpread: '클릭 없을 때 편차',
         pacedSpread: '클릭 있을 때 편차',
+        tooSparse: '무음 마디에 음이 너무 적어 템포를 알 수 없어요. 무음 마디를 늘려 보세요.',
+        keepTapping: '무음에서도 계속 탭하세요',
     },
     habit: {
         rushing: '앞서감',

@@ -44,6 +44,12 @@ export const results = {
         firstRecordWith: '이 템포의 ‘{{options}}’ 이전 기록 없음',
         switchOutput: '{{output}}(으)로 전환',
         fitsOutput: '탭이 다른 출력({{output}})에 맞아요. 전환하면 다시 채점해요.',
+        maybeDelay: '지연일 수 있음',
+        fromNotes: '일부 음 때문',
+        fromTempo: '템포 때문',
+        pacedDrift: '클릭 있을 때 평균 오차',
+        whyPaced: '점수에는 무음 마디도 포함돼요. 조언은 클릭이 있을 때의 탭에 관한 거예요.',
+        driftOfRest: '튀는 음을 빼면 평균 오차는 {{offset}}예요.',
     },
     lastRuns: {
         title: '같은 조건의 최근 연주',

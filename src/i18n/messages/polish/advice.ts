@@ -32,7 +32,8 @@ export const advice = {
         clean: 'Czysto i równo.',
         'no-habit': 'W tym podejściu nie wyróżnia się żaden nawyk.',
         either: 'Stuknięcia pasują niemal tak samo do {{first}} i {{second}}. Aby to rozstrzygnąć, zacznij na pierwszej nucie i skończ na ostatniej.',
-        'maybe-delay': 'Albo wchodzisz za późno, albo słuchawki mają około {{size}} opóźnienia.',
+        'maybe-delay':
+            'Słuchawki mogą mieć około {{size}} opóźnienia albo Twoje stuknięcia są przesunięte względem kliku.',
         tooShort: 'Za mało nut, by ocenić timing: zagraj więcej taktów.',
         stopping: 'Przerywasz razem z klikiem: stukaj dalej w taktach ciszy.',
         wavering: 'Bez kliku nie trzymasz tempa ({{tempo}}): w ciszy licz drobniejsze wartości.',
@@ -44,6 +45,8 @@ export const advice = {
         cameBack: 'Po ciszy nr {{number}}',
         aloneSpread: 'Rozrzut bez kliku',
         pacedSpread: 'Rozrzut z klikiem',
+        tooSparse: 'W tych taktach ciszy jest za mało nut, by pokazać tempo: wybierz ich więcej.',
+        keepTapping: 'Stukaj dalej w ciszy',
     },
     habit: {
         rushing: 'Gonienie',

@@ -46,6 +46,12 @@ export const results = {
         switchOutput: 'Przełącz: {{output}}',
         fitsOutput:
             'Stuknięcia pasują do innego wyjścia: {{output}}. Po przełączeniu wynik zostanie przeliczony.',
+        maybeDelay: 'Może opóźnienie',
+        fromNotes: 'Przez niektóre nuty',
+        fromTempo: 'Przez tempo',
+        pacedDrift: 'Odchyłka z klikiem',
+        whyPaced: 'Wynik obejmuje też takty ciszy. Rada dotyczy stuknięć z klikiem.',
+        driftOfRest: 'Bez odstających nut odchyłka wynosi {{offset}}.',
     },
     lastRuns: {
         title: 'Ostatnie podobne podejścia',

@@ -33,7 +33,8 @@ export const advice = {
         clean: 'Ritmo limpo e estável.',
         'no-habit': 'Nenhum hábito se destaca nesta rodada.',
         either: 'Os toques combinam tanto com {{first}} quanto com {{second}}. Comece na primeira nota e pare na última para saber qual é.',
-        'maybe-delay': 'Ou você entrou depois, ou os fones têm cerca de {{size}} de atraso.',
+        'maybe-delay':
+            'Os fones podem ter cerca de {{size}} de atraso, ou os seus toques podem estar deslocados em relação ao clique.',
         tooShort: 'Poucas notas para avaliar o seu ritmo: toque mais compassos.',
         stopping: 'Você parou junto com o clique: continue tocando nos compassos mudos.',
         wavering:
@@ -47,6 +48,9 @@ export const advice = {
         cameBack: 'Após o silêncio {{number}}',
         aloneSpread: 'Variação sem clique',
         pacedSpread: 'Variação com clique',
+        tooSparse:
+            'Estes compassos mudos têm poucas notas para mostrar um andamento: escolha mais deles.',
+        keepTapping: 'Continue tocando no silêncio',
     },
     habit: {
         rushing: 'Adiantar',

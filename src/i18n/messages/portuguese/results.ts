@@ -46,6 +46,13 @@ export const results = {
         switchOutput: 'Mudar para {{output}}',
         fitsOutput:
             'Os seus toques combinam com outra saída: {{output}}. Ao mudar, a pontuação é recalculada.',
+        maybeDelay: 'Pode ser atraso',
+        fromNotes: 'Por algumas notas',
+        fromTempo: 'Pelo andamento',
+        pacedDrift: 'Desvio com clique',
+        whyPaced:
+            'A pontuação também conta os compassos mudos. A dica se refere aos toques com clique.',
+        driftOfRest: 'Sem as notas que destoam, o desvio é de {{offset}}.',
     },
     lastRuns: {
         title: 'As suas últimas rodadas como esta',

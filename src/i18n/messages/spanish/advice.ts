@@ -31,7 +31,8 @@ export const advice = {
         clean: 'Limpio y estable.',
         'no-habit': 'En esta ronda no destaca ningún hábito.',
         either: 'Los toques encajan casi igual con {{first}} que con {{second}}. Empieza en la primera nota y para en la última para saber cuál es.',
-        'maybe-delay': 'O entraste tarde, o los auriculares tienen unos {{size}} de latencia.',
+        'maybe-delay':
+            'Puede que los auriculares tengan unos {{size}} de latencia, o que tus toques vayan desplazados respecto al clic.',
         tooShort: 'Hay muy pocas notas para evaluar tu precisión: toca más compases.',
         stopping: 'Paraste al callar el clic: sigue tocando en los compases mudos.',
         wavering:
@@ -44,6 +45,8 @@ export const advice = {
         cameBack: 'Tras el silencio {{number}}',
         aloneSpread: 'Dispersión sin clic',
         pacedSpread: 'Dispersión con clic',
+        tooSparse: 'Estos compases mudos tienen muy pocas notas para mostrar un tempo: elige más.',
+        keepTapping: 'Sigue tocando en el silencio',
     },
     habit: {
         rushing: 'Adelantarse',

@@ -46,6 +46,13 @@ export const results = {
         switchOutput: 'Cambiar a {{output}}',
         fitsOutput:
             'Tus toques encajan con otra salida: {{output}}. Al cambiar se recalcula la puntuación.',
+        maybeDelay: 'Puede ser latencia',
+        fromNotes: 'Por algunas notas',
+        fromTempo: 'Por el tempo',
+        pacedDrift: 'Desfase con clic',
+        whyPaced:
+            'La puntuación también cuenta los compases mudos. El consejo se refiere a los toques con clic.',
+        driftOfRest: 'Sin las notas que se apartan, el desfase es de {{offset}}.',
     },
     lastRuns: {
         title: 'Tus últimas rondas como esta',

@@ -32,7 +32,8 @@ export const advice = {
         clean: 'Temiz ve dengeli.',
         'no-habit': 'Bu turda öne çıkan bir alışkanlık yok.',
         either: 'Dokunuşlar {{first}} ve {{second}} değerlerine hemen hemen eşit uyuyor. Hangisi olduğunu anlamak için ilk notada başla, son notada dur.',
-        'maybe-delay': 'Ya geç girdin ya da yaklaşık {{size}} kulaklık gecikmesi var.',
+        'maybe-delay':
+            'Yaklaşık {{size}} kulaklık gecikmesi olabilir ya da dokunuşların kliğe göre kaymış olabilir.',
         tooShort: 'Zamanlamanı değerlendirmek için çok az nota var: daha fazla ölçü çal.',
         stopping: 'Klik susunca sen de durdun: sessiz ölçülerde de dokunmayı sürdür.',
         wavering: 'Klik yokken tempoyu koruyamadın ({{tempo}}): sessizlikte alt bölünmeleri say.',
@@ -44,6 +45,8 @@ export const advice = {
         cameBack: '{{number}}. aradan dönüş',
         aloneSpread: 'Kliksiz dağılım',
         pacedSpread: 'Klikle dağılım',
+        tooSparse: 'Bu sessiz ölçülerde tempoyu gösterecek kadar nota yok: daha fazlasını seç.',
+        keepTapping: 'Sessizlikte de dokun',
     },
     habit: {
         rushing: 'Önden koşma',

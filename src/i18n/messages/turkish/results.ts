@@ -45,6 +45,12 @@ export const results = {
         firstRecordWith: 'Bu tempoda “{{options}}” ile önceki rekor yok',
         switchOutput: 'Geç: {{output}}',
         fitsOutput: 'Dokunuşların başka bir çıkışa uyuyor: {{output}}. Geçersen yeniden puanlanır.',
+        maybeDelay: 'Gecikme olabilir',
+        fromNotes: 'Bazı notalardan',
+        fromTempo: 'Tempodan',
+        pacedDrift: 'Klikle kayma',
+        whyPaced: 'Puan sessiz ölçüleri de sayar. Öneri, klikle yapılan dokunuşlarla ilgilidir.',
+        driftOfRest: 'Ayrışan notalar olmadan kayma {{offset}}.',
     },
     lastRuns: {
         title: 'Buna benzer son turların',
