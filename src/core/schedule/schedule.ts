@@ -39,7 +39,7 @@ export const noteAt = (setup: RunSetup, beat: number): Note => {
     const written = pattern.notes[position];
     const bar = Math.floor(beat / pattern.notes.length) * pattern.bars + written.bar;
     const timeMs = ((bar * quartersPerBar(pattern) + written.quarters) * 60_000) / setup.bpm;
-    return { ...written, timeMs, bar, position };
+    return { timeMs, position, ...written, bar };
 };
 
 export const scheduleBeats = (setup: RunSetup): BeatSchedule => {
