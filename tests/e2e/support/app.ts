@@ -78,10 +78,10 @@ export const openApp = async (page, url, stored = {}) => {
     };
     const tapToEnd = async (offsetsMs, beats) => {
         await page.clock.runFor((await queueTouches(offsetsMs, beats)).at(-1) + 1100);
-        // A run that ends in silence has a closing click still to come.
+        // A run that ends in silence has a closing click still to come, and stays a moment after it.
         for (
             let waits = 0;
-            waits < 20 && (await page.evaluate(() => Boolean(window.soundCard.playing)));
+            waits < 50 && (await page.evaluate(() => Boolean(window.soundCard.playing)));
             waits++
         )
             await page.clock.runFor(100);
