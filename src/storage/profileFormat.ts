@@ -21,7 +21,7 @@ const markVersion1 = (data: unknown): unknown =>
 export const PROFILE_FORMAT: StoredFormat<StoredProfile> = {
     schema: v.object({
         routeId: v.string(),
-        kind: v.picklist(ROUTE_KINDS),
+        kind: v.fallback(v.picklist(ROUTE_KINDS), 'other'),
         label: v.string(),
         input: v.picklist(INPUTS),
         offsetMs: wholeWithin(CALIBRATION_LIMITS),

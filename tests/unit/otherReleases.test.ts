@@ -6,6 +6,7 @@ import { DEFAULT_PREFERENCES, patched } from '@/storage/preferencesFormat';
 import { createRunLog } from '@/storage/runLog';
 
 import format2 from '../fixtures/format-2.json';
+import format3 from '../fixtures/format-3.json';
 import { createFaultyStore } from '../helpers/faultyStore';
 import { CLASSIC, storedRun } from '../helpers/runs';
 
@@ -62,6 +63,12 @@ describe('what a later release has stored', () => {
         expect([get(key).data.steps, keysUnder('rt:aside:')]).toEqual([steps, []]);
         await routines.update(data.id, (stored) => ({ ...stored, steps: [CLASSIC, CLASSIC] }));
         expect(keysUnder('rt:aside:').map((aside) => get(aside).data.steps)).toEqual([steps]);
+    });
+
+    it('keeps the delay of an unknown kind of output', async () => {
+        const data = { ...JSON.parse(format3['rt:profile:bluetooth:Buds']).data, kind: 'car' };
+        const { profiles } = storeWith({ 'rt:profile:bluetooth:Buds': { v: 2, data } });
+        expect((await profiles.list()).items).toEqual([{ ...data, kind: 'other' }]);
     });
 
     it('keeps Pro that was bought as an unknown product', async () => {
