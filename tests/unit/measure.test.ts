@@ -68,9 +68,8 @@ it('refuses a delay that changes half-way', () => {
     expect(delayFromKnocks({ tapsMs, soundsMs }).outcome).toBe('disagree');
 });
 
-it('puts the clock’s own error in the doubt', () => {
-    expect(delayFromClicks([210, 210, 210, 210, 210], 4)).toMatchObject({
-        delayMs: 210,
-        doubtMs: 8,
-    });
+it('puts the clock’s own error in the doubt, and refuses a clock that wandered', () => {
+    const aheadMs = [210, 210, 210, 210, 210];
+    expect(delayFromClicks(aheadMs, 2)).toMatchObject({ delayMs: 210, doubtMs: 4 });
+    expect(delayFromClicks(aheadMs, 3).outcome).toBe('disagree');
 });

@@ -72,8 +72,9 @@ const summarise = (
     const { length } = delaysMs;
     const scatterDoubtMs =
         errorsInDoubt(length) * Math.sqrt(scatter(delaysMs) / (length - 1) / length);
-    if (scatterDoubtMs > LARGEST_DOUBT_MS) return { outcome: 'disagree' };
-    const doubtMs = Math.max(ONSET_DOUBT_MS, Math.hypot(scatterDoubtMs, 2 * clockErrorMs));
+    const clockDoubtMs = 2 * clockErrorMs;
+    if (Math.max(scatterDoubtMs, clockDoubtMs) > LARGEST_DOUBT_MS) return { outcome: 'disagree' };
+    const doubtMs = Math.max(ONSET_DOUBT_MS, Math.hypot(scatterDoubtMs, clockDoubtMs));
     return { outcome: 'measured', delayMs: mean(keptMs), doubtMs, knocks };
 };
 
