@@ -10,6 +10,7 @@ import { createRunLog } from '@/storage/runLog';
 import backup1 from '../fixtures/backup-1.json';
 import format1 from '../fixtures/format-1.json';
 import { isShown, openApp, press, text, texts, wait } from '../helpers/app';
+import { calibratePicked } from '../helpers/calibrating';
 import { createFaultyStore } from '../helpers/faultyStore';
 import { storedRun } from '../helpers/runs';
 
@@ -236,4 +237,26 @@ it('gives a free player a way out of a full store, which keeps records and strea
 it('shows the version', async () => {
     await openSettings();
     expect(text('app-version')).toBe(`Version ${require('../../package.json').version}`);
+});
+
+it('leaves Bluetooth at 150 ms, and its scores, when a backup brings a speaker calibration', async () => {
+    await calibratePicked(await openApp({ route: null }), 'speaker', -38);
+    await press('open-settings');
+    const withSpeaker = await exported();
+    screen.unmount();
+
+    const app = await openApp({ route: null });
+    await calibratePicked(app, 'bluetooth', 150);
+    await press('open-settings');
+    await pick(withSpeaker);
+    await press('backup-confirm');
+    await wait(10);
+    await app.restart();
+    await app.playRun(150);
+    expect(text('result-accuracy')).toBe('100%');
+    await press('result-home', 'current-output');
+    expect(texts('profile-item')).toEqual([
+        expect.stringMatching(/^BluetoothCalibrated: 150 ms/),
+        expect.stringMatching(/^SpeakerCalibrated: 0 ms/),
+    ]);
 });

@@ -1,6 +1,7 @@
 import { writeShareCode } from '@/core/runs/shareCode';
 
 import { installMidiPort } from '../../../bench/support/midiPort';
+import { tourCalibration } from './tourCalibration';
 
 export const HUMAN_MS = [
     -12,
@@ -109,6 +110,7 @@ export const tour = async (page, app, look) => {
     await lookAt('settings', 'run-bars-4');
     await press('open-calibration', 'output-speaker');
     await lookAt('calibration', 'calibration-start');
+    await tourCalibration(page, app, lookAt);
     await app.pressAndHold('calibration-start');
     await lookAt('calibrating', 'tap-pad');
     await app.tapToEnd([-30, -12, -41, -22, 3], 0);
