@@ -143,6 +143,14 @@ describe('Results', () => {
         await app.playRun(-25);
         expect(text('advice-rushing')).toMatch(/^You are rushing by 25 ms: relax/);
     });
+
+    it('tells a player who waits through the silence to play it again', async () => {
+        const app = await openApp({ preferences: { ...QUICK, bars: 8, silentBars: 2 } });
+        await app.playRun((beat) => (beat % 16 < 8 ? 0 : null));
+        expect(text('result-tip')).toMatch(/tap right through the silence/);
+        await press('result-next');
+        expect(app.clock().clicks).toHaveLength(4 + 16 + 1);
+    });
 });
 
 describe('Today’s practice', () => {
@@ -200,7 +208,8 @@ describe('a routine’s summary', () => {
     };
 
     it('gives the finding that ran through the steps, the tempo held in silence, and a next step', async () => {
-        const fastAlone = (beat) => Math.max(0, (beat % 16) - 12) * (600 / 1.03 - 600);
+        // 3% fast through each gap, up to the downbeat on which the click returns.
+        const fastAlone = (beat) => Math.max(0, ((beat - 1) % 16) - 11) * (600 / 1.03 - 600);
         const app = await playInnerClock(-30, -60, -30, fastAlone);
         expect(text('summary-finding')).toMatch(
             /^Rushing \(3\d ms\)\. Steps that showed it: 3 of 4\.$/,

@@ -7,7 +7,7 @@ import { useI18n } from '@/hooks/useI18n';
 import { Card, Wrap } from '../ui/containers';
 import { Figure } from '../ui/Figure';
 import { Hint, Typography } from '../ui/Typography';
-import { heldTempoText, tempoRangeText } from './findingText';
+import { innerClockText } from './findingText';
 import { useReportStyles } from './styles';
 
 /** What happened in the silent bars, which the score says little of. */
@@ -33,9 +33,7 @@ export const InnerClockPanel = ({
             {innerClock && (
                 <View accessible>
                     <Typography size="result" testID="result-held-tempo">
-                        {innerClock.habit?.kind === 'wavering'
-                            ? tempoRangeText(i18n, innerClock.habit.range)
-                            : heldTempoText(i18n, setup, innerClock.heldBpm)}
+                        {innerClockText(i18n, setup, innerClock)}
                     </Typography>
                     <Hint>{t('innerClock.set', { tempo: format.tempo(setup.bpm) })}</Hint>
                 </View>

@@ -1,6 +1,6 @@
 import { FEWEST_TAPS } from '@/core/analysis/analysis';
 import type { Finding, TempoRange } from '@/core/analysis/findings';
-import { heldTempoDecimals } from '@/core/analysis/innerClock';
+import { heldTempoDecimals, type InnerClock } from '@/core/analysis/innerClock';
 import { isSwung, type NoteName } from '@/core/analysis/noteGroups';
 import { patternOf } from '@/core/patterns/patterns';
 import { beatCount, type RunSetup } from '@/core/schedule/setup';
@@ -42,8 +42,18 @@ export const heldTempoText = ({ t }: I18n, setup: RunSetup, bpm: number): string
     });
 };
 
-export const tempoRangeText = ({ format }: I18n, [slowest, fastest]: TempoRange): string =>
+const tempoRangeText = ({ format }: I18n, [slowest, fastest]: TempoRange): string =>
     `${slowest}–${format.tempo(fastest)}`;
+
+/** The tempo held in the silent bars, or its range where it wavered. */
+export const innerClockText = (
+    i18n: I18n,
+    setup: RunSetup,
+    { habit, heldBpm }: InnerClock,
+): string =>
+    habit?.kind === 'wavering'
+        ? tempoRangeText(i18n, habit.range)
+        : heldTempoText(i18n, setup, heldBpm);
 
 const tempoText = (i18n: I18n, setup: RunSetup, finding: Finding): string => {
     if ('range' in finding) return tempoRangeText(i18n, finding.range);

@@ -45,7 +45,7 @@ export const TOLD_FINDINGS = 2;
 const FEWEST_PACED_TAPS = 3;
 const SAME_WITHIN_MS = 5;
 /** Everybody's taps vary, so a spread counts by what it has over this. */
-const ORDINARY_SPREAD_MS = 20;
+export const ORDINARY_SPREAD_MS = 20;
 
 /** A missing or doubled note has no size in ms, and costs more than any lean. */
 const sizeOf = (finding: Finding): number => ('ms' in finding ? finding.ms : Number.MAX_VALUE);

@@ -1,4 +1,4 @@
-import { clamp, fitLine, mean, median, SPREAD_PER_WOBBLE, wobble } from '../utils/numbers';
+import { clamp, dot, fitLine, mean, median, SPREAD_PER_WOBBLE, wobble } from '../utils/numbers';
 import type { BeatSchedule } from '../schedule/schedule';
 import { MATCH_WINDOW_MS } from '../scoring/ratings';
 import { beatTimesOf, offsetsOf, type MeantTap } from './meantTaps';
@@ -42,12 +42,6 @@ const MISTAKE_SPREADS = 4;
 const MOST_WILD_SHARE = 1 / 8;
 const FEWEST_PER_POSITION = 3;
 const ENOUGH_FREEDOM = 25;
-
-const dot = (a: Column, b: Column): number => {
-    let total = 0;
-    for (let at = 0; at < a.length; at++) total += a[at] * b[at];
-    return total;
-};
 
 /** The normal deviation that is as rare as Student's `t`, by Wallace's approximation. */
 const zOfT = (t: number, freedom: number): number =>

@@ -1,5 +1,5 @@
 import { groupsOf } from '../utils/groups';
-import { clamp, mean, sum } from '../utils/numbers';
+import { clamp, dot, mean, sum } from '../utils/numbers';
 
 /** One run's figure. Figures are compared only within a group. */
 export interface Figure {
@@ -31,9 +31,6 @@ export interface DailyFit {
 
 /** The expected variation counts as this many runs beside the player's own. */
 const EXPECTATION_RUNS = 10;
-
-const dot = (a: readonly number[], b: readonly number[]): number =>
-    sum(a.map((value, at) => value * b[at]));
 
 /**
  * The change a day within groups, allowing for tempo. Where the tempo has risen with the days, the runs

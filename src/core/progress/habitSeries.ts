@@ -1,3 +1,4 @@
+import { FEWEST_TAPS, ORDINARY_SPREAD_MS } from '../analysis/analysis';
 import { CENTRED_WITHIN_MS } from '../analysis/breakdown';
 import { evidenceIn } from '../analysis/evidence';
 import { isHabit, isSameFinding, type Finding, type Habit } from '../analysis/findings';
@@ -22,11 +23,9 @@ export interface HabitSeries extends Series {
     hasSize: boolean;
 }
 
-const FEWEST_TAPS = 8;
 const WORTHWHILE_NOTE_MS = 5;
-/** Uneven means over the first on average, and surely over the second. */
+/** Uneven means over this on average, and surely over the ordinary. */
 const UNEVEN_MS = 25.5;
-const ORDINARY_SPREAD_MS = 20;
 /** About 1% by chance. */
 const SURE_Z = 2.5;
 

@@ -68,7 +68,7 @@ const OPPOSITES: Partial<Record<Finding['kind'], Finding['kind']>> = {
 
 /** What Results adds from earlier runs: nothing after a spoiled run, and nothing that this run gainsays. */
 export const habitsAfter = (run: Run, earlier: readonly Run[]): PooledHabits => {
-    const { findings, reflectsPlayer } = analysisOf(run);
+    const { findings, reflectsPlayer, evenness } = analysisOf(run);
     const runs = reflectsPlayer && earlier.length > 0 ? likeRunsOf(run, earlier) : [];
     const { lasting, gone, back } = poolHabits(
         runs.flatMap((one) => {
@@ -80,7 +80,8 @@ export const habitsAfter = (run: Run, earlier: readonly Run[]): PooledHabits => 
         findings.some(
             (one) => one.kind === kind && isEqual('note' in one && one.note, note ?? false),
         );
-    const stands = (habit: HabitName): boolean => !isFound(OPPOSITES[habit.kind], habit);
+    const stands = (habit: HabitName): boolean =>
+        habit.kind === 'uneven' ? evenness === 'uneven' : !isFound(OPPOSITES[habit.kind], habit);
     return {
         lasting: lasting.filter(stands),
         gone: gone.filter((habit) => !isFound(habit.kind, habit)),

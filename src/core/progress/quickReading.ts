@@ -1,3 +1,4 @@
+import { FEWEST_TAPS } from '../analysis/analysis';
 import { HUMAN_LATE_MS } from '../analysis/steadyOffset';
 import type { MeantTap } from '../analysis/meantTaps';
 import type { Run } from '../runs/run';
@@ -18,7 +19,6 @@ export interface QuickReading extends PacedRun {
     spreadMs: number;
 }
 
-const FEWEST_TAPS = 8;
 /** Of the beats: how many may lack a tap, and how many taps may be left over. */
 const LOOSE_SHARE = 0.25;
 /** A stray this near an untapped beat was meant for it. Without those, a wide spread would read too narrow. */

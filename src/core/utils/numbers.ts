@@ -7,6 +7,12 @@ export const roundMs = (value: number): number =>
 
 export const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);
 
+export const dot = (a: readonly number[], b: readonly number[]): number => {
+    let total = 0;
+    for (let at = 0; at < a.length; at++) total += a[at] * b[at];
+    return total;
+};
+
 export const mean = (values: readonly number[]): number => sum(values) / values.length;
 
 export const median = (values: readonly number[]): number => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { HomeButton, RetryAndMain } from '@/components/RunReport/AfterRunParts';
-import { heldTempoText } from '@/components/RunReport/findingText';
+import { innerClockText } from '@/components/RunReport/findingText';
 import { NextButton } from '@/components/RunReport/NextStep';
 import { RunRow } from '@/components/RunReport/RunRow';
 import { Heading } from '@/components/ui/Typography';
@@ -29,7 +29,7 @@ const stepNote = (i18n: I18n, run: Run, index: number): string => {
     const step = i18n.t('editor.step', { step: index + 1 });
     const innerClock = run.silentBars && analysisOf(run).innerClock;
     return innerClock
-        ? `${step} · ${i18n.t('innerClock.title')}: ${heldTempoText(i18n, run, innerClock.heldBpm)}`
+        ? `${step} · ${i18n.t('innerClock.title')}: ${innerClockText(i18n, run, innerClock)}`
         : step;
 };
 
