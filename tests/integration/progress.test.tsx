@@ -208,8 +208,8 @@ describe('a routine’s summary', () => {
     };
 
     it('gives the finding that ran through the steps, the tempo held in silence, and a next step', async () => {
-        // 3% fast through each gap, up to the downbeat on which the click returns.
-        const fastAlone = (beat) => Math.max(0, ((beat - 1) % 16) - 11) * (600 / 1.03 - 600);
+        // 3% fast from the last click before each gap.
+        const fastAlone = (beat) => Math.max(0, (beat % 16) - 11) * (600 / 1.03 - 600);
         const app = await playInnerClock(-30, -60, -30, fastAlone);
         expect(text('summary-finding')).toMatch(
             /^Rushing \(3\d ms\)\. Steps that showed it: 3 of 4\.$/,
