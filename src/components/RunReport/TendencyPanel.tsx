@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { Analysis } from '@/core/analysis/analysis';
 import type { Run } from '@/core/runs/run';
@@ -65,23 +64,24 @@ export const TendencyPanel = ({
     const figures = ({ driftMs, spreadMs }: Tendency, isReading: boolean): ReactElement => {
         const hasNotes = isReading || !hasBoth;
         const prefix = isReading ? 'reading' : 'result';
+        const style = isReading ? st.half : st.third;
         return (
             <Wrap>
                 <Figure
                     label={t(isReading ? own.drift : 'results.drift')}
                     value={format.offset(driftMs)}
                     note={hasNotes ? driftNote : undefined}
-                    style={st.third}
+                    style={style}
                     testID={`${prefix}-drift`}
                 />
                 <Figure
                     label={t(isReading ? own.spread : 'results.spread')}
                     value={format.ms(spreadMs)}
                     note={hasNotes ? spreadNote : undefined}
-                    style={st.third}
+                    style={style}
                     testID={`${prefix}-spread`}
                 />
-                {isReading ? <View style={st.third} /> : children}
+                {!isReading && children}
             </Wrap>
         );
     };
