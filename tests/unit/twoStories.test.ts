@@ -1,4 +1,5 @@
 import { analysisOf } from '@/core/analysis/analysis';
+import { steadyDelayOf } from '@/core/analysis/delay';
 import { PATTERN_IDS } from '@/core/patterns/patterns';
 import { scheduleBeats } from '@/core/schedule/schedule';
 import { mean, range } from '@/core/utils/numbers';
@@ -45,6 +46,20 @@ it.each([40, 100, 130, 160, 200, 240])(
             );
         expect(shareOf(isLateJoinerToldOfDelay)).toBeLessThanOrEqual(0.05);
         expect(shareOf(isDelayNamed)).toBeGreaterThanOrEqual(0.9);
+    },
+);
+
+it.each([150, 180, 200, 240])(
+    'at %i BPM, Play claims no delay of one who joins a note late',
+    (bpm) => {
+        const setup = { ...CLASSIC, bpm };
+        const claims = [-50, -20, 10].map((leanMs) =>
+            steadyDelayOf(
+                scheduleBeats(setup),
+                judged(setup, beatsLate(setup, leanMs).slice(1, 11)),
+            ),
+        );
+        expect(claims).toEqual([null, null, null]);
     },
 );
 
