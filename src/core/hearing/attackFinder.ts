@@ -17,6 +17,8 @@ const LEAK = 10 ** -6.5;
 const HARMONIC_LEAK = 0.01;
 const UNCHECKED_SPILL = 10 ** -4.5;
 const SPILL_MARGIN = 2;
+/** Of that, what is still allowed for once the click has swelled. */
+const STEADY_SHARE = 0.1;
 
 export interface Attack {
     /** These two are means over the side bands. */
@@ -49,8 +51,9 @@ export const createAttackFinder = ({ count, hopMs }: SideBands): AttackFinder =>
     };
 
     const riseNow = (spill?: Float32Array): number => {
-        let click = 0;
-        for (const frame of frames) if (frame.click > click) click = frame.click;
+        // A click spills as it swells. After that its spill is part of the past.
+        const loudest = Math.max(frames[NOW].click, frames[NOW + 1].click, frames[NOW + 2].click);
+        const click = Math.max(loudest - 2 * frames[NOW - 2].click, STEADY_SHARE * loudest);
         let total = 0;
         for (let band = 0; band < count; band++) {
             const now = meanOf(band, NOW, 2);

@@ -1,7 +1,7 @@
 import { range } from '../utils/numbers';
 import { createDrift, type Drift } from './drift';
 import type { Recording, Sound } from './recording';
-import { readTone, toneStep } from './tone';
+import { readTone, toneStep, type Tone } from './tone';
 import { fitTone, likeness, matchAt, type ToneFit } from './toneFit';
 import { CLEAN_LIKENESS } from './trackSearch';
 import { SHAPE_MS, type DueClick } from './voicePrint';
@@ -13,9 +13,13 @@ const SLIP_REACH_MS = 25;
 const SLIP_MS = 1.5;
 const LEAST_ERROR_MS = 0.05;
 const SEARCH_ERROR_MS = 1;
+/** In standard errors of the gain: a click that is there, and one that could not have been overlooked. */
+const THERE_FROM = 4;
+const MISSED_FROM = 12;
 /** In a row: clicks that are plainly not there, and clicks that strokes hide. */
 const MOST_MISSING = 3;
 const MOST_HIDDEN = 24;
+/** Kept for taking out: those whose echoes last, and those heard while the track was looked for. */
 const CLICKS_RINGING = 16;
 
 /** A click as it was heard: its print lies at `position`, which falls between samples. */
@@ -72,7 +76,7 @@ export const createClickTracker = (
     let hidden = 0;
 
     const placeOf = ({ start }: DueClick): number => Math.round(due.zero + start);
-    const toneAround = (click: DueClick, reach: number): ReturnType<typeof readTone> => {
+    const toneAround = (click: DueClick, reach: number): Tone => {
         const from = placeOf(click) - reach * step;
         const arrived = Math.floor((recording.length() - from) / step) - 1;
         const points = Math.min(arrived, click.print.shape.re.length + 2 * reach);
@@ -82,14 +86,11 @@ export const createClickTracker = (
         fitTone(toneAround(click, reach), click.print.shape, reach);
 
     /** The swell places a click to within a cycle, and the phase within that. */
-    const asSounded = (click: DueClick): Sounded => {
-        const { phase, gain } = fit(click, 0);
+    const asSounded = (click: DueClick, { phase, gain }: ToneFit, reach: number): Sounded => {
         const { samples, hertz } = click.print;
-        return {
-            samples,
-            gain,
-            position: placeOf(click) - (phase * sampleRate) / (2 * Math.PI * hertz),
-        };
+        const cycle = sampleRate / hertz;
+        const cycles = -phase / (2 * Math.PI) - (reach * step) / cycle;
+        return { samples, gain, position: placeOf(click) + cycle * (cycles - Math.round(cycles)) };
     };
 
     const hasSlipped = (click: DueClick): boolean => {
@@ -106,20 +107,20 @@ export const createClickTracker = (
 
     const follow = (click: DueClick): void => {
         const reach = pointsIn(REACH_MS);
-        const { lag, lagError, gain, gainError } = fit(click, reach);
+        const fitted = fit(click, reach);
+        const { lag, lagError, gain, gainError } = fitted;
         const zero = placeOf(click) + (lag - reach) * step - click.start;
         const error = Math.hypot(lagError * step, samplesIn(LEAST_ERROR_MS));
         const surprise = Math.abs(zero - due.zero);
-        const isThere = gain > 4 * gainError && error < samplesIn(REACH_MS);
+        const isThere = gain > THERE_FROM * gainError && error < samplesIn(REACH_MS);
         if (isThere && surprise < samplesIn(SLIP_MS) + 2 * due.error) {
             // A click that disagrees with the rest was most likely bent by a stroke.
             drift.add(click.start, zero, Math.hypot(error, Math.max(0, surprise - 2 * due.error)));
             volume += (gain / click.gain - volume) / 2;
             missing = hidden = 0;
-        } else if (volume * click.gain > 12 * gainError || hasSlipped(click)) missing++;
+        } else if (volume * click.gain > MISSED_FROM * gainError || hasSlipped(click)) missing++;
         else hidden++;
-        due = drift.at(click.start);
-        if (ringing.push(asSounded(click)) > CLICKS_RINGING) ringing.shift();
+        if (ringing.push(asSounded(click, fitted, reach)) > CLICKS_RINGING) ringing.shift();
     };
 
     return {
@@ -136,8 +137,9 @@ export const createClickTracker = (
         withoutClicks: () => {
             const unfitted = clicks
                 .slice(next, next + 2)
-                .filter((click) => placeOf(click) < recording.length());
-            return without(recording, [...ringing, ...unfitted.map(asSounded)]);
+                .filter((click) => placeOf(click) < recording.length())
+                .map((click) => asSounded(click, fit(click, 0), 0));
+            return without(recording, [...ringing, ...unfitted]);
         },
     };
 };

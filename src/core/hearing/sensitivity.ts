@@ -11,10 +11,10 @@ const AFTER_STROKE = [
     { withinMs: 160, leastDb: -17 },
 ];
 /** What any stroke has, and what one has that speech could hardly have made. */
-const POSSIBLE = { sharpnessDb: 11, overTalkDb: 0 };
-const CERTAIN = { sharpnessDb: 22, overTalkDb: 8 };
+const POSSIBLE = { riseDb: 0, sharpnessDb: 11, overTalkDb: -2 };
+const CERTAIN = { riseDb: 5, sharpnessDb: 22, overTalkDb: 8 };
 /** The sharper an attack, the further under the player's usual stroke it may lie: by its sharpness less a margin. */
-const SHARPNESS_MARGIN_DB = 2.5;
+const SHARPNESS_MARGIN_DB = 4;
 const MOST_UNDER_DB = 22;
 const REMEMBERED_STROKES = 6;
 /** After a pause the usual stroke fades, so that a player can turn to something quieter. */
@@ -24,7 +24,9 @@ const FADE_DB_PER_MS = 0.005;
 const sharpnessOf = ({ riseDb, jumpDb }: TimedAttack): number => riseDb + jumpDb;
 const loudnessOf = ({ peakDb, strengthDb }: TimedAttack): number => (peakDb + strengthDb) / 2;
 const reaches = (attack: TimedAttack, least: typeof CERTAIN): boolean =>
-    sharpnessOf(attack) >= least.sharpnessDb && attack.overTalkDb >= least.overTalkDb;
+    attack.riseDb >= least.riseDb &&
+    sharpnessOf(attack) >= least.sharpnessDb &&
+    attack.overTalkDb >= least.overTalkDb;
 
 /** Whether an attack is a stroke. The certain ones show how loud the player is, and the rest are held to that. */
 export type Sensitivity = (attack: TimedAttack) => boolean;

@@ -26,7 +26,7 @@ export const SOUND_CHECK = { clicks: CLICKS, endMs: 1650 };
 
 /** Over the usual level at the clicks' pitches. */
 const HEARD_OVER_NOISE = 12;
-/** −32 dBFS in the side bands, where an ordinary clap has −20. */
+/** −32 dBFS over all side bands, and −42 in one: an ordinary clap has some 12 dB more. */
 const MOST_NOISE_POWER = 10 ** -3.2;
 const MOST_SPILL_POWER = 10 ** -4.2;
 /** This far under the click, a sound spoils nothing. */
@@ -58,13 +58,14 @@ const onsetNear = (recording: Recording, click: Click, near: number): number => 
     return swellStart(recording, click, near) - swellStart(played, click, 0) + onsetOf(samples);
 };
 
-/** Where the first click begins, if all four stand out. */
+/** Where the first click begins, if the clicks stand out. */
 const findClicks = (recording: Recording, roughZero: number): number | null => {
     const { samplesIn } = recording;
     const step = toneStep(recording.sampleRate);
     const from = Math.round(roughZero + samplesIn(EARLIEST_MS));
     const points = Math.round(samplesIn(LATEST_MS - EARLIEST_MS + SHAPE_MS) / step);
-    const swells = CLICKS.map(({ timeMs, accent }) =>
+    // The last click is left out here, since it is the one that echo cancelling takes away.
+    const [first, second, third] = CLICKS.slice(0, -1).map(({ timeMs, accent }) =>
         magnitudes(
             readTone(
                 recording,
@@ -74,8 +75,6 @@ const findClicks = (recording: Recording, roughZero: number): number | null => {
             ),
         ),
     );
-    // The last click is left out here, since it is the one that echo cancelling takes away.
-    const [first, second, third] = swells;
     const weakest = first.map((value, point) => Math.min(value, second[point], third[point]));
     const peak = peakOf(weakest);
     const noise = median([...first]);

@@ -10,6 +10,8 @@ export const PRINT_LEAD_MS = 5;
 export const SHAPE_MS = 35;
 /** The part that is taken out of the recording, with the room's echoes. */
 export const PRINT_MS = 150;
+/** Echoes outlast a print, and must not come back at once where it ends. */
+const FADE_MS = 50;
 
 /** One pitch of the click, as this speaker and this room colour it. */
 export interface VoicePrint {
@@ -32,6 +34,8 @@ export const takePrint = (
     const voice = narrowVoice(accent);
     const from = Math.round(onset - samplesIn(PRINT_LEAD_MS));
     const samples = recording.read(from, Math.round(samplesIn(PRINT_MS)));
+    const fade = samplesIn(FADE_MS);
+    for (let left = 0; left < fade; left++) samples[samples.length - 1 - left] *= left / fade;
     const points = Math.round(samplesIn(SHAPE_MS) / toneStep(recording.sampleRate));
     return {
         ...voice,
