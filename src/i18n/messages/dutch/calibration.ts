@@ -37,9 +37,9 @@ export const calibration = {
             'Dat is veel vertraging voor een luidspreker. Is het Bluetooth? Kies dat dan voordat je opslaat.',
         stillOther:
             'Dat is veel vertraging voor een luidspreker. Zet het geluid op de ingebouwde luidspreker en tik op Opnieuw.',
-        partHabit: 'Je gewoonte',
+        partLead: 'Je gewoonte',
         partDelay: 'Afgetrokken vertraging',
-        habitUnknown: 'Nog niet gemeten',
+        leadUnknown: 'Nog niet gemeten',
         speakerTitle: 'Nu één keer via de luidspreker',
         speakerWhy:
             'De meeste mensen tikken iets vóór de click. De luidspreker laat zien hoeveel, zodat je spel op elke uitgang dezelfde score krijgt.',

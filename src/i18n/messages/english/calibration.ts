@@ -39,9 +39,9 @@ export const calibration = {
         stillOther:
             'That is a long delay for a speaker. Switch the sound to the built-in speaker, then press Retry.',
         // How far ahead of the click the player taps.
-        partHabit: 'Your habit',
+        partLead: 'Your habit',
         partDelay: 'Delay taken off',
-        habitUnknown: 'Not measured yet',
+        leadUnknown: 'Not measured yet',
         speakerTitle: 'Now once on the speaker',
         speakerWhy:
             'Most people tap a little ahead of the click. The speaker shows by how much, so that your playing gets the same score on every output.',

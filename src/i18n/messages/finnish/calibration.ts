@@ -37,9 +37,9 @@ export const calibration = {
             'Viive on kaiuttimelle pitkä. Onko käytössä Bluetooth? Jos on, valitse se ennen tallennusta.',
         stillOther:
             'Viive on kaiuttimelle pitkä. Vaihda ääni laitteen omaan kaiuttimeen ja paina Uudelleen.',
-        partHabit: 'Oma tapasi',
+        partLead: 'Oma tapasi',
         partDelay: 'Vähennetty viive',
-        habitUnknown: 'Ei vielä mitattu',
+        leadUnknown: 'Ei vielä mitattu',
         speakerTitle: 'Nyt kerran kaiuttimella',
         speakerWhy:
             'Useimmat napauttavat hieman ennen klikkiä. Kaiutin näyttää, kuinka paljon. Näin soittosi saa saman tuloksen joka lähdöllä.',

@@ -38,9 +38,9 @@ export const calibration = {
             'C’est beaucoup de latence pour un haut-parleur. Est-ce du Bluetooth ? Si oui, choisis-le avant d’enregistrer.',
         stillOther:
             'C’est beaucoup de latence pour un haut-parleur. Mets le son sur le haut-parleur intégré, puis appuie sur Rejouer.',
-        partHabit: 'Ton habitude',
+        partLead: 'Ton habitude',
         partDelay: 'Latence déduite',
-        habitUnknown: 'Pas encore mesurée',
+        leadUnknown: 'Pas encore mesurée',
         speakerTitle: 'Au tour du haut-parleur',
         speakerWhy:
             'La plupart des gens tapent un peu avant le clic. Le haut-parleur montre de combien, pour que ton jeu ait le même score sur chaque sortie.',

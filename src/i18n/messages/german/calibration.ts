@@ -37,9 +37,9 @@ export const calibration = {
             'Das ist viel Latenz für einen Lautsprecher. Ist es Bluetooth? Dann wähle das vor dem Speichern aus.',
         stillOther:
             'Das ist viel Latenz für einen Lautsprecher. Stell den Ton auf den eingebauten Lautsprecher um und tippe auf „Nochmal“.',
-        partHabit: 'Deine Angewohnheit',
+        partLead: 'Deine Angewohnheit',
         partDelay: 'Abgezogene Latenz',
-        habitUnknown: 'Noch nicht gemessen',
+        leadUnknown: 'Noch nicht gemessen',
         speakerTitle: 'Jetzt einmal mit Lautsprecher',
         speakerWhy:
             'Die meisten tippen etwas vor dem Klick. Der Lautsprecher zeigt, um wie viel. So wird dein Spiel über jeden Ausgang gleich gewertet.',

@@ -36,9 +36,9 @@ export const calibration = {
             'Latensi ini besar untuk speaker. Apakah ini Bluetooth? Jika ya, pilih itu sebelum menyimpan.',
         stillOther:
             'Latensi ini besar untuk speaker. Pindahkan suara ke speaker bawaan, lalu tekan Ulangi.',
-        partHabit: 'Kebiasaanmu',
+        partLead: 'Kebiasaanmu',
         partDelay: 'Koreksi latensi',
-        habitUnknown: 'Belum diukur',
+        leadUnknown: 'Belum diukur',
         speakerTitle: 'Sekali lagi di speaker',
         speakerWhy:
             'Kebanyakan orang tap sedikit mendahului klik. Speaker menunjukkan seberapa jauh, agar permainanmu mendapat skor yang sama di tiap output.',

@@ -38,9 +38,9 @@ export const calibration = {
             'È molta latenza per un altoparlante. È Bluetooth? Se sì, sceglilo prima di salvare.',
         stillOther:
             'È molta latenza per un altoparlante. Sposta l’audio sull’altoparlante integrato e premi Riprova.',
-        partHabit: 'Tua abitudine',
+        partLead: 'Tua abitudine',
         partDelay: 'Latenza sottratta',
-        habitUnknown: 'Da misurare',
+        leadUnknown: 'Da misurare',
         speakerTitle: 'Ora con l’altoparlante',
         speakerWhy:
             'Quasi tutti anticipano un po’ il click. L’altoparlante mostra di quanto, così ottieni lo stesso punteggio con ogni uscita.',

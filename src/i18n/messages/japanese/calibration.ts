@@ -36,9 +36,9 @@ export const calibration = {
             'スピーカーにしては大きな遅延です。Bluetoothなら、保存する前に選んでください。',
         stillOther:
             'スピーカーにしては大きな遅延です。出力を内蔵スピーカーに切り替えて、「リトライ」を押してください。',
-        partHabit: 'あなたのクセ',
+        partLead: 'あなたのクセ',
         partDelay: '差し引く遅延',
-        habitUnknown: '未計測',
+        leadUnknown: '未計測',
         speakerTitle: '次はスピーカーで1回',
         speakerWhy:
             '多くの人はクリックより少し早くタップします。その差をスピーカーで測ると、どの出力でも同じように採点できます。',

@@ -35,9 +35,9 @@ export const calibration = {
             '스피커치고는 지연이 길어요. 블루투스인가요? 그렇다면 저장하기 전에 선택하세요.',
         stillOther:
             '스피커치고는 지연이 길어요. 소리를 내장 스피커로 바꾼 뒤 ‘다시 하기’를 누르세요.',
-        partHabit: '내 습관',
+        partLead: '내 습관',
         partDelay: '차감할 지연',
-        habitUnknown: '아직 측정 안 함',
+        leadUnknown: '아직 측정 안 함',
         speakerTitle: '이제 스피커로 한 번',
         speakerWhy:
             '대부분의 사람은 클릭보다 조금 먼저 탭해요. 그 차이를 스피커로 재면 어느 출력에서나 같은 점수를 받을 수 있어요.',

@@ -39,9 +39,9 @@ export const calibration = {
             'To duże opóźnienie jak na głośnik. Czy to Bluetooth? Jeśli tak, wybierz go przed zapisaniem.',
         stillOther:
             'To duże opóźnienie jak na głośnik. Przełącz dźwięk na wbudowany głośnik i naciśnij „Ponów”.',
-        partHabit: 'Twój nawyk',
+        partLead: 'Twój nawyk',
         partDelay: 'Odjęte opóźnienie',
-        habitUnknown: 'Jeszcze nie zmierzono',
+        leadUnknown: 'Jeszcze nie zmierzono',
         speakerTitle: 'Teraz raz na głośniku',
         speakerWhy:
             'Większość osób stuka trochę przed klikiem. Głośnik pokaże, o ile, aby Twoja gra miała ten sam wynik na każdym wyjściu.',

@@ -38,9 +38,9 @@ export const calibration = {
             'É muito atraso para um alto-falante. É Bluetooth? Se for, escolha essa opção antes de salvar.',
         stillOther:
             'É muito atraso para um alto-falante. Passe o som para o alto-falante do aparelho e toque em Repetir.',
-        partHabit: 'Seu hábito',
+        partLead: 'Seu hábito',
         partDelay: 'Atraso descontado',
-        habitUnknown: 'Ainda não medido',
+        leadUnknown: 'Ainda não medido',
         speakerTitle: 'Agora, no alto-falante',
         speakerWhy:
             'A maioria das pessoas toca um pouco antes do clique. O alto-falante mostra quanto, para você ter a mesma pontuação em qualquer saída.',

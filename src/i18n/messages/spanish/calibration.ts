@@ -38,9 +38,9 @@ export const calibration = {
             'Es mucha latencia para un altavoz. ¿Es Bluetooth? Si es así, elígelo antes de guardar.',
         stillOther:
             'Es mucha latencia para un altavoz. Pasa el sonido al altavoz integrado y pulsa Repetir.',
-        partHabit: 'Tu hábito',
+        partLead: 'Tu hábito',
         partDelay: 'Latencia descontada',
-        habitUnknown: 'Aún sin medir',
+        leadUnknown: 'Aún sin medir',
         speakerTitle: 'Ahora, con el altavoz',
         speakerWhy:
             'Casi todos tocamos un poco antes del clic. El altavoz muestra cuánto, para que puntúes igual con cualquier salida.',

@@ -37,9 +37,9 @@ export const calibration = {
             'Bu gecikme bir hoparlör için uzun. Bluetooth mu kullanıyorsun? Öyleyse kaydetmeden önce onu seç.',
         stillOther:
             'Bu gecikme bir hoparlör için uzun. Sesi cihazın kendi hoparlörüne al ve Tekrar’a bas.',
-        partHabit: 'Alışkanlığın',
+        partLead: 'Alışkanlığın',
         partDelay: 'Düşülen gecikme',
-        habitUnknown: 'Henüz ölçülmedi',
+        leadUnknown: 'Henüz ölçülmedi',
         speakerTitle: 'Şimdi bir kez de hoparlörle',
         speakerWhy:
             'Çoğu kişi klikten biraz önce dokunur. Hoparlör bunun ne kadar olduğunu gösterir; böylece çalışın her çıkışta aynı puanı alır.',

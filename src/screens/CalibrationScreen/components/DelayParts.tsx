@@ -6,7 +6,7 @@ import type { LatencyProfile } from '@/core/calibration/latency';
 import { useI18n } from '@/hooks/useI18n';
 
 const leadNote = (leadMs: number | null) => {
-    if (leadMs === null) return 'calibration.habitUnknown';
+    if (leadMs === null) return 'calibration.leadUnknown';
     return leadMs > 0 ? 'common.early' : 'common.late';
 };
 
@@ -23,7 +23,7 @@ export const DelayParts = ({ profile }: { profile: LatencyProfile }): ReactEleme
                     testID="calibration-part-measured"
                 />
                 <Figure
-                    label={t('calibration.partHabit')}
+                    label={t('calibration.partLead')}
                     value={format.ms(leadMs === null ? null : Math.abs(leadMs))}
                     note={leadMs === 0 ? undefined : t(leadNote(leadMs))}
                     testID="calibration-part-habit"
