@@ -8,7 +8,12 @@ import {
     profileIdOf,
 } from '@/core/calibration/latency';
 import { hidesLead, leadOf } from '@/core/calibration/lead';
-import { measuredProfile, profilesToImport, tappedProfile } from '@/core/calibration/profiles';
+import {
+    measuredProfile,
+    profilesToImport,
+    speakerStepProfile,
+    tappedProfile,
+} from '@/core/calibration/profiles';
 import { INPUTS } from '@/core/input/inputs';
 import { clamp } from '@/core/utils/numbers';
 import { saveCalibration } from '@/state/calibrations';
@@ -43,6 +48,7 @@ const openDevice = async (values = new Map()) => {
         items,
         tap: saver(tappedProfile),
         measure: saver(measuredProfile),
+        speakerStep: saver((...taps) => speakerStepProfile(...taps, true)),
         remove: (kind) => store.getState().remove(`picked:${kind}`),
         take: async (text) => {
             for (const profile of profilesToImport((await readBackup(text)).calibrations, items()))
@@ -95,6 +101,15 @@ it('adds no lead to a measured delay, and reads the lead against a measured spea
     expect(device.items().some(({ routeId }) => hidesLead(device.items(), routeId, 'touch'))).toBe(
         false,
     );
+});
+
+it('takes a microphone player’s drag, timed against the heard click, for no delay', async () => {
+    const device = await openDevice();
+    await device.tap('bluetooth', 280, 'microphone');
+    await device.speakerStep('speaker', 40, 'microphone');
+    expect(['speaker', 'bluetooth'].map((kind) => device.delay(kind, 'microphone'))).toEqual([
+        0, 240,
+    ]);
 });
 
 describe('what release 1.1.0 stored', () => {
