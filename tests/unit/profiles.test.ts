@@ -31,6 +31,7 @@ const backupOf = (calibrations) =>
         choices: choicesOf(DEFAULT_PREFERENCES),
         calibrations,
         routines: [],
+        rhythms: [],
         entries: [],
     });
 
