@@ -14,7 +14,9 @@ const AFTER_STROKE = [
 const POSSIBLE = { riseDb: 0, sharpnessDb: 11, overTalkDb: -2 };
 const CERTAIN = { riseDb: 5, sharpnessDb: 22, overTalkDb: 8 };
 /** The sharper an attack, the further under the player's usual stroke it may lie: by its sharpness less a margin. */
-const SHARPNESS_MARGIN_DB = 4;
+const SHARPNESS_MARGIN_DB = { quiet: 1.5, amidTalk: 6 };
+/** Talk makes several attacks a second that are no strokes. */
+const TALK = { refusals: 3, withinMs: 2000 };
 const MOST_UNDER_DB = 22;
 const REMEMBERED_STROKES = 6;
 /** After a pause the usual stroke fades, so that a player can turn to something quieter. */
@@ -33,6 +35,7 @@ export type Sensitivity = (attack: TimedAttack) => boolean;
 
 export const createSensitivity = (): Sensitivity => {
     const certainDb: number[] = [];
+    const refusedMs: number[] = [];
     let last = { streamMs: -Infinity, loudnessDb: -Infinity };
 
     const isLikeThePlayer = (attack: TimedAttack, isCertain: boolean): boolean => {
@@ -40,7 +43,10 @@ export const createSensitivity = (): Sensitivity => {
         if (certainDb.length === 0 || !reaches(attack, POSSIBLE)) return false;
         // The second loudest, so that neither soft notes nor one bang set it.
         const [loudestDb, usualDb = loudestDb] = [...certainDb].sort((a, b) => b - a);
-        const underDb = Math.min(MOST_UNDER_DB, sharpnessOf(attack) - SHARPNESS_MARGIN_DB);
+        const isAmidTalk =
+            refusedMs.length === TALK.refusals && attack.streamMs - refusedMs[0] < TALK.withinMs;
+        const marginDb = SHARPNESS_MARGIN_DB[isAmidTalk ? 'amidTalk' : 'quiet'];
+        const underDb = Math.min(MOST_UNDER_DB, sharpnessOf(attack) - marginDb);
         const pauseMs = isCertain ? Math.max(0, attack.streamMs - last.streamMs - PAUSE_MS) : 0;
         return loudnessOf(attack) >= usualDb - underDb - pauseMs * FADE_DB_PER_MS;
     };
@@ -51,7 +57,10 @@ export const createSensitivity = (): Sensitivity => {
         const after = AFTER_STROKE.find(({ withinMs }) => streamMs - last.streamMs < withinMs);
         if (after && loudnessDb < last.loudnessDb + after.leastDb) return false;
         const isCertain = reaches(attack, CERTAIN);
-        if (!isLikeThePlayer(attack, isCertain)) return false;
+        if (!isLikeThePlayer(attack, isCertain)) {
+            if (refusedMs.push(streamMs) > TALK.refusals) refusedMs.shift();
+            return false;
+        }
 
         // A stroke that only the pause let in is the start of a new way of playing.
         if (
