@@ -52,7 +52,8 @@ const openDevice = async (values = new Map()) => {
         speakerStep: saver((...taps) => speakerStepProfile(...taps, true)),
         remove: (kind) => store.getState().remove(`picked:${kind}`),
         take: async (text) => {
-            for (const profile of profilesToImport((await readBackup(text)).calibrations, items()))
+            const { calibrations } = (await readBackup(text)).data;
+            for (const profile of profilesToImport(calibrations, items()))
                 await store.getState().update(profileIdOf(profile), () => profile);
         },
         delay: (kind, input = 'touch') => calibrationOf(items(), `picked:${kind}`, input),
