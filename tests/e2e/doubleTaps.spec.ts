@@ -99,10 +99,7 @@ for (const [name, input] of Object.entries(INPUTS)) {
             await expect(id('tempo-value')).toHaveText('100');
         });
 
-        test('a double tap on Results’ Home or on Calibration’s Save starts no run', async ({
-            page,
-            app,
-        }) => {
+        test('a double tap on Results’ Home starts no run', async ({ page, app }) => {
             // Pro has no banner, so Start lies under the footer's buttons.
             await app.press('open-paywall', 'buy-lifetime');
             const { x, y } = await app.id('start-run').boundingBox();
@@ -111,8 +108,10 @@ for (const [name, input] of Object.entries(INPUTS)) {
                 'start-run',
             );
             await expect(app.id('tap-pad')).toBeHidden();
+        });
 
-            await app.press('current-output');
+        test('a double tap on Calibration’s Save starts no run', async ({ page, app }) => {
+            await app.press('open-paywall', 'buy-lifetime', 'current-output');
             await app.play('calibration-start', [30, 12, 41], 0);
             expect(await doubleTap(page, app.id('calibration-save'))).toBe('start-run');
             await expect(app.id('tap-pad')).toBeHidden();
