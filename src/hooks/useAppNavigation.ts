@@ -18,7 +18,8 @@ export type StackParams = {
         | { setup: RunSetup; shadowCode?: string | null }
         | { routineId: string }
         | { practice: RunSetup[] };
-    Learn: undefined;
+    /** Without a setup of its own, it loops Home's. */
+    Learn: { setup: RunSetup } | undefined;
     Results: FinishedRun;
     RunDetail: { run: Run; canDelete: boolean };
     /** Whether steadily late taps led here. */

@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { clamp } from '@/core/utils/numbers';
-import { BPM_LIMITS, type RunSetup } from '@/core/schedule/setup';
+import { atTempo, type RunSetup } from '@/core/schedule/setup';
 import { createQueue } from '@/storage/keyValue';
 import { SINGLETON_ID } from '@/storage/collections';
 import {
@@ -66,7 +65,7 @@ export const createPreferenceStore = (
             changeSetup: (setup) => change({ setup }),
             nudgeTempo: (byBpm) =>
                 change({
-                    setup: { bpm: clamp(get().setup.bpm + byBpm, BPM_LIMITS.min, BPM_LIMITS.max) },
+                    setup: { bpm: atTempo(get().setup, get().setup.bpm + byBpm).bpm },
                 }),
             saveAgain: () => void inTurn(save),
         };

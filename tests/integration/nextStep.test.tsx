@@ -1,4 +1,6 @@
-import { isShown, mainButton, openApp, press, text } from '../helpers/app';
+import { writeShareCode } from '@/core/runs/shareCode';
+
+import { isShown, mainButton, openApp, press, text, type } from '../helpers/app';
 
 const skipping = (beat) => (beat % 3 === 1 ? null : 0);
 
@@ -60,4 +62,25 @@ it('names the click option in a first record, since a plain one may exist', asyn
     await press('result-detail', 'result-harder');
     await app.tapAlong(0);
     expect(text('result-record')).toBe('No earlier record at this tempo with “Click on 2 and 4”');
+});
+
+it('loops a teacher’s rhythm in Learn without Pro, and leaves Home’s choices alone', async () => {
+    const app = await openApp();
+    await press('open-challenge');
+    const setup = { patternId: '4/4:X,xx,x,x', bpm: 120, bars: 4 };
+    type(
+        'challenge-input',
+        writeShareCode({ ...setup, offsets: Array(20).fill(0), strayCount: 0 }),
+    );
+    await press('challenge-load', 'challenge-play');
+    await app.tapAlong(-40);
+    await press('result-next', 'tempo-up');
+    expect([app.clock().isPlaying, text('learn-tempo')]).toEqual([true, '♩ = 121']);
+    await press('learn-start');
+    await app.tapAlong(0);
+    await press('result-home');
+    expect([text('tempo-value'), text('pattern-picker')]).toEqual([
+        '200',
+        expect.stringContaining('Classic'),
+    ]);
 });

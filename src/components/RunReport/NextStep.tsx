@@ -5,7 +5,6 @@ import type { RunSetup } from '@/core/schedule/setup';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useI18n, type I18n } from '@/hooks/useI18n';
 import { useLocks } from '@/hooks/useLocks';
-import { usePreferences } from '@/hooks/useStores';
 
 import { PillButton } from '../ui/PillButton';
 import { Typography } from '../ui/Typography';
@@ -45,13 +44,7 @@ export const NextButton = ({
     const i18n = useI18n();
     const navigation = useAppNavigation();
     const { unlessLocked } = useLocks();
-    const changeSetup = usePreferences((state) => state.changeSetup);
-    const { patternId, bpm, clickOn, silentBars } = step.setup;
-    // Learn loops Home's choice.
-    const learn = (): void => {
-        changeSetup({ patternId, bpm, clickOn, silentBars });
-        navigation.replace('Learn');
-    };
+    const learn = (): void => navigation.replace('Learn', { setup: step.setup });
     return (
         <PillButton
             look="primary"

@@ -5,10 +5,17 @@ import { usePreferences } from '@/hooks/useStores';
 
 import { RepeatButton } from './RepeatButton';
 
-/** Slower and Faster for the chosen tempo, on either side of `children`. */
-export const TempoStepper = ({ children }: { children: ReactNode }): ReactElement => {
+interface TempoStepperProps {
+    /** In place of changing Home's tempo. */
+    onNudge?: (byBpm: number) => void;
+    children: ReactNode;
+}
+
+/** Slower and Faster, on either side of `children`. */
+export const TempoStepper = ({ onNudge, children }: TempoStepperProps): ReactElement => {
     const { t } = useI18n();
-    const nudge = usePreferences((state) => state.nudgeTempo);
+    const nudgeHome = usePreferences((state) => state.nudgeTempo);
+    const nudge = onNudge ?? nudgeHome;
     return (
         <>
             <RepeatButton

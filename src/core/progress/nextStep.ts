@@ -5,9 +5,8 @@ import type { Finding } from '../analysis/findings';
 import { runAccuracy, type Run } from '../runs/run';
 import { easierOptions, harderOptions } from '../schedule/clickLadder';
 import { asSounded, clickOptions, SILENT_BAR_CHOICES } from '../schedule/clickOptions';
-import { BPM_LIMITS, hasOptions, setupOf, type RunSetup } from '../schedule/setup';
+import { atTempo, hasOptions, setupOf, type RunSetup } from '../schedule/setup';
 import { gradeOf, isClean } from '../scoring/ratings';
-import { clamp } from '../utils/numbers';
 
 export type Way = 'slower' | 'faster' | 'sparser' | 'silent' | 'easier' | 'again' | 'learn';
 
@@ -18,11 +17,6 @@ export interface NextStep {
 }
 
 export const TEMPO_STEP_BPM = 5;
-
-export const atTempo = (setup: RunSetup, bpm: number): RunSetup => ({
-    ...setup,
-    bpm: clamp(bpm, BPM_LIMITS.min, BPM_LIMITS.max),
-});
 
 const CHANGES: Record<Way, (setup: RunSetup) => RunSetup> = {
     slower: (setup) => atTempo(setup, setup.bpm - 2 * TEMPO_STEP_BPM),

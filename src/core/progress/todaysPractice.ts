@@ -2,12 +2,12 @@ import { isLocked } from '../pro/access';
 import { PRACTICE_ID } from '../routines/routines';
 import type { Run } from '../runs/run';
 import { PHRASE_BARS } from '../schedule/clickOptions';
-import { BAR_LIMITS, hasOptions, setupDurationMs, type RunSetup } from '../schedule/setup';
+import { atTempo, BAR_LIMITS, hasOptions, setupDurationMs, type RunSetup } from '../schedule/setup';
 import { bestOf, groupsOf } from '../utils/groups';
 import { clamp } from '../utils/numbers';
 import { likeRunsOf, poolHabits, type PooledHabit } from './lastingHabits';
 import { likenessOf } from './likeness';
-import { atTempo, firstStepOf, stepUpFrom } from './nextStep';
+import { firstStepOf, stepUpFrom } from './nextStep';
 import { readQuickly } from './quickReading';
 import { recordsByPattern, type BestRecords } from './records';
 

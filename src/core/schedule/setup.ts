@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { clamp } from '../utils/numbers';
 import { wholeSchema, type Schema } from '../utils/parsing';
 import { patternOf, readPatternId } from '../patterns/patterns';
 import { notesBeforeBar, quartersPerBar } from '../patterns/rhythm';
@@ -52,6 +53,11 @@ export const setupOf = (source: RunSetup): RunSetup => {
             .map((field) => [field, source[field]]),
     ) as RunSetup;
 };
+
+export const atTempo = (setup: RunSetup, bpm: number): RunSetup => ({
+    ...setup,
+    bpm: clamp(bpm, BPM_LIMITS.min, BPM_LIMITS.max),
+});
 
 export const optionsOf = (source: RunSetup): SetupOptions => {
     const { patternId, bpm, bars, ...options } = setupOf(source);

@@ -10,29 +10,28 @@ import { noteRates } from '@/components/tempo/noteRates';
 import { TempoStepper } from '@/components/tempo/TempoStepper';
 import { PillButton } from '@/components/ui/PillButton';
 import { Hint, Typography } from '@/components/ui/Typography';
-import { asChoice } from '@/core/pro/access';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useI18n } from '@/hooks/useI18n';
 import { useIsDrawable } from '@/hooks/useIsDrawable';
 import { useKey } from '@/hooks/useKey';
 import { useLocks } from '@/hooks/useLocks';
-import { usePreferences } from '@/hooks/useStores';
 
 import { LoopBar } from './components/LoopBar';
 import { LoopFigures } from './components/LoopFigures';
 import { LoopNote } from './components/LoopNote';
 import { useLearnStyles } from './styles';
 import { useLearnSession } from './useLearnSession';
+import { useLoopedSetup } from './useLoopedSetup';
 
-/** Home's setup on a loop, to hear and to tap along with. Nothing here is scored or saved. */
-export const Learn = ({ navigation }: ScreenProps<'Learn'>): ReactElement | null => {
+/** A setup on a loop, to hear and to tap along with. Nothing here is scored or saved. */
+export const Learn = ({ navigation, route }: ScreenProps<'Learn'>): ReactElement | null => {
     const st = useLearnStyles();
     const { t, format } = useI18n();
     const { isLocked, unlessLocked } = useLocks();
     const isDrawable = useIsDrawable();
-    const setup = usePreferences((state) => state.setup);
+    const { setup, lock, nudgeTempo } = useLoopedSetup(route.params?.setup);
     // A browser's Forward button can reopen this screen after Pro has lapsed.
-    const { loop, cause, start, pause } = useLearnSession(setup, !isLocked(asChoice(setup)));
+    const { loop, cause, start, pause } = useLearnSession(setup, !isLocked(lock));
     useKey('Escape', pause);
 
     const title = format.pattern(setup.patternId);
@@ -42,7 +41,7 @@ export const Learn = ({ navigation }: ScreenProps<'Learn'>): ReactElement | null
             label={t('common.start')}
             testID="learn-start"
             onPress={() =>
-                unlessLocked(asChoice(setup), () => {
+                unlessLocked(lock, () => {
                     pause();
                     navigation.replace('Play', { setup });
                 })
@@ -66,7 +65,7 @@ export const Learn = ({ navigation }: ScreenProps<'Learn'>): ReactElement | null
                         : { heading, testID: 'learn-stopped', continueTestID: 'learn-continue' }
                 }
                 leave={startButton()}
-                onResume={() => unlessLocked(asChoice(setup), () => start(setup))}
+                onResume={() => unlessLocked(lock, () => start(setup))}
             />
         );
     }
@@ -81,7 +80,7 @@ export const Learn = ({ navigation }: ScreenProps<'Learn'>): ReactElement | null
                     <>
                         <LoopNote key={loop.id} loop={loop} onCalibrate={calibrate} />
                         <View style={st.controls}>
-                            <TempoStepper>
+                            <TempoStepper onNudge={nudgeTempo}>
                                 <Untouchable accessible style={st.tempo}>
                                     <Typography size="strong" testID="learn-tempo">
                                         {quarters}

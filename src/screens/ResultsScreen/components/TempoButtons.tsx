@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useReportStyles } from '@/components/RunReport/styles';
 import { Wrap } from '@/components/ui/containers';
 import { PillButton } from '@/components/ui/PillButton';
-import { atTempo, TEMPO_STEP_BPM } from '@/core/progress/nextStep';
+import { TEMPO_STEP_BPM } from '@/core/progress/nextStep';
+import { atTempo } from '@/core/schedule/setup';
 import type { Run } from '@/core/runs/run';
 import { useI18n } from '@/hooks/useI18n';
 
