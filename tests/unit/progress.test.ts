@@ -172,6 +172,29 @@ describe('today’s practice', () => {
         ]);
     });
 
+    it('keeps a slow player’s tempo, however many checks they play', () => {
+        let runs = daily(4, () => ({ bpm: 60, offsetMs: -40 }));
+        for (let day = 0; day < 12; day++) {
+            const played = planFor(runs).steps.map((step, at) =>
+                storedRun(at, {
+                    ...step,
+                    day: LAST_DAY,
+                    offsetMs: step === CHECK_RUN ? -70 : -40,
+                    routineId: 'today',
+                }),
+            );
+            runs = [...played.reverse(), ...runs];
+            expect(planFor(runs).steps[2].bpm).toBe(60);
+        }
+    });
+
+    it('leaves out one’s own rhythm once Pro has lapsed', () => {
+        const runs = daily(5, () => ({ patternId: '4/4:X,xx,x,x' }));
+        const hasIt = (hasPro) =>
+            planFor(runs, hasPro).steps.some(({ patternId }) => patternId === runs[0].patternId);
+        expect([true, false].map(hasIt)).toEqual([true, false]);
+    });
+
     it('does not sink in tempo when its own slower steps are all that is played', () => {
         let runs = daily(4, () => ({ patternId: 'waltz', bpm: 120, offsetMs: -40 }));
         for (let day = 0; day < 8; day++) {

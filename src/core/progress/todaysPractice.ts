@@ -1,8 +1,17 @@
-import { isLocked } from '../pro/access';
+import isEqual from 'fast-deep-equal';
+
+import { asChoice, isLocked } from '../pro/access';
 import { PRACTICE_ID } from '../routines/routines';
 import type { Run } from '../runs/run';
 import { PHRASE_BARS } from '../schedule/clickOptions';
-import { atTempo, BAR_LIMITS, hasOptions, setupDurationMs, type RunSetup } from '../schedule/setup';
+import {
+    atTempo,
+    BAR_LIMITS,
+    hasOptions,
+    setupDurationMs,
+    setupOf,
+    type RunSetup,
+} from '../schedule/setup';
 import { bestOf, groupsOf } from '../utils/groups';
 import { clamp } from '../utils/numbers';
 import { likeRunsOf, poolHabits, type PooledHabit } from './lastingHabits';
@@ -39,10 +48,14 @@ const plain = (patternId: RunSetup['patternId'], bpm: number): RunSetup => ({
 
 const GENTLE_STEPS = [plain('classic', 80), plain('waltz', 90), plain('eighths', 60)];
 
-/** The tempo that the player chose last. The plans' own slower steps would otherwise pull it down day by day. */
+/**
+ * The tempo that the player chose last, or else the fastest that a plan has worked at since. Its slower
+ * steps would pull the tempo down day by day, and the check would lift a slow player's.
+ */
 const usualSetupOf = (runs: readonly Run[]): RunSetup => {
     const chosen = runs.find(({ routineId }) => routineId !== PRACTICE_ID);
-    return plain(runs[0].patternId, chosen?.bpm ?? Math.max(...runs.map(({ bpm }) => bpm)));
+    const worked = runs.filter((run) => !isEqual(setupOf(run), CHECK_RUN));
+    return plain(runs[0].patternId, (chosen ?? bestOf(worked, ({ bpm }) => bpm) ?? CHECK_RUN).bpm);
 };
 
 const workOn = (habit: PooledHabit | undefined, usual: RunSetup): RunSetup[] => {
@@ -56,7 +69,7 @@ const workOn = (habit: PooledHabit | undefined, usual: RunSetup): RunSetup[] => 
 
 /** Just past the best A, in the day's pattern if that has one. With no A yet, the nearest to one. */
 const stretchOf = (bests: BestRecords, hasPro: boolean, { patternId }: RunSetup): RunSetup => {
-    const open = recordsByPattern(bests).filter((records) => !isLocked(records, hasPro));
+    const open = recordsByPattern(bests).filter((records) => !isLocked(asChoice(records), hasPro));
     const clean = open.flatMap((one) => (one.cleanBpm ? plain(one.patternId, one.cleanBpm) : []));
     const bestA =
         clean.find((one) => one.patternId === patternId) ?? bestOf(clean, ({ bpm }) => bpm);
@@ -71,18 +84,16 @@ export const planPractice = (
     bests: BestRecords,
     hasPro: boolean,
 ): PracticePlan => {
-    const open = runs.slice(0, PLANNED_FROM_RUNS).filter((run) => !isLocked(run, hasPro));
+    const open = runs.slice(0, PLANNED_FROM_RUNS).filter((run) => !isLocked(asChoice(run), hasPro));
     const played = groupsOf(open, likenessOf)
         .sort((a, b) => b.length - a.length)
         .slice(0, POOLED_PATTERNS)
-        .map(([latest, ...earlier]) =>
-            likeRunsOf(latest, earlier).flatMap((run) => readQuickly(run) ?? []),
-        )
-        .filter(({ length }) => length >= FEWEST_RUNS)
-        .map((readings) => ({
-            usual: usualSetupOf(readings.map(({ run }) => run)),
-            habits: poolHabits(readings).lasting,
-        }));
+        .map((group) => ({
+            usual: usualSetupOf(group),
+            readings: likeRunsOf(group[0], group.slice(1)).flatMap((run) => readQuickly(run) ?? []),
+        }))
+        .filter(({ readings }) => readings.length >= FEWEST_RUNS)
+        .map(({ usual, readings }) => ({ usual, habits: poolHabits(readings).lasting }));
     const planOf = (work: RunSetup[], why: PracticePlan['why']): PracticePlan => ({
         steps: [CHECK_RUN, ...[...work, stretchOf(bests, hasPro, work[0])].map(filled)],
         why,
