@@ -21,7 +21,7 @@ it.each([
         0,
         /add a silent bar/,
         '1 silent bar in 4',
-        '200 BPM · 4 bars · Click once a bar · 1 silent bar in 4',
+        '200 BPM · 4 bars · 1 silent bar in 4',
     ],
     [
         'an F on 2 and 4',

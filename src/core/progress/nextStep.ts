@@ -5,7 +5,7 @@ import type { Finding } from '../analysis/findings';
 import { runAccuracy, type Run } from '../runs/run';
 import { easierOptions, harderOptions } from '../schedule/clickLadder';
 import { asSounded, clickOptions, SILENT_BAR_CHOICES } from '../schedule/clickOptions';
-import { atTempo, hasOptions, setupOf, type RunSetup } from '../schedule/setup';
+import { atTempo, BPM_LIMITS, hasOptions, setupOf, type RunSetup } from '../schedule/setup';
 import { gradeOf, isClean } from '../scoring/ratings';
 
 export type Way = 'slower' | 'faster' | 'sparser' | 'silent' | 'easier' | 'again' | 'learn';
@@ -66,11 +66,11 @@ export const remediesFor = ({ kind }: Pick<Finding, 'kind'>, turn: number): Way[
 
 /** On from an A: further up the click ladder for a player who is on it, and otherwise faster. */
 export const stepUpFrom = (setup: RunSetup): NextStep => {
-    if (!hasOptions(setup)) return firstStepOf(setup, ['faster', 'sparser', 'silent']);
-    return firstStepOf(
-        setup,
-        setup.silentBars ? ['silent', 'sparser', 'faster'] : ['sparser', 'silent', 'faster'],
-    );
+    const canGoFaster = !hasOptions(setup) && setup.bpm < BPM_LIMITS.max;
+    const harder = canGoFaster ? null : harderOptions(setup);
+    if (!harder) return firstStepOf(setup, ['faster']);
+    const way = harder.silentBars === setup.silentBars ? 'sparser' : 'silent';
+    return { way, setup: asSounded({ ...setup, ...harder }) };
 };
 
 /** `turn` is above 0 once the first tip for the finding has not helped. */
