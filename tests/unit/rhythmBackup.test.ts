@@ -32,6 +32,12 @@ it.each([
         [`A ${NEW}`],
     ],
     [
+        'an edit of one renamed here',
+        [rhythm(OLD, 'Mine', 2)],
+        [rhythm(OLD, 'A', 3, 'replaced'), rhythm(NEW, 'A', 3)],
+        [`A ${NEW}`, `Mine ${OLD}`],
+    ],
+    [
         'an edit that was deleted',
         [rhythm(OLD, 'A', 1)],
         [rhythm(OLD, 'A', 2, 'replaced'), rhythm(NEW, 'A', 3, 'deleted')],

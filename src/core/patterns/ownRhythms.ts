@@ -31,7 +31,9 @@ export const rhythmsToImport = (
         if (!own) return true;
         if (own.state === 'deleted') return rhythm.state === 'listed';
         const isNameListed = listedRhythms(theirs).some(({ name }) => name === rhythm.name);
-        return rhythm.state !== 'deleted' && isNameListed && rhythm.updatedAt > own.updatedAt;
+        const staysListed =
+            rhythm.state === 'listed' || (rhythm.state === 'replaced' && rhythm.name === own.name);
+        return staysListed && isNameListed && rhythm.updatedAt > own.updatedAt;
     });
 
 export interface Crowding {
