@@ -29,7 +29,7 @@ export const Stats = ({ navigation }: ScreenProps<'Stats'>): ReactElement => {
     const { practice, bests } = useProgress((state) => state.summary);
     const didReadFail = useHealth((state) => state.didReadFail);
     const isVeiled = useLocks().isLocked('fullStats');
-    const { runs, loadMore } = useHistory(!isVeiled);
+    const { recentRuns, runs, loadMore } = useHistory(!isVeiled);
     const records = useMemo(() => recordsByPattern(bests), [bests]);
 
     if (Object.keys(practice).length === 0) {
@@ -59,10 +59,10 @@ export const Stats = ({ navigation }: ScreenProps<'Stats'>): ReactElement => {
                 header={
                     <Column style={st.listPart}>
                         <PracticeFigures idPrefix="stats-" />
-                        {runs && <ProgressPanel runs={runs} />}
+                        {recentRuns && <ProgressPanel runs={recentRuns} />}
                         <RecordsPanel records={records} />
                         {isVeiled && <VeiledStats />}
-                        {runs && <FullStats records={records} runs={runs} />}
+                        {recentRuns && <FullStats records={records} runs={recentRuns} />}
                         {!isVeiled && !runs && !didReadFail && <Spinner />}
                     </Column>
                 }
