@@ -118,6 +118,13 @@ export const startMeasuring = (
         if (isInCallMode()) finish({ outcome: 'callMode' });
     };
     stops.push(take.stop, microphone.start({ onReady: refuseCallMode, onTap: noteIn(sounds) }));
-    if (hasKnocks) stops.push(source.start({ onTap: noteIn(taps), onFault: abandon }));
+    const requireInstrument = (): void => {
+        if (source.input === 'midi' && source.status.getState().devices.length === 0)
+            abandon('midiMissing');
+    };
+    if (hasKnocks)
+        stops.push(
+            source.start({ onReady: requireInstrument, onTap: noteIn(taps), onFault: abandon }),
+        );
     return stop;
 };

@@ -74,7 +74,7 @@ it('scores messages that come 35 ms late at their stamps, a flam as one, and no 
 });
 
 it('names each failure, saves nothing, and offers Touch', async () => {
-    const midi = createFakeMidi();
+    const midi = createFakeMidi('Midi Through Port-0');
     midi.isAllowed = false;
     const app = await openWith(midi);
     await press('start-run');
@@ -101,4 +101,19 @@ it('names each failure, saves nothing, and offers Touch', async () => {
     expect([text('result-accuracy'), text('result-input')]).toEqual(['100%', 'Touch']);
     await press('result-home');
     expect(text('run-count-value')).toBe('1');
+});
+
+it('stops a routine whose instrument is unplugged in a break', async () => {
+    const midi = createFakeMidi(KIT, 'Pedal');
+    const app = await openWith(midi);
+    await press('start-practice');
+    await app.reach(app.beatsMs()[0]);
+    act(() => midi.send(KIT, SNARE));
+    await app.reach(app.clock().options.endMs + 1);
+    act(() => midi.unplug(KIT));
+    await wait(3100);
+    expect([text('run-abandoned'), app.clocks.length]).toEqual([
+        expect.stringMatching(/unplugged/),
+        1,
+    ]);
 });

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useOutput } from '@/hooks/useOutput';
 import { useI18n } from '@/hooks/useI18n';
-import { isInputFault } from '@/services/input/inputFaults';
+import { usePreference } from '@/hooks/useStores';
+import { inputOfFault } from '@/services/input/inputFaults';
 import type { StopCause } from '@/services/playback';
 
 import { TouchOffer } from '../input/TouchOffer';
@@ -21,6 +22,8 @@ interface StoppedProps {
 export const Stopped = ({ cause, onRetry }: StoppedProps): ReactElement => {
     const { t } = useI18n();
     const { name, isCalibrated } = useOutput();
+    // Measuring opens the microphone too, and its faults are no reason to give up MIDI.
+    const [input] = usePreference('input');
     const didRouteChange = cause === 'routeChanged';
     return (
         <>
@@ -35,7 +38,7 @@ export const Stopped = ({ cause, onRetry }: StoppedProps): ReactElement => {
                     </Typography>
                 )}
             </Message>
-            {isInputFault(cause) && (
+            {inputOfFault(cause) === input && (
                 <Wrap>
                     <TouchOffer onChosen={onRetry} />
                 </Wrap>

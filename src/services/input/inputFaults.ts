@@ -1,3 +1,5 @@
+import type { Input } from '@/core/input/inputs';
+
 const INPUT_FAULTS = [
     'insecure',
     'notLoaded',
@@ -20,3 +22,8 @@ export type InputFault = (typeof INPUT_FAULTS)[number];
 
 export const isInputFault = (cause: string): cause is InputFault =>
     INPUT_FAULTS.some((fault) => fault === cause);
+
+export const inputOfFault = (cause: string): Input | null => {
+    if (!isInputFault(cause)) return null;
+    return cause.startsWith('midi') ? 'midi' : 'microphone';
+};

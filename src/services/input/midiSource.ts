@@ -10,7 +10,7 @@ const NOTE_ON = 0x90;
 const isNoteOn = ([status, , velocity]: Uint8Array): boolean =>
     (status & KIND_BITS) === NOTE_ON && velocity > 0;
 
-/** Linux lists this loop-back whether or not anything is plugged in. It is heard, but not named. */
+/** Linux lists this loop-back whether or not anything is plugged in. It is heard, but is no device. */
 const LOOP_BACK = /^Midi Through/;
 
 /** Takes a tap from every note of every device, at the message's own time stamp. */
@@ -53,8 +53,11 @@ export const createMidiSource = (requestAccess: () => Promise<MIDIAccess>): TapS
         requestAccess().then(follow, () => onFault('midiDenied'));
     };
 
-    const isPlayedDeviceGone = (): boolean =>
-        [...playedIds].some((playedId) => !ports.some(({ id }) => id === playedId));
+    const faultNow = (): 'midiLost' | 'midiMissing' | null => {
+        if ([...playedIds].some((playedId) => !ports.some(({ id }) => id === playedId)))
+            return 'midiLost';
+        return status.getState().devices.length === 0 ? 'midiMissing' : null;
+    };
 
     return {
         input: 'midi',
@@ -63,14 +66,14 @@ export const createMidiSource = (requestAccess: () => Promise<MIDIAccess>): TapS
         // Trying the input can wait for a device to be plugged in, but a run cannot.
         accompany: (cue) => {
             const { onAbandon } = cue.request;
-            if (ports.length === 0) {
-                const timer = setTimeout(() => onAbandon('midiMissing'));
+            const fault = faultNow();
+            if (fault) {
+                const timer = setTimeout(() => onAbandon(fault));
                 return () => clearTimeout(timer);
             }
             const silence = playAsItIs(cue);
             const stopWatching = status.subscribe(({ phase }) => {
-                if (phase === 'open' && (ports.length === 0 || isPlayedDeviceGone()))
-                    onAbandon('midiLost');
+                if (phase === 'open' && faultNow()) onAbandon('midiLost');
             });
             return () => {
                 stopWatching();
