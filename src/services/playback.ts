@@ -13,7 +13,7 @@ import type { Clock, ClockFault } from './clock/clock';
 import type { InputFault } from './input/inputFaults';
 import type { RouteSource } from './route/routeSource';
 
-type OutsideCause = 'background' | 'routeChanged';
+export type OutsideCause = 'background' | 'routeChanged';
 export type StopCause = ClockFault | InputFault | OutsideCause | 'paused';
 
 /** What to play. Its times are in ms from the first downbeat, so a count-in's are negative. */
@@ -73,7 +73,7 @@ export const playbackLengthMs = (programme: Programme): number =>
     firstBeatInTrackMs(programme) + programme.endMs;
 
 /** Watches for another output, and for the app leaving the foreground. */
-const watchSurroundings = (
+export const watchSurroundings = (
     routes: RouteSource,
     onChange: (cause: OutsideCause) => void,
 ): { change: () => OutsideCause | null; stop: () => void } => {

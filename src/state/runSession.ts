@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { BREAK_SECONDS } from '@/core/routines/routines';
 import type { Run } from '@/core/runs/run';
 import type { RunSetup } from '@/core/schedule/setup';
-import type { StopCause } from '@/services/playback';
+import { watchSurroundings, type StopCause } from '@/services/playback';
 
 import type { AppStores } from './appStores';
 import { startAttempt, type Attempt } from './attempt';
@@ -46,12 +46,30 @@ export const createRunSession = (
         let last: FinishedRun | undefined;
         /** While a step is being saved, what the player has asked to follow it. */
         let afterSave: AfterSave | null = null;
-        let breakTimer: ReturnType<typeof setTimeout> | undefined;
+        let endBreak = (): void => undefined;
 
-        const countDown = (secondsLeft: number, runs: Run[]): void => {
-            if (secondsLeft === 0) return get().start();
+        const stop = (cause: StopCause): void => {
+            endBreak();
+            set({ stage: { name: 'stopped', cause } });
+        };
+
+        const takeBreak = (runs: Run[]): void => {
+            let secondsLeft = BREAK_SECONDS;
+            const timer = setInterval(() => {
+                if (--secondsLeft === 0) get().start();
+                else set({ stage: { name: 'break', secondsLeft } });
+            }, 1000);
+            // The next step would else play with the last output's calibration and sound check, or unseen.
+            const surroundings = watchSurroundings(stores.services.routes, (cause) => {
+                stores.output.getState().refresh();
+                stop(cause);
+            });
+            endBreak = () => {
+                endBreak = () => undefined;
+                clearInterval(timer);
+                surroundings.stop();
+            };
             set({ runs, stage: { name: 'break', secondsLeft } });
-            breakTimer = setTimeout(() => countDown(secondsLeft - 1, runs), 1000);
         };
 
         const save = async (run: Run): Promise<void> => {
@@ -66,10 +84,8 @@ export const createRunSession = (
             if (runs.length === steps.length || name === 'finished')
                 set({ runs, stage: { name: 'finished', last } });
             else if (name === 'resting') set({ runs, stage: { name } });
-            else countDown(BREAK_SECONDS, runs);
+            else takeBreak(runs);
         };
-
-        const stop = (cause: StopCause): void => set({ stage: { name: 'stopped', cause } });
 
         return {
             stage: { name: 'ready' },
@@ -77,7 +93,7 @@ export const createRunSession = (
             start: () => {
                 const { stage, runs } = get();
                 if (stage.name === 'playing' || stage.name === 'finished') return;
-                clearTimeout(breakTimer);
+                endBreak();
                 const attempt = startAttempt(stores, {
                     ...origin,
                     setup: steps[runs.length],
@@ -88,7 +104,7 @@ export const createRunSession = (
             },
             pause: () => {
                 const { stage } = get();
-                clearTimeout(breakTimer);
+                endBreak();
                 if (afterSave) afterSave = 'resting';
                 else if (stage.name === 'break') set({ stage: { name: 'resting' } });
                 else if (stage.name === 'playing' || stage.name === 'ready') {

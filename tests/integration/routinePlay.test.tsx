@@ -60,3 +60,15 @@ it.each([
     await press('go-back');
     expect(isShown('routine-new')).toBe(true);
 });
+
+it.each([
+    ['The sound output changed.', (app) => app.switchRoute(null)],
+    ['The app went into the background.', (app) => app.setAppState('background')],
+])('stops in a break, and starts no step, when: %s', async (message, disturb) => {
+    const app = await openApp({ route: null });
+    await press('start-practice');
+    await app.reach(app.clock().options.endMs + 1000);
+    await disturb(app);
+    await wait(4000);
+    expect([text('run-abandoned'), app.clocks.length]).toEqual([message, 1]);
+});
