@@ -19,10 +19,7 @@ export const createDeviceServices = (routes = createSystemRoute()): Services => 
     createClock: () => createTrackClock(openTrackOutput),
     routes,
     touch: createTouchSource(),
-    microphone: createMicrophone(
-        createSystemCapture(routes),
-        () => import('@/services/microphone/listening'),
-    ),
+    microphone: createMicrophone(createSystemCapture(routes)),
     midi: createSystemMidi(),
     billing: createDeviceBilling(),
     ads: createLocalAds(),

@@ -6,10 +6,11 @@ import { createLocalAds } from '@/services/ads/localAds';
 import { createLocalBilling } from '@/services/billing/localBilling';
 import { createTouchSource } from '@/services/input/touchSource';
 import { createPurchaseLedger } from '@/storage/collections';
+import { createMicrophone } from '@/services/microphone/microphone';
 
 import { controlAppState } from './appState';
 import { createFakeClock } from './fakeClock';
-import { createFakeRoom, microphoneOn } from './fakeRoom';
+import { createFakeRoom } from './fakeRoom';
 import { createFakeRoutes, SPEAKER } from './fakeRoutes';
 import { createFaultyStore } from './faultyStore';
 
@@ -91,7 +92,7 @@ export const openApp = async ({
         createClock: () => clocks[clocks.push(createFakeClock(outputLatencyMs, clockErrorMs)) - 1],
         routes: createFakeRoutes(route),
         touch: createTouchSource(),
-        microphone: microphoneOn(room.open),
+        microphone: createMicrophone(room.open),
         midi: null,
         billing: createLocalBilling(createPurchaseLedger(storage)),
         ads: createLocalAds(),

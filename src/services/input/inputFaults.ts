@@ -2,7 +2,6 @@ import type { Input } from '@/core/input/inputs';
 
 const INPUT_FAULTS = [
     'insecure',
-    'notLoaded',
     'microphoneDenied',
     'microphoneMissing',
     'microphoneLost',

@@ -1,4 +1,3 @@
-// Everything that needs the detector. The web loads it when the microphone first opens.
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { InputStatus, TapSource } from '../input/tapSource';
@@ -9,7 +8,7 @@ import { playToEar } from './heardPlayback';
 
 export type Listening = Pick<Ear, 'push'> & Pick<TapSource, 'accompany'>;
 
-export type StartListening = (
+type StartListening = (
     options: EarOptions & Pick<Capture, 'delayDoubtMs'> & { status: StoreApi<InputStatus> },
 ) => Listening;
 

@@ -4,7 +4,7 @@ import { shareInput, type Connect } from '../input/sharedInput';
 import { createInputStatus, type TapSource } from '../input/tapSource';
 import type { StopCause } from '../playback';
 import type { OpenCapture } from './capture';
-import type { Listening, StartListening } from './listening';
+import { startListening, type Listening } from './listening';
 
 /** A microphone opens with silence or a thump, and its first blocks come unevenly. */
 const SETTLE_MS = 300;
@@ -18,10 +18,7 @@ const OWN_FAULT_WITHIN_MS = 200;
  * The microphone as a source of taps. It is open only while something listens, and never in the
  * background. Its sound goes to the detector and nowhere else.
  */
-export const createMicrophone = (
-    openCapture: OpenCapture,
-    loadListening: () => Promise<{ startListening: StartListening }>,
-): TapSource => {
+export const createMicrophone = (openCapture: OpenCapture): TapSource => {
     const status = createInputStatus();
     let listening: Listening | null = null;
     /** One opening at a time, or closing an abandoned one would undo the audio session of the next. */
@@ -44,15 +41,9 @@ export const createMicrophone = (
             onReady();
         };
         if (closing.aborted) return;
-        const [capture, loaded] = await Promise.all([
-            openCapture({ onSound, onFault }),
-            loadListening().catch(() => null),
-        ]);
+        const capture = await openCapture({ onSound, onFault });
         if (typeof capture === 'string') return onFault(capture);
-        if (closing.aborted || !loaded) {
-            capture.close();
-            return onFault('notLoaded');
-        }
+        if (closing.aborted) return capture.close();
 
         // Only from now on, since Android counts its permission prompt as the background.
         const leaveIfHidden = (): void => {
@@ -73,8 +64,7 @@ export const createMicrophone = (
 
         const { name, isCallMode, delayDoubtMs } = capture;
         status.setState({ devices: name ? [name] : [], isCallMode });
-        start = (sampleRate) =>
-            loaded.startListening({ ...everyone, sampleRate, delayDoubtMs, status });
+        start = (sampleRate) => startListening({ ...everyone, sampleRate, delayDoubtMs, status });
     };
 
     return {

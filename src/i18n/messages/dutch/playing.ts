@@ -45,8 +45,6 @@ export const playing = {
         needsCalibration: '{{output}} is nog niet gekalibreerd. Kalibreer voor juiste scores.',
         insecure:
             'De microfoon werkt alleen op een beveiligde pagina. Open de app via een https://-adres.',
-        notLoaded:
-            'Het deel van de app dat luistert is niet geladen. Ga online en herlaad de pagina.',
         microphoneDenied:
             'De microfoon is niet toegestaan. Geef deze app of site toestemming in je instellingen.',
         microphoneMissing: 'Geen microfoon gevonden. Sluit er een aan.',

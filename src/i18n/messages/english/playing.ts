@@ -51,7 +51,6 @@ export const playing = {
         needsCalibration: '{{output}} is not calibrated yet. Calibrate it for true scores.',
         insecure:
             'The microphone works only on a secure page. Open the app at an https:// address.',
-        notLoaded: 'The part of the app that listens did not load. Go online and reload the page.',
         microphoneDenied:
             'The microphone is not allowed. Give this app or site permission in your settings.',
         microphoneMissing: 'No microphone was found. Connect one.',

@@ -44,8 +44,6 @@ export const playing = {
             'Tämä selain sumentaa kellonsa yksityisyyden vuoksi, joten napautusten ajoitusta ei voi mitata. Poista sormenjälkisuojaus käytöstä tällä sivustolla tai käytä toista selainta.',
         needsCalibration: '{{output}}: ei vielä kalibroitu. Kalibroi, niin saat oikeat tulokset.',
         insecure: 'Mikrofoni toimii vain suojatulla sivulla. Avaa sovellus https://-osoitteesta.',
-        notLoaded:
-            'Sovelluksen kuunteleva osa ei latautunut. Yhdistä verkkoon ja lataa sivu uudelleen.',
         microphoneDenied:
             'Mikrofonia ei ole sallittu. Anna tälle sovellukselle tai sivustolle lupa asetuksissa.',
         microphoneMissing: 'Mikrofonia ei löytynyt. Liitä mikrofoni.',

@@ -45,8 +45,6 @@ export const playing = {
         needsCalibration: '{{output}} : pas encore de calibrage. Calibre pour des scores justes.',
         insecure:
             'Le micro ne fonctionne que sur une page sécurisée. Ouvre l’appli à une adresse https://.',
-        notLoaded:
-            'La partie de l’appli qui écoute n’a pas été chargée. Connecte-toi et recharge la page.',
         microphoneDenied:
             'Le micro n’est pas autorisé. Autorise cette appli ou ce site dans tes réglages.',
         microphoneMissing: 'Aucun micro trouvé. Branches-en un.',

@@ -45,8 +45,6 @@ export const playing = {
         needsCalibration: '{{output}}: noch nicht kalibriert. Kalibriere für genaue Ergebnisse.',
         insecure:
             'Das Mikrofon funktioniert nur auf einer sicheren Seite. Öffne die App über eine https://-Adresse.',
-        notLoaded:
-            'Der Teil der App, der zuhört, wurde nicht geladen. Geh online und lade die Seite neu.',
         microphoneDenied:
             'Das Mikrofon ist nicht erlaubt. Gib dieser App oder Seite in den Einstellungen die Berechtigung.',
         microphoneMissing: 'Kein Mikrofon gefunden. Schließe eines an.',

@@ -43,8 +43,6 @@ export const playing = {
             'Browser ini mengaburkan pewaktunya demi privasi, jadi tap tidak bisa diukur. Matikan perlindungan fingerprinting untuk situs ini, atau pakai browser lain.',
         needsCalibration: '{{output}} belum dikalibrasi. Kalibrasi agar skor akurat.',
         insecure: 'Mikrofon hanya berfungsi di halaman aman. Buka aplikasi lewat alamat https://.',
-        notLoaded:
-            'Bagian aplikasi yang mendengarkan gagal dimuat. Sambungkan internet dan muat ulang halaman.',
         microphoneDenied:
             'Mikrofon tidak diizinkan. Beri izin untuk aplikasi atau situs ini di pengaturan.',
         microphoneMissing: 'Mikrofon tidak ditemukan. Sambungkan mikrofon.',

@@ -46,8 +46,6 @@ export const playing = {
             '{{output}}: manca ancora la calibrazione. Calibra per avere punteggi corretti.',
         insecure:
             'Il microfono funziona solo su una pagina sicura. Apri l’app da un indirizzo https://.',
-        notLoaded:
-            'La parte dell’app che ascolta non è stata caricata. Connettiti e ricarica la pagina.',
         microphoneDenied:
             'Il microfono non è consentito. Dai il permesso a questa app o sito nelle impostazioni.',
         microphoneMissing: 'Nessun microfono trovato. Collegane uno.',

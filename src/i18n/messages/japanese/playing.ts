@@ -45,8 +45,6 @@ export const playing = {
         needsCalibration: '{{output}}は未補正です。正確な採点のために補正してください。',
         insecure:
             'マイクは安全なページでのみ使えます。https:// のアドレスでアプリを開いてください。',
-        notLoaded:
-            '聞き取り機能を読み込めませんでした。オンラインでページを再読み込みしてください。',
         microphoneDenied:
             'マイクが許可されていません。設定でこのアプリまたはサイトに許可してください。',
         microphoneMissing: 'マイクが見つかりません。マイクを接続してください。',

@@ -45,8 +45,6 @@ export const playing = {
         needsCalibration: '{{output}}: brak kalibracji. Skalibruj, aby wyniki były rzetelne.',
         insecure:
             'Mikrofon działa tylko na bezpiecznej stronie. Otwórz aplikację pod adresem https://.',
-        notLoaded:
-            'Nie wczytano części aplikacji, która słucha. Połącz się z siecią i odśwież stronę.',
         microphoneDenied:
             'Brak zgody na mikrofon. Udziel jej tej aplikacji lub stronie w ustawieniach.',
         microphoneMissing: 'Nie znaleziono mikrofonu. Podłącz go.',

@@ -45,7 +45,6 @@ export const playing = {
         needsCalibration: '{{output}}: ainda sem calibração. Calibre para ter resultados exatos.',
         insecure:
             'O microfone só funciona em uma página segura. Abra o app em um endereço https://.',
-        notLoaded: 'A parte do app que ouve não carregou. Conecte-se e recarregue a página.',
         microphoneDenied:
             'O microfone não está permitido. Dê permissão a este app ou site nos ajustes.',
         microphoneMissing: 'Nenhum microfone encontrado. Conecte um.',

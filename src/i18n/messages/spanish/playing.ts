@@ -45,7 +45,6 @@ export const playing = {
         needsCalibration: '{{output}}: aún sin calibrar. Calibra para obtener resultados fiables.',
         insecure:
             'El micrófono solo funciona en una página segura. Abre la app en una dirección https://.',
-        notLoaded: 'No se cargó la parte de la app que escucha. Conéctate y recarga la página.',
         microphoneDenied:
             'El micrófono no está permitido. Da permiso a esta app o sitio en los ajustes.',
         microphoneMissing: 'No se encontró ningún micrófono. Conecta uno.',

@@ -43,7 +43,6 @@ export const playing = {
             'Bu tarayıcı gizlilik için saatinin hassasiyetini düşürdüğünden dokunuşlar ölçülemiyor. Bu site için parmak izi korumasını kapat veya başka bir tarayıcı kullan.',
         needsCalibration: '{{output}} henüz kalibre edilmedi. Doğru puanlar için kalibre et.',
         insecure: 'Mikrofon yalnızca güvenli sayfada çalışır. Uygulamayı https:// adresinden aç.',
-        notLoaded: 'Uygulamanın dinleyen kısmı yüklenmedi. İnternete bağlan ve sayfayı yenile.',
         microphoneDenied:
             'Mikrofona izin verilmedi. Ayarlardan bu uygulamaya veya siteye izin ver.',
         microphoneMissing: 'Mikrofon bulunamadı. Bir mikrofon bağla.',
