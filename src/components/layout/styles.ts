@@ -49,7 +49,15 @@ export const useLayoutStyles = themedSheet((palette) => ({
         borderTopWidth: 1,
         borderTopColor: palette.hairline,
     },
-    lowerShield: { position: 'absolute', left: 0, right: 0, bottom: 0, top: '20%' },
+    // On Android a gesture reaches through a view that has no background.
+    lowerShield: {
+        position: 'absolute',
+        left: 0,
+        right: 0,
+        bottom: 0,
+        top: '20%',
+        backgroundColor: `${palette.ground}01`,
+    },
     notices: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
     noticesContent: { paddingHorizontal: GUTTER },
     noticeFrame: { paddingVertical: 6 },

@@ -27,10 +27,10 @@ export const LoopNote = ({ loop, onCalibrate }: LoopNoteProps): ReactElement => 
                 <CalibrationNotice notice={notice} onCalibrate={onCalibrate} />
             ) : (
                 <Untouchable accessible testID="learn-unscored">
-                    <Typography size="small" tone="accent" isCentred>
+                    <Typography size="small" tone="accent" allowFontScaling={false} isCentred>
                         {t('learn.unscored')}
                     </Typography>
-                    <Hint size="caption" isCentred>
+                    <Hint size="caption" allowFontScaling={false} isCentred>
                         {t('learn.streak')}
                     </Hint>
                 </Untouchable>
