@@ -5,7 +5,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Input } from '@/core/input/inputs';
 import { useI18n } from '@/hooks/useI18n';
 import { useIsLandscape } from '@/hooks/useIsShort';
 import { useServices } from '@/hooks/useStores';
@@ -20,19 +19,17 @@ import { useTapInput } from './useTapInput';
 interface TapSurfaceProps {
     /** Whatever is not a button belongs in an `Untouchable`. */
     children: ReactNode;
-    /** In place of the one that the player has chosen. */
-    input?: Input;
 }
 
 const LIGHT_FADE = { duration: 120 };
 const WORDS_FADE = { duration: 260 };
 
 /** A whole screen, kept awake, with `children` on top and the tap pad in all the space below. */
-export const TapSurface = ({ children, input }: TapSurfaceProps): ReactElement => {
+export const TapSurface = ({ children }: TapSurfaceProps): ReactElement => {
     const st = usePadStyles();
     const { t } = useI18n();
     const { touch } = useServices();
-    const source = useTapSource(input);
+    const source = useTapSource();
     const { top } = useSafeAreaInsets();
     const isLandscape = useIsLandscape();
     useShieldAfterwards();

@@ -1,5 +1,5 @@
-import { range, sum } from '../utils/numbers';
-import { notesInBar, type Rhythm, type Subdivision } from './rhythm';
+import { range } from '../utils/numbers';
+import { groupStartsOf, notesInBar, type Rhythm, type Subdivision } from './rhythm';
 
 /** One thing that a musician says while counting a bar. */
 export interface Count {
@@ -17,7 +17,7 @@ export interface Count {
 export const countsOf = (pattern: Rhythm, bar: number): Count[] => {
     const { meterNum, meterDen, grouping } = pattern;
     const barNotes = notesInBar(pattern, bar);
-    const groupStarts = grouping.map((_, group) => sum(grouping.slice(0, group)));
+    const groupStarts = groupStartsOf(pattern);
     return range(meterNum).flatMap((index): Count[] => {
         const meterGroup = groupStarts.filter((start) => start <= index).length - 1;
         const group = grouping.length > 1 ? meterGroup : index;

@@ -1,4 +1,4 @@
-import { readRhythm, type Meter, type Rhythm } from './rhythm';
+import { isOddMeter, readRhythm, type Meter, type Rhythm } from './rhythm';
 import { meterOf, parseRhythm, writeRhythm, type RhythmText } from './rhythmText';
 
 /** In the picker's order. */
@@ -92,7 +92,7 @@ export const readPatternId = (text: string): PatternId | null => {
 const ownPattern = (text: RhythmText): Pattern => {
     const rhythm = parseRhythm(text);
     if (!rhythm) throw new Error(`Not a rhythm: ${text}`);
-    const pro = rhythm.meterDen === 8 || rhythm.meterNum > 4;
+    const pro = isOddMeter(rhythm);
     const pattern: Pattern = { ...rhythm, group: 'own', pro, hasPulseTick: true };
     if (idOfRhythm(rhythm) === text) ownPatterns.set(text, pattern);
     return pattern;

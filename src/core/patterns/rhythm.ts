@@ -1,3 +1,5 @@
+import { sum } from '../utils/numbers';
+
 import { range } from '../utils/numbers';
 
 export interface Meter {
@@ -62,6 +64,13 @@ export const readRhythm = (meter: Meter, cells: string): Rhythm => {
         ),
     };
 };
+
+export const isOddMeter = ({ meterNum, meterDen }: Meter): boolean =>
+    meterDen === 8 || meterNum > 4;
+
+/** The count, from 0, on which each group begins. */
+export const groupStartsOf = ({ grouping }: Meter): number[] =>
+    grouping.map((_, group) => sum(grouping.slice(0, group)));
 
 export const quartersPerBar = ({ meterNum, meterDen }: Meter): number => (meterNum * 4) / meterDen;
 

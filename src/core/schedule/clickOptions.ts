@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
 
 import type { Accent } from '../audio/clickSounds';
-import { range, sum } from '../utils/numbers';
+import { range } from '../utils/numbers';
 import { patternOf, type Pattern } from '../patterns/patterns';
-import { notesInBar } from '../patterns/rhythm';
+import { groupStartsOf, notesInBar } from '../patterns/rhythm';
 import { setupOf, type RunSetup } from './setup';
 
 /** From the most help to the least. */
@@ -31,8 +31,9 @@ const clickAt = (quarters: number, isAccent: boolean): BarClick => ({
 });
 
 /** Each quarter note in x/4, whether or not a note falls there, and each group's first note in x/8. */
-const pulseOf = ({ meterNum, meterDen, grouping }: Pattern): BarClick[] => {
-    const groupStarts = grouping.map((_, group) => sum(grouping.slice(0, group)));
+const pulseOf = (pattern: Pattern): BarClick[] => {
+    const { meterNum, meterDen } = pattern;
+    const groupStarts = groupStartsOf(pattern);
     return meterDen === 4
         ? range(meterNum).map((quarters) => clickAt(quarters, groupStarts.includes(quarters)))
         : groupStarts.map((eighths) => clickAt(eighths / 2, eighths === 0));
