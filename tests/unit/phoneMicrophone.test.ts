@@ -90,7 +90,9 @@ describe.each(['ios', 'android'])('on %s', (os) => {
         const { startPlayback } = require('@/services/playback');
         const { startTake } = require('@/state/take');
         const routes = createFakeRoutes();
-        microphone = require('../helpers/fakeRoom').createMicrophone(createSystemCapture(routes));
+        microphone = require('@/services/microphone/microphone').createMicrophone(
+            createSystemCapture(routes),
+        );
 
         const play = (request) => {
             const clock = createFakeClock();

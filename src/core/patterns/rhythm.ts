@@ -1,6 +1,4 @@
-import { sum } from '../utils/numbers';
-
-import { range } from '../utils/numbers';
+import { sum, range } from '../utils/numbers';
 
 export interface Meter {
     meterNum: number;
