@@ -35,6 +35,7 @@ it('sets the last 7 days beside the 7 before', () => {
     expect(compareWeeks(extendSummary(EMPTY_SUMMARY, runs).practice, runs, '2027-01-14')).toEqual({
         latest: { runs: 2, durationMs: 4800, accuracyPct: 90 },
         before: { runs: 1, durationMs: 2400, accuracyPct: 50 },
+        material: null,
     });
 });
 
