@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
-import type { Click, ClickSound } from '@/core/audio/clickSounds';
+import type { ClickSound } from '@/core/audio/clickSounds';
+import { firstBeatInTrackMs, type Programme } from '@/core/audio/programme';
 import {
     heardTime,
     trackTime,
@@ -15,19 +16,6 @@ import type { RouteSource } from './route/routeSource';
 
 export type OutsideCause = 'background' | 'routeChanged';
 export type StopCause = ClockFault | InputFault | OutsideCause | 'paused';
-
-/** What to play. Its times are in ms from the first downbeat, so a count-in's are negative. */
-export interface Programme {
-    /** What sounds, earliest first. */
-    clicks: readonly Click[];
-    /** The beats that taps are measured against, whether or not they sound. */
-    scoredTimesMs?: readonly number[];
-    /** From when taps are measured. Left out where none are. */
-    measuredFromMs?: number;
-    /** Where to come in at once, with no lead-in, as when one playback takes over from another. */
-    startMs?: number;
-    endMs: number;
-}
 
 export interface PlaybackOptions extends Programme {
     sound: ClickSound;
@@ -56,21 +44,8 @@ export interface Playback {
     stop: () => void;
 }
 
-/** Bluetooth links and cold speakers swallow the first sound. */
-const LEAD_IN_MS = 700;
-/** This far into its sound, the clock has settled. */
-export const TRUSTED_FROM_MS = 3500;
 /** Switching the output by hand raises no event. */
 const ROUTE_POLL_MS = 500;
-
-const firstBeatInTrackMs = ({ clicks, startMs, measuredFromMs = Infinity }: Programme): number =>
-    startMs === undefined
-        ? Math.max(LEAD_IN_MS - clicks[0].timeMs, TRUSTED_FROM_MS - measuredFromMs)
-        : -startMs;
-
-/** From the start of its sound to its end, the lead-in included. */
-export const playbackLengthMs = (programme: Programme): number =>
-    firstBeatInTrackMs(programme) + programme.endMs;
 
 /** Watches for another output, and for the app leaving the foreground. */
 export const watchSurroundings = (

@@ -1,3 +1,4 @@
+import type { Programme } from '@/core/audio/programme';
 import { CALIBRATION_LIMITS } from '@/core/calibration/tapAlong';
 import { hidesLead } from '@/core/calibration/lead';
 import { localDay } from '@/core/progress/practice';
@@ -8,7 +9,7 @@ import { matchTaps, scoredSpan } from '@/core/scoring/judge';
 import { MATCH_WINDOW_MS } from '@/core/scoring/ratings';
 import type { RunSetup } from '@/core/schedule/setup';
 import type { HeardTime } from '@/core/utils/time';
-import type { Programme, StopCause } from '@/services/playback';
+import type { StopCause } from '@/services/playback';
 
 import type { AppStores } from './appStores';
 import { createLiveRun, type LiveRun } from './liveRun';

@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { TRUSTED_FROM_MS } from '@/core/audio/programme';
 import { loopClicks, looped, resumeAtMs } from '@/core/schedule/loop';
 import { scheduleBeats } from '@/core/schedule/schedule';
 import type { RunSetup } from '@/core/schedule/setup';
-import { TRUSTED_FROM_MS, type StopCause } from '@/services/playback';
+import type { StopCause } from '@/services/playback';
 
 import type { AppStores } from './appStores';
 import { programmeOf, soundPathOf, type Attempt } from './attempt';

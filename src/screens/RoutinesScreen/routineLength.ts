@@ -1,7 +1,7 @@
+import { playbackLengthMs } from '@/core/audio/programme';
 import { sum } from '@/core/utils/numbers';
 import { BREAK_SECONDS, type Routine } from '@/core/routines/routines';
 import { scheduleBeats } from '@/core/schedule/schedule';
-import { playbackLengthMs } from '@/services/playback';
 import { programmeOf } from '@/state/attempt';
 
 /** From the press to the summary, with each count-in and break. Rounded up, since each step's sound takes a moment to start. */
