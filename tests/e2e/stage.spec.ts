@@ -38,7 +38,9 @@ for (const [width, height] of [
             await page.clock.runFor(3000);
             const pad = await app.id('tap-pad').boundingBox();
             expect(pad.height).toBeGreaterThan(height * 0.3);
-            for (const part of ['timeline', 'offset-meter'])
+            // On uncalibrated Bluetooth, Learn has its notice in the meter's place.
+            const footnote = opener === 'start-run' ? 'offset-meter' : 'suggested-calibration';
+            for (const part of ['timeline', footnote])
                 expect(bottomOf(await app.id(part).boundingBox())).toBeLessThanOrEqual(pad.y);
             expect(await page.evaluate(layoutFaults)).toEqual([]);
             await app.id('go-back').dispatchEvent('click');

@@ -95,7 +95,10 @@ it('stops with its cause in the background, and stays behind Pro for a Pro patte
 it('says that it is unscored, and gives beat 1 alone its own voice', async () => {
     const app = await openApp({ preferences: { patternId: 'gallop', bpm: 200 } });
     await press('open-learn');
-    expect(text('learn-unscored')).toBe('Learn · not scoredOnly a scored run keeps your streak.');
+    expect(['learn-unscored', 'learn-streak'].map(text)).toEqual([
+        'Learn · not scored',
+        'Only a scored run keeps your streak.',
+    ]);
     const voices = app
         .clock()
         .clicks.slice(4, 17)
@@ -157,7 +160,7 @@ it('tells no delay to a player on the speaker who joins anywhere, 80 ms early', 
     const app = await openApp({ preferences: { bpm: 200 } });
     await press('open-learn');
     for (let beat = 9; beat < 24; beat++) await app.tapBeat(beat, -80 + (beat % 3) * 6);
-    expect(isShown('learn-unscored')).toBe(true);
+    expect([isShown('delay-notice'), text('tap-feedback')]).toEqual([false, 'OKAY −68 ms']);
 });
 
 it('stops as Play does when the output changes, and names its own button when the sound fails', async () => {

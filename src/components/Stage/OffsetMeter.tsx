@@ -10,6 +10,7 @@ import type { LiveRun } from '@/state/liveRun';
 import { usePalette } from '@/theme/paletteContext';
 
 import { RATING_BANDS } from '../charts/bands';
+import { Untouchable } from '../TapSurface/Untouchable';
 import { Hint } from '../ui/Typography';
 import { useStageStyles } from './styles';
 
@@ -66,7 +67,7 @@ export const OffsetMeter = ({ live }: { live: LiveRun }): ReactElement | null =>
     const { t } = useI18n();
     if (useDeferredStore(live, (state) => state.phase === 'gap')) return null;
     return (
-        <View aria-hidden testID="offset-meter">
+        <Untouchable aria-hidden testID="offset-meter">
             <View style={st.meter}>
                 <View style={st.bands}>
                     {RATING_BANDS.map(({ rating, fromMs, toMs }) => (
@@ -91,6 +92,6 @@ export const OffsetMeter = ({ live }: { live: LiveRun }): ReactElement | null =>
                 <Hint size="caption" allowFontScaling={false}>{`${t('common.late')} +`}</Hint>
                 <FreshMiss live={live} />
             </View>
-        </View>
+        </Untouchable>
     );
 };

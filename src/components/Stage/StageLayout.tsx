@@ -11,7 +11,7 @@ interface StageLayoutProps {
     title: string;
     /** For the right of the title bar. */
     action?: ReactNode;
-    /** The one part that may hold buttons. */
+    /** This and the footnote may hold buttons, and put all else in an `Untouchable`. */
     status: ReactNode;
     figures: ReactNode;
     timeline: ReactNode;
@@ -33,7 +33,7 @@ export const StageLayout = ({ title, action, ...parts }: StageLayoutProps): Reac
         </Untouchable>
     );
     const timeline = <Untouchable>{parts.timeline}</Untouchable>;
-    const footnote = <Untouchable style={st.footnote}>{parts.footnote}</Untouchable>;
+    const footnote = <View style={st.footnote}>{parts.footnote}</View>;
 
     if (useIsSideBySide()) {
         return (

@@ -1,4 +1,4 @@
-import { CARD_RADIUS, GAP, GUTTER, OWN_LAYER, ROUND } from '@/theme/metrics';
+import { CARD_RADIUS, GAP, GUTTER, OWN_LAYER, ROUND, TOUCH_TARGET } from '@/theme/metrics';
 import { themedSheet } from '@/theme/paletteContext';
 
 export const STATUS_HEIGHT = 52;
@@ -21,7 +21,7 @@ export const useStageStyles = themedSheet((palette) => ({
     status: { justifyContent: 'center', pointerEvents: 'box-none' },
     figures: { height: 112, alignItems: 'center', justifyContent: 'center' },
     shortFigures: { height: 72 },
-    footnote: { height: 40, justifyContent: 'center' },
+    footnote: { height: 40, justifyContent: 'center', pointerEvents: 'box-none' },
 
     // It lies over its row, and grows downwards rather than push the pad.
     notice: {
@@ -32,7 +32,12 @@ export const useStageStyles = themedSheet((palette) => ({
         minHeight: '100%',
         pointerEvents: 'box-none',
     },
-    noticeButton: { flexGrow: 1, borderRadius: CARD_RADIUS, backgroundColor: palette.sand },
+    noticeButton: {
+        flexGrow: 1,
+        minHeight: TOUCH_TARGET,
+        borderRadius: CARD_RADIUS,
+        backgroundColor: palette.sand,
+    },
     noticeContent: {
         flexGrow: 1,
         flexDirection: 'row',

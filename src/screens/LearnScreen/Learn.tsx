@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Halted } from '@/components/Stage/Halted';
-import { OffsetMeter } from '@/components/Stage/OffsetMeter';
 import { StageLayout } from '@/components/Stage/StageLayout';
 import { TapSurface } from '@/components/TapSurface/TapSurface';
 import { Untouchable } from '@/components/TapSurface/Untouchable';
@@ -18,7 +17,7 @@ import { useLocks } from '@/hooks/useLocks';
 
 import { LoopBar } from './components/LoopBar';
 import { LoopFigures } from './components/LoopFigures';
-import { LoopNote } from './components/LoopNote';
+import { LoopFootnote } from './components/LoopFootnote';
 import { useLearnStyles } from './styles';
 import { useLearnSession } from './useLearnSession';
 import { useLoopedSetup } from './useLoopedSetup';
@@ -62,7 +61,12 @@ export const Learn = ({ navigation, route }: ScreenProps<'Learn'>): ReactElement
                 reason={
                     isFault
                         ? cause
-                        : { heading, testID: 'learn-stopped', continueTestID: 'learn-continue' }
+                        : {
+                              heading,
+                              hint: t('learn.streak'),
+                              testID: 'learn-stopped',
+                              continueTestID: 'learn-continue',
+                          }
                 }
                 leave={startButton()}
                 onResume={() => unlessLocked(lock, () => start(setup))}
@@ -78,7 +82,18 @@ export const Learn = ({ navigation, route }: ScreenProps<'Learn'>): ReactElement
                 title={title}
                 status={
                     <>
-                        <LoopNote key={loop.id} loop={loop} onCalibrate={calibrate} />
+                        <Untouchable>
+                            <Typography
+                                size="caption"
+                                tone="accent"
+                                allowFontScaling={false}
+                                testID="learn-unscored"
+                                style={st.unscored}
+                                isCentred
+                            >
+                                {t('learn.unscored')}
+                            </Typography>
+                        </Untouchable>
                         <View style={st.controls}>
                             <TempoStepper onNudge={nudgeTempo}>
                                 <Untouchable accessible style={st.tempo}>
@@ -94,7 +109,7 @@ export const Learn = ({ navigation, route }: ScreenProps<'Learn'>): ReactElement
                 }
                 figures={<LoopFigures key={loop.id} loop={loop} />}
                 timeline={<LoopBar key={loop.id} loop={loop} />}
-                footnote={<OffsetMeter key={loop.id} live={loop.live} />}
+                footnote={<LoopFootnote key={loop.id} loop={loop} onCalibrate={calibrate} />}
             />
         </TapSurface>
     );

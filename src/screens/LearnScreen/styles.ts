@@ -1,13 +1,7 @@
-import { TOUCH_TARGET } from '@/theme/metrics';
 import { themedSheet } from '@/theme/paletteContext';
 
 export const useLearnStyles = themedSheet(() => ({
-    note: {
-        minHeight: TOUCH_TARGET,
-        marginBottom: 6,
-        justifyContent: 'center',
-        pointerEvents: 'box-none',
-    },
+    unscored: { fontWeight: '700', marginBottom: 4 },
     controls: {
         flexDirection: 'row',
         flexWrap: 'wrap',

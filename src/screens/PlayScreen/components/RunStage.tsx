@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { OffsetMeter } from '@/components/Stage/OffsetMeter';
 import { StageLayout } from '@/components/Stage/StageLayout';
 import { TapSurface } from '@/components/TapSurface/TapSurface';
+import { Untouchable } from '@/components/TapSurface/Untouchable';
 import { StillBar } from '@/components/Timeline/StillBar';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Typography } from '@/components/ui/Typography';
@@ -81,14 +82,16 @@ export const RunStage = ({
                   figures: <BreakCountdown secondsLeft={stage.secondsLeft} />,
                   timeline: <StillBar schedule={scheduleBeats(setup)} />,
                   footnote: (
-                      <Typography
-                          size="small"
-                          allowFontScaling={false}
-                          testID="routine-break"
-                          isCentred
-                      >
-                          {format.setup(setup)}
-                      </Typography>
+                      <Untouchable>
+                          <Typography
+                              size="small"
+                              allowFontScaling={false}
+                              testID="routine-break"
+                              isCentred
+                          >
+                              {format.setup(setup)}
+                          </Typography>
+                      </Untouchable>
                   ),
               };
     return (
