@@ -65,7 +65,7 @@ export const TapSurface = ({ children }: TapSurfaceProps): ReactElement => {
             if (!hasTapped.current) words.set(withTiming(0, WORDS_FADE));
             hasTapped.current = true;
         },
-        onKey: (isDown) => light.set(isDown ? 1 : withTiming(0, LIGHT_FADE)),
+        onPressed: (isDown) => light.set(isDown ? 1 : withTiming(0, LIGHT_FADE)),
     });
 
     return (

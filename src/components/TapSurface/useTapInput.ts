@@ -11,8 +11,8 @@ export interface TapInput {
 export interface TapListeners {
     /** Gets the touch's own time stamp, on the base of `performance.now()`. */
     onTap: (stampMs: number) => void;
-    /** A tapping key went down or up. */
-    onKey: (isDown: boolean) => void;
+    /** On the web, a tapping key, a finger or the mouse went down or up. On phones the pad's gesture tells. */
+    onPressed: (isDown: boolean) => void;
 }
 
 /**

@@ -16,8 +16,22 @@ const WITH_KEYBOARD = '(any-hover: hover) and (any-pointer: fine)';
 
 const isOnPad = ({ target }: Event): boolean => target instanceof Element && target.id === PAD_ID;
 
-/** Nothing needs these from the pad, nor the mouse events and click that follow them, and they cost time. */
-const IDLE_EVENTS = ['pointerover', 'pointerout', 'gotpointercapture', 'touchstart', 'touchend'];
+/**
+ * Past the window nothing needs these from the pad, nor the mouse events and click that follow them.
+ * React and the gesture spent more time on them than a tap's rating takes.
+ */
+const IDLE_EVENTS = [
+    'pointerover',
+    'pointerenter',
+    'pointerdown',
+    'pointerup',
+    'pointerout',
+    'pointerleave',
+    'gotpointercapture',
+    'lostpointercapture',
+    'touchstart',
+    'touchend',
+];
 
 const drop = (event: Event): void => {
     if (!isOnPad(event)) return;
@@ -26,7 +40,7 @@ const drop = (event: Event): void => {
 };
 
 /** Listens as events enter the page, so that a tap is rated before any library has seen it. */
-export const useTapInput = ({ onTap, onKey }: TapListeners): TapInput => {
+export const useTapInput = ({ onTap, onPressed }: TapListeners): TapInput => {
     const handleKey = useEffectEvent((event: KeyboardEvent) => {
         if (!isTappingKey(event)) return;
         // Space would otherwise scroll, or press whichever button has the focus.
@@ -34,10 +48,11 @@ export const useTapInput = ({ onTap, onKey }: TapListeners): TapInput => {
         event.stopPropagation();
         if (event.repeat) return;
         if (event.type === 'keydown') onTap(event.timeStamp);
-        onKey(event.type === 'keydown');
+        onPressed(event.type === 'keydown');
     });
 
     const tap = useEffectEvent(onTap);
+    const setPressed = useEffectEvent(onPressed);
 
     useEffect(() => {
         const listening = new AbortController();
@@ -45,9 +60,13 @@ export const useTapInput = ({ onTap, onKey }: TapListeners): TapInput => {
         const checkStamp = isIosBrowser(navigator) ? createStampCheck() : null;
         const down = (event: PointerEvent): void => {
             const stampMs = checkStamp?.(event) ?? event.timeStamp;
-            if (isOnPad(event)) tap(stampMs);
+            if (!isOnPad(event)) return;
+            tap(stampMs);
+            setPressed(true);
         };
         window.addEventListener('pointerdown', down, options);
+        for (const type of ['pointerup', 'pointercancel'])
+            window.addEventListener(type, () => setPressed(false), options);
         if (checkStamp)
             for (const type of ['pointermove', 'pointerup'] as const)
                 window.addEventListener(type, checkStamp, options);
