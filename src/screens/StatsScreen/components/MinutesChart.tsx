@@ -7,7 +7,7 @@ import { dateOfDay, daysEnding, practiceOn, type PracticeLog } from '@/core/prog
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
-import { ReadableChart } from './ReadableChart';
+import { ChartCard } from './ChartCard';
 
 const DAYS = 30;
 
@@ -23,14 +23,14 @@ export const MinutesChart = ({
     const days = daysEnding(today, DAYS);
     const minutes = days.map((day) => practiceOn(practice, [day]).durationMs / 60_000);
     const nameOf = (index: number): string => format.shortDate(dateOfDay(days[index]));
-    const readingOf = (index: number): string =>
+    const labelOf = (index: number): string =>
         `${nameOf(index)}: ${format.duration(minutes[index] * 60_000)}`;
-    const readings = minutes.flatMap((value, index) => (value > 0 ? [readingOf(index)] : []));
+    const readings = minutes.flatMap((value, index) => (value > 0 ? [labelOf(index)] : []));
     return (
-        <ReadableChart
+        <ChartCard
             title={t('stats.minutes')}
             values={minutes}
-            readingOf={readingOf}
+            labelOf={labelOf}
             testID="minutes-chart"
             description={[t('stats.minutes'), ...readings].join('; ')}
             x={{ from: -1, to: DAYS + 1, ticks: ticksAt([1, 15, DAYS - 1], nameOf) }}
@@ -43,6 +43,6 @@ export const MinutesChart = ({
                     strokeWidth={(x(1) - x(0)) * 0.7}
                 />
             )}
-        </ReadableChart>
+        </ChartCard>
     );
 };

@@ -8,7 +8,7 @@ import { runAccuracy, type Run } from '@/core/runs/run';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
-import { ReadableChart } from './ReadableChart';
+import { ChartCard } from './ChartCard';
 
 /** `runs` are oldest first. */
 export const TrendChart = ({ runs }: { runs: Run[] }): ReactElement => {
@@ -17,13 +17,13 @@ export const TrendChart = ({ runs }: { runs: Run[] }): ReactElement => {
     const accuracies = runs.map(runAccuracy);
     const last = runs.length - 1;
     const margin = Math.max(1, last) * 0.07;
-    const readingOf = (index: number): string =>
+    const labelOf = (index: number): string =>
         `${format.dateTime(new Date(runs[index].startedAt))}: ${format.accuracy(accuracies[index])}\n${format.setup(runs[index])}`;
     return (
-        <ReadableChart
+        <ChartCard
             title={t('stats.trend')}
             values={accuracies}
-            readingOf={readingOf}
+            labelOf={labelOf}
             testID="trend-chart"
             description={`${t('stats.trendAxis')}: ${accuracies.map(format.accuracy).join('; ')}`}
             x={{
@@ -56,6 +56,6 @@ export const TrendChart = ({ runs }: { runs: Run[] }): ReactElement => {
                     />
                 </>
             )}
-        </ReadableChart>
+        </ChartCard>
     );
 };

@@ -10,22 +10,22 @@ import { clamp } from '@/core/utils/numbers';
 import { useI18n } from '@/hooks/useI18n';
 import { usePalette } from '@/theme/paletteContext';
 
-interface ReadableChartProps extends Omit<PlotProps, 'height'> {
+interface ChartCardProps extends Omit<PlotProps, 'height'> {
     title: string;
     /** The y of each whole x, from 0. */
     values: readonly number[];
-    readingOf: (index: number) => string;
+    labelOf: (index: number) => string;
     testID: string;
 }
 
 /** A chart in a card, which marks the bar or point that is touched and gives its value. */
-export const ReadableChart = ({
+export const ChartCard = ({
     title,
     values,
-    readingOf,
+    labelOf,
     children,
     ...plot
-}: ReadableChartProps): ReactElement => {
+}: ChartCardProps): ReactElement => {
     const palette = usePalette();
     const { t } = useI18n();
     const [touched, setTouched] = useState<number | null>(null);
@@ -58,7 +58,7 @@ export const ReadableChart = ({
                 tone={index === null ? 'secondary' : 'text'}
                 testID={`${plot.testID}-reading`}
             >
-                {index === null ? t('stats.touchChart') : readingOf(index)}
+                {index === null ? t('stats.touchChart') : labelOf(index)}
             </Typography>
         </Card>
     );
