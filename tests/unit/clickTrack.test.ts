@@ -131,3 +131,15 @@ it.each([0, 7])('mixes a sound that comes %i ms after another, and moves neither
         Math.max(...sums.map((sum, at) => Math.abs(samples[4800 + at] - gain * sum))),
     ).toBeLessThanOrEqual(1);
 });
+
+it.each(['countIn', 'downbeat', 'strong', 'plain', 'tick'])(
+    'puts the onset of the microphone’s soft %s click on its time',
+    (accent) => {
+        const clicks = [{ timeMs: 100, accent }];
+        const { samples } = readWav(
+            renderTrack({ clicks, lengthMs: 200, sound: 'narrow', sampleRate: 48_000 }),
+        );
+        const peak = Math.max(...samples.map(Math.abs));
+        expect(samples.findIndex((sample) => Math.abs(sample) > peak / 10)).toBe(4800);
+    },
+);

@@ -1,3 +1,4 @@
+import { onsetOf } from '../hearing/recording';
 import { synthesiseClick, type Accent, type Click, type ClickSound } from './clickSounds';
 
 export interface TrackSpec {
@@ -82,9 +83,12 @@ export const renderTrack = ({ clicks, lengthMs, sound, sampleRate }: TrackSpec):
     const soundOf = (accent: Accent): Samples =>
         (sounds[accent] ??= synthesiseClick(sound, accent, sampleRate));
 
+    const onsets: Partial<Record<Accent, number>> = {};
     const clusters: Cluster[] = [];
     for (const { timeMs, accent } of [...clicks].sort((a, b) => a.timeMs - b.timeMs)) {
-        const sample = toSample(timeMs);
+        // A sound's time is its onset, which in a click with a soft edge is not its first sample.
+        const sample =
+            toSample(timeMs) - (onsets[accent] ??= onsetOf(Float32Array.from(soundOf(accent))));
         let cluster = clusters.at(-1);
         if (!cluster || sample >= cluster.firstSample + cluster.length) {
             cluster = { firstSample: sample, length: 0, parts: [] };
