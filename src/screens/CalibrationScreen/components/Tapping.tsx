@@ -19,6 +19,9 @@ import { startTake } from '@/state/take';
 import { useCalibrationStyles } from '../styles';
 import type { CalibrationFlow } from '../useCalibration';
 
+/** Small steps that share no pulse with the click, or people would tap to the picture. */
+const PROGRESS_STEP_MS = 37;
+
 export const Tapping = ({ flow }: { flow: CalibrationFlow }): ReactElement => {
     const st = useCalibrationStyles();
     const { t, format } = useI18n();
@@ -37,8 +40,7 @@ export const Tapping = ({ flow }: { flow: CalibrationFlow }): ReactElement => {
             // Without the saved calibration, so that calibrating twice gives the same value.
             calibrationMs: 0,
             onTime: (nowMs) => {
-                // In small steps that share no pulse with the click, or people would tap to the picture.
-                setShare(clamp(nowMs / CALIBRATION_END_MS, 0, 1));
+                setShare(clamp((nowMs - (nowMs % PROGRESS_STEP_MS)) / CALIBRATION_END_MS, 0, 1));
                 // Taps timed against the click itself can show the lead, but no delay.
                 if (!take.isClickHeard() || isSpeakerStep) return;
                 take.stop();
