@@ -13,6 +13,30 @@ const centreOf = async (target) => {
 // A sheet is then in its place before the second tap.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
+/** Opens the pattern list, and scrolls 7/8 to where the Paywall will have a price. */
+const oddMeterOverPrice = async (page, { id, press }) => {
+    const settled = async (testId) => {
+        await centreOf(id(testId));
+        await sleep(200);
+        await page.clock.runFor(500);
+        return centreOf(id(testId));
+    };
+    await press('open-paywall');
+    const price = await settled('buy-lifetime');
+    await press('go-back');
+    await page.clock.runFor(500);
+    await press('pattern-picker');
+    const { y } = await settled('pattern-7-8');
+    await id('pattern-7-8').evaluate((row, byPx) => {
+        let list = row;
+        while (!['auto', 'scroll'].includes(getComputedStyle(list).overflowY))
+            list = list.parentElement;
+        list.scrollTop += byPx;
+    }, y - price.y);
+    expect(Math.abs((await settled('pattern-7-8')).y - price.y)).toBeLessThan(2);
+    return id('pattern-7-8');
+};
+
 const INPUTS = {
     finger: (page, { x, y }) => page.touchscreen.tap(x, y),
     mouse: (page, { x, y }) => page.mouse.click(x, y),
@@ -53,8 +77,8 @@ for (const [name, input] of Object.entries(INPUTS)) {
             page,
             app: { id, press },
         }) => {
-            await press('pattern-picker');
-            expect(await doubleTap(page, id('pattern-7-8'))).toMatch(/^buy-/);
+            const row = await oddMeterOverPrice(page, { id, press });
+            expect(await doubleTap(page, row)).toBe('buy-lifetime');
             await expect(id('paywall')).toBeVisible();
             await press('go-back');
             expect(await doubleTap(page, id('open-paywall'))).toBeDefined();
@@ -67,8 +91,7 @@ for (const [name, input] of Object.entries(INPUTS)) {
             page,
             app: { id, press },
         }) => {
-            await press('pattern-picker');
-            const spot = await centreOf(id('pattern-7-8'));
+            const spot = await centreOf(await oddMeterOverPrice(page, { id, press }));
             await holdClock(page);
             for (let steps = 0; steps < 30; steps++) {
                 if (steps % 6 === 0) await input(page, spot);
@@ -161,14 +184,18 @@ for (const [name, input] of Object.entries(INPUTS)) {
 
             await input(page, start);
             await id('tap-pad').evaluate((pad) =>
-                pad.addEventListener(
+                // At the window, where the app itself listens.
+                window.addEventListener(
                     'pointerdown',
-                    () => (window.padTaps = (window.padTaps ?? 0) + 1),
+                    ({ target }) => target === pad && (window.padTaps = (window.padTaps ?? 0) + 1),
+                    true,
                 ),
             );
             await input(page, start);
             await input(page, start);
             expect(await page.evaluate(() => window.padTaps)).toBe(2);
+            await page.clock.runFor(400);
+            await expect(id('pad-words')).toHaveCSS('opacity', '0');
         });
 
         for (const bpm of [40, 100, 240]) {

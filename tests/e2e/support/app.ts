@@ -26,6 +26,13 @@ export const openApp = async (page, url, stored = {}) => {
     const press = async (...testIds) => {
         for (const testId of testIds) {
             await id(testId).click({ trial: true });
+            // A sheet may still be finding its place, and bring the control under the last press.
+            if (
+                await id(testId).evaluate(
+                    (control) => control.closest('[aria-modal="true"]') !== null,
+                )
+            )
+                await page.clock.runFor(DOUBLE_TAP_MS);
             const { x, y, width, height } = await id(testId).boundingBox();
             const spot = { x: x + width / 2, y: y + height / 2 };
             if (last && Math.hypot(spot.x - last.x, spot.y - last.y) <= 2 * SAME_SPOT)
