@@ -40,7 +40,11 @@ export const useHomeStyles = themedSheet((palette) => ({
         borderRadius: TILE_RADIUS,
         backgroundColor: palette.sand,
     },
+    // In large text the icon moves under the words, which stay whole.
+    startWords: { flex: 1, gap: 2, minWidth: 'auto' },
     startContent: {
+        flexWrap: 'wrap',
+        alignContent: 'center',
         flexGrow: 1,
         minHeight: 68,
         flexDirection: 'row',

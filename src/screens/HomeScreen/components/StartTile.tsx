@@ -39,7 +39,7 @@ export const StartTile = (): ReactElement => {
                 contentStyle={st.startContent}
                 onPress={() => unlessLocked(lock, () => navigation.navigate('Play', { setup }))}
             >
-                <View style={st.wordmark}>
+                <View style={st.startWords}>
                     <Typography size="title" tone="ink">
                         {t('common.start')}
                     </Typography>
