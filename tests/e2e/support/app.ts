@@ -67,8 +67,11 @@ export const openApp = async (page, url, stored = {}) => {
                     const touch = new PointerEvent('pointerdown', { bubbles: true });
                     Object.defineProperty(touch, 'timeStamp', { value: beatMs + offset });
                     setTimeout(
-                        () =>
-                            document.querySelector('[data-testid="tap-pad"]')?.dispatchEvent(touch),
+                        () => {
+                            const pad = document.querySelector('[data-testid="tap-pad"]');
+                            pad?.dispatchEvent(touch);
+                            pad?.dispatchEvent(new PointerEvent('pointerup', { bubbles: true }));
+                        },
                         beatMs + offset + 1 - performance.now(),
                     );
                 });
